@@ -1,0 +1,4 @@
+import { getKnexConfig } from './src/database.js';
+
+// For the knex CLI, such as `npx knex migrate:make add_vehicles`.
+export default getKnexConfig(process.env.DATABASE_URL);

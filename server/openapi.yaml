@@ -1,0 +1,820 @@
+openapi: 3.0.3
+info:
+  title: Haulnote API
+  version: 1.0.0
+  description: >-
+    A record that the caller may not see is 404 `not_found`; an action that they may not take is 403 `forbidden`.
+    A create takes an optional client-generated `id`, and repeating an `id` has no second effect.
+security:
+  - bearerToken: []
+
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Check that the server reaches its database
+      description: '503 `database_unavailable`.'
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Health' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/request-code:
+    post:
+      operationId: requestCode
+      summary: Send a one-time code by SMS
+      description: '403 `no_account`; 429 `rate_limited`; 503 `sms_unavailable`.'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CodeRequest' }
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      summary: Exchange a code for a session token
+      description: '400 `invalid_code`; 403 `no_account`.'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CodeVerification' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: End this session and remove the push token
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Error' }
+
+  /me:
+    get:
+      operationId: getProfile
+      summary: Get the signed-in user
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Profile' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me/push-token:
+    put:
+      operationId: setPushToken
+      summary: Store the device's push token
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PushTokenInput' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Profile' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /invitations:
+    get:
+      operationId: listInvitations
+      summary: List pending invitations, newest first (staff)
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InvitationPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createInvitation
+      summary: Invite a user (an admin any role, a transporter its own drivers)
+      description: '409 `phone_in_use`.'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InvitationInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Invitation' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /invitations/{id}/revoke:
+    post:
+      operationId: revokeInvitation
+      summary: Revoke a pending invitation (staff)
+      description: '409 `invitation_accepted`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Invitation' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /transporters:
+    get:
+      operationId: listTransporters
+      summary: List transporter companies by name (staff)
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TransporterPage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /users:
+    get:
+      operationId: listUsers
+      summary: List users by name (staff)
+      parameters:
+        - { name: role, in: query, schema: { $ref: '#/components/schemas/Role' } }
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UserPage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /users/{id}:
+    get:
+      operationId: getUser
+      summary: Get a user (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: editUser
+      summary: Edit a user's name or licence (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UserChanges' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /users/{id}/deactivate:
+    post:
+      operationId: deactivateUser
+      summary: Deactivate a user and end their sessions (staff)
+      description: '409 `last_admin`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /users/{id}/reactivate:
+    post:
+      operationId: reactivateUser
+      summary: Reactivate a user (staff)
+      description: '409 `phone_in_use`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs:
+    get:
+      operationId: listJobs
+      summary: List jobs, open segments by pickup time and otherwise newest first
+      parameters:
+        - { name: segment, in: query, schema: { $ref: '#/components/schemas/JobSegment' } }
+        - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createJob
+      summary: Create a job with status `assigned` (staff)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/JobInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /job-counts:
+    get:
+      operationId: getJobCounts
+      summary: Count the open jobs
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobCounts' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}:
+    get:
+      operationId: getJob
+      summary: Get a job
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: editJob
+      summary: Edit a job before `en_route_to_load` (staff)
+      description: '409 `job_not_editable`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/JobChanges' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/status:
+    post:
+      operationId: changeJobStatus
+      summary: Advance a job one step (its driver) or cancel it (staff)
+      description: '409 `job_cancelled`; 409 `invalid_transition`; 422 `proof_required`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StatusChange' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/reassign:
+    post:
+      operationId: reassignJob
+      summary: Move a job to another driver (staff)
+      description: '409 `job_not_editable`; 409 `transporter_mismatch`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Reassignment' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /proofs:
+    post:
+      operationId: addProof
+      summary: Upload a proof
+      description: '413 `file_too_large`; 415 `unsupported_file`.'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/ProofUpload' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Proof' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /proofs/{id}/review:
+    post:
+      operationId: reviewProof
+      summary: Accept or reject a proof (admin)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProofReviewInput' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Proof' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /media/{key}:
+    get:
+      operationId: getMedia
+      summary: Download a file, with the visibility of its record
+      parameters:
+        - $ref: '#/components/parameters/ObjectKey'
+      responses:
+        '200':
+          description: OK
+          content:
+            '*/*':
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+
+  /media/{key}/thumbnail:
+    get:
+      operationId: getThumbnail
+      summary: Download an image reduced to 480 px
+      description: '415 `unsupported_file`.'
+      parameters:
+        - $ref: '#/components/parameters/ObjectKey'
+      responses:
+        '200':
+          description: OK
+          content:
+            'image/jpeg':
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  securitySchemes:
+    bearerToken: { type: http, scheme: bearer }
+
+  parameters:
+    Id: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    ObjectKey: { name: key, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 1000 } }
+    Limit: { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 200, default: 50 } }
+    Query:
+      name: query
+      in: query
+      allowEmptyValue: true
+      allowReserved: true
+      schema: { type: string, maxLength: 100 }
+
+  responses:
+    Error:
+      description: An error
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+
+  schemas:
+    # Values
+    Id: { type: string, pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' }
+    NullableId:
+      { type: string, nullable: true, pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' }
+    Instant:
+      type: string
+      format: date-time
+      pattern: '^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$'
+    NullableInstant: { type: string, format: date-time, nullable: true }
+    Date: { type: string, format: date, pattern: '^[12]\d{3}-' }
+    NullableDate: { type: string, format: date, pattern: '^[12]\d{3}-', nullable: true }
+    Name: { type: string, pattern: '\S', maxLength: 120 }
+    PhoneInput: { type: string, maxLength: 40, description: As typed or pasted. Stored as E.164. }
+    Country: { type: string, pattern: '^[A-Z]{2}$' }
+    Latitude: { type: number, minimum: -90, maximum: 90 }
+    Longitude: { type: number, minimum: -180, maximum: 180 }
+    NullableLatitude: { type: number, minimum: -90, maximum: 90, nullable: true }
+    NullableLongitude: { type: number, minimum: -180, maximum: 180, nullable: true }
+    LatitudeText: { type: string, pattern: '^(-?([0-8]?\d(\.\d+)?(e-\d+)?|90(\.0+)?))?$' }
+    LongitudeText: { type: string, pattern: '^(-?((1[0-7]\d|\d?\d)(\.\d+)?(e-\d+)?|180(\.0+)?))?$' }
+    WeightT: { type: number, minimum: 0.001, maximum: 200 }
+    VehicleReg: { type: string, pattern: '\S', maxLength: 20 }
+    TrailerReg: { type: string, maxLength: 20, nullable: true }
+    Note: { type: string, maxLength: 500, nullable: true }
+    NextCursor: { type: string, nullable: true }
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: { type: string }
+        message: { type: string }
+        errors:
+          type: array
+          description: Present for `validation_failed`. `path` names the field, such as `loading.windowEnd`.
+          items:
+            type: object
+            required: [path, message]
+            properties:
+              path: { type: string }
+              message: { type: string }
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string, enum: [ok] }
+
+    # Accounts
+    Role: { type: string, enum: [admin, transporter, driver] }
+    CodeRequest:
+      type: object
+      additionalProperties: false
+      required: [phone]
+      properties:
+        phone: { $ref: '#/components/schemas/PhoneInput' }
+        country: { $ref: '#/components/schemas/Country' }
+    CodeVerification:
+      type: object
+      additionalProperties: false
+      required: [phone, code]
+      properties:
+        phone: { $ref: '#/components/schemas/PhoneInput' }
+        country: { $ref: '#/components/schemas/Country' }
+        code: { type: string, maxLength: 20 }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/Profile' }
+    PushTokenInput:
+      type: object
+      additionalProperties: false
+      required: [pushToken]
+      properties:
+        pushToken: { type: string, maxLength: 500, nullable: true }
+    User:
+      type: object
+      required: [id, orgId, transporterId, role, name, phone, licenceNo, licenceExpiry, active]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        orgId: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/NullableId' }
+        transporterName: { type: string, nullable: true }
+        role: { $ref: '#/components/schemas/Role' }
+        name: { type: string }
+        phone: { type: string }
+        language: { type: string }
+        licenceNo: { type: string, nullable: true }
+        licenceExpiry: { $ref: '#/components/schemas/NullableDate' }
+        active: { type: boolean }
+        deletionRequestedAt: { $ref: '#/components/schemas/NullableInstant' }
+        openJobCount: { type: integer }
+    Profile:
+      allOf:
+        - $ref: '#/components/schemas/User'
+        - type: object
+          required: [pushToken, organisationName, country, timeZone]
+          properties:
+            pushToken: { type: string, nullable: true }
+            organisationName: { type: string }
+            country: { $ref: '#/components/schemas/Country' }
+            timeZone: { type: string }
+    UserPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/User' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    UserChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        licenceNo: { type: string, maxLength: 40, nullable: true }
+        licenceExpiry: { $ref: '#/components/schemas/NullableDate' }
+    Transporter:
+      type: object
+      required: [id, orgId, name, registrationNo]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        orgId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        registrationNo: { type: string }
+    TransporterPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Transporter' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    InvitationInput:
+      type: object
+      additionalProperties: false
+      description: An admin names the company with `transporterId`, or `transporterName` for a new one.
+      required: [phone, name, role]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        phone: { $ref: '#/components/schemas/PhoneInput' }
+        name: { $ref: '#/components/schemas/Name' }
+        role: { $ref: '#/components/schemas/Role' }
+        transporterId: { $ref: '#/components/schemas/NullableId' }
+        transporterName: { $ref: '#/components/schemas/Name' }
+        registrationNo: { type: string, maxLength: 40 }
+    Invitation:
+      type: object
+      required: [id, phone, name, role, transporterId, invitedBy, status, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        orgId: { $ref: '#/components/schemas/Id' }
+        phone: { type: string }
+        name: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        transporterId: { $ref: '#/components/schemas/NullableId' }
+        transporterName: { type: string, nullable: true }
+        invitedBy: { $ref: '#/components/schemas/Id' }
+        status: { type: string, enum: [pending, accepted, revoked] }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    InvitationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Invitation' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    # Jobs
+    JobStatus:
+      type: string
+      enum:
+        [
+          assigned,
+          accepted,
+          en_route_to_load,
+          at_loading,
+          loaded,
+          en_route_to_offload,
+          at_offloading,
+          delivered,
+          cancelled,
+        ]
+    JobSegment: { type: string, enum: [assigned, in_progress, completed] }
+    Site:
+      type: object
+      additionalProperties: false
+      required: [name, address, lat, lng, windowStart, windowEnd]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        address: { type: string, pattern: '\S', maxLength: 300 }
+        town: { type: string, maxLength: 120, description: The nearest town when omitted. }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        windowStart: { $ref: '#/components/schemas/Instant' }
+        windowEnd: { $ref: '#/components/schemas/Instant' }
+        contactRole: { type: string, maxLength: 120 }
+        contactPhone: { type: string, maxLength: 40, nullable: true }
+        instructions: { type: string, maxLength: 1000 }
+    JobInput:
+      type: object
+      additionalProperties: false
+      required: [driverId, cargo, plannedWeightT, vehicleReg, loading, offloading]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        driverId: { $ref: '#/components/schemas/Id' }
+        cargo: { $ref: '#/components/schemas/Name' }
+        plannedWeightT: { $ref: '#/components/schemas/WeightT' }
+        vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
+        trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+        loading: { $ref: '#/components/schemas/Site' }
+        offloading: { $ref: '#/components/schemas/Site' }
+    JobChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        driverId: { $ref: '#/components/schemas/Id' }
+        cargo: { $ref: '#/components/schemas/Name' }
+        plannedWeightT: { $ref: '#/components/schemas/WeightT' }
+        vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
+        trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+        loading: { $ref: '#/components/schemas/Site' }
+        offloading: { $ref: '#/components/schemas/Site' }
+    Reassignment:
+      type: object
+      additionalProperties: false
+      required: [driverId]
+      properties:
+        driverId: { $ref: '#/components/schemas/Id' }
+        vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
+        trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+    Job:
+      type: object
+      required:
+        [
+          id,
+          ref,
+          orgId,
+          transporterId,
+          driverId,
+          cargo,
+          plannedWeightT,
+          vehicleReg,
+          loading,
+          offloading,
+          status,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        ref: { type: string }
+        orgId: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/Id' }
+        transporterName: { type: string }
+        transporterPhone: { type: string, nullable: true }
+        driverId: { $ref: '#/components/schemas/Id' }
+        driverName: { type: string }
+        driverPhone: { type: string, nullable: true }
+        cargo: { type: string }
+        plannedWeightT: { type: number }
+        loadedWeightT: { type: number, nullable: true }
+        deliveredWeightT: { type: number, nullable: true }
+        hasWeightWarning:
+          type: boolean
+          description: Staff only. The loaded weight differs from the planned weight by more than 10%.
+        hasRejectedProof: { type: boolean, description: A rejected proof has no later proof of its type. }
+        vehicleReg: { type: string }
+        trailerReg: { type: string, nullable: true }
+        loading: { $ref: '#/components/schemas/Site' }
+        offloading: { $ref: '#/components/schemas/Site' }
+        pickupAt: { $ref: '#/components/schemas/Instant' }
+        status: { $ref: '#/components/schemas/JobStatus' }
+        statusChangedAt: { $ref: '#/components/schemas/Instant' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+    JobDetail:
+      allOf:
+        - $ref: '#/components/schemas/Job'
+        - type: object
+          required: [events, proofs]
+          properties:
+            events: { type: array, items: { $ref: '#/components/schemas/StatusEvent' } }
+            proofs: { type: array, items: { $ref: '#/components/schemas/Proof' } }
+    JobPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Job' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    JobCounts:
+      type: object
+      required: [assignedCount, inProgressCount]
+      properties:
+        assignedCount: { type: integer }
+        inProgressCount: { type: integer }
+    StatusChange:
+      type: object
+      additionalProperties: false
+      required: [to]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        to: { $ref: '#/components/schemas/JobStatus' }
+        at: { $ref: '#/components/schemas/Instant' }
+        lat: { $ref: '#/components/schemas/NullableLatitude' }
+        lng: { $ref: '#/components/schemas/NullableLongitude' }
+        note: { $ref: '#/components/schemas/Note' }
+    StatusEvent:
+      type: object
+      description: An event with `newDriverId` is a reassignment, and its `from` equals its `to`.
+      required: [id, jobId, from, to, byUserId, at, lat, lng, note]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        jobId: { $ref: '#/components/schemas/Id' }
+        from: { $ref: '#/components/schemas/JobStatus' }
+        to: { $ref: '#/components/schemas/JobStatus' }
+        byUserId: { $ref: '#/components/schemas/Id' }
+        byUserName: { type: string }
+        newDriverId: { $ref: '#/components/schemas/NullableId' }
+        newDriverName: { type: string, nullable: true }
+        at: { $ref: '#/components/schemas/Instant' }
+        receivedAt: { $ref: '#/components/schemas/Instant' }
+        lat: { $ref: '#/components/schemas/NullableLatitude' }
+        lng: { $ref: '#/components/schemas/NullableLongitude' }
+        note: { $ref: '#/components/schemas/Note' }
+
+    # Proofs
+    ProofType:
+      { type: string, enum: [weighbridge_bill, offloading_receipt, delivery_note, seal_photo, other] }
+    ProofReview: { type: string, enum: [pending, accepted, rejected] }
+    File:
+      type: string
+      format: binary
+      description: JPEG, PNG, WebP or PDF, identified by content.
+      x-max-size-bytes: 15728640
+    ProofUpload:
+      type: object
+      additionalProperties: false
+      required: [jobId, type, file]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        jobId: { $ref: '#/components/schemas/Id' }
+        type: { $ref: '#/components/schemas/ProofType' }
+        weightT:
+          type: string
+          pattern: '^\s*(\d{1,6}([.,]\d{1,3})?\s*)?$'
+          description: Tonnes. Required for a weighbridge bill.
+        note: { $ref: '#/components/schemas/Note' }
+        at: { $ref: '#/components/schemas/Instant' }
+        lat: { $ref: '#/components/schemas/LatitudeText' }
+        lng: { $ref: '#/components/schemas/LongitudeText' }
+        file: { $ref: '#/components/schemas/File' }
+    ProofReviewInput:
+      type: object
+      additionalProperties: false
+      required: [review]
+      properties:
+        review: { $ref: '#/components/schemas/ProofReview' }
+        rejectReason: { $ref: '#/components/schemas/Note' }
+    Proof:
+      type: object
+      required: [id, jobId, type, objectKey, mime, sizeBytes, weightT, note, uploadedBy, uploadState, review]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        sequenceNumber: { type: integer, description: The order of arrival at the server. }
+        jobId: { $ref: '#/components/schemas/Id' }
+        type: { $ref: '#/components/schemas/ProofType' }
+        objectKey: { $ref: '#/components/schemas/Id' }
+        mime: { type: string }
+        sizeBytes: { type: integer }
+        weightT: { type: number, nullable: true }
+        note: { $ref: '#/components/schemas/Note' }
+        lat: { $ref: '#/components/schemas/NullableLatitude' }
+        lng: { $ref: '#/components/schemas/NullableLongitude' }
+        uploadedBy: { $ref: '#/components/schemas/Id' }
+        uploadedByName: { type: string }
+        uploadState: { type: string, enum: [queued, uploading, done, failed] }
+        review: { $ref: '#/components/schemas/ProofReview' }
+        rejectReason: { $ref: '#/components/schemas/Note' }
+        reviewedBy: { $ref: '#/components/schemas/NullableId' }
+        reviewedAt: { $ref: '#/components/schemas/NullableInstant' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        receivedAt: { $ref: '#/components/schemas/Instant' }

@@ -1,0 +1,36 @@
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { authenticateRequests } from './middleware/authentication.js';
+import { validateContract } from './middleware/contractValidation.js';
+import { rejectUnknownRoute, sendErrorResponse } from './middleware/errorResponses.js';
+import { logRequests } from './middleware/requestLogging.js';
+import { removeTemporaryUploads } from './middleware/temporaryUploads.js';
+import { createRouters } from './routes/index.js';
+
+const MAX_JSON_BODY_SIZE = '256kb';
+
+export function createApp(dependencies) {
+  const { config, logger } = dependencies;
+  const app = express();
+
+  app.set('trust proxy', config.trustedProxyCount);
+  app.set('etag', false);
+  app.use(logRequests(logger));
+  app.use(helmet());
+  // The app reads `Date` to measure its clock offset.
+  app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Date', 'Retry-After'] }));
+  app.use(compression());
+
+  // Authentication precedes body parsing, so an anonymous request cannot write an upload to disk.
+  app.use(authenticateRequests(dependencies));
+  app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
+  app.use(removeTemporaryUploads(dependencies));
+  app.use(validateContract(dependencies));
+
+  app.use(createRouters(dependencies));
+  app.use(rejectUnknownRoute);
+  app.use(sendErrorResponse);
+  return app;
+}

@@ -1,0 +1,91 @@
+import path from 'node:path';
+import { Logger, runMigrations } from 'graphile-worker';
+import knex from 'knex';
+import pg from 'pg';
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 5000;
+
+// By default pg returns `date` as a local-time Date, and `numeric` and `bigint` as strings.
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+function toSnakeCase(identifier) {
+  return identifier.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+function toCamelCase(identifier) {
+  return identifier.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
+}
+
+function convertRowKeys(row) {
+  if (row === null || typeof row !== 'object') return row;
+  return Object.fromEntries(Object.entries(row).map(([column, value]) => [toCamelCase(column), value]));
+}
+
+function convertResultKeys(result) {
+  if (result instanceof pg.Result)
+    return { rowCount: result.rowCount, rows: result.rows.map(convertRowKeys) };
+  return Array.isArray(result) ? result.map(convertRowKeys) : convertRowKeys(result);
+}
+
+/** Identifiers are camelCase in the query builder and in result rows, and snake_case in raw SQL. */
+export function getKnexConfig(databaseUrl) {
+  return {
+    client: 'pg',
+    connection: { connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS },
+    pool: { min: 0, max: POOL_SIZE },
+    acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
+    migrations: { directory: path.join(import.meta.dirname, '../migrations') },
+    // Keeps bound values out of error messages, and so out of the log.
+    compileSqlOnError: false,
+    wrapIdentifier: (identifier, quoteIdentifier) => quoteIdentifier(toSnakeCase(identifier)),
+    postProcessResponse: convertResultKeys,
+  };
+}
+
+export class DatabaseConnectionError extends Error {
+  constructor(databaseUrl, cause) {
+    const { host, pathname } = new URL(databaseUrl);
+    super(
+      `Cannot connect to PostgreSQL at ${host}${pathname} (DATABASE_URL): ${cause.message || cause.code}`,
+    );
+  }
+}
+
+export async function connectToDatabase(databaseUrl, logger) {
+  const db = knex({ ...getKnexConfig(databaseUrl), log: { warn: (message) => logger?.debug(message) } });
+  try {
+    await db.raw('select 1');
+  } catch (error) {
+    await db.destroy();
+    throw new DatabaseConnectionError(databaseUrl, error);
+  }
+  return db;
+}
+
+/** Runs `callback` with a connection pool that is closed afterwards. */
+export async function useDatabase(databaseUrl, callback) {
+  const db = await connectToDatabase(databaseUrl);
+  try {
+    return await callback(db);
+  } finally {
+    await db.destroy();
+  }
+}
+
+/** A pg pool for libraries that cannot use knex. */
+export function createPool(databaseUrl, maxSize, logger) {
+  const pool = new pg.Pool({ connectionString: databaseUrl, max: maxSize });
+  const logError = (error) => logger.warn({ err: error }, 'Database connection lost');
+  // Without an `error` listener on the pool and on each client, a dropped connection ends the process.
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+  return pool;
+}
+
+export async function migrateSchema(databaseUrl) {
+  await useDatabase(databaseUrl, (db) => db.migrate.latest());
+  await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
+}

@@ -1,0 +1,65 @@
+/** An error that the client can act on. `code` is public interface; `message` is for developers. */
+export class ApiError extends Error {
+  constructor(status, code, message, cause) {
+    super(message, { cause });
+    this.name = this.constructor.name;
+    this.status = status;
+    this.code = code;
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message };
+  }
+}
+
+export class ValidationError extends ApiError {
+  /** @param {...{ path: string, message: string }} errors `path` is a field, such as `loading.windowEnd`. */
+  constructor(...errors) {
+    super(400, 'validation_failed', errors.map(({ path, message }) => `${path}: ${message}`).join('; '));
+    this.errors = errors;
+  }
+
+  toJSON() {
+    return { ...super.toJSON(), errors: this.errors };
+  }
+}
+
+export class UnauthorizedError extends ApiError {
+  constructor() {
+    super(401, 'unauthorized', 'The session token is missing, invalid or expired');
+  }
+}
+
+export class ForbiddenError extends ApiError {
+  constructor(message) {
+    super(403, 'forbidden', message);
+  }
+}
+
+/** Also thrown for a record that exists but that the user may not see. */
+export class NotFoundError extends ApiError {
+  constructor(entityName, id) {
+    super(404, 'not_found', `${entityName} "${id}" was not found`);
+  }
+}
+
+export class ConflictError extends ApiError {
+  constructor(code, message) {
+    super(409, code, message);
+  }
+}
+
+export class RateLimitError extends ApiError {
+  constructor(message, retryAfterSeconds) {
+    super(429, 'rate_limited', message);
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+export class UnavailableError extends ApiError {
+  retryAfterSeconds = 5;
+
+  constructor(code, message, cause) {
+    super(503, code, message, cause);
+  }
+}

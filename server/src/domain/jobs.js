@@ -1,0 +1,64 @@
+import { ConflictError, ValidationError } from './errors.js';
+import { isBeforeDeparture, isFinalStatus } from './jobStatus.js';
+import { normalizeLine, normalizeOptionalText } from './text.js';
+
+export function formatJobRef(jobNumber) {
+  return `J-${String(jobNumber).padStart(6, '0')}`;
+}
+
+/** Returns null for a blank registration. */
+export function normalizeRegistration(registration) {
+  return normalizeLine(registration ?? '').toUpperCase() || null;
+}
+
+/** @param {'loading' | 'offloading'} siteField */
+export function normalizeSite(site, siteField) {
+  const windowStart = new Date(site.windowStart);
+  const windowEnd = new Date(site.windowEnd);
+  if (windowEnd < windowStart) {
+    throw new ValidationError({
+      path: `${siteField}.windowEnd`,
+      message: `must not be before windowStart (${site.windowStart})`,
+    });
+  }
+
+  return {
+    name: normalizeLine(site.name),
+    address: normalizeLine(site.address),
+    town: normalizeOptionalText(site.town),
+    lat: site.lat,
+    lng: site.lng,
+    windowStart: windowStart.toISOString(),
+    windowEnd: windowEnd.toISOString(),
+    contactRole: normalizeLine(site.contactRole ?? ''),
+    contactPhone: normalizeOptionalText(site.contactPhone),
+    instructions: site.instructions?.trim() ?? '',
+  };
+}
+
+export function assertWindowsInOrder({ loading, offloading }) {
+  if (new Date(offloading.windowEnd) < new Date(loading.windowStart)) {
+    throw new ValidationError({
+      path: 'offloading.windowEnd',
+      message: `must not be before loading.windowStart (${loading.windowStart})`,
+    });
+  }
+}
+
+export function assertJobEditable(job) {
+  if (!isBeforeDeparture(job.status)) {
+    throw new ConflictError('job_not_editable', `Cannot edit a job with status "${job.status}"`);
+  }
+}
+
+export function assertReassignmentAllowed(job, driver) {
+  if (isFinalStatus(job.status)) {
+    throw new ConflictError('job_not_editable', `Cannot reassign a job with status "${job.status}"`);
+  }
+  if (!isBeforeDeparture(job.status) && driver.transporterId !== job.transporterId) {
+    throw new ConflictError(
+      'transporter_mismatch',
+      `driverId must belong to the job's transporter once the status is "${job.status}"`,
+    );
+  }
+}

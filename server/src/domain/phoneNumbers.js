@@ -1,0 +1,25 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { ValidationError } from './errors.js';
+
+/**
+ * Converts a number as people type or paste it to E.164.
+ * @param {string} [country] ISO 3166 code for a national number. Without it, `text` needs a country code.
+ */
+export function normalizePhone(text, country, fieldPath = 'phone') {
+  // Contacts apps wrap a copied number in invisible direction marks.
+  const visibleText = text.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  const phoneNumber = parsePhoneNumberFromString(visibleText.replace(/^\s*00/, '+'), country);
+  if (!phoneNumber?.isPossible()) {
+    const expectedForm = country
+      ? `of country ${country}, or one with its country code`
+      : 'with its country code';
+    throw new ValidationError({ path: fieldPath, message: `must be a phone number ${expectedForm}` });
+  }
+  return phoneNumber.number;
+}
+
+/** The digits to search stored numbers for, or null when `query` is not part of a phone number. */
+export function getPhoneSearchDigits(query) {
+  if (/\p{L}/u.test(query)) return null;
+  return query.replace(/\D/g, '').replace(/^0+/, '') || null;
+}

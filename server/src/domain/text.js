@@ -1,0 +1,22 @@
+import { ValidationError } from './errors.js';
+
+/** Trims a single-line value and collapses its runs of white space. */
+export function normalizeLine(text) {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+/** Trims an optional value. Blank and absent both become null. */
+export function normalizeOptionalText(text) {
+  return text?.trim() || null;
+}
+
+/** Rejects the strings in `value` that PostgreSQL cannot store, naming the field. */
+export function assertStorableText(value, path = '') {
+  if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
+    throw new ValidationError({ path, message: 'must not contain NUL characters or unpaired surrogates' });
+  }
+  if (value === null || typeof value !== 'object') return;
+  for (const [key, childValue] of Object.entries(value)) {
+    assertStorableText(childValue, path ? `${path}.${key}` : key);
+  }
+}

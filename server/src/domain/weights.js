@@ -1,0 +1,12 @@
+const MAX_VARIANCE_PERCENT = 10;
+
+// Whole kilograms keep the comparison exact: in floating point, 37.4 - 34 is not 10% of 34.
+function toKilograms(weightT) {
+  return Math.round(weightT * 1000);
+}
+
+export function hasWeightVariance({ plannedWeightT, loadedWeightT }) {
+  if (loadedWeightT === null) return false;
+  const differenceKg = Math.abs(toKilograms(loadedWeightT) - toKilograms(plannedWeightT));
+  return differenceKg * 100 > toKilograms(plannedWeightT) * MAX_VARIANCE_PERCENT;
+}

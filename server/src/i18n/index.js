@@ -1,0 +1,14 @@
+import i18next from 'i18next';
+import en from './en.json' with { type: 'json' };
+
+const translator = i18next.createInstance();
+await translator.init({
+  resources: { en: { translation: en } },
+  fallbackLng: 'en',
+  // The output is plain text, never HTML.
+  interpolation: { escapeValue: false },
+});
+
+export function translateText(language, key, parameters) {
+  return translator.t(key, { lng: language, replace: parameters });
+}

@@ -1,0 +1,29 @@
+import { getJobRoom, getSessionRoom, getUserRoom, listViewerRooms } from './rooms.js';
+
+/** Services call these after their transaction has committed. Events reach the sockets of every process. */
+export function createEventPublisher(io) {
+  return {
+    publishJobUpdated(job) {
+      io.to(listViewerRooms(job)).emit('job:updated', { jobId: job.id });
+    },
+
+    publishNotification(notification) {
+      io.to(getUserRoom(notification.userId)).emit('notification:new', notification);
+    },
+
+    /** Removes from the job's room, and notifies, those who saw `previousJob` but may not see `job`. */
+    revokeJobAccess(previousJob, job) {
+      const formerViewers = io.to(listViewerRooms(previousJob)).except(listViewerRooms(job));
+      formerViewers.socketsLeave(getJobRoom(job.id));
+      formerViewers.emit('job:updated', { jobId: job.id });
+    },
+
+    disconnectSession(sessionId) {
+      io.in(getSessionRoom(sessionId)).disconnectSockets(true);
+    },
+
+    disconnectUser(userId) {
+      io.in(getUserRoom(userId)).disconnectSockets(true);
+    },
+  };
+}

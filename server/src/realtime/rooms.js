@@ -1,0 +1,28 @@
+import { getVisibilityScope, listJobScopes } from '../domain/visibility.js';
+
+export function getScopeRoom({ field, id }) {
+  return `${field}:${id}`;
+}
+
+export function getUserRoom(userId) {
+  return `user:${userId}`;
+}
+
+export function getSessionRoom(sessionId) {
+  return `session:${sessionId}`;
+}
+
+/** The room that a client joins explicitly to follow a job's chat. */
+export function getJobRoom(jobId) {
+  return `job:${jobId}`;
+}
+
+/** The rooms that a socket joins when it connects. */
+export function listInitialRooms(user) {
+  return [getUserRoom(user.id), getSessionRoom(user.sessionId), getScopeRoom(getVisibilityScope(user))];
+}
+
+/** The rooms of everyone who may see `job`. */
+export function listViewerRooms(job) {
+  return listJobScopes(job).map(getScopeRoom);
+}

@@ -1,0 +1,3 @@
+export async function pingDatabase(db) {
+  await db.raw('select 1');
+}

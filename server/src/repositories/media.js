@@ -1,0 +1,16 @@
+import { NotFoundError } from '../domain/errors.js';
+import { queryVisibleJobs } from './jobs.js';
+
+export async function insertMedia(db, media) {
+  await db('media').insert(media);
+}
+
+/** A file has the visibility of the record that it was uploaded for. */
+export async function getVisibleMedia(db, user, objectKey) {
+  const media = await db('media')
+    .where({ objectKey })
+    .whereExists(queryVisibleJobs(db, user).where('jobs.id', db.ref('media.jobId')))
+    .first();
+  if (!media) throw new NotFoundError('Media', objectKey);
+  return media;
+}

@@ -1,0 +1,36 @@
+import { ValidationError } from '../domain/errors.js';
+
+const DEFAULT_PAGE_SIZE = 50;
+const CURSOR_PATTERN = /^(?<id>[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}) (?<sortValue>[^\0]*)$/;
+const EPOCH_MS_PATTERN = /^-?\d{1,14}$/;
+
+function encodeCursor(row, sortField) {
+  const sortValue = row[sortField] instanceof Date ? row[sortField].getTime() : row[sortField];
+  return Buffer.from(`${row.id} ${sortValue}`).toString('base64url');
+}
+
+function decodeCursor(cursor, sortType) {
+  const { id, sortValue } = Buffer.from(cursor, 'base64url').toString().match(CURSOR_PATTERN)?.groups ?? {};
+  if (id && sortType === 'text') return [sortValue, id];
+  if (id && EPOCH_MS_PATTERN.test(sortValue)) return [new Date(Number(sortValue)), id];
+  throw new ValidationError({ path: 'cursor', message: 'must be a nextCursor of the same list' });
+}
+
+/**
+ * Runs `query` for one keyset page, ordered by `sort.field` and then by ID.
+ * @param {{ table: string, field: string, direction: 'asc' | 'desc', type?: 'instant' | 'text' }} sort
+ * @returns {Promise<{ items: object[], nextCursor: string | null }>}
+ */
+export async function selectPage(query, sort, { cursor, limit = DEFAULT_PAGE_SIZE }) {
+  const columns = [`${sort.table}.${sort.field}`, `${sort.table}.id`];
+  if (cursor) {
+    const operator = sort.direction === 'asc' ? '>' : '<';
+    query.whereRaw(`(??, ??) ${operator} (?, ?)`, [...columns, ...decodeCursor(cursor, sort.type)]);
+  }
+
+  const rows = await query
+    .orderBy(columns.map((column) => ({ column, order: sort.direction })))
+    .limit(limit + 1);
+  const items = rows.slice(0, limit);
+  return { items, nextCursor: rows.length > limit ? encodeCursor(items.at(-1), sort.field) : null };
+}

@@ -1,0 +1,38 @@
+import { NotFoundError } from '../domain/errors.js';
+import { getVisibilityFilter } from '../domain/visibility.js';
+
+/** Selects rows in the shape of the contract's `Proof`. */
+function selectProofs(db) {
+  return db('proofs')
+    .join('media', 'media.objectKey', 'proofs.objectKey')
+    .join('users as uploaders', 'uploaders.id', 'proofs.uploadedBy')
+    .select('proofs.*', 'media.mime', 'media.sizeBytes')
+    .select({ uploadedByName: 'uploaders.name', uploadState: db.raw("'done'") });
+}
+
+/** Oldest first. */
+export function listProofs(db, jobId) {
+  return selectProofs(db).where('proofs.jobId', jobId).orderBy(['proofs.createdAt', 'proofs.sequenceNumber']);
+}
+
+export async function getVisibleProof(db, user, proofId) {
+  const proof = await selectProofs(db)
+    .join('jobs', 'jobs.id', 'proofs.jobId')
+    .where(getVisibilityFilter(user, 'jobs'))
+    .where('proofs.id', proofId)
+    .first();
+  if (!proof) throw new NotFoundError('Proof', proofId);
+  return proof;
+}
+
+export async function hasProof(db, jobId, proofId) {
+  return Boolean(await db('proofs').where({ id: proofId, jobId }).first('id'));
+}
+
+export async function insertProof(db, proof) {
+  await db('proofs').insert(proof);
+}
+
+export async function updateProof(db, proofId, changes) {
+  await db('proofs').where({ id: proofId }).update(changes);
+}

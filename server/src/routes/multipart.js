@@ -1,0 +1,13 @@
+import { ValidationError } from '../domain/errors.js';
+
+/** The temporary path of the request's `file` part. */
+export function getUploadPath(request) {
+  const file = request.files?.find(({ fieldname }) => fieldname === 'file');
+  if (!file) throw new ValidationError({ path: 'file', message: 'must be a file part with a filename' });
+  return file.path;
+}
+
+/** Multipart fields are strings; the contract's patterns guarantee a decimal point or comma at most. */
+export function parseOptionalDecimal(text) {
+  return text?.trim() ? Number(text.replace(',', '.')) : null;
+}

@@ -1,0 +1,24 @@
+import { Router } from 'express';
+import { reviewProof } from '../services/proofReview.js';
+import { addProof } from '../services/proofs.js';
+import { getUploadPath, parseOptionalDecimal } from './multipart.js';
+
+export function createProofsRouter(dependencies) {
+  const router = Router();
+
+  router.post('/proofs', async (request, response) => {
+    const input = {
+      ...request.body,
+      weightT: parseOptionalDecimal(request.body.weightT),
+      lat: parseOptionalDecimal(request.body.lat),
+      lng: parseOptionalDecimal(request.body.lng),
+    };
+    response.status(201).json(await addProof(dependencies, request.user, input, getUploadPath(request)));
+  });
+
+  router.post('/proofs/:id/review', async (request, response) => {
+    response.json(await reviewProof(dependencies, request.user, request.params.id, request.body));
+  });
+
+  return router;
+}

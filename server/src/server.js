@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { createMediaStorage } from './adapters/mediaStorage.js';
+import { createApp } from './app.js';
+import { connectToDatabase } from './database.js';
+import { createEventPublisher } from './realtime/eventPublisher.js';
+import { registerSocketHandlers } from './realtime/socketHandlers.js';
+import { createSocketServer } from './realtime/socketServer.js';
+
+/**
+ * Composition root, shared by production, development and tests. `adapters` holds `config`, `logger`,
+ * `clock` and `smsGateway`.
+ */
+export async function startServer(adapters) {
+  const { config, logger } = adapters;
+  const db = await connectToDatabase(config.databaseUrl, logger);
+  const socketServer = createSocketServer(adapters);
+  const dependencies = {
+    db,
+    eventPublisher: createEventPublisher(socketServer.io),
+    mediaStorage: await createMediaStorage(config.mediaDirectory),
+    ...adapters,
+  };
+
+  const httpServer = http.createServer(createApp(dependencies));
+  socketServer.io.attach(httpServer);
+  registerSocketHandlers(socketServer.io, dependencies);
+  httpServer.listen(config.port, config.host);
+  await once(httpServer, 'listening');
+
+  async function stopServer() {
+    await socketServer.close();
+    await db.destroy();
+  }
+
+  return { dependencies, url: `http://${config.host}:${httpServer.address().port}`, stop: stopServer };
+}

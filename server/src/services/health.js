@@ -1,0 +1,9 @@
+import { UnavailableError } from '../domain/errors.js';
+import { pingDatabase } from '../repositories/health.js';
+
+export async function checkHealth({ db }) {
+  await pingDatabase(db).catch((error) => {
+    throw new UnavailableError('database_unavailable', 'The database is unavailable', error);
+  });
+  return { status: 'ok' };
+}

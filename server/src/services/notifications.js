@@ -1,0 +1,43 @@
+import { translateText } from '../i18n/index.js';
+import { insertNotifications } from '../repositories/notifications.js';
+import { runAfterCommit } from '../repositories/transactions.js';
+
+/** A row stores a template and its parameters, so that the text follows the user's current language. */
+export function renderNotification(row, language) {
+  const { id, userId, kind, jobId, template, parameters, read, createdAt } = row;
+  const title = translateText(language, `notifications.${template}.title`, parameters);
+  const body = translateText(language, `notifications.${template}.body`, parameters);
+  return { id, userId, kind, jobId, title, body, read, createdAt };
+}
+
+/**
+ * Writes a notification for each user in the transaction that causes it, and publishes them after the commit.
+ * @param {{ kind: string, template: string, parameters: object, jobId?: string, subjectUserId?: string }} content
+ *   `template` is a key under `notifications` in i18n/. `subjectUserId` is the user that `parameters` names.
+ */
+export async function notifyUsers({ clock, eventPublisher }, transaction, userIds, content) {
+  if (userIds.length === 0) return;
+
+  const createdAt = clock.getCurrentTime();
+  const rows = await insertNotifications(
+    transaction,
+    userIds.map((userId) => ({ ...content, userId, createdAt })),
+  );
+  runAfterCommit(transaction, () => {
+    for (const row of rows) eventPublisher.publishNotification(renderNotification(row, row.language));
+  });
+}
+
+/** Notifies the job's driver. The template also receives `ref`, `loadingTown` and `offloadingTown`. */
+export function notifyDriver(dependencies, transaction, job, { parameters, ...content }) {
+  return notifyUsers(dependencies, transaction, [job.driverId], {
+    jobId: job.id,
+    ...content,
+    parameters: {
+      ref: job.ref,
+      loadingTown: job.loading.town,
+      offloadingTown: job.offloading.town,
+      ...parameters,
+    },
+  });
+}

@@ -1,0 +1,56 @@
+import { generateSessionToken, hashSessionToken } from '../domain/credentials.js';
+import { UnauthorizedError } from '../domain/errors.js';
+import { deleteExpiredRateLimits } from '../repositories/rateLimits.js';
+import {
+  deleteExpiredSessions,
+  deleteSession,
+  findSessionUser,
+  insertSession,
+  updateSessionLastUse,
+} from '../repositories/sessions.js';
+import { deleteExpiredCodes } from '../repositories/signInCodes.js';
+import { updateUser } from '../repositories/users.js';
+
+const SESSION_IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60 * 1000;
+// Recording every use would add a write to every request.
+const LAST_USE_RESOLUTION_MS = 60 * 60 * 1000;
+
+function getExpiryThreshold(currentTime) {
+  return new Date(currentTime - SESSION_IDLE_TIMEOUT_MS);
+}
+
+/** Returns the session token. Only its hash is stored. */
+export async function createSession(db, userId, currentTime) {
+  const token = generateSessionToken();
+  await insertSession(db, { userId, tokenHash: hashSessionToken(token), lastUsedAt: currentTime });
+  return token;
+}
+
+/** Returns the `user` that services take: identity, role, language, `sessionId`, `country` and `timeZone`. */
+export async function authenticateToken({ db, clock }, token) {
+  if (typeof token !== 'string') throw new UnauthorizedError();
+
+  const currentTime = clock.getCurrentTime();
+  const user = await findSessionUser(db, hashSessionToken(token), getExpiryThreshold(currentTime));
+  if (!user) throw new UnauthorizedError();
+
+  if (currentTime - user.sessionLastUsedAt > LAST_USE_RESOLUTION_MS) {
+    await updateSessionLastUse(db, user.sessionId, currentTime);
+  }
+  return user;
+}
+
+export async function endSession({ db, eventPublisher }, user) {
+  await db.transaction(async (transaction) => {
+    await deleteSession(transaction, user.sessionId);
+    await updateUser(transaction, user.id, { pushToken: null });
+  });
+  eventPublisher.disconnectSession(user.sessionId);
+}
+
+export async function purgeExpiredCredentials({ db, clock }) {
+  const currentTime = clock.getCurrentTime();
+  await deleteExpiredCodes(db, currentTime);
+  await deleteExpiredSessions(db, getExpiryThreshold(currentTime));
+  await deleteExpiredRateLimits(db, currentTime);
+}

@@ -1,0 +1,9 @@
+import { purgeExpiredCredentials } from '../services/sessions.js';
+
+/**
+ * `runTask(dependencies, payload)` is a service function, and must be safe to run twice. A task with a
+ * `schedule` (cron, in UTC) runs by itself; the others are added with `enqueueTask`.
+ */
+export const TASKS = [
+  { name: 'purgeExpiredCredentials', runTask: purgeExpiredCredentials, schedule: '17 * * * *' },
+];

@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/**/*.test.js'],
+    globalSetup: 'test/support/globalSetup.js',
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    // Each worker opens its own connection pools; PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
+  },
+});
