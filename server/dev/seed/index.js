@@ -1,0 +1,19 @@
+import { findActiveUserByPhone } from '../../src/repositories/users.js';
+import { createAdjustableClock } from '../adjustableClock.js';
+import { createSmsInbox } from '../smsInbox.js';
+import { seedJobs } from './jobs.js';
+import { ADMIN, seedPeople } from './people.js';
+
+/** Fills a development database through the real services, unless it already has the sample organisation. */
+export async function seedDatabase(serverDependencies) {
+  if (await findActiveUserByPhone(serverDependencies.db, ADMIN.phone)) return;
+
+  // The seed moves its own clock, so that past jobs carry past times.
+  const dependencies = {
+    ...serverDependencies,
+    clock: createAdjustableClock(),
+    smsGateway: createSmsInbox(),
+  };
+  const people = await seedPeople(dependencies);
+  await seedJobs(dependencies, people);
+}
