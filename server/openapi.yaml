@@ -242,6 +242,7 @@ paths:
       summary: List jobs, open segments by pickup time and otherwise newest first
       parameters:
         - { name: segment, in: query, schema: { $ref: '#/components/schemas/JobSegment' } }
+        - { name: filter, in: query, schema: { $ref: '#/components/schemas/JobFilter' } }
         - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
@@ -271,7 +272,9 @@ paths:
   /job-counts:
     get:
       operationId: getJobCounts
-      summary: Count the open jobs
+      summary: Count the open jobs, and for staff the jobs of each filter
+      parameters:
+        - { name: segment, in: query, schema: { $ref: '#/components/schemas/JobSegment' } }
       responses:
         '200':
           description: OK
@@ -621,6 +624,10 @@ components:
           cancelled,
         ]
     JobSegment: { type: string, enum: [assigned, in_progress, completed] }
+    JobFilter:
+      type: string
+      description: Staff only.
+      enum: [rejected_proof, weight_warning]
     Site:
       type: object
       additionalProperties: false
@@ -731,6 +738,10 @@ components:
       properties:
         assignedCount: { type: integer }
         inProgressCount: { type: integer }
+        filterCounts:
+          type: object
+          description: Staff only. The number of jobs for each JobFilter, within `segment` if given, at most 1000.
+          additionalProperties: { type: integer }
     StatusChange:
       type: object
       additionalProperties: false

@@ -4,12 +4,27 @@ import { selectPage } from './pagination.js';
 const PICKUP_SORT = { table: 'jobs', field: 'pickupAt', direction: 'asc' };
 const NEWEST_FIRST_SORT = { table: 'jobs', field: 'statusChangedAt', direction: 'desc' };
 const OPEN_SEGMENTS = ['assigned', 'in_progress'];
+const MAX_FILTER_COUNT = 1000;
 
-export function selectJobPage(db, user, { segment, driverId, ...page }) {
-  const query = selectVisibleJobs(db, user);
+/** The contract's `JobFilter`. Each function receives `(query, currentTime)` and narrows a query on `jobs`. */
+const JOB_FILTERS = {
+  rejected_proof: (query) => query.whereRaw('jobs.has_rejected_proof'),
+  weight_warning: (query) => query.whereRaw('jobs.has_weight_warning'),
+};
+
+function filterJobs(query, { segment, driverId, filter }, currentTime) {
   if (segment) query.where('jobs.segment', segment);
   if (driverId) query.where('jobs.driverId', driverId);
-  return selectPage(query, OPEN_SEGMENTS.includes(segment) ? PICKUP_SORT : NEWEST_FIRST_SORT, page);
+  if (filter) query.modify(JOB_FILTERS[filter], currentTime);
+}
+
+export function selectJobPage(db, user, criteria, currentTime) {
+  const query = selectVisibleJobs(db, user).modify(filterJobs, criteria, currentTime);
+  return selectPage(
+    query,
+    OPEN_SEGMENTS.includes(criteria.segment) ? PICKUP_SORT : NEWEST_FIRST_SORT,
+    criteria,
+  );
 }
 
 /** Completed jobs are not counted: their number is unbounded. */
@@ -20,4 +35,20 @@ export function countOpenJobs(db, user) {
       assignedCount: db.raw("count(*) filter (where segment = 'assigned')"),
       inProgressCount: db.raw("count(*) filter (where segment = 'in_progress')"),
     });
+}
+
+/** The number of jobs that each filter lists, by filter name, up to MAX_FILTER_COUNT. */
+export async function countJobsByFilter(db, user, segment, currentTime) {
+  const countQueries = Object.keys(JOB_FILTERS).map((filter) => {
+    const matches = queryVisibleJobs(db, user)
+      .modify(filterJobs, { segment, filter }, currentTime)
+      .select('jobs.id')
+      .limit(MAX_FILTER_COUNT);
+    return db
+      .from(matches.as('matches'))
+      .select({ filter: db.raw('?::text', [filter]) })
+      .count();
+  });
+  const rows = await db.unionAll(countQueries);
+  return Object.fromEntries(rows.map(({ filter, count }) => [filter, count]));
 }

@@ -12,7 +12,7 @@ export function createJobsRouter(dependencies) {
   });
 
   router.get('/job-counts', async (request, response) => {
-    response.json(await getJobCounts(dependencies, request.user));
+    response.json(await getJobCounts(dependencies, request.user, request.query));
   });
 
   router.post('/jobs', async (request, response) => {

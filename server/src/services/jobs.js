@@ -1,14 +1,18 @@
-import { countOpenJobs, selectJobPage } from '../repositories/jobLists.js';
+import { assertRole, isStaff, STAFF_ROLES } from '../domain/roles.js';
+import { countJobsByFilter, countOpenJobs, selectJobPage } from '../repositories/jobLists.js';
 import { getVisibleJob } from '../repositories/jobs.js';
 import { listProofs } from '../repositories/proofs.js';
 import { listStatusEvents } from '../repositories/statusEvents.js';
 
-export function listJobs({ db }, user, filters) {
-  return selectJobPage(db, user, filters);
+export function listJobs({ db, clock }, user, criteria) {
+  if (criteria.filter) assertRole(user, STAFF_ROLES);
+  return selectJobPage(db, user, criteria, clock.getCurrentTime());
 }
 
-export function getJobCounts({ db }, user) {
-  return countOpenJobs(db, user);
+export async function getJobCounts({ db, clock }, user, { segment }) {
+  const counts = await countOpenJobs(db, user);
+  if (!isStaff(user)) return counts;
+  return { ...counts, filterCounts: await countJobsByFilter(db, user, segment, clock.getCurrentTime()) };
 }
 
 /** The contract's `JobDetail`, which is also the response to every write to a job. */
