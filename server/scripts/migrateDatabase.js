@@ -1,6 +1,11 @@
-import { migrateSchema } from '../src/database.js';
+import { migrateSchema, useDatabase } from '../src/database.js';
+import { importGazetteer } from './importGazetteer.js';
 
-/** Brings a database up to date. Production, development and tests all call this. */
-export async function migrateDatabase(databaseUrl) {
+/**
+ * Brings a database up to date. Production, development and tests all call this.
+ * @param {{ countries?: string[] }} [options] `countries` limits the gazetteer to these ISO codes.
+ */
+export async function migrateDatabase(databaseUrl, { countries } = {}) {
   await migrateSchema(databaseUrl);
+  await useDatabase(databaseUrl, (db) => importGazetteer(db, countries));
 }
