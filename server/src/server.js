@@ -4,6 +4,7 @@ import { createMediaStorage } from './adapters/mediaStorage.js';
 import { createApp } from './app.js';
 import { connectToDatabase } from './database.js';
 import { createEventPublisher } from './realtime/eventPublisher.js';
+import { startPositionBroadcaster } from './realtime/positionBroadcaster.js';
 import { registerSocketHandlers } from './realtime/socketHandlers.js';
 import { createSocketServer } from './realtime/socketServer.js';
 
@@ -15,9 +16,10 @@ export async function startServer(adapters) {
   const { config, logger } = adapters;
   const db = await connectToDatabase(config.databaseUrl, logger);
   const socketServer = createSocketServer(adapters);
+  const positionBroadcaster = startPositionBroadcaster(socketServer.io, { db, ...adapters });
   const dependencies = {
     db,
-    eventPublisher: createEventPublisher(socketServer.io),
+    eventPublisher: createEventPublisher(socketServer.io, positionBroadcaster),
     mediaStorage: await createMediaStorage(config.mediaDirectory),
     ...adapters,
   };
@@ -29,6 +31,7 @@ export async function startServer(adapters) {
   await once(httpServer, 'listening');
 
   async function stopServer() {
+    await positionBroadcaster.stop();
     await socketServer.close();
     await db.destroy();
   }

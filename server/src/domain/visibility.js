@@ -18,3 +18,8 @@ export function getVisibilityFilter(user, table) {
   const { field, id } = getVisibilityScope(user);
   return { [`${table}.${field}`]: id };
 }
+
+export function isJobVisible(job, user) {
+  const { field, id } = getVisibilityScope(user);
+  return job[field] === id;
+}

@@ -1,10 +1,14 @@
 import { getJobRoom, getSessionRoom, getUserRoom, listViewerRooms } from './rooms.js';
 
 /** Services call these after their transaction has committed. Events reach the sockets of every process. */
-export function createEventPublisher(io) {
+export function createEventPublisher(io, positionBroadcaster) {
   return {
     publishJobUpdated(job) {
       io.to(listViewerRooms(job)).emit('job:updated', { jobId: job.id });
+    },
+
+    publishPositionUpdated(jobId) {
+      positionBroadcaster.queueJob(jobId);
     },
 
     publishNotification(notification) {

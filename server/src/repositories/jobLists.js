@@ -1,5 +1,12 @@
 import { queryVisibleJobs, selectVisibleJobs } from './jobs.js';
 import { selectPage } from './pagination.js';
+import {
+  buildAlertCounts,
+  buildTrackingFields,
+  filterLateJobs,
+  filterNoSignalJobs,
+  joinTracking,
+} from './trackingFields.js';
 
 const PICKUP_SORT = { table: 'jobs', field: 'pickupAt', direction: 'asc' };
 const NEWEST_FIRST_SORT = { table: 'jobs', field: 'statusChangedAt', direction: 'desc' };
@@ -8,6 +15,8 @@ const MAX_FILTER_COUNT = 1000;
 
 /** The contract's `JobFilter`. Each function receives `(query, currentTime)` and narrows a query on `jobs`. */
 const JOB_FILTERS = {
+  late: filterLateJobs,
+  no_signal: filterNoSignalJobs,
   rejected_proof: (query) => query.whereRaw('jobs.has_rejected_proof'),
   weight_warning: (query) => query.whereRaw('jobs.has_weight_warning'),
 };
@@ -19,7 +28,10 @@ function filterJobs(query, { segment, driverId, filter }, currentTime) {
 }
 
 export function selectJobPage(db, user, criteria, currentTime) {
-  const query = selectVisibleJobs(db, user).modify(filterJobs, criteria, currentTime);
+  const query = selectVisibleJobs(db, user)
+    .modify(joinTracking)
+    .select(buildTrackingFields(db, currentTime))
+    .modify(filterJobs, criteria, currentTime);
   return selectPage(
     query,
     OPEN_SEGMENTS.includes(criteria.segment) ? PICKUP_SORT : NEWEST_FIRST_SORT,
@@ -28,12 +40,14 @@ export function selectJobPage(db, user, criteria, currentTime) {
 }
 
 /** Completed jobs are not counted: their number is unbounded. */
-export function countOpenJobs(db, user) {
+export function countOpenJobs(db, user, currentTime) {
   return queryVisibleJobs(db, user)
+    .modify(joinTracking)
     .whereIn('segment', OPEN_SEGMENTS)
     .first({
       assignedCount: db.raw("count(*) filter (where segment = 'assigned')"),
       inProgressCount: db.raw("count(*) filter (where segment = 'in_progress')"),
+      ...buildAlertCounts(db, currentTime),
     });
 }
 
@@ -41,6 +55,7 @@ export function countOpenJobs(db, user) {
 export async function countJobsByFilter(db, user, segment, currentTime) {
   const countQueries = Object.keys(JOB_FILTERS).map((filter) => {
     const matches = queryVisibleJobs(db, user)
+      .modify(joinTracking)
       .modify(filterJobs, { segment, filter }, currentTime)
       .select('jobs.id')
       .limit(MAX_FILTER_COUNT);

@@ -1,12 +1,20 @@
-const NO_SIGNAL_TIMEOUT_MS = 10 * 60 * 1000;
-
 // Null at the offloading site and afterwards, where no window is left to miss.
 const NEXT_WINDOW_END_SQL = `(case
   when jobs.status < 'at_loading' then jobs.loading ->> 'windowEnd'
   when jobs.status < 'at_offloading' then jobs.offloading ->> 'windowEnd'
 end)::timestamptz`;
 
+// The next window has ended, or the vehicle is moving and its ETA is past that window.
+const IS_LATE_SQL = `(jobs.segment <> 'completed' and ${NEXT_WINDOW_END_SQL} < greatest(
+  :currentTime, case when job_tracking.is_moving then job_tracking.eta_at end
+))`;
+
+// A job that has never reported counts from its acceptance or reassignment.
 const LAST_SIGNAL_SQL = 'coalesce(job_tracking.position_at, job_tracking.started_at)';
+
+const HAS_NO_SIGNAL_SQL = `(
+  jobs.segment = 'in_progress' and ${LAST_SIGNAL_SQL} + interval '10 minutes' <= :currentTime
+)`;
 
 export const LAST_POSITION_SQL = `case when job_tracking.position_at is not null then json_build_object(
   'lat', job_tracking.lat,
@@ -21,27 +29,25 @@ export function joinTracking(query) {
   return query.leftJoin('jobTracking', 'jobTracking.jobId', 'jobs.id');
 }
 
-/** The next window has ended, or the vehicle is moving and its ETA is past that window. */
-export function buildLateCondition(db, currentTime) {
-  return db.raw(
-    `(${NEXT_WINDOW_END_SQL} < greatest(?, case when job_tracking.is_moving then job_tracking.eta_at end)) is true`,
-    [currentTime],
-  );
+export function filterLateJobs(query, currentTime) {
+  return query.whereRaw(IS_LATE_SQL, { currentTime });
 }
 
-/** A job that has never reported counts from its acceptance or reassignment. */
-export function buildNoSignalCondition(db, currentTime) {
-  return db.raw(`(jobs.segment = 'in_progress' and ${LAST_SIGNAL_SQL} <= ?)`, [
-    new Date(currentTime - NO_SIGNAL_TIMEOUT_MS),
-  ]);
+export function filterNoSignalJobs(query, currentTime) {
+  return query.whereRaw(HAS_NO_SIGNAL_SQL, { currentTime });
+}
+
+export function buildAlertCounts(db, currentTime) {
+  return {
+    lateCount: db.raw(`count(*) filter (where ${IS_LATE_SQL})`, { currentTime }),
+    noSignalCount: db.raw(`count(*) filter (where ${HAS_NO_SIGNAL_SQL})`, { currentTime }),
+  };
 }
 
 export function buildAlertFields(db, currentTime) {
   return {
-    isLate: buildLateCondition(db, currentTime),
-    noSignalSince: db.raw(`case when ? then ${LAST_SIGNAL_SQL} end`, [
-      buildNoSignalCondition(db, currentTime),
-    ]),
+    isLate: db.raw(`${IS_LATE_SQL} is true`, { currentTime }),
+    noSignalSince: db.raw(`case when ${HAS_NO_SIGNAL_SQL} then ${LAST_SIGNAL_SQL} end`, { currentTime }),
   };
 }
 

@@ -5,10 +5,13 @@ import { createJobsRouter } from './jobs.js';
 import { createMediaRouter } from './media.js';
 import { createProfileRouter } from './profile.js';
 import { createProofsRouter } from './proofs.js';
+import { createTrackingRouter } from './tracking.js';
 import { createUsersRouter } from './users.js';
 
 export function createRouters(dependencies) {
   return [
+    // First, because position requests outnumber all others and Express tries the routers in order.
+    createTrackingRouter(dependencies),
     createAuthRouter(dependencies),
     createHealthRouter(dependencies),
     createInvitationsRouter(dependencies),

@@ -7,6 +7,7 @@ import { runAfterCommit } from '../repositories/transactions.js';
 import { findVisibleUser } from '../repositories/users.js';
 import { getJobDetail } from './jobs.js';
 import { notifyDriver } from './notifications.js';
+import { restartTracking } from './tracking.js';
 
 export async function getAssignableDriver(db, user, driverId) {
   const driver = await findVisibleUser(db, user, driverId);
@@ -38,6 +39,7 @@ export async function changeDriver(dependencies, transaction, user, currentJob, 
     at: currentTime,
     receivedAt: currentTime,
   });
+  await restartTracking(transaction, job.id, currentTime);
   await notifyDriver(dependencies, transaction, currentJob, { kind: 'job_changed', template: 'unassigned' });
   await notifyDriver(dependencies, transaction, job, { kind: 'assigned', template: 'assigned' });
   runAfterCommit(transaction, () => dependencies.eventPublisher.revokeJobAccess(currentJob, job));

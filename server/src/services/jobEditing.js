@@ -7,6 +7,7 @@ import {
   normalizeRegistration,
 } from '../domain/jobs.js';
 import { assertRole, STAFF_ROLES } from '../domain/roles.js';
+import { hasSameSiteLocations } from '../domain/routes.js';
 import { normalizeLine } from '../domain/text.js';
 import { hasWeightVariance } from '../domain/weights.js';
 import { findVisibleJobRow, insertJob, lockVisibleJob, updateJob } from '../repositories/jobs.js';
@@ -16,6 +17,7 @@ import { changeDriver, getAssignableDriver } from './jobAssignment.js';
 import { getJobDetail } from './jobs.js';
 import { notifyDriver } from './notifications.js';
 import { resolveSite } from './sites.js';
+import { rerouteJob } from './tracking.js';
 
 /** Normalises and validates the fields that staff enter. */
 async function resolveJobFields(db, user, input) {
@@ -82,6 +84,8 @@ export async function editJob(dependencies, user, jobId, changes) {
       hasWeightWarning: hasWeightVariance({ ...currentJob, ...fields }),
       updatedAt: clock.getCurrentTime(),
     });
+    if (!hasSameSiteLocations(currentJob, editedJob))
+      await rerouteJob(transaction, jobId, editedJob.updatedAt);
     if (changes.driverId && changes.driverId !== currentJob.driverId) {
       return changeDriver(dependencies, transaction, user, editedJob, changes.driverId);
     }

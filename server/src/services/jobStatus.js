@@ -9,6 +9,7 @@ import { listProofs } from '../repositories/proofs.js';
 import { hasStatusEvent, insertStatusEvent } from '../repositories/statusEvents.js';
 import { getJobDetail } from './jobs.js';
 import { notifyDriver } from './notifications.js';
+import { refreshTracking } from './tracking.js';
 
 export async function changeJobStatus(dependencies, user, jobId, { id = randomUUID(), to, ...input }) {
   const { db, clock, eventPublisher } = dependencies;
@@ -36,7 +37,13 @@ export async function changeJobStatus(dependencies, user, jobId, { id = randomUU
     if (to === 'cancelled') {
       await notifyDriver(dependencies, transaction, currentJob, { kind: 'cancelled', template: 'cancelled' });
     }
-    return updateJob(transaction, jobId, { status: to, statusChangedAt: at, updatedAt: receivedAt });
+    const changedJob = await updateJob(transaction, jobId, {
+      status: to,
+      statusChangedAt: at,
+      updatedAt: receivedAt,
+    });
+    await refreshTracking(transaction, jobId, receivedAt);
+    return changedJob;
   });
 
   eventPublisher.publishJobUpdated(job);

@@ -3,6 +3,7 @@ import { countJobsByFilter, countOpenJobs, selectJobPage } from '../repositories
 import { getVisibleJob } from '../repositories/jobs.js';
 import { listProofs } from '../repositories/proofs.js';
 import { listStatusEvents } from '../repositories/statusEvents.js';
+import { getTrackingDetail } from './liveMap.js';
 
 export function listJobs({ db, clock }, user, criteria) {
   if (criteria.filter) assertRole(user, STAFF_ROLES);
@@ -10,14 +11,19 @@ export function listJobs({ db, clock }, user, criteria) {
 }
 
 export async function getJobCounts({ db, clock }, user, { segment }) {
-  const counts = await countOpenJobs(db, user);
+  const counts = await countOpenJobs(db, user, clock.getCurrentTime());
   if (!isStaff(user)) return counts;
   return { ...counts, filterCounts: await countJobsByFilter(db, user, segment, clock.getCurrentTime()) };
 }
 
 /** The contract's `JobDetail`, which is also the response to every write to a job. */
-export async function getJobDetail({ db }, user, jobId) {
+export async function getJobDetail(dependencies, user, jobId) {
+  const { db } = dependencies;
   const job = await getVisibleJob(db, user, jobId);
-  const [events, proofs] = await Promise.all([listStatusEvents(db, jobId), listProofs(db, jobId)]);
-  return { ...job, events, proofs };
+  const [tracking, events, proofs] = await Promise.all([
+    getTrackingDetail(dependencies, job),
+    listStatusEvents(db, jobId),
+    listProofs(db, jobId),
+  ]);
+  return { ...job, ...tracking, events, proofs };
 }

@@ -1,0 +1,25 @@
+import polyline from '@mapbox/polyline';
+import { distance } from '@turf/distance';
+
+/** Converts `{ lat, lng }` to GeoJSON's axis order. */
+export function toCoordinates({ lat, lng }) {
+  return [lng, lat];
+}
+
+export function toLocation([lng, lat]) {
+  return { lat, lng };
+}
+
+/** The great-circle distance. */
+export function getDistanceKm(origin, destination) {
+  return distance(toCoordinates(origin), toCoordinates(destination));
+}
+
+/** Encodes at precision 5. */
+export function encodePolyline(locations) {
+  return polyline.encode(locations.map(({ lat, lng }) => [lat, lng]));
+}
+
+export function decodePolyline(encodedPolyline, precision) {
+  return polyline.decode(encodedPolyline, precision).map(([lat, lng]) => ({ lat, lng }));
+}
