@@ -1,10 +1,13 @@
 import { NotFoundError } from '../domain/errors.js';
 import { getVisibilityFilter } from '../domain/visibility.js';
 
-/** Selects rows in the shape of the contract's `Proof`. */
+/**
+ * Selects rows in the shape of the contract's `Proof`. A new proof has no `media` row until the end of its
+ * transaction, and must count in the job's summary before that.
+ */
 function selectProofs(db) {
   return db('proofs')
-    .join('media', 'media.objectKey', 'proofs.objectKey')
+    .leftJoin('media', 'media.objectKey', 'proofs.objectKey')
     .join('users as uploaders', 'uploaders.id', 'proofs.uploadedBy')
     .select('proofs.*', 'media.mime', 'media.sizeBytes')
     .select({ uploadedByName: 'uploaders.name', uploadState: db.raw("'done'") });
