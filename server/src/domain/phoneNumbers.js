@@ -1,13 +1,22 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { ValidationError } from './errors.js';
 
+const DEVANAGARI_DIGITS = '०१२३४५६७८९';
+
+// libphonenumber-js reads Arabic and full-width digits, but not those of a Hindi keyboard.
+function convertDevanagariDigits(text) {
+  return text.replace(/[०-९]/g, (digit) => DEVANAGARI_DIGITS.indexOf(digit));
+}
+
 /**
  * Converts a number as people type or paste it to E.164.
  * @param {string} [country] ISO 3166 code for a national number. Without it, `text` needs a country code.
  */
 export function normalizePhone(text, country, fieldPath = 'phone') {
   // Contacts apps wrap a copied number in invisible direction marks.
-  const visibleText = text.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  const visibleText = convertDevanagariDigits(text)
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '');
   const phoneNumber = parsePhoneNumberFromString(visibleText.replace(/^\s*00/, '+'), country);
   if (!phoneNumber?.isPossible()) {
     const expectedForm = country

@@ -84,10 +84,11 @@ export async function revokeInvitation({ db }, user, invitationId) {
   const invitation = await findVisibleInvitation(db, user, invitationId);
   if (!invitation) throw new NotFoundError('Invitation', invitationId);
   if (invitation.role !== 'driver') assertRole(user, ['admin']);
-  if (invitation.status === 'revoked') return invitation;
 
-  if (!(await closePendingInvitation(db, { id: invitationId }, 'revoked'))) {
+  await closePendingInvitation(db, { id: invitationId }, 'revoked');
+  const closedInvitation = await findVisibleInvitation(db, user, invitationId);
+  if (closedInvitation.status === 'accepted') {
     throw new ConflictError('invitation_accepted', `Invitation "${invitationId}" is already accepted`);
   }
-  return { ...invitation, status: 'revoked' };
+  return closedInvitation;
 }
