@@ -440,6 +440,192 @@ paths:
               schema: { $ref: '#/components/schemas/Proof' }
         default: { $ref: '#/components/responses/Error' }
 
+  /jobs/{id}/issues:
+    post:
+      operationId: reportIssue
+      summary: Report an issue, whatever the job's status
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/IssueInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Issue' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /issues:
+    get:
+      operationId: listIssues
+      summary: List unresolved issues by `urgencyKey`, or resolved issues newest first (staff)
+      parameters:
+        - {
+            name: status,
+            in: query,
+            schema: { type: string, enum: [unresolved, resolved], default: unresolved },
+          }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/IssuePage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /issues/{id}:
+    get:
+      operationId: getIssue
+      summary: Get an issue
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Issue' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /issues/{id}/acknowledge:
+    post:
+      operationId: acknowledgeIssue
+      summary: Acknowledge an open issue and notify the driver (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Issue' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /issues/{id}/resolve:
+    post:
+      operationId: resolveIssue
+      summary: Resolve an issue and notify the driver (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/IssueResolution' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Issue' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/messages:
+    get:
+      operationId: listMessages
+      summary: List a job's messages, the latest to arrive first
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MessagePage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: sendMessage
+      summary: Send a message, as the socket event `message:send` does
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MessageInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Message' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: List the caller's notifications, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /notifications/acknowledge:
+    post:
+      operationId: acknowledgeNotifications
+      summary: Record that a device has received notifications, which prevents their SMS
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationAcknowledgement' }
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Error' }
+
+  /notifications/read-all:
+    post:
+      operationId: markAllNotificationsRead
+      summary: Mark all the caller's notifications as read
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Error' }
+
+  /notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      summary: Mark a notification as read
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Error' }
+
+  /media:
+    post:
+      operationId: addJobPhoto
+      summary: Upload a photo for a message, or for an issue that the caller reported
+      description: '409 `too_many_photos`; 413 `file_too_large`; 415 `unsupported_file`, for a PDF too.'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/PhotoUpload' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Photo' }
+        default: { $ref: '#/components/responses/Error' }
+
   /media/{key}:
     get:
       operationId: getMedia
@@ -675,7 +861,7 @@ components:
     JobFilter:
       type: string
       description: Staff only.
-      enum: [late, no_signal, rejected_proof, weight_warning]
+      enum: [problems, late, no_signal, rejected_proof, weight_warning]
     Site:
       type: object
       additionalProperties: false
@@ -759,6 +945,8 @@ components:
           type: boolean
           description: Staff only. The loaded weight differs from the planned weight by more than 10%.
         hasRejectedProof: { type: boolean, description: A rejected proof has no later proof of its type. }
+        openIssue: { $ref: '#/components/schemas/OpenIssue' }
+        unreadMessageCount: { type: integer }
         vehicleReg: { type: string }
         trailerReg: { type: string, nullable: true }
         loading: { $ref: '#/components/schemas/Site' }
@@ -773,10 +961,11 @@ components:
         - $ref: '#/components/schemas/Job'
         - $ref: '#/components/schemas/RouteLine'
         - type: object
-          required: [events, proofs]
+          required: [events, proofs, issues]
           properties:
             events: { type: array, items: { $ref: '#/components/schemas/StatusEvent' } }
             proofs: { type: array, items: { $ref: '#/components/schemas/Proof' } }
+            issues: { type: array, items: { $ref: '#/components/schemas/Issue' } }
     JobPage:
       type: object
       required: [items, nextCursor]
@@ -789,6 +978,7 @@ components:
       properties:
         assignedCount: { type: integer }
         inProgressCount: { type: integer }
+        problemCount: { type: integer, description: Staff only. The number of jobs with an unresolved issue. }
         lateCount: { type: integer }
         noSignalCount: { type: integer }
         filterCounts:
@@ -981,3 +1171,207 @@ components:
         reviewedAt: { $ref: '#/components/schemas/NullableInstant' }
         createdAt: { $ref: '#/components/schemas/Instant' }
         receivedAt: { $ref: '#/components/schemas/Instant' }
+
+    # Issues
+    IssueCategory:
+      type: string
+      enum: [breakdown, accident, delay, load_problem, road_closure, document_problem, other]
+    IssueSeverity: { type: string, enum: [low, high, critical] }
+    IssueInput:
+      type: object
+      additionalProperties: false
+      required: [category, severity]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        category: { $ref: '#/components/schemas/IssueCategory' }
+        severity: { $ref: '#/components/schemas/IssueSeverity' }
+        text: { $ref: '#/components/schemas/Note' }
+        lat: { $ref: '#/components/schemas/NullableLatitude' }
+        lng: { $ref: '#/components/schemas/NullableLongitude' }
+        at: { $ref: '#/components/schemas/Instant' }
+    IssueResolution:
+      type: object
+      additionalProperties: false
+      properties:
+        note: { $ref: '#/components/schemas/Note' }
+    Issue:
+      type: object
+      description: The driver and vehicle are the job's current ones. After a reassignment the reporter differs.
+      required: [id, jobId, category, severity, text, photoKeys, lat, lng, status, createdBy, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        sequenceNumber: { type: integer, description: The order of arrival at the server. }
+        urgencyKey:
+          type: string
+          description: Sorts descending by severity, open before acknowledged, then newest. Resolved issues sort last.
+        jobId: { $ref: '#/components/schemas/Id' }
+        jobRef: { type: string }
+        loadingTown: { type: string }
+        offloadingTown: { type: string }
+        vehicleReg: { type: string }
+        transporterName: { type: string }
+        driverName: { type: string }
+        driverPhone: { type: string, nullable: true }
+        category: { $ref: '#/components/schemas/IssueCategory' }
+        severity: { $ref: '#/components/schemas/IssueSeverity' }
+        text: { type: string }
+        photoKeys: { type: array, maxItems: 3, items: { $ref: '#/components/schemas/Id' } }
+        lat: { $ref: '#/components/schemas/NullableLatitude' }
+        lng: { $ref: '#/components/schemas/NullableLongitude' }
+        status: { type: string, enum: [open, acknowledged, resolved] }
+        createdBy: { $ref: '#/components/schemas/Id' }
+        createdByName: { type: string }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        receivedAt: { $ref: '#/components/schemas/Instant' }
+        acknowledgedBy: { $ref: '#/components/schemas/NullableId' }
+        acknowledgedByName: { type: string, nullable: true }
+        acknowledgedAt: { $ref: '#/components/schemas/NullableInstant' }
+        resolvedBy: { $ref: '#/components/schemas/NullableId' }
+        resolvedByName: { type: string, nullable: true }
+        resolvedAt: { $ref: '#/components/schemas/NullableInstant' }
+        resolutionNote: { $ref: '#/components/schemas/Note' }
+    IssuePage:
+      type: object
+      required: [items, nextCursor, unresolvedCount, unacknowledgedCriticalCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Issue' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        unresolvedCount: { type: integer }
+        unacknowledgedCriticalCount: { type: integer, description: These issues lead the unresolved list. }
+    OpenIssue:
+      type: object
+      nullable: true
+      description: A job's most severe unresolved issue.
+      required: [category, severity]
+      properties:
+        category: { $ref: '#/components/schemas/IssueCategory' }
+        severity: { $ref: '#/components/schemas/IssueSeverity' }
+    PhotoUpload:
+      type: object
+      additionalProperties: false
+      description: '`id`, in lower case, becomes the `objectKey`.'
+      required: [jobId, file]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        jobId: { $ref: '#/components/schemas/Id' }
+        issueId: { $ref: '#/components/schemas/Id' }
+        file: { $ref: '#/components/schemas/File' }
+    Photo:
+      type: object
+      required: [objectKey]
+      properties:
+        objectKey: { $ref: '#/components/schemas/Id' }
+
+    # Chat. A socket event's acknowledgement is { data } or { error }.
+    MessageText: { type: string, maxLength: 2000, nullable: true, description: Required without `photoKey`. }
+    MessageInput:
+      type: object
+      additionalProperties: false
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        text: { $ref: '#/components/schemas/MessageText' }
+        photoKey: { $ref: '#/components/schemas/NullableId' }
+        sentAt: { $ref: '#/components/schemas/Instant' }
+    Message:
+      type: object
+      description: Also the payload of the socket event `message:new`.
+      required: [id, jobId, sequenceNumber, senderId, senderName, senderRole, text, photoKey, sentAt, readBy]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        jobId: { $ref: '#/components/schemas/Id' }
+        sequenceNumber: { type: integer, description: 'The order of arrival within the job, from 1.' }
+        senderId: { $ref: '#/components/schemas/NullableId' }
+        senderName: { type: string, nullable: true }
+        senderRole: { $ref: '#/components/schemas/Role' }
+        text: { type: string }
+        photoKey: { $ref: '#/components/schemas/NullableId' }
+        sentAt: { $ref: '#/components/schemas/Instant' }
+        receivedAt: { $ref: '#/components/schemas/Instant' }
+        readBy:
+          type: array
+          description: The users who have read it, without its sender.
+          items: { $ref: '#/components/schemas/Id' }
+    MessagePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Message' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    JobRoomEvent:
+      type: object
+      additionalProperties: false
+      description: The payload of the socket events `job:join` and `job:leave`.
+      required: [jobId]
+      properties:
+        jobId: { $ref: '#/components/schemas/Id' }
+    MessageSendEvent:
+      type: object
+      additionalProperties: false
+      description: The payload of the socket event `message:send`, which is acknowledged with the Message.
+      required: [jobId]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        jobId: { $ref: '#/components/schemas/Id' }
+        text: { $ref: '#/components/schemas/MessageText' }
+        photoKey: { $ref: '#/components/schemas/NullableId' }
+        sentAt: { $ref: '#/components/schemas/Instant' }
+    MessageReadEvent:
+      type: object
+      additionalProperties: false
+      description: The payload of the socket event `message:read` from a client. It covers earlier messages too.
+      required: [jobId, messageId]
+      properties:
+        jobId: { $ref: '#/components/schemas/Id' }
+        messageId: { $ref: '#/components/schemas/Id' }
+    ReadReceipt:
+      type: object
+      description: The payload of the socket event `message:read` from the server.
+      required: [jobId, messageId, sequenceNumber, userId]
+      properties:
+        jobId: { $ref: '#/components/schemas/Id' }
+        messageId: { $ref: '#/components/schemas/Id' }
+        sequenceNumber: { type: integer }
+        userId: { $ref: '#/components/schemas/Id' }
+
+    # Notifications
+    NotificationKind:
+      type: string
+      enum: [assigned, job_changed, cancelled, message, issue_update, doc_expiring, proof_rejected]
+    NotificationTarget:
+      type: object
+      description: What a tap opens. The `id` of a chat is its job's, and that of a licence is its user's.
+      required: [type, id]
+      properties:
+        type: { type: string, enum: [job, chat, issue, document, licence] }
+        id: { $ref: '#/components/schemas/Id' }
+    Notification:
+      type: object
+      description: >-
+        Also the payload of the socket event `notification:new`. One of kind `message` replaces the previous one
+        of its thread.
+      required: [id, userId, kind, jobId, target, title, body, isUrgent, read, acknowledgedAt, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        jobId: { $ref: '#/components/schemas/NullableId' }
+        target: { $ref: '#/components/schemas/NotificationTarget' }
+        title: { type: string }
+        body: { type: string }
+        isUrgent: { type: boolean, description: Sent by SMS unless a device acknowledges it within 20 s. }
+        read: { type: boolean }
+        acknowledgedAt: { $ref: '#/components/schemas/NullableInstant' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    NotificationPage:
+      type: object
+      required: [items, nextCursor, unreadCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        unreadCount: { type: integer }
+    NotificationAcknowledgement:
+      type: object
+      additionalProperties: false
+      required: [ids]
+      properties:
+        ids: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Id' } }

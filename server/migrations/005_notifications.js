@@ -15,15 +15,15 @@ export async function up(knex) {
       subject_user_id uuid references users,
       template text not null,
       parameters jsonb not null,
+      is_urgent boolean not null default false,
       read boolean not null default false,
-      -- When a device acknowledged it or the SMS gateway accepted it.
-      delivered_at timestamptz(3),
+      acknowledged_at timestamptz(3),
+      sms_sent_at timestamptz(3),
       created_at timestamptz(3) not null
     );
     create index notifications_by_user on notifications (user_id, created_at, id);
     create index notifications_unread on notifications (user_id) where not read;
-    create unique index notifications_unread_message on notifications (user_id, job_id)
-      where kind = 'message' and not read;
+    create unique index notifications_by_thread on notifications (user_id, job_id) where kind = 'message';
     create index notifications_by_subject on notifications (subject_user_id) where subject_user_id is not null;
   `);
 }

@@ -4,6 +4,7 @@ export async function up(knex) {
 
     create table issues (
       id uuid primary key,
+      sequence_number bigint generated always as identity,
       job_id uuid not null references jobs,
       category text not null check (category in (
         'breakdown', 'accident', 'delay', 'load_problem', 'road_closure', 'document_problem', 'other'
@@ -22,11 +23,22 @@ export async function up(knex) {
       resolved_by uuid references users,
       resolved_at timestamptz(3),
       resolution_note text,
+      -- One sortable value for keyset pagination: a digit for the severity, one for the status, then the arrival.
+      urgency_key text not null generated always as (
+        case
+          when status = 'resolved' then '0'
+          when severity = 'low' then '1'
+          when severity = 'high' then '2'
+          else '3'
+        end
+        || case when status = 'open' then '1' else '0' end
+        || lpad(sequence_number::text, 19, '0')
+      ) stored,
       check ((lat is null) = (lng is null)),
       check ((status = 'resolved') = (resolved_at is not null))
     );
     create index issues_by_job on issues (job_id);
-    create index issues_unresolved on issues (received_at, id) where status <> 'resolved';
+    create index issues_unresolved on issues (urgency_key, id) where status <> 'resolved';
     create index issues_resolved on issues (resolved_at, id) where status = 'resolved';
 
     -- Both derive from the job's unresolved issues. open_issue is the category and severity of the most severe.

@@ -3,7 +3,7 @@ import OpenApiValidator from 'express-openapi-validator';
 import { MAX_FILE_SIZE_BYTES } from '../domain/media.js';
 import { assertStorableText } from '../domain/text.js';
 
-const CONTRACT_PATH = path.join(import.meta.dirname, '../../openapi.yaml');
+export const CONTRACT_PATH = path.join(import.meta.dirname, '../../openapi.yaml');
 const MULTIPART_LIMITS = { fileSize: MAX_FILE_SIZE_BYTES, files: 1, fields: 20, fieldSize: 16 * 1024 };
 
 function rejectUnstorableText(request, response, next) {

@@ -11,6 +11,15 @@ export function createEventPublisher(io, positionBroadcaster) {
       positionBroadcaster.queueJob(jobId);
     },
 
+    publishMessage(message) {
+      io.to(getJobRoom(message.jobId)).emit('message:new', message);
+    },
+
+    /** Also reaches the reader's other devices, whose unread counts have changed. */
+    publishReadReceipt(receipt) {
+      io.to([getJobRoom(receipt.jobId), getUserRoom(receipt.userId)]).emit('message:read', receipt);
+    },
+
     publishNotification(notification) {
       io.to(getUserRoom(notification.userId)).emit('notification:new', notification);
     },

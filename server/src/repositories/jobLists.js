@@ -15,6 +15,7 @@ const MAX_FILTER_COUNT = 1000;
 
 /** The contract's `JobFilter`. Each function receives `(query, currentTime)` and narrows a query on `jobs`. */
 const JOB_FILTERS = {
+  problems: (query) => query.whereRaw('jobs.open_issue_count > 0'),
   late: filterLateJobs,
   no_signal: filterNoSignalJobs,
   rejected_proof: (query) => query.whereRaw('jobs.has_rejected_proof'),

@@ -1,6 +1,7 @@
 import { NotFoundError } from '../domain/errors.js';
 import { isStaff } from '../domain/roles.js';
 import { getVisibilityFilter } from '../domain/visibility.js';
+import { queryUnreadMessages } from './messages.js';
 
 const JOB_FIELDS = [
   'id',
@@ -13,6 +14,7 @@ const JOB_FIELDS = [
   'loadedWeightT',
   'deliveredWeightT',
   'hasRejectedProof',
+  'openIssue',
   'vehicleReg',
   'trailerReg',
   'loading',
@@ -51,6 +53,7 @@ export function selectVisibleJobs(db, user) {
       driverPhone: 'drivers.phone',
       transporterName: 'transporters.name',
       transporterPhone: selectTransporterPhone(db),
+      unreadMessageCount: queryUnreadMessages(db, user.id, db.ref('jobs.id')).count(),
     });
 }
 

@@ -1,4 +1,5 @@
 import { NotFoundError } from '../domain/errors.js';
+import { IMAGE_TYPES } from '../domain/media.js';
 import { queryVisibleJobs } from './jobs.js';
 
 export async function insertMedia(db, media) {
@@ -13,4 +14,10 @@ export async function getVisibleMedia(db, user, objectKey) {
     .first();
   if (!media) throw new NotFoundError('Media', objectKey);
   return media;
+}
+
+export async function hasJobPhoto(db, jobId, objectKey) {
+  return Boolean(
+    await db('media').where({ objectKey, jobId }).whereIn('mime', IMAGE_TYPES).first('objectKey'),
+  );
 }

@@ -1,8 +1,11 @@
 import { createAuthRouter } from './auth.js';
 import { createHealthRouter } from './health.js';
 import { createInvitationsRouter } from './invitations.js';
+import { createIssuesRouter } from './issues.js';
 import { createJobsRouter } from './jobs.js';
 import { createMediaRouter } from './media.js';
+import { createMessagesRouter } from './messages.js';
+import { createNotificationsRouter } from './notifications.js';
 import { createProfileRouter } from './profile.js';
 import { createProofsRouter } from './proofs.js';
 import { createTrackingRouter } from './tracking.js';
@@ -15,8 +18,11 @@ export function createRouters(dependencies) {
     createAuthRouter(dependencies),
     createHealthRouter(dependencies),
     createInvitationsRouter(dependencies),
+    createIssuesRouter(dependencies),
     createJobsRouter(dependencies),
     createMediaRouter(dependencies),
+    createMessagesRouter(dependencies),
+    createNotificationsRouter(dependencies),
     createProfileRouter(dependencies),
     createProofsRouter(dependencies),
     createUsersRouter(dependencies),

@@ -1,11 +1,18 @@
 import { Router } from 'express';
 import { getMediaFile, getThumbnail } from '../services/media.js';
+import { addJobPhoto } from '../services/photos.js';
+import { getUploadPath } from './multipart.js';
 
 // Access to a file can end, so no HTTP cache may keep it. The app manages its own copies.
 const MEDIA_HEADERS = { 'Cache-Control': 'private, no-store' };
 
 export function createMediaRouter(dependencies) {
   const router = Router();
+
+  router.post('/media', async (request, response) => {
+    const photo = await addJobPhoto(dependencies, request.user, request.body, getUploadPath(request));
+    response.status(201).json(photo);
+  });
 
   router.get('/media/:key', async (request, response) => {
     const { mime, filePath } = await getMediaFile(dependencies, request.user, request.params.key);

@@ -2,6 +2,7 @@ import { NotFoundError, ValidationError } from '../domain/errors.js';
 import { assertReassignmentAllowed, normalizeRegistration } from '../domain/jobs.js';
 import { assertRole, STAFF_ROLES } from '../domain/roles.js';
 import { lockVisibleJob, updateJob } from '../repositories/jobs.js';
+import { deleteMessageNotifications } from '../repositories/notifications.js';
 import { insertStatusEvent } from '../repositories/statusEvents.js';
 import { runAfterCommit } from '../repositories/transactions.js';
 import { findVisibleUser } from '../repositories/users.js';
@@ -40,6 +41,7 @@ export async function changeDriver(dependencies, transaction, user, currentJob, 
     receivedAt: currentTime,
   });
   await restartTracking(transaction, job.id, currentTime);
+  await deleteMessageNotifications(transaction, job.id, [currentJob.driverId]);
   await notifyDriver(dependencies, transaction, currentJob, { kind: 'job_changed', template: 'unassigned' });
   await notifyDriver(dependencies, transaction, job, { kind: 'assigned', template: 'assigned' });
   runAfterCommit(transaction, () => dependencies.eventPublisher.revokeJobAccess(currentJob, job));

@@ -1,4 +1,5 @@
 import { assertRole, isStaff, STAFF_ROLES } from '../domain/roles.js';
+import { listJobIssues } from '../repositories/issues.js';
 import { countJobsByFilter, countOpenJobs, selectJobPage } from '../repositories/jobLists.js';
 import { getVisibleJob } from '../repositories/jobs.js';
 import { listProofs } from '../repositories/proofs.js';
@@ -13,17 +14,19 @@ export function listJobs({ db, clock }, user, criteria) {
 export async function getJobCounts({ db, clock }, user, { segment }) {
   const counts = await countOpenJobs(db, user, clock.getCurrentTime());
   if (!isStaff(user)) return counts;
-  return { ...counts, filterCounts: await countJobsByFilter(db, user, segment, clock.getCurrentTime()) };
+  const filterCounts = await countJobsByFilter(db, user, segment, clock.getCurrentTime());
+  return { ...counts, problemCount: filterCounts.problems, filterCounts };
 }
 
 /** The contract's `JobDetail`, which is also the response to every write to a job. */
 export async function getJobDetail(dependencies, user, jobId) {
   const { db } = dependencies;
   const job = await getVisibleJob(db, user, jobId);
-  const [tracking, events, proofs] = await Promise.all([
+  const [tracking, events, proofs, issues] = await Promise.all([
     getTrackingDetail(dependencies, job),
     listStatusEvents(db, jobId),
     listProofs(db, jobId),
+    listJobIssues(db, jobId),
   ]);
-  return { ...job, ...tracking, events, proofs };
+  return { ...job, ...tracking, events, proofs, issues };
 }

@@ -1,4 +1,5 @@
 import { purgeExpiredCredentials } from '../services/sessions.js';
+import { sendFallbackSms } from '../services/smsFallback.js';
 
 /**
  * `runTask(dependencies, payload)` is a service function, and must be safe to run twice. A task with a
@@ -6,4 +7,5 @@ import { purgeExpiredCredentials } from '../services/sessions.js';
  */
 export const TASKS = [
   { name: 'purgeExpiredCredentials', runTask: purgeExpiredCredentials, schedule: '17 * * * *' },
+  { name: 'sendFallbackSms', runTask: sendFallbackSms },
 ];

@@ -1,0 +1,77 @@
+import { NotFoundError } from '../domain/errors.js';
+import { getVisibilityFilter } from '../domain/visibility.js';
+import { selectPage } from './pagination.js';
+
+const URGENCY_SORT = { table: 'issues', field: 'urgencyKey', direction: 'desc', type: 'text' };
+const RESOLUTION_SORT = { table: 'issues', field: 'resolvedAt', direction: 'desc' };
+
+function queryIssues(db) {
+  return db('issues').join('jobs', 'jobs.id', 'issues.jobId');
+}
+
+/** Selects rows in the shape of the contract's `Issue`. */
+function selectIssues(db) {
+  return queryIssues(db)
+    .join('transporters', 'transporters.id', 'jobs.transporterId')
+    .join('users as drivers', 'drivers.id', 'jobs.driverId')
+    .join('users as reporters', 'reporters.id', 'issues.createdBy')
+    .leftJoin('users as acknowledgers', 'acknowledgers.id', 'issues.acknowledgedBy')
+    .leftJoin('users as resolvers', 'resolvers.id', 'issues.resolvedBy')
+    .select('issues.*', 'jobs.vehicleReg')
+    .select({
+      jobRef: 'jobs.ref',
+      loadingTown: db.raw("jobs.loading ->> 'town'"),
+      offloadingTown: db.raw("jobs.offloading ->> 'town'"),
+      transporterName: 'transporters.name',
+      driverName: 'drivers.name',
+      driverPhone: 'drivers.phone',
+      createdByName: 'reporters.name',
+      acknowledgedByName: 'acknowledgers.name',
+      resolvedByName: 'resolvers.name',
+    });
+}
+
+/** Most urgent first, with the resolved issues last. */
+export function listJobIssues(db, jobId) {
+  return selectIssues(db).where('issues.jobId', jobId).orderBy('issues.urgencyKey', 'desc');
+}
+
+export function selectIssuePage(db, user, { status, ...page }) {
+  const query = selectIssues(db).where(getVisibilityFilter(user, 'jobs'));
+  if (status === 'resolved') return selectPage(query.where('issues.status', status), RESOLUTION_SORT, page);
+  return selectPage(query.whereNot('issues.status', 'resolved'), URGENCY_SORT, page);
+}
+
+export function countUnresolvedIssues(db, user) {
+  return queryIssues(db)
+    .where(getVisibilityFilter(user, 'jobs'))
+    .whereNot('issues.status', 'resolved')
+    .first({
+      unresolvedCount: db.raw('count(*)'),
+      unacknowledgedCriticalCount: db.raw(
+        "count(*) filter (where issues.status = 'open' and issues.severity = 'critical')",
+      ),
+    });
+}
+
+export async function getVisibleIssue(db, user, issueId) {
+  const issue = await selectIssues(db)
+    .where(getVisibilityFilter(user, 'jobs'))
+    .where('issues.id', issueId)
+    .first();
+  if (!issue) throw new NotFoundError('Issue', issueId);
+  return issue;
+}
+
+export function findIssueRow(db, jobId, issueId) {
+  return db('issues').where({ id: issueId, jobId }).first();
+}
+
+export async function insertIssue(db, issue) {
+  const [row] = await db('issues').insert(issue).returning('*');
+  return row;
+}
+
+export async function updateIssue(db, issueId, changes) {
+  await db('issues').where({ id: issueId }).update(changes);
+}

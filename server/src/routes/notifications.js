@@ -1,0 +1,32 @@
+import { Router } from 'express';
+import {
+  acknowledgeNotifications,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from '../services/notifications.js';
+
+export function createNotificationsRouter(dependencies) {
+  const router = Router();
+
+  router.get('/notifications', async (request, response) => {
+    response.json(await listNotifications(dependencies, request.user, request.query));
+  });
+
+  router.post('/notifications/acknowledge', async (request, response) => {
+    await acknowledgeNotifications(dependencies, request.user, request.body.ids);
+    response.status(204).end();
+  });
+
+  router.post('/notifications/read-all', async (request, response) => {
+    await markAllNotificationsRead(dependencies, request.user);
+    response.status(204).end();
+  });
+
+  router.post('/notifications/:id/read', async (request, response) => {
+    await markNotificationRead(dependencies, request.user, request.params.id);
+    response.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { resolveDeviceTime } from '../domain/deviceTime.js';
+import { NotFoundError } from '../domain/errors.js';
+import { assertMessageNotEmpty, formatMessagePreview } from '../domain/messages.js';
+import { findVisibleJobRow, lockVisibleJob } from '../repositories/jobs.js';
+import { hasJobPhoto } from '../repositories/media.js';
+import {
+  advanceReadCursor,
+  findMessage,
+  hasUnreadMessages,
+  insertMessage,
+  selectMessagePage,
+} from '../repositories/messages.js';
+import { deleteMessageNotifications, setNotificationsRead } from '../repositories/notifications.js';
+import { listMessageRecipientIds } from '../repositories/recipients.js';
+import { runAfterCommit } from '../repositories/transactions.js';
+import { notifyAboutJob } from './notifications.js';
+
+/**
+ * Calls `joinRoom(job)` while the job is locked. A concurrent reassignment then either commits first, and the
+ * job is not found, or commits afterwards, and finds the socket in the room that it empties.
+ */
+export function subscribeToThread({ db }, user, jobId, joinRoom) {
+  return db.transaction(async (transaction) => {
+    await joinRoom(await lockVisibleJob(transaction, user, jobId));
+  });
+}
+
+export async function listMessages({ db }, user, jobId, page) {
+  if (!(await findVisibleJobRow(db, user, jobId))) throw new NotFoundError('Job', jobId);
+  return selectMessagePage(db, jobId, page);
+}
+
+/** A user has one notification a thread: that of its latest message. */
+async function notifyOfMessage(dependencies, transaction, job, { senderId, senderName, text }) {
+  const recipientIds = await listMessageRecipientIds(transaction, job, senderId);
+  await deleteMessageNotifications(transaction, job.id, recipientIds);
+  await notifyAboutJob(dependencies, transaction, job, recipientIds, {
+    kind: 'message',
+    target: { type: 'chat', id: job.id },
+    template: text ? 'textMessage' : 'photoMessage',
+    parameters: { senderName, preview: formatMessagePreview(text) },
+    subjectUserId: senderId,
+  });
+}
+
+export function sendMessage(dependencies, user, { id = randomUUID(), jobId, photoKey = null, ...input }) {
+  const { db, clock, eventPublisher } = dependencies;
+  const text = input.text?.trim() ?? '';
+  assertMessageNotEmpty({ text, photoKey });
+
+  return db.transaction(async (transaction) => {
+    const job = await lockVisibleJob(transaction, user, jobId);
+    const existingMessage = await findMessage(transaction, jobId, id);
+    if (existingMessage?.senderId === user.id) return existingMessage;
+    if (photoKey && !(await hasJobPhoto(transaction, jobId, photoKey))) {
+      throw new NotFoundError('photoKey', photoKey);
+    }
+
+    const receivedAt = clock.getCurrentTime();
+    await insertMessage(transaction, {
+      id,
+      jobId,
+      senderId: user.id,
+      senderRole: user.role,
+      text,
+      photoKey,
+      sentAt: resolveDeviceTime(input.sentAt, receivedAt),
+      receivedAt,
+    });
+    const message = await findMessage(transaction, jobId, id);
+    runAfterCommit(transaction, () => {
+      eventPublisher.publishMessage(message);
+      eventPublisher.publishJobUpdated(job);
+    });
+    await notifyOfMessage(dependencies, transaction, job, message);
+    return message;
+  });
+}
+
+/** Marks the message and every one that arrived before it as read, and returns the read receipt. */
+export function markThreadRead({ db, eventPublisher }, user, { jobId, messageId }) {
+  return db.transaction(async (transaction) => {
+    await lockVisibleJob(transaction, user, jobId);
+    const message = await findMessage(transaction, jobId, messageId);
+    if (!message) throw new NotFoundError('messageId', messageId);
+
+    const { sequenceNumber } = message;
+    const receipt = { jobId: message.jobId, messageId: message.id, sequenceNumber, userId: user.id };
+    if (await advanceReadCursor(transaction, user.id, message)) {
+      runAfterCommit(transaction, () => eventPublisher.publishReadReceipt(receipt));
+    }
+    if (!(await hasUnreadMessages(transaction, user.id, jobId))) {
+      await setNotificationsRead(transaction, user.id, { jobId, kind: 'message', read: false });
+    }
+    return receipt;
+  });
+}

@@ -1,0 +1,5 @@
+/** The user's notifications of one kind, newest first. */
+export async function fetchNotifications(user, kind) {
+  const { body } = await user.client.get('/notifications').expect(200);
+  return body.items.filter((notification) => notification.kind === kind);
+}
