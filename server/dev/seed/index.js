@@ -1,7 +1,10 @@
 import { findActiveUserByPhone } from '../../src/repositories/users.js';
 import { createAdjustableClock } from '../adjustableClock.js';
 import { createSmsInbox } from '../smsInbox.js';
+import { seedChats } from './chats.js';
+import { seedIssues } from './issues.js';
 import { seedJobs } from './jobs.js';
+import { seedNotificationStates } from './notifications.js';
 import { ADMIN, seedPeople } from './people.js';
 
 /** Fills a development database through the real services, unless it already has the sample organisation. */
@@ -15,5 +18,8 @@ export async function seedDatabase(serverDependencies) {
     smsGateway: createSmsInbox(),
   };
   const people = await seedPeople(dependencies);
-  await seedJobs(dependencies, people);
+  const openJobs = await seedJobs(dependencies, people);
+  await seedIssues(dependencies, people, openJobs);
+  await seedChats(dependencies, people, openJobs);
+  await seedNotificationStates(dependencies);
 }
