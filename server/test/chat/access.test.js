@@ -1,5 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { lockVisibleJob } from '../../src/repositories/jobs.js';
+import { deleteUserSessions } from '../../src/repositories/sessions.js';
 import { changeDriver } from '../../src/services/jobAssignment.js';
 import { createUserFixture } from '../support/accountFixtures.js';
 import { addMessage, connectToThread } from '../support/chatFixtures.js';
@@ -126,6 +127,21 @@ describe('sessions', () => {
     await revokeSession(fixture);
 
     expect(await disconnection).toBe('io server disconnect');
+  });
+
+  test('disconnects a socket whose session ended during the handshake', async () => {
+    const { driver } = await createJobFixture(server);
+    // A day later the handshake records the session's use, and so waits for the deleted row's lock.
+    server.dependencies.clock.advanceTime(DAY_MS);
+    const transaction = await server.dependencies.db.transaction();
+    await deleteUserSessions(transaction, driver.id);
+    const connection = connectSocket(server, driver);
+    await waitForBlockedQuery(server.dependencies);
+
+    await transaction.commit();
+
+    const socket = await connection;
+    await expect.poll(() => socket.connected, { timeout: 30_000 }).toBe(false);
   });
 
   test('rejects an event when the session has expired since the handshake', async () => {
