@@ -1,4 +1,4 @@
-import { getJobRoom, getSessionRoom, getUserRoom, listViewerRooms } from './rooms.js';
+import { getJobRoom, getScopeRoom, getSessionRoom, getUserRoom, listViewerRooms } from './rooms.js';
 
 /** Services call these after their transaction has committed. Events reach the sockets of every process. */
 export function createEventPublisher(io, positionBroadcaster) {
@@ -29,6 +29,14 @@ export function createEventPublisher(io, positionBroadcaster) {
       const formerViewers = io.to(listViewerRooms(previousJob)).except(listViewerRooms(job));
       formerViewers.socketsLeave(getJobRoom(job.id));
       formerViewers.emit('job:updated', { jobId: job.id });
+    },
+
+    publishDocumentsUpdated({ orgId, transporterId, driverIds }) {
+      const staffScopes = [
+        { field: 'orgId', id: orgId },
+        { field: 'transporterId', id: transporterId },
+      ];
+      io.to([...staffScopes.map(getScopeRoom), ...driverIds.map(getUserRoom)]).emit('documents:updated');
     },
 
     disconnectSession(sessionId) {

@@ -1,5 +1,6 @@
 import { NotFoundError } from '../domain/errors.js';
 import { IMAGE_TYPES } from '../domain/media.js';
+import { queryVisibleDocuments } from './documents.js';
 import { queryVisibleJobs } from './jobs.js';
 
 export async function insertMedia(db, media) {
@@ -8,9 +9,11 @@ export async function insertMedia(db, media) {
 
 /** A file has the visibility of the record that it was uploaded for. */
 export async function getVisibleMedia(db, user, objectKey) {
+  const visibleJob = queryVisibleJobs(db, user).where('jobs.id', db.ref('media.jobId'));
+  const visibleDocument = queryVisibleDocuments(db, user).where('documents.objectKey', objectKey);
   const media = await db('media')
     .where({ objectKey })
-    .whereExists(queryVisibleJobs(db, user).where('jobs.id', db.ref('media.jobId')))
+    .where((parents) => parents.whereExists(visibleJob).orWhereExists(visibleDocument))
     .first();
   if (!media) throw new NotFoundError('Media', objectKey);
   return media;

@@ -3,6 +3,10 @@ export async function insertOrganisation(db, organisation) {
   return row;
 }
 
+export function listOrganisations(db) {
+  return db('organisations').select('id', 'timeZone');
+}
+
 /** Locks the organisation's row until the transaction ends, so that job numbers are unique. */
 export async function allocateJobNumber(transaction, orgId) {
   const [{ lastJobNumber }] = await transaction('organisations')

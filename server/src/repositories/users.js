@@ -19,15 +19,19 @@ const USER_FIELDS = [
   'deletionRequestedAt',
 ];
 
+/** Selects the rows that `toUser` takes. */
 function selectUsers(db) {
   const openJobCount = db('jobs')
     .where('jobs.driverId', db.ref('users.id'))
     .whereNot('jobs.segment', 'completed')
     .count();
+  const documentExpiryDates = db.raw(
+    'array(select expires_on::text from documents where driver_id = users.id)',
+  );
   return db('users')
     .leftJoin('transporters', 'transporters.id', 'users.transporterId')
     .select(USER_FIELDS.map((field) => `users.${field}`))
-    .select({ transporterName: 'transporters.name', openJobCount });
+    .select({ transporterName: 'transporters.name', openJobCount, documentExpiryDates });
 }
 
 /** Limits a query on `table`, which has `name` and `phone` columns, to the rows that match `searchText`. */
@@ -78,6 +82,15 @@ export function selectUserPage(db, staffUser, { role, query: searchText, ...page
   return selectPage(query, { table: 'users', field: 'name', direction: 'asc', type: 'text' }, page);
 }
 
+/** The IDs of a company's active users with `role`. */
+export function listCompanyUserIds(db, transporterId, role) {
+  return db('users').where({ transporterId, role, active: true }).pluck('id');
+}
+
+export function lockUser(transaction, userId) {
+  return transaction('users').where({ id: userId }).forNoKeyUpdate().first();
+}
+
 /** Locks the admins who are active and have not requested deletion, so that two cannot remove each other. */
 export async function lockRemainingAdminIds(transaction, orgId) {
   const admins = await transaction('users')
@@ -93,6 +106,7 @@ export async function insertUser(db, user) {
   return row;
 }
 
+/** Skips a deleted user, so that an edit which is concurrent with the deletion restores nothing. */
 export async function updateUser(db, userId, changes) {
-  await db('users').where({ id: userId }).update(changes);
+  await db('users').where({ id: userId, deletedAt: null }).update(changes);
 }

@@ -1,4 +1,5 @@
 import { createAuthRouter } from './auth.js';
+import { createDocumentsRouter } from './documents.js';
 import { createHealthRouter } from './health.js';
 import { createInvitationsRouter } from './invitations.js';
 import { createIssuesRouter } from './issues.js';
@@ -16,6 +17,7 @@ export function createRouters(dependencies) {
     // First, because position requests outnumber all others and Express tries the routers in order.
     createTrackingRouter(dependencies),
     createAuthRouter(dependencies),
+    createDocumentsRouter(dependencies),
     createHealthRouter(dependencies),
     createInvitationsRouter(dependencies),
     createIssuesRouter(dependencies),

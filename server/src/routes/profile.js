@@ -1,5 +1,6 @@
 import { Router } from 'express';
-import { getProfile, setPushToken } from '../services/profile.js';
+import { requestDeletion, withdrawDeletionRequest } from '../services/deletion.js';
+import { editProfile, getProfile } from '../services/profile.js';
 
 export function createProfileRouter(dependencies) {
   const router = Router();
@@ -8,8 +9,20 @@ export function createProfileRouter(dependencies) {
     response.json(await getProfile(dependencies, request.user));
   });
 
+  router.patch('/me', async (request, response) => {
+    response.json(await editProfile(dependencies, request.user, { language: request.body.language }));
+  });
+
   router.put('/me/push-token', async (request, response) => {
-    response.json(await setPushToken(dependencies, request.user, request.body.pushToken));
+    response.json(await editProfile(dependencies, request.user, { pushToken: request.body.pushToken }));
+  });
+
+  router.post('/me/deletion-request', async (request, response) => {
+    response.json(await requestDeletion(dependencies, request.user));
+  });
+
+  router.delete('/me/deletion-request', async (request, response) => {
+    response.json(await withdrawDeletionRequest(dependencies, request.user));
   });
 
   return router;

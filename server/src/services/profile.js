@@ -1,10 +1,14 @@
+import { getLocalDate } from '../domain/expiry.js';
+import { toUser } from '../domain/users.js';
 import { findProfile, updateUser } from '../repositories/users.js';
 
-export function getProfile({ db }, user) {
-  return findProfile(db, user.id);
+export async function getProfile({ db, clock }, user) {
+  const row = await findProfile(db, user.id);
+  return toUser(row, getLocalDate(clock.getCurrentTime(), row.timeZone));
 }
 
-export async function setPushToken({ db }, user, pushToken) {
-  await updateUser(db, user.id, { pushToken });
-  return findProfile(db, user.id);
+/** @param {{ language?: string, pushToken?: string | null }} changes */
+export async function editProfile({ db, clock }, user, changes) {
+  await updateUser(db, user.id, changes);
+  return getProfile({ db, clock }, user);
 }

@@ -5,7 +5,8 @@ import { translateText } from '../i18n/index.js';
 import { closePendingInvitation, findPendingInvitation } from '../repositories/invitations.js';
 import { consumeAttempt, deleteMatchingCode, replaceSignInCode } from '../repositories/signInCodes.js';
 import { acquireAdvisoryLock } from '../repositories/transactions.js';
-import { findActiveUserByPhone, findProfile, insertUser } from '../repositories/users.js';
+import { findActiveUserByPhone, insertUser } from '../repositories/users.js';
+import { getProfile } from './profile.js';
 import { createSession } from './sessions.js';
 import { consumeCodeQuota, releaseCodeQuota, resetCodeQuota } from './signInLimits.js';
 
@@ -67,7 +68,7 @@ export async function verifySignInCode(dependencies, input) {
       (await findActiveUserByPhone(transaction, phone)) ??
       (await acceptInvitation(transaction, phone, currentTime));
     const token = await createSession(transaction, user.id, currentTime);
-    return { token, user: await findProfile(transaction, user.id) };
+    return { token, user: await getProfile({ db: transaction, clock }, user) };
   });
 
   await resetCodeQuota(dependencies, phone);

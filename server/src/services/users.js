@@ -1,14 +1,25 @@
 import { ConflictError } from '../domain/errors.js';
+import { getLocalDate } from '../domain/expiry.js';
 import { assertRole, STAFF_ROLES } from '../domain/roles.js';
 import { normalizeLine, normalizeOptionalText } from '../domain/text.js';
+import { toUser } from '../domain/users.js';
 import { deleteUserSessions } from '../repositories/sessions.js';
+import { runAfterCommit } from '../repositories/transactions.js';
 import { selectTransporterPage } from '../repositories/transporters.js';
-import { getVisibleUser, lockRemainingAdminIds, selectUserPage, updateUser } from '../repositories/users.js';
+import {
+  getVisibleUser,
+  lockRemainingAdminIds,
+  lockUser,
+  selectUserPage,
+  updateUser,
+} from '../repositories/users.js';
 import { reservePhone } from './invitations.js';
 
-export function listUsers({ db }, user, filters) {
+export async function listUsers({ db, clock }, user, filters) {
   assertRole(user, STAFF_ROLES);
-  return selectUserPage(db, user, filters);
+  const { items, nextCursor } = await selectUserPage(db, user, filters);
+  const currentDate = getLocalDate(clock.getCurrentTime(), user.timeZone);
+  return { items: items.map((row) => toUser(row, currentDate)), nextCursor };
 }
 
 export function listTransporters({ db }, user, page) {
@@ -16,14 +27,15 @@ export function listTransporters({ db }, user, page) {
   return selectTransporterPage(db, user, page);
 }
 
-export function getUser({ db }, user, userId) {
+export async function getUser({ db, clock }, user, userId) {
   assertRole(user, STAFF_ROLES);
-  return getVisibleUser(db, user, userId);
+  return toUser(await getVisibleUser(db, user, userId), getLocalDate(clock.getCurrentTime(), user.timeZone));
 }
 
 /** Admins manage everyone in the organisation; transporters manage their drivers. */
 async function getManagedUser(db, user, userId) {
-  const managedUser = await getUser({ db }, user, userId);
+  assertRole(user, STAFF_ROLES);
+  const managedUser = await getVisibleUser(db, user, userId);
   if (managedUser.role !== 'driver') assertRole(user, ['admin']);
   return managedUser;
 }
@@ -36,35 +48,37 @@ export async function assertNotLastAdmin(transaction, { id, orgId, role }) {
   }
 }
 
-export async function editUser({ db }, user, userId, changes) {
-  const { name, licenceNo, licenceExpiry } = { ...(await getManagedUser(db, user, userId)), ...changes };
-  await updateUser(db, userId, {
-    name: normalizeLine(name),
-    licenceNo: normalizeOptionalText(licenceNo),
-    licenceExpiry,
+export async function editUser({ db, clock }, user, userId, changes) {
+  await db.transaction(async (transaction) => {
+    await getManagedUser(transaction, user, userId);
+    const { name, licenceNo, licenceExpiry } = { ...(await lockUser(transaction, userId)), ...changes };
+    await updateUser(transaction, userId, {
+      name: normalizeLine(name),
+      licenceNo: normalizeOptionalText(licenceNo),
+      licenceExpiry,
+    });
   });
-  return getVisibleUser(db, user, userId);
+  return getUser({ db, clock }, user, userId);
 }
 
-export async function deactivateUser({ db, eventPublisher }, user, userId) {
-  const deactivatedUser = await db.transaction(async (transaction) => {
-    await assertNotLastAdmin(transaction, await getManagedUser(transaction, user, userId));
+export async function deactivateUser({ db, clock, eventPublisher }, user, userId) {
+  await db.transaction(async (transaction) => {
+    const managedUser = await getManagedUser(transaction, user, userId);
+    await assertNotLastAdmin(transaction, managedUser);
     await updateUser(transaction, userId, { active: false, pushToken: null });
     await deleteUserSessions(transaction, userId);
-    return getVisibleUser(transaction, user, userId);
+    runAfterCommit(transaction, () => eventPublisher.disconnectUser(managedUser.id));
   });
-
-  eventPublisher.disconnectUser(deactivatedUser.id);
-  return deactivatedUser;
+  return getUser({ db, clock }, user, userId);
 }
 
-export function reactivateUser({ db }, user, userId) {
-  return db.transaction(async (transaction) => {
+export async function reactivateUser({ db, clock }, user, userId) {
+  await db.transaction(async (transaction) => {
     const managedUser = await getManagedUser(transaction, user, userId);
-    if (managedUser.active) return managedUser;
+    if (managedUser.active) return;
 
     await reservePhone(transaction, managedUser.phone);
     await updateUser(transaction, userId, { active: true });
-    return getVisibleUser(transaction, user, userId);
   });
+  return getUser({ db, clock }, user, userId);
 }

@@ -1,3 +1,6 @@
+import { deleteDueUsers } from '../services/deletion.js';
+import { sendExpiryNotices } from '../services/expiryNotices.js';
+import { removePendingFiles } from '../services/fileRemovals.js';
 import { purgeExpiredCredentials } from '../services/sessions.js';
 import { sendFallbackSms } from '../services/smsFallback.js';
 
@@ -6,6 +9,9 @@ import { sendFallbackSms } from '../services/smsFallback.js';
  * `schedule` (cron, in UTC) runs by itself; the others are added with `enqueueTask`.
  */
 export const TASKS = [
+  { name: 'sendExpiryNotices', runTask: sendExpiryNotices, schedule: '7 * * * *' },
+  { name: 'deleteDueUsers', runTask: deleteDueUsers, schedule: '27 * * * *' },
+  { name: 'removePendingFiles', runTask: removePendingFiles, schedule: '57 * * * *' },
   { name: 'purgeExpiredCredentials', runTask: purgeExpiredCredentials, schedule: '17 * * * *' },
   { name: 'sendFallbackSms', runTask: sendFallbackSms },
 ];

@@ -1,0 +1,26 @@
+import { ValidationError } from './errors.js';
+import { getExpiryState } from './expiry.js';
+
+const OWNER_FIELD_BY_SCOPE = { job: 'jobId', company: 'transporterId', driver: 'driverId' };
+
+/** Returns the one ID that `input.scope` takes, such as `{ jobId }`. The default company is the user's own. */
+export function resolveDocumentOwner(user, input) {
+  const ownerField = OWNER_FIELD_BY_SCOPE[input.scope];
+  const extraField = Object.values(OWNER_FIELD_BY_SCOPE).find(
+    (field) => field !== ownerField && input[field],
+  );
+  if (extraField) {
+    throw new ValidationError({ path: extraField, message: `must be absent for scope "${input.scope}"` });
+  }
+
+  const ownerId = input[ownerField] ?? (input.scope === 'company' ? user.transporterId : null);
+  if (!ownerId) {
+    throw new ValidationError({ path: ownerField, message: `is required for scope "${input.scope}"` });
+  }
+  return { [ownerField]: ownerId };
+}
+
+/** Converts a row to the contract's `Document`. */
+export function toDocument({ expirySortKey, ...row }, currentDate) {
+  return { ...row, ...getExpiryState(row.expiresOn, currentDate) };
+}

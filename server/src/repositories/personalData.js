@@ -1,0 +1,93 @@
+// One character, so that a redacted value never exceeds its column's length limit.
+const REDACTED_TEXT = '…';
+const NO_POSITION = {
+  positionAt: null,
+  lat: null,
+  lng: null,
+  speedKmh: null,
+  heading: null,
+  remainingKm: null,
+  etaAt: null,
+  isMoving: false,
+};
+
+// The free-text columns that outlive their author.
+const AUTHORED_TEXT_COLUMNS = [
+  { table: 'messages', column: 'text', authorColumn: 'senderId' },
+  { table: 'issues', column: 'text', authorColumn: 'createdBy' },
+  { table: 'issues', column: 'resolutionNote', authorColumn: 'resolvedBy' },
+  { table: 'statusEvents', column: 'note', authorColumn: 'byUserId' },
+  { table: 'proofs', column: 'note', authorColumn: 'uploadedBy' },
+  { table: 'proofs', column: 'rejectReason', authorColumn: 'reviewedBy' },
+  { table: 'documents', column: 'title', authorColumn: 'uploadedBy' },
+];
+
+function queryUsersDueForDeletion(db, deletionThreshold) {
+  return db('users').where('deletionRequestedAt', '<=', deletionThreshold).whereNull('deletedAt');
+}
+
+export function listUserIdsDueForDeletion(db, deletionThreshold) {
+  return queryUsersDueForDeletion(db, deletionThreshold).pluck('id');
+}
+
+/**
+ * Returns undefined when the request was withdrawn or carried out meanwhile. `for update` also waits for the
+ * transactions that are inserting rows which reference the user.
+ */
+export function lockUserDueForDeletion(transaction, userId, deletionThreshold) {
+  return queryUsersDueForDeletion(transaction, deletionThreshold).where({ id: userId }).forUpdate().first();
+}
+
+/** Replaces the matches of `identityPattern` in the text that the user typed, and deletes notifications that quote it. */
+export async function redactAuthoredText(transaction, userId, identityPattern) {
+  for (const { table, column, authorColumn } of AUTHORED_TEXT_COLUMNS) {
+    const redactedText = transaction.raw("regexp_replace(??, ?, ?, 'gi')", [
+      column,
+      identityPattern,
+      REDACTED_TEXT,
+    ]);
+    const rows = await transaction(table)
+      .where(authorColumn, userId)
+      .where(column, '~*', identityPattern)
+      .update(column, redactedText)
+      .returning('jobId');
+    const jobIds = rows.map((row) => row.jobId);
+    await transaction('notifications')
+      .whereIn('jobId', jobIds)
+      .whereRaw('parameters::text ~* ?', [identityPattern])
+      .delete();
+  }
+}
+
+export async function anonymizeMessages(transaction, userId) {
+  await transaction('messages').where({ senderId: userId }).update({ senderId: null });
+}
+
+/** Deletes the user's own notifications and those that name the user. */
+export async function deleteUserNotifications(transaction, userId) {
+  await transaction('notifications').where({ userId }).orWhere({ subjectUserId: userId }).delete();
+}
+
+/** A pending invitation stays: it is for a new account with the same phone. */
+export async function deletePhoneRecords(transaction, phone) {
+  await transaction('invitations').where({ phone }).whereNot({ status: 'pending' }).delete();
+  await transaction('signInCodes').where({ phone }).delete();
+}
+
+/** Deletes the driver's positions, and the last positions and routes that derive from them. */
+export async function deleteLocationData(transaction, driverId) {
+  const jobIds = transaction('jobs').where({ driverId }).select('id');
+  await transaction('positions').where({ driverId }).delete();
+  await transaction('jobRoutes').whereIn('jobId', jobIds).delete();
+  await transaction('jobTracking')
+    .whereIn('jobId', jobIds)
+    .update({ ...NO_POSITION, version: transaction.raw('version + 1') });
+}
+
+export function lockOpenJobs(transaction, driverId) {
+  return transaction('jobs')
+    .where({ driverId })
+    .whereNot({ segment: 'completed' })
+    .orderBy('id')
+    .forNoKeyUpdate();
+}

@@ -1,0 +1,95 @@
+import { buildIdentityPattern, getAnonymousName, getDeletionThreshold } from '../domain/deletion.js';
+import { deleteDocuments } from '../repositories/documents.js';
+import { scheduleFileRemovals } from '../repositories/fileRemovals.js';
+import {
+  anonymizeMessages,
+  deleteLocationData,
+  deletePhoneRecords,
+  deleteUserNotifications,
+  listUserIdsDueForDeletion,
+  lockOpenJobs,
+  lockUserDueForDeletion,
+  redactAuthoredText,
+} from '../repositories/personalData.js';
+import { deleteUserSessions } from '../repositories/sessions.js';
+import { runAfterCommit } from '../repositories/transactions.js';
+import { listCompanyUserIds, lockUser, updateUser } from '../repositories/users.js';
+import { removePendingFiles } from './fileRemovals.js';
+import { notifyUsers } from './notifications.js';
+import { getProfile } from './profile.js';
+import { assertNotLastAdmin } from './users.js';
+
+/** A repeated request keeps the first one's date. */
+export async function requestDeletion({ db, clock }, user) {
+  await db.transaction(async (transaction) => {
+    await assertNotLastAdmin(transaction, user);
+    const { deletionRequestedAt } = await lockUser(transaction, user.id);
+    if (deletionRequestedAt) return;
+    await updateUser(transaction, user.id, { deletionRequestedAt: clock.getCurrentTime() });
+  });
+  return getProfile({ db, clock }, user);
+}
+
+export async function withdrawDeletionRequest({ db, clock }, user) {
+  await updateUser(db, user.id, { deletionRequestedAt: null });
+  return getProfile({ db, clock }, user);
+}
+
+async function deletePersonalData(transaction, user, deletedAt) {
+  // Redaction finds messages by their sender, so it precedes their anonymisation.
+  await redactAuthoredText(transaction, user.id, buildIdentityPattern(user));
+  await anonymizeMessages(transaction, user.id);
+  await deleteUserSessions(transaction, user.id);
+  await deleteUserNotifications(transaction, user.id);
+  await deletePhoneRecords(transaction, user.phone);
+  await deleteLocationData(transaction, user.id);
+  await scheduleFileRemovals(transaction, await deleteDocuments(transaction, { driverId: user.id }));
+  await updateUser(transaction, user.id, {
+    name: getAnonymousName(user),
+    phone: null,
+    licenceNo: null,
+    licenceExpiry: null,
+    notifiedExpiresOn: null,
+    pushToken: null,
+    active: false,
+    deletedAt,
+  });
+}
+
+async function requestReassignment(dependencies, transaction, job) {
+  const staffIds = await listCompanyUserIds(transaction, job.transporterId, 'transporter');
+  await notifyUsers(dependencies, transaction, staffIds, {
+    kind: 'job_changed',
+    target: { type: 'job', id: job.id },
+    template: 'driverDeleted',
+    parameters: { ref: job.ref },
+    jobId: job.id,
+  });
+  runAfterCommit(transaction, () => dependencies.eventPublisher.publishJobUpdated(job));
+}
+
+function deleteUser(dependencies, userId, currentTime) {
+  return dependencies.db.transaction(async (transaction) => {
+    // Jobs are locked before the user, as in every other write, which prevents a deadlock.
+    const openJobs = await lockOpenJobs(transaction, userId);
+    const user = await lockUserDueForDeletion(transaction, userId, getDeletionThreshold(currentTime));
+    if (!user) return;
+
+    await deletePersonalData(transaction, user, currentTime);
+    for (const job of openJobs) await requestReassignment(dependencies, transaction, job);
+    runAfterCommit(transaction, () => dependencies.eventPublisher.disconnectUser(userId));
+  });
+}
+
+/** Carries out the requests whose withdrawal period has ended. A failure does not hold back the other users. */
+export async function deleteDueUsers(dependencies) {
+  const { db, clock, logger } = dependencies;
+  const currentTime = clock.getCurrentTime();
+
+  for (const userId of await listUserIdsDueForDeletion(db, getDeletionThreshold(currentTime))) {
+    await deleteUser(dependencies, userId, currentTime).catch((error) => {
+      logger.error({ err: error, userId }, 'Cannot delete a user; the next run retries it');
+    });
+  }
+  await removePendingFiles(dependencies);
+}
