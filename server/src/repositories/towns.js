@@ -12,9 +12,12 @@ export function findNearestTown(db, { lat, lng }) {
     .first('name', 'region', 'country');
 }
 
-export function selectLargestTowns(db, bounds, limit) {
-  return db('towns')
-    .whereRaw('point(lng, lat) <@ box(point(:west, :south), point(:east, :north))', bounds)
+export function selectLargestTowns(db, boxes, limit) {
+  const query = db('towns');
+  for (const box of boxes) {
+    query.orWhereRaw('point(lng, lat) <@ box(point(:west, :south), point(:east, :north))', box);
+  }
+  return query
     .orderBy([{ column: 'population', order: 'desc' }, 'id'])
     .limit(limit)
     .select('id', 'name', 'lat', 'lng', 'population');

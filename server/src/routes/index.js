@@ -1,5 +1,6 @@
 import { createAuthRouter } from './auth.js';
 import { createDocumentsRouter } from './documents.js';
+import { createGeographyRouter } from './geography.js';
 import { createHealthRouter } from './health.js';
 import { createInvitationsRouter } from './invitations.js';
 import { createIssuesRouter } from './issues.js';
@@ -18,6 +19,7 @@ export function createRouters(dependencies) {
     createTrackingRouter(dependencies),
     createAuthRouter(dependencies),
     createDocumentsRouter(dependencies),
+    createGeographyRouter(dependencies),
     createHealthRouter(dependencies),
     createInvitationsRouter(dependencies),
     createIssuesRouter(dependencies),

@@ -1,0 +1,127 @@
+import { toSearchKey } from './searchKeys.js';
+
+const MIN_PREFIX_LENGTH = 4;
+const MIN_FUZZY_SEGMENT_LENGTH = 5;
+const MIN_FUZZY_PHRASE_LENGTH = 6;
+const MIN_LENGTH_FOR_TWO_EDITS = 8;
+const MAX_FUZZY_TERM_COUNT = 10;
+
+const MIN_SCORE = 4;
+const MAX_RESULT_COUNT = 8;
+const SCORES = {
+  homeCountry: 5,
+  nearbyCountry: 3,
+  distantCountry: -1,
+  namedCountry: 5,
+  namedRegion: 3,
+  populationMagnitude: 0.7,
+  wholeSegment: 2,
+  additionalWord: 1,
+  latePosition: 1,
+  alternateName: -1,
+  edit: -3,
+  prefix: -3,
+  prefixOfAlternateName: -1,
+  partOfLongerName: -4,
+  areaName: -4,
+  roadName: -6,
+};
+
+const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+
+function isSearchable(phrase) {
+  return phrase.isWholeAddress || !phrase.isGeneric;
+}
+
+function canBeIncomplete({ key, isWholeAddress, isLast }) {
+  return isWholeAddress || (isLast && key.length >= MIN_PREFIX_LENGTH);
+}
+
+function canBeMisspelled({ key, wordCount, isGeneric, isRoadName, isWholeSegment }) {
+  if (isGeneric || isRoadName) return false;
+  if (isWholeSegment) return key.length >= MIN_FUZZY_SEGMENT_LENGTH;
+  return wordCount <= 2 && key.length >= MIN_FUZZY_PHRASE_LENGTH;
+}
+
+function getUniqueKeys(phrases) {
+  return [...new Set(phrases.map(({ key }) => key))];
+}
+
+/** Chooses which phrases to look up exactly, as a prefix and with tolerance for typos. */
+export function buildSearchTerms(phrases) {
+  const searchablePhrases = phrases.filter(isSearchable);
+  return {
+    exactKeys: getUniqueKeys(searchablePhrases),
+    prefixKeys: getUniqueKeys(searchablePhrases.filter(canBeIncomplete)),
+    fuzzyTerms: getUniqueKeys(searchablePhrases.filter(canBeMisspelled))
+      .slice(-MAX_FUZZY_TERM_COUNT)
+      .map((key) => ({ key, maxEditCount: key.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1 })),
+  };
+}
+
+function isOverlapping(phrase, otherPhrase) {
+  return phrase.startIndex < otherPhrase.endIndex && otherPhrase.startIndex < phrase.endIndex;
+}
+
+// A region is also written by its initials: KZN for KwaZulu-Natal.
+function getRegionKeys(region) {
+  return region ? [region, region.replace(/\P{Lu}/gu, '')].map(toSearchKey) : [];
+}
+
+function scoreTown(match, { homeCountry, nearbyCountries }) {
+  const populationScore = SCORES.populationMagnitude * Math.log10(match.population);
+  if (match.country === homeCountry) return populationScore + SCORES.homeCountry;
+  if (nearbyCountries.includes(match.country)) return populationScore + SCORES.nearbyCountry;
+  return populationScore + SCORES.distantCountry;
+}
+
+function scoreSpelling(match) {
+  let score = SCORES.edit * match.editCount;
+  if (match.isPrefix) score += SCORES.prefix;
+  if (!match.isCurrent) score += SCORES.alternateName;
+  if (match.isPrefix && !match.isCurrent) score += SCORES.prefixOfAlternateName;
+  return score;
+}
+
+function scorePhrase(phrase, exactPhrases) {
+  const isPartOfLongerName = exactPhrases.some(
+    (otherPhrase) => otherPhrase.wordCount > phrase.wordCount && isOverlapping(phrase, otherPhrase),
+  );
+  let score = SCORES.additionalWord * (phrase.wordCount - 1) + SCORES.latePosition * phrase.relativePosition;
+  if (isPartOfLongerName) score += SCORES.partOfLongerName;
+  if (phrase.isWholeSegment) score += SCORES.wholeSegment;
+  if (phrase.isRoadName) score += SCORES.roadName;
+  if (phrase.isAreaName) score += SCORES.areaName;
+  return score;
+}
+
+function scoreContext(match, phrase, phrases) {
+  const otherKeys = phrases
+    .filter((otherPhrase) => !isOverlapping(phrase, otherPhrase))
+    .map(({ key }) => key);
+  let score = 0;
+  if (getRegionKeys(match.region).some((key) => otherKeys.includes(key))) score += SCORES.namedRegion;
+  if (otherKeys.includes(toSearchKey(countryNames.of(match.country)))) score += SCORES.namedCountry;
+  return score;
+}
+
+/** Returns the plausible `matches`, best first, with each town once. */
+export function rankMatches(matches, phrases, searchArea) {
+  const exactKeys = matches.filter((match) => match.editCount === 0 && !match.isPrefix).map(({ key }) => key);
+  const exactPhrases = phrases.filter(({ key }) => exactKeys.includes(key));
+
+  function scoreMatch(match) {
+    const phraseScores = phrases
+      .filter(({ key }) => key === match.key)
+      .map((phrase) => scorePhrase(phrase, exactPhrases) + scoreContext(match, phrase, phrases));
+    return scoreTown(match, searchArea) + scoreSpelling(match) + Math.max(...phraseScores);
+  }
+
+  const rankedMatches = matches
+    .map((match) => ({ ...match, score: scoreMatch(match) }))
+    .filter(({ score }) => score >= MIN_SCORE)
+    .sort((first, second) => second.score - first.score || first.id - second.id);
+  return rankedMatches
+    .filter((match, index) => rankedMatches.findIndex(({ id }) => id === match.id) === index)
+    .slice(0, MAX_RESULT_COUNT);
+}

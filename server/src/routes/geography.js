@@ -1,0 +1,20 @@
+import { Router } from 'express';
+import { getBasemap } from '../services/basemap.js';
+import { geocodeQuery } from '../services/geocoding.js';
+
+const BASEMAP_MAX_AGE_SECONDS = 7 * 24 * 60 * 60;
+
+export function createGeographyRouter(dependencies) {
+  const router = Router();
+
+  router.get('/geocode', async (request, response) => {
+    response.json(await geocodeQuery(dependencies, request.user, request.query.query));
+  });
+
+  router.get('/basemap', async (request, response) => {
+    const basemap = await getBasemap(dependencies, request.query);
+    response.set('Cache-Control', `private, max-age=${BASEMAP_MAX_AGE_SECONDS}`).json(basemap);
+  });
+
+  return router;
+}
