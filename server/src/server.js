@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { createMediaStorage } from './adapters/mediaStorage.js';
+import { createValhallaRouteProvider } from './adapters/routeProvider.js';
 import { createApp } from './app.js';
 import { connectToDatabase } from './database.js';
 import { createEventPublisher } from './realtime/eventPublisher.js';
@@ -21,6 +22,7 @@ export async function startServer(adapters) {
     db,
     eventPublisher: createEventPublisher(socketServer.io, positionBroadcaster),
     mediaStorage: await createMediaStorage(config.mediaDirectory),
+    routeProvider: config.routeProviderUrl ? createValhallaRouteProvider(config.routeProviderUrl) : null,
     ...adapters,
   };
 

@@ -1,4 +1,5 @@
 import { estimateArrival } from '../domain/eta.js';
+import { isFinalStatus } from '../domain/jobStatus.js';
 import { clearRoute } from '../repositories/jobRoutes.js';
 import { findTracking, saveTracking } from '../repositories/tracking.js';
 
@@ -9,6 +10,8 @@ import { findTracking, saveTracking } from '../repositories/tracking.js';
 export async function refreshTracking(transaction, jobId, currentTime, changes) {
   const tracking = { ...(await findTracking(transaction, jobId)), ...changes };
   if (tracking.job.status === 'assigned') return;
+  // The last route covers only the end of the trip.
+  if (isFinalStatus(tracking.job.status)) await clearRoute(transaction, jobId);
 
   const { isSaved } = await saveTracking(transaction, tracking, estimateArrival(tracking, currentTime));
   if (!isSaved) await refreshTracking(transaction, jobId, currentTime, changes);

@@ -1,6 +1,7 @@
 import { deleteDueUsers } from '../services/deletion.js';
 import { sendExpiryNotices } from '../services/expiryNotices.js';
 import { removePendingFiles } from '../services/fileRemovals.js';
+import { refreshRoutes } from '../services/routeRefresh.js';
 import { purgeExpiredCredentials } from '../services/sessions.js';
 import { sendFallbackSms } from '../services/smsFallback.js';
 
@@ -14,4 +15,5 @@ export const TASKS = [
   { name: 'removePendingFiles', runTask: removePendingFiles, schedule: '57 * * * *' },
   { name: 'purgeExpiredCredentials', runTask: purgeExpiredCredentials, schedule: '17 * * * *' },
   { name: 'sendFallbackSms', runTask: sendFallbackSms },
+  { name: 'refreshRoutes', runTask: refreshRoutes, schedule: '* * * * *' },
 ];
