@@ -11,6 +11,7 @@ import { seedDatabase } from './seed/index.js';
 import { TEST_LOGINS } from './seed/people.js';
 import { createSmsInbox } from './smsInbox.js';
 import { startToolsServer } from './toolsServer.js';
+import { startVehicleSimulator } from './vehicleSimulator.js';
 
 const DEVELOPMENT_SETTINGS = {
   DATABASE_URL: DEFAULT_DATABASE_URL,
@@ -32,7 +33,9 @@ await runCommand(async () => {
   const server = await startServer({ config, logger, smsGateway: smsInbox, clock: systemClock });
   await seedDatabase(server.dependencies);
   await startTaskRunner(server.dependencies);
+  startVehicleSimulator(server.dependencies);
   await startToolsServer({
+    db: server.dependencies.db,
     port: config.port + 1,
     corsOrigins: config.corsOrigins,
     smsInbox,

@@ -6,6 +6,7 @@ import { seedIssues } from './issues.js';
 import { seedJobs } from './jobs.js';
 import { seedNotificationStates } from './notifications.js';
 import { ADMIN, seedPeople } from './people.js';
+import { seedPositions } from './positions.js';
 
 /** Fills a development database through the real services, unless it already has the sample organisation. */
 export async function seedDatabase(serverDependencies) {
@@ -19,6 +20,7 @@ export async function seedDatabase(serverDependencies) {
   };
   const people = await seedPeople(dependencies);
   const openJobs = await seedJobs(dependencies, people);
+  await seedPositions(dependencies, openJobs);
   await seedIssues(dependencies, people, openJobs);
   await seedChats(dependencies, people, openJobs);
   await seedNotificationStates(dependencies);
