@@ -278,9 +278,13 @@ paths:
     get:
       operationId: listJobs
       summary: List jobs, open segments by pickup time and otherwise newest first
+      description: >-
+        `query` matches a reference, driver, registration or town, ignoring letter case, accents, spaces and
+        punctuation. Outside the open segments, fewer than 3 characters match only a driver or a whole job number.
       parameters:
         - { name: segment, in: query, schema: { $ref: '#/components/schemas/JobSegment' } }
         - { name: filter, in: query, schema: { $ref: '#/components/schemas/JobFilter' } }
+        - $ref: '#/components/parameters/Query'
         - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
@@ -441,7 +445,126 @@ paths:
               schema: { $ref: '#/components/schemas/VehiclePage' }
         default: { $ref: '#/components/responses/Error' }
 
+  /job-batches:
+    post:
+      operationId: createJobBatch
+      summary: Create one job for each of up to 100 drivers, all or none (staff)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/JobBatchInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobBatch' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /recent-routes:
+    get:
+      operationId: listRecentRoutes
+      summary: List up to 10 distinct loads among the latest 1000 jobs, newest first (staff)
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RecentRoutePage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /sites:
+    get:
+      operationId: listUsedSites
+      summary: List up to 20 sites used before, by name, address or town, newest first (staff)
+      parameters:
+        - $ref: '#/components/parameters/Query'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SitePage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /reports/deliveries:
+    get:
+      operationId: getDeliveryReport
+      summary: Total the jobs delivered in a period (staff)
+      parameters:
+        - $ref: '#/components/parameters/StartDate'
+        - $ref: '#/components/parameters/EndDate'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeliveryReport' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /reports/deliveries/jobs:
+    get:
+      operationId: listDeliveries
+      summary: List the jobs delivered in a period, newest first (staff)
+      parameters:
+        - $ref: '#/components/parameters/StartDate'
+        - $ref: '#/components/parameters/EndDate'
+        - { name: group, in: query, schema: { $ref: '#/components/schemas/DeliveryGroup' } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobPage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /reports/deliveries.csv:
+    get:
+      operationId: exportDeliveries
+      summary: Download one row for each job delivered in a period, oldest first (staff)
+      parameters:
+        - $ref: '#/components/parameters/StartDate'
+        - $ref: '#/components/parameters/EndDate'
+      responses:
+        '200':
+          description: OK
+          content:
+            text/csv:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/delivery-record.pdf:
+    get:
+      operationId: exportDeliveryRecord
+      summary: Download a job's sites, weights, timeline, issues and proofs
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+
   /proofs:
+    get:
+      operationId: listPendingProofs
+      summary: List the proofs that await review, oldest first (admin)
+      parameters:
+        - { name: review, in: query, schema: { type: string, enum: [pending], default: pending } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ProofQueuePage' }
+        default: { $ref: '#/components/responses/Error' }
     post:
       operationId: addProof
       summary: Upload a proof
@@ -459,10 +582,25 @@ paths:
               schema: { $ref: '#/components/schemas/Proof' }
         default: { $ref: '#/components/responses/Error' }
 
+  /proofs/{id}:
+    get:
+      operationId: getProof
+      summary: Get a proof with its job's figures, and for staff its warnings
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ProofDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
   /proofs/{id}/review:
     post:
       operationId: reviewProof
-      summary: Accept or reject a proof (admin)
+      summary: Accept or reject a proof, undo that with `pending`, or correct its weight (admin)
+      description: '409 `proof_already_reviewed`.'
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -475,7 +613,7 @@ paths:
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Proof' }
+              schema: { $ref: '#/components/schemas/ProofDetail' }
         default: { $ref: '#/components/responses/Error' }
 
   /jobs/{id}/issues:
@@ -805,6 +943,18 @@ components:
     ObjectKey: { name: key, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
     Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 1000 } }
     Limit: { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 200, default: 50 } }
+    StartDate:
+      name: startDate
+      in: query
+      required: true
+      description: The first day, in the organisation's time zone.
+      schema: { $ref: '#/components/schemas/Date' }
+    EndDate:
+      name: endDate
+      in: query
+      required: true
+      description: The last day. A period has at most 366 days.
+      schema: { $ref: '#/components/schemas/Date' }
     Query:
       name: query
       in: query
@@ -913,6 +1063,9 @@ components:
         deletionRequestedAt: { $ref: '#/components/schemas/NullableInstant' }
         deletionScheduledAt: { $ref: '#/components/schemas/NullableInstant' }
         openJobCount: { type: integer }
+        isOnJob: { type: boolean, description: The user drives a job that is in progress. }
+        lastVehicleReg: { type: string, nullable: true }
+        lastTrailerReg: { type: string, nullable: true }
         expiredDocumentCount:
           type: integer
           description: The expired driver documents, plus 1 when `licenceExpiry` has passed.
@@ -1041,6 +1194,65 @@ components:
         trailerReg: { $ref: '#/components/schemas/TrailerReg' }
         loading: { $ref: '#/components/schemas/Site' }
         offloading: { $ref: '#/components/schemas/Site' }
+    JobBatchInput:
+      type: object
+      additionalProperties: false
+      required: [cargo, plannedWeightT, loading, offloading, assignments]
+      properties:
+        cargo: { $ref: '#/components/schemas/Name' }
+        plannedWeightT: { $ref: '#/components/schemas/WeightT' }
+        loading: { $ref: '#/components/schemas/Site' }
+        offloading: { $ref: '#/components/schemas/Site' }
+        assignments:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items:
+            type: object
+            description: '`id` is the ID of the new job, so that a repeated request creates nothing.'
+            additionalProperties: false
+            required: [id, driverId, vehicleReg]
+            properties:
+              id: { $ref: '#/components/schemas/Id' }
+              driverId: { $ref: '#/components/schemas/Id' }
+              vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
+              trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+    JobBatch:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          description: In the order of `assignments`.
+          items:
+            type: object
+            required: [id, ref, driverId]
+            properties:
+              id: { $ref: '#/components/schemas/Id' }
+              ref: { type: string }
+              driverId: { $ref: '#/components/schemas/Id' }
+    RecentRoute:
+      type: object
+      description: The sites carry the windows of the newest job on the route.
+      required: [cargo, plannedWeightT, loading, offloading, lastUsedAt]
+      properties:
+        cargo: { type: string }
+        plannedWeightT: { type: number }
+        loading: { $ref: '#/components/schemas/Site' }
+        offloading: { $ref: '#/components/schemas/Site' }
+        lastUsedAt: { $ref: '#/components/schemas/Instant' }
+    RecentRoutePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RecentRoute' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    SitePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Site' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
     JobChanges:
       type: object
       additionalProperties: false
@@ -1095,6 +1307,12 @@ components:
         hasWeightWarning:
           type: boolean
           description: Staff only. The loaded weight differs from the planned weight by more than 10%.
+        hasWeightShortfall:
+          type: boolean
+          description: Staff only. The delivered weight is more than 0.5% below the loaded weight.
+        hasDuplicateFile:
+          type: boolean
+          description: Staff only. A proof that is not rejected has the same file as a proof of another job.
         hasRejectedProof: { type: boolean, description: A rejected proof has no later proof of its type. }
         openIssue: { $ref: '#/components/schemas/OpenIssue' }
         unreadMessageCount: { type: integer }
@@ -1265,6 +1483,76 @@ components:
             driverId: { $ref: '#/components/schemas/Id' }
             status: { $ref: '#/components/schemas/JobStatus' }
 
+    # Reports
+    DeliveryGroup: { type: string, enum: [missing_weight, unreviewed_proof, rejected_proof, shortfall] }
+    DeliveryTotals:
+      type: object
+      required:
+        [
+          jobCount,
+          deliveredWeightT,
+          acceptedProofCount,
+          missingWeightCount,
+          unreviewedProofCount,
+          unreviewedWeightT,
+          rejectedProofCount,
+          shortfallCount,
+          shortfallT,
+          onTimeShare,
+          averageSiteMinutes,
+        ]
+      properties:
+        jobCount: { type: integer }
+        deliveredWeightT: { type: number, description: The sum over the jobs that have a delivered weight. }
+        acceptedProofCount: { type: integer, description: Jobs with neither unreviewed nor rejected proof. }
+        missingWeightCount: { type: integer, description: Jobs with no delivered weight. }
+        unreviewedProofCount: { type: integer, description: Jobs with a proof that awaits review. }
+        unreviewedWeightT: { type: number, description: The part of `deliveredWeightT` on those jobs. }
+        rejectedProofCount: { type: integer, description: Jobs with `hasRejectedProof`. }
+        shortfallCount: { type: integer, description: Jobs with `hasWeightShortfall`. }
+        shortfallT:
+          type: number
+          description: Loaded minus delivered weight, however small. A surplus on another job does not offset it.
+        onTimeShare:
+          type: number
+          nullable: true
+          description: From 0 to 1. A job is on time if it arrived at offloading by the end of the window.
+        averageSiteMinutes:
+          type: integer
+          nullable: true
+          description: Arrival to `loaded` plus arrival to `delivered`, averaged over the jobs.
+    DeliveryReport:
+      allOf:
+        - $ref: '#/components/schemas/DeliveryTotals'
+        - type: object
+          required: [startDate, endDate, timeZone, days, breakdownBy, breakdown]
+          properties:
+            startDate: { $ref: '#/components/schemas/Date' }
+            endDate: { $ref: '#/components/schemas/Date' }
+            timeZone: { type: string }
+            days:
+              type: array
+              description: Every day of the period.
+              items:
+                type: object
+                required: [date, jobCount, deliveredWeightT]
+                properties:
+                  date: { $ref: '#/components/schemas/Date' }
+                  jobCount: { type: integer }
+                  deliveredWeightT: { type: number }
+            breakdownBy: { type: string, enum: [transporter, driver] }
+            breakdown:
+              type: array
+              description: Heaviest first.
+              items:
+                allOf:
+                  - $ref: '#/components/schemas/DeliveryTotals'
+                  - type: object
+                    required: [id, name]
+                    properties:
+                      id: { $ref: '#/components/schemas/Id' }
+                      name: { type: string }
+
     # Proofs
     ProofType:
       { type: string, enum: [weighbridge_bill, offloading_receipt, delivery_note, seal_photo, other] }
@@ -1298,6 +1586,47 @@ components:
       properties:
         review: { $ref: '#/components/schemas/ProofReview' }
         rejectReason: { $ref: '#/components/schemas/Note' }
+        weightT:
+          type: number
+          minimum: 0.001
+          maximum: 200
+          nullable: true
+          description: Omit it to keep the weight. Send `originalWeightT` to remove a correction.
+        expectedReview: { $ref: '#/components/schemas/ProofReview' }
+    ProofDetail:
+      allOf:
+        - $ref: '#/components/schemas/Proof'
+        - type: object
+          description: Drivers receive only the required fields.
+          required: [jobRef, driverName, vehicleReg, plannedWeightT, loadedWeightT]
+          properties:
+            jobRef: { type: string }
+            driverName: { type: string }
+            vehicleReg: { type: string }
+            plannedWeightT: { type: number }
+            loadedWeightT: { type: number, nullable: true }
+            siteName:
+              type: string
+              nullable: true
+              description: Loading for a weighbridge bill, offloading for a receipt, otherwise the nearer site.
+            siteDistanceM: { type: integer, nullable: true, description: Null for a proof with no location. }
+            isFarFromSite: { type: boolean, description: Captured more than 1000 m from the pin. }
+            hasWeightWarning:
+              { type: boolean, description: This bill is more than 10% off the planned weight. }
+            hasWeightShortfall:
+              { type: boolean, description: This receipt is more than 0.5% below the loaded weight. }
+            hasDuplicateFile: { type: boolean }
+            duplicateJobRef:
+              type: string
+              nullable: true
+              description: Another job that used the same file, if the caller may see one.
+    ProofQueuePage:
+      type: object
+      required: [items, nextCursor, pendingCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ProofDetail' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        pendingCount: { type: integer, maximum: 10000 }
     Proof:
       type: object
       required: [id, jobId, type, objectKey, mime, sizeBytes, weightT, note, uploadedBy, uploadState, review]
@@ -1318,7 +1647,14 @@ components:
         uploadState: { type: string, enum: [queued, uploading, done, failed] }
         review: { $ref: '#/components/schemas/ProofReview' }
         rejectReason: { $ref: '#/components/schemas/Note' }
+        originalWeightT:
+          type: number
+          nullable: true
+          description: The uploader's weight, when `weightEditedBy` is set.
+        weightEditedBy: { $ref: '#/components/schemas/NullableId' }
+        weightEditedByName: { type: string, nullable: true }
         reviewedBy: { $ref: '#/components/schemas/NullableId' }
+        reviewedByName: { type: string, nullable: true }
         reviewedAt: { $ref: '#/components/schemas/NullableInstant' }
         createdAt: { $ref: '#/components/schemas/Instant' }
         receivedAt: { $ref: '#/components/schemas/Instant' }

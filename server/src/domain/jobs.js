@@ -6,6 +6,12 @@ export function formatJobRef(jobNumber) {
   return `J-${String(jobNumber).padStart(6, '0')}`;
 }
 
+/** Reads a search key such as "4821" or "j004821" as a reference. Returns null for any other key. */
+export function parseJobRef(searchKey) {
+  const jobNumber = searchKey.match(/^j?0*(\d+)$/)?.[1];
+  return jobNumber ? formatJobRef(jobNumber) : null;
+}
+
 /** Returns null for a blank registration. */
 export function normalizeRegistration(registration) {
   return normalizeLine(registration ?? '').toUpperCase() || null;
@@ -42,6 +48,19 @@ export function assertWindowsInOrder({ loading, offloading }) {
       path: 'offloading.windowEnd',
       message: `must not be before loading.windowStart (${loading.windowStart})`,
     });
+  }
+}
+
+export function assertDistinctAssignments(assignments) {
+  for (const field of ['id', 'driverId']) {
+    const values = assignments.map((assignment) => assignment[field].toLowerCase());
+    const repeatIndex = values.findIndex((value, index) => values.indexOf(value) < index);
+    if (repeatIndex !== -1) {
+      throw new ValidationError({
+        path: `assignments.${repeatIndex}.${field}`,
+        message: 'must be unique in the batch',
+      });
+    }
   }
 }
 

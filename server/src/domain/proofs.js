@@ -43,6 +43,7 @@ export function summarizeProofs(proofs) {
   return {
     loadedWeightT: getLatestWeight(proofs, 'weighbridge_bill'),
     deliveredWeightT: getLatestWeight(proofs, 'offloading_receipt'),
+    hasPendingProof: proofs.some((proof) => proof.review === 'pending'),
     hasRejectedProof: proofs.some(isAwaitingReplacement),
   };
 }

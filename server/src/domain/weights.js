@@ -1,4 +1,5 @@
 const MAX_VARIANCE_PERCENT = 10;
+const MAX_SHORTFALL_PERCENT = 0.5;
 
 // Whole kilograms keep the comparison exact: in floating point, 37.4 - 34 is not 10% of 34.
 function toKilograms(weightT) {
@@ -9,4 +10,10 @@ export function hasWeightVariance({ plannedWeightT, loadedWeightT }) {
   if (loadedWeightT === null) return false;
   const differenceKg = Math.abs(toKilograms(loadedWeightT) - toKilograms(plannedWeightT));
   return differenceKg * 100 > toKilograms(plannedWeightT) * MAX_VARIANCE_PERCENT;
+}
+
+export function hasWeightShortfall({ loadedWeightT, deliveredWeightT }) {
+  if (loadedWeightT === null || deliveredWeightT === null) return false;
+  const shortfallKg = toKilograms(loadedWeightT) - toKilograms(deliveredWeightT);
+  return shortfallKg * 100 > toKilograms(loadedWeightT) * MAX_SHORTFALL_PERCENT;
 }

@@ -1,4 +1,5 @@
 import { queryVisibleJobs, selectVisibleJobs } from './jobs.js';
+import { buildSearchCondition } from './jobSearch.js';
 import { selectPage } from './pagination.js';
 import {
   buildAlertCounts,
@@ -19,7 +20,7 @@ const JOB_FILTERS = {
   late: filterLateJobs,
   no_signal: filterNoSignalJobs,
   rejected_proof: (query) => query.whereRaw('jobs.has_rejected_proof'),
-  weight_warning: (query) => query.whereRaw('jobs.has_weight_warning'),
+  weight_warning: (query) => query.whereRaw('(jobs.has_weight_warning or jobs.has_weight_shortfall)'),
 };
 
 function filterJobs(query, { segment, driverId, filter }, currentTime) {
@@ -28,16 +29,18 @@ function filterJobs(query, { segment, driverId, filter }, currentTime) {
   if (filter) query.modify(JOB_FILTERS[filter], currentTime);
 }
 
-export function selectJobPage(db, user, criteria, currentTime) {
-  const query = selectVisibleJobs(db, user)
-    .modify(joinTracking)
-    .select(buildTrackingFields(db, currentTime))
-    .modify(filterJobs, criteria, currentTime);
-  return selectPage(
-    query,
-    OPEN_SEGMENTS.includes(criteria.segment) ? PICKUP_SORT : NEWEST_FIRST_SORT,
-    criteria,
-  );
+/** Selects the items of the contract's `JobPage`. */
+export function selectJobListItems(db, user, currentTime) {
+  return selectVisibleJobs(db, user).modify(joinTracking).select(buildTrackingFields(db, currentTime));
+}
+
+export async function selectJobPage(db, user, criteria, currentTime) {
+  const isOpenSegment = OPEN_SEGMENTS.includes(criteria.segment);
+  const query = selectJobListItems(db, user, currentTime).modify(filterJobs, criteria, currentTime);
+  if (criteria.query?.trim()) {
+    query.where(await buildSearchCondition(db, user, criteria.query, { isOpenSegment }));
+  }
+  return selectPage(query, isOpenSegment ? PICKUP_SORT : NEWEST_FIRST_SORT, criteria);
 }
 
 /** Completed jobs are not counted: their number is unbounded. */

@@ -1,6 +1,7 @@
 import { NotFoundError } from '../domain/errors.js';
 import { isStaff } from '../domain/roles.js';
 import { getVisibilityFilter } from '../domain/visibility.js';
+import { selectDuplicateFileFlag } from './duplicateProofs.js';
 import { queryUnreadMessages } from './messages.js';
 
 const JOB_FIELDS = [
@@ -25,7 +26,7 @@ const JOB_FIELDS = [
   'createdAt',
   'updatedAt',
 ];
-const STAFF_JOB_FIELDS = [...JOB_FIELDS, 'hasWeightWarning'];
+const STAFF_JOB_FIELDS = [...JOB_FIELDS, 'hasWeightWarning', 'hasWeightShortfall'];
 
 /** Every query for jobs on behalf of a user starts here. */
 export function queryVisibleJobs(db, user) {
@@ -48,6 +49,7 @@ export function selectVisibleJobs(db, user) {
     .join('users as drivers', 'drivers.id', 'jobs.driverId')
     .join('transporters', 'transporters.id', 'jobs.transporterId')
     .select(fields.map((field) => `jobs.${field}`))
+    .select(isStaff(user) ? { hasDuplicateFile: selectDuplicateFileFlag(db) } : [])
     .select({
       driverName: 'drivers.name',
       driverPhone: 'drivers.phone',

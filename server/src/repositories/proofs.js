@@ -1,16 +1,45 @@
 import { NotFoundError } from '../domain/errors.js';
 import { getVisibilityFilter } from '../domain/visibility.js';
 
+const PROOF_FIELDS = [
+  'id',
+  'sequenceNumber',
+  'jobId',
+  'type',
+  'objectKey',
+  'weightT',
+  'originalWeightT',
+  'weightEditedBy',
+  'note',
+  'lat',
+  'lng',
+  'uploadedBy',
+  'review',
+  'rejectReason',
+  'reviewedBy',
+  'reviewedAt',
+  'createdAt',
+  'receivedAt',
+];
+
 /**
  * Selects rows in the shape of the contract's `Proof`. A new proof has no `media` row until the end of its
  * transaction, and must count in the job's summary before that.
  */
-function selectProofs(db) {
+export function selectProofs(db) {
   return db('proofs')
     .leftJoin('media', 'media.objectKey', 'proofs.objectKey')
     .join('users as uploaders', 'uploaders.id', 'proofs.uploadedBy')
-    .select('proofs.*', 'media.mime', 'media.sizeBytes')
-    .select({ uploadedByName: 'uploaders.name', uploadState: db.raw("'done'") });
+    .leftJoin('users as reviewers', 'reviewers.id', 'proofs.reviewedBy')
+    .leftJoin('users as weightEditors', 'weightEditors.id', 'proofs.weightEditedBy')
+    .select(PROOF_FIELDS.map((field) => `proofs.${field}`))
+    .select('media.mime', 'media.sizeBytes')
+    .select({
+      uploadedByName: 'uploaders.name',
+      reviewedByName: 'reviewers.name',
+      weightEditedByName: 'weightEditors.name',
+      uploadState: db.raw("'done'"),
+    });
 }
 
 /** Oldest first. */

@@ -20,6 +20,17 @@ const USER_FIELDS = [
 ];
 
 /** Selects the rows that `toUser` takes. */
+function buildDriverPickerFields(db) {
+  const queryDriverJobs = () => db('jobs').where('jobs.driverId', db.ref('users.id'));
+  const selectFromLastJob = (column) =>
+    queryDriverJobs().orderBy('jobs.statusChangedAt', 'desc').select(column).limit(1);
+  return {
+    isOnJob: db.raw('exists ?', [queryDriverJobs().where('jobs.segment', 'in_progress')]),
+    lastVehicleReg: selectFromLastJob('jobs.vehicleReg'),
+    lastTrailerReg: selectFromLastJob('jobs.trailerReg'),
+  };
+}
+
 function selectUsers(db) {
   const openJobCount = db('jobs')
     .where('jobs.driverId', db.ref('users.id'))
@@ -31,6 +42,7 @@ function selectUsers(db) {
   return db('users')
     .leftJoin('transporters', 'transporters.id', 'users.transporterId')
     .select(USER_FIELDS.map((field) => `users.${field}`))
+    .select(buildDriverPickerFields(db))
     .select({ transporterName: 'transporters.name', openJobCount, documentExpiryDates });
 }
 

@@ -1,4 +1,5 @@
 import { createAuthRouter } from './auth.js';
+import { createDispatchRouter } from './dispatch.js';
 import { createDocumentsRouter } from './documents.js';
 import { createGeographyRouter } from './geography.js';
 import { createHealthRouter } from './health.js';
@@ -10,6 +11,7 @@ import { createMessagesRouter } from './messages.js';
 import { createNotificationsRouter } from './notifications.js';
 import { createProfileRouter } from './profile.js';
 import { createProofsRouter } from './proofs.js';
+import { createReportsRouter } from './reports.js';
 import { createTrackingRouter } from './tracking.js';
 import { createUsersRouter } from './users.js';
 
@@ -18,6 +20,7 @@ export function createRouters(dependencies) {
     // First, because position requests outnumber all others and Express tries the routers in order.
     createTrackingRouter(dependencies),
     createAuthRouter(dependencies),
+    createDispatchRouter(dependencies),
     createDocumentsRouter(dependencies),
     createGeographyRouter(dependencies),
     createHealthRouter(dependencies),
@@ -29,6 +32,7 @@ export function createRouters(dependencies) {
     createNotificationsRouter(dependencies),
     createProfileRouter(dependencies),
     createProofsRouter(dependencies),
+    createReportsRouter(dependencies),
     createUsersRouter(dependencies),
   ];
 }

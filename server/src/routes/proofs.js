@@ -1,10 +1,18 @@
 import { Router } from 'express';
-import { reviewProof } from '../services/proofReview.js';
+import { getProofDetail, listPendingProofs, reviewProof } from '../services/proofReview.js';
 import { addProof } from '../services/proofs.js';
 import { getUploadPath, parseOptionalDecimal } from './multipart.js';
 
 export function createProofsRouter(dependencies) {
   const router = Router();
+
+  router.get('/proofs', async (request, response) => {
+    response.json(await listPendingProofs(dependencies, request.user, request.query));
+  });
+
+  router.get('/proofs/:id', async (request, response) => {
+    response.json(await getProofDetail(dependencies, request.user, request.params.id));
+  });
 
   router.post('/proofs', async (request, response) => {
     const input = {

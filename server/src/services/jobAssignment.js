@@ -10,11 +10,11 @@ import { getJobDetail } from './jobs.js';
 import { notifyDriver } from './notifications.js';
 import { restartTracking } from './tracking.js';
 
-export async function getAssignableDriver(db, user, driverId) {
+export async function getAssignableDriver(db, user, driverId, path = 'driverId') {
   const driver = await findVisibleUser(db, user, driverId);
-  if (!driver) throw new NotFoundError('driverId', driverId);
+  if (!driver) throw new NotFoundError(path, driverId);
   if (driver.role !== 'driver' || !driver.active) {
-    throw new ValidationError({ path: 'driverId', message: 'must be the ID of an active driver' });
+    throw new ValidationError({ path, message: 'must be the ID of an active driver' });
   }
   return driver;
 }

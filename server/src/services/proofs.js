@@ -4,7 +4,7 @@ import { resolveDeviceTime } from '../domain/deviceTime.js';
 import { IMAGE_AND_PDF_TYPES } from '../domain/media.js';
 import { assertProofWeight, summarizeProofs } from '../domain/proofs.js';
 import { normalizeOptionalText } from '../domain/text.js';
-import { hasWeightVariance } from '../domain/weights.js';
+import { hasWeightShortfall, hasWeightVariance } from '../domain/weights.js';
 import { lockVisibleJob, updateJob } from '../repositories/jobs.js';
 import { getVisibleProof, hasProof, insertProof, listProofs } from '../repositories/proofs.js';
 import { prepareUpload, storeUpload } from './media.js';
@@ -12,8 +12,12 @@ import { prepareUpload, storeUpload } from './media.js';
 /** Recomputes the fields of a locked job that derive from its proofs. */
 export async function refreshProofSummary(transaction, job, updatedAt) {
   const summary = summarizeProofs(await listProofs(transaction, job.id));
-  const hasWeightWarning = hasWeightVariance({ ...job, ...summary });
-  return updateJob(transaction, job.id, { ...summary, hasWeightWarning, updatedAt });
+  return updateJob(transaction, job.id, {
+    ...summary,
+    hasWeightWarning: hasWeightVariance({ ...job, ...summary }),
+    hasWeightShortfall: hasWeightShortfall(summary),
+    updatedAt,
+  });
 }
 
 export async function addProof(dependencies, user, input, uploadPath) {
@@ -32,7 +36,9 @@ export async function addProof(dependencies, user, input, uploadPath) {
       jobId,
       type,
       weightT,
+      orgId: currentJob.orgId,
       objectKey: upload.objectKey,
+      fileSha256: upload.sha256,
       note: normalizeOptionalText(input.note),
       uploadedBy: user.id,
       createdAt: resolveDeviceTime(input.at, receivedAt),

@@ -1,0 +1,3 @@
+export async function deleteProofNotifications(db, proofId) {
+  await db('notifications').where({ proofId }).delete();
+}

@@ -1,0 +1,91 @@
+import PdfDocument from 'pdfkit';
+import { afterEach, expect, test, vi } from 'vitest';
+import { renderSamplePdf } from '../../dev/sampleFiles.js';
+import { createCompanyFixture, createOrganisationFixture } from '../support/accountFixtures.js';
+import { addDelivery } from '../support/deliveryFixtures.js';
+import { createJobFixture, postProof, TICKET_JPEG } from '../support/jobFixtures.js';
+import { useTestServer } from '../support/useTestServer.js';
+
+const server = useTestServer();
+
+afterEach(() => vi.restoreAllMocks());
+
+function getRecord(user, job) {
+  return user.client.get(`/jobs/${job.id}/delivery-record.pdf`);
+}
+
+/** Embedded fonts store glyph IDs, so the text is read on its way into pdfkit. */
+async function fetchRecordTexts(user, job) {
+  const textSpy = vi.spyOn(PdfDocument.prototype, 'text');
+  await getRecord(user, job).expect(200).expect('Content-Type', 'application/pdf');
+  return textSpy.mock.calls.map(([text]) => text);
+}
+
+async function createShortDeliveryFixture() {
+  const users = await createOrganisationFixture(server);
+  return {
+    ...users,
+    job: await addDelivery(server, users, { deliveredAt: '2025-03-05T22:30:00Z', deliveredWeightT: 33.2 }),
+  };
+}
+
+test("states the figures of a delivery in the organisation's time zone", async () => {
+  const { admin, job } = await createShortDeliveryFixture();
+
+  expect(await fetchRecordTexts(admin, job)).toEqual(
+    expect.arrayContaining([
+      job.ref,
+      'Dry Bulk Terminal',
+      '33.20 t',
+      '0.80 t',
+      '6 Mar 2025, 00:30',
+      'Time on site: 30 min',
+    ]),
+  );
+});
+
+test.each([
+  ['transporter', true],
+  ['driver', false],
+])('shows the shortfall warning to a %s: %s', async (role, isShown) => {
+  const fixture = await createShortDeliveryFixture();
+
+  const texts = await fetchRecordTexts(fixture[role], fixture.job);
+
+  expect(texts.some((text) => text.includes('0.5% below'))).toBe(isShown);
+});
+
+test('embeds each proof image', async () => {
+  const { admin, job } = await createJobFixture(server, { status: 'delivered' });
+
+  const { body } = await getRecord(admin, job);
+
+  expect(body.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(2);
+});
+
+test.each([
+  ['a PDF proof', await renderSamplePdf()],
+  ['an image that cannot be decoded', TICKET_JPEG.subarray(0, 40)],
+])('attaches %s unchanged', async (description, file) => {
+  const { admin, driver, job } = await createJobFixture(server);
+  await postProof(driver, job, { file }).expect(201);
+
+  const { body } = await getRecord(admin, job).expect(200);
+
+  expect(body.includes(file)).toBe(true);
+});
+
+test('embeds a Devanagari font for Hindi text', async () => {
+  const { admin, job } = await createJobFixture(server, { cargo: 'लौह अयस्क (ग्रेड A)' });
+
+  const { body } = await getRecord(admin, job).expect(200);
+
+  expect(body.includes('Hind-SemiBold')).toBe(true);
+});
+
+test("returns 404 for another transporter's job", async () => {
+  const { admin, job } = await createJobFixture(server);
+  const { transporter } = await createCompanyFixture(server, admin, 'Karoo Bulk');
+
+  expect((await getRecord(transporter, job)).status).toBe(404);
+});
