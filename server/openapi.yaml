@@ -1768,7 +1768,7 @@ components:
         jobId: { $ref: '#/components/schemas/Id' }
         sequenceNumber: { type: integer, description: 'The order of arrival within the job, from 1.' }
         senderId: { $ref: '#/components/schemas/NullableId' }
-        senderName: { type: string, nullable: true }
+        senderName: { type: string }
         senderRole: { $ref: '#/components/schemas/Role' }
         text: { type: string }
         photoKey: { $ref: '#/components/schemas/NullableId' }

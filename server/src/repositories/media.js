@@ -19,8 +19,12 @@ export async function getVisibleMedia(db, user, objectKey) {
   return media;
 }
 
+/** A document's file does not count: staff can delete it, so a message must not refer to it. */
 export async function hasJobPhoto(db, jobId, objectKey) {
-  return Boolean(
-    await db('media').where({ objectKey, jobId }).whereIn('mime', IMAGE_TYPES).first('objectKey'),
-  );
+  const photo = await db('media')
+    .where({ objectKey, jobId })
+    .whereIn('mime', IMAGE_TYPES)
+    .whereNotExists(db('documents').where({ objectKey }))
+    .first('objectKey');
+  return Boolean(photo);
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getAnonymousName } from '../domain/deletion.js';
 import { resolveDeviceTime } from '../domain/deviceTime.js';
 import { NotFoundError } from '../domain/errors.js';
 import { assertMessageNotEmpty, formatMessagePreview } from '../domain/messages.js';
@@ -26,9 +27,16 @@ export function subscribeToThread({ db }, user, jobId, joinRoom) {
   });
 }
 
+function nameDeletedSender(message) {
+  return message.senderId
+    ? message
+    : { ...message, senderName: getAnonymousName({ role: message.senderRole }) };
+}
+
 export async function listMessages({ db }, user, jobId, page) {
   if (!(await findVisibleJobRow(db, user, jobId))) throw new NotFoundError('Job', jobId);
-  return selectMessagePage(db, jobId, page);
+  const { items, nextCursor } = await selectMessagePage(db, jobId, page);
+  return { items: items.map(nameDeletedSender), nextCursor };
 }
 
 /** A user has one notification a thread: that of its latest message. */

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 import { describe, expect, test } from 'vitest';
+import { anonymizeMessages } from '../../src/repositories/personalData.js';
 import { addMessage, connectToThread, fetchMessages, postMessage } from '../support/chatFixtures.js';
 import { postPhoto } from '../support/issueFixtures.js';
-import { addJob, createJobFixture } from '../support/jobFixtures.js';
+import { addJob, createJobFixture, postMultipart } from '../support/jobFixtures.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { useTestServer } from '../support/useTestServer.js';
 
@@ -87,9 +88,31 @@ describe('sending', () => {
 
     expect(response.status).toBe(404);
   });
+
+  test('returns 404 for the photoKey of a job document', async () => {
+    const { transporter, driver, job } = await createJobFixture(server);
+    const fields = { scope: 'job', jobId: job.id, title: 'Site map', type: 'other' };
+    const { body: document } = await postMultipart(transporter, '/documents', fields).expect(201);
+
+    const response = await postMessage(driver, job, { photoKey: document.objectKey });
+
+    expect(response.status).toBe(404);
+  });
 });
 
 describe('history', () => {
+  test.each([
+    ['driver', 'Former driver'],
+    ['transporter', 'Former staff member'],
+  ])('names a deleted %s "%s"', async (role, senderName) => {
+    const { job, ...users } = await createJobFixture(server);
+    await addMessage(users[role], job);
+
+    await anonymizeMessages(server.dependencies.db, users[role].id);
+
+    expect(await fetchMessages(users.admin, job)).toMatchObject([{ senderId: null, senderName }]);
+  });
+
   test('pages by arrival, whatever the device time', async () => {
     const { driver, job } = await createJobFixture(server);
     const path = `/jobs/${job.id}/messages`;
