@@ -2,6 +2,7 @@ import { findActiveUserByPhone } from '../../src/repositories/users.js';
 import { createAdjustableClock } from '../adjustableClock.js';
 import { createSmsInbox } from '../smsInbox.js';
 import { seedChats } from './chats.js';
+import { seedDocuments } from './documents.js';
 import { seedIssues } from './issues.js';
 import { seedJobs } from './jobs.js';
 import { seedNotificationStates } from './notifications.js';
@@ -23,5 +24,6 @@ export async function seedDatabase(serverDependencies) {
   await seedPositions(dependencies, openJobs);
   await seedIssues(dependencies, people, openJobs);
   await seedChats(dependencies, people, openJobs);
+  await seedDocuments(dependencies, people, openJobs);
   await seedNotificationStates(dependencies);
 }
