@@ -23,7 +23,7 @@ export async function up(knex) {
       is_current boolean not null
     );
     create index town_names_by_key on town_names (search_key, country);
-    create index town_names_by_initial on town_names (left(search_key, 1), length(search_key), country);
+    create index town_names_by_initial on town_names (country, left(search_key, 1), length(search_key));
 
     create materialized view country_centres as
       select country, point(avg(lng), avg(lat)) as centre from towns group by country;

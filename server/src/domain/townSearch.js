@@ -95,14 +95,20 @@ function scorePhrase(phrase, exactPhrases) {
   return score;
 }
 
-function scoreContext(match, phrase, phrases) {
-  const otherKeys = phrases
-    .filter((otherPhrase) => !isOverlapping(phrase, otherPhrase))
-    .map(({ key }) => key);
-  let score = 0;
-  if (getRegionKeys(match.region).some((key) => otherKeys.includes(key))) score += SCORES.namedRegion;
-  if (otherKeys.includes(toSearchKey(countryNames.of(match.country)))) score += SCORES.namedCountry;
-  return score;
+/** Scores the best phrase that spells `match`. Its region or country elsewhere in the address adds to it. */
+function scoreContext(match, phrases, exactPhrases) {
+  const findPhrases = (keys) => phrases.filter(({ key }) => keys.includes(key));
+  const regionPhrases = findPhrases(getRegionKeys(match.region));
+  const countryPhrases = findPhrases([toSearchKey(countryNames.of(match.country))]);
+
+  const phraseScores = findPhrases([match.key]).map((phrase) => {
+    const isSeparate = (otherPhrase) => !isOverlapping(phrase, otherPhrase);
+    let score = scorePhrase(phrase, exactPhrases);
+    if (regionPhrases.some(isSeparate)) score += SCORES.namedRegion;
+    if (countryPhrases.some(isSeparate)) score += SCORES.namedCountry;
+    return score;
+  });
+  return Math.max(...phraseScores);
 }
 
 /** Returns the plausible `matches`, best first, with each town once. */
@@ -111,10 +117,7 @@ export function rankMatches(matches, phrases, searchArea) {
   const exactPhrases = phrases.filter(({ key }) => exactKeys.includes(key));
 
   function scoreMatch(match) {
-    const phraseScores = phrases
-      .filter(({ key }) => key === match.key)
-      .map((phrase) => scorePhrase(phrase, exactPhrases) + scoreContext(match, phrase, phrases));
-    return scoreTown(match, searchArea) + scoreSpelling(match) + Math.max(...phraseScores);
+    return scoreTown(match, searchArea) + scoreSpelling(match) + scoreContext(match, phrases, exactPhrases);
   }
 
   const rankedMatches = matches
