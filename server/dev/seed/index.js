@@ -8,6 +8,7 @@ import { seedJobs } from './jobs.js';
 import { seedNotificationStates } from './notifications.js';
 import { ADMIN, seedPeople } from './people.js';
 import { seedPositions } from './positions.js';
+import { seedReviewCases } from './reviewCases.js';
 
 /** Fills a development database through the real services, unless it already has the sample organisation. */
 export async function seedDatabase(serverDependencies) {
@@ -20,6 +21,7 @@ export async function seedDatabase(serverDependencies) {
     smsGateway: createSmsInbox(),
   };
   const people = await seedPeople(dependencies);
+  await seedReviewCases(dependencies, people);
   const openJobs = await seedJobs(dependencies, people);
   await seedPositions(dependencies, openJobs);
   await seedIssues(dependencies, people, openJobs);

@@ -31,25 +31,28 @@ function addWindow(site, windowStart) {
   };
 }
 
+/** `trip.receipt` overrides the offloading receipt's `image` and input fields. */
 async function seedProof(dependencies, trip, job, { proofType, site }) {
-  const { admin, driver, loadFactor = 1.0053, isAccepted } = trip;
-  const lossT = proofType === 'offloading_receipt' ? TRANSIT_LOSS_T : 0;
-  const weightT = Number((job.plannedWeightT * loadFactor - lossT).toFixed(2));
-  const image = await renderTicketImage({
+  const { admin, driver, loadFactor = 1.0053, isAccepted, receipt = {} } = trip;
+  const isReceipt = proofType === 'offloading_receipt';
+  const weightT = Number((job.plannedWeightT * loadFactor - (isReceipt ? TRANSIT_LOSS_T : 0)).toFixed(2));
+  const { image, ...overrides } = isReceipt ? receipt : {};
+  const input = { jobId: job.id, type: proofType, weightT, lat: site.lat, lng: site.lng, ...overrides };
+  const ticket = {
     siteName: site.name,
     vehicleReg: job.vehicleReg,
-    weightT,
+    weightT: input.weightT ?? weightT,
     printedAt: dependencies.clock.getCurrentTime(),
-  });
-  const input = { jobId: job.id, type: proofType, weightT, lat: site.lat, lng: site.lng };
-  const proof = await addProof(dependencies, driver, input, await writeUpload(dependencies, image));
+  };
+  const uploadPath = await writeUpload(dependencies, image ?? (await renderTicketImage(ticket)));
+  const proof = await addProof(dependencies, driver, input, uploadPath);
 
   if (isAccepted) await reviewProof(dependencies, admin, proof.id, { review: 'accepted' });
 }
 
 /** Creates a job and drives it to `trip.status`, moving the clock to each step's time. */
 export async function seedTrip(dependencies, trip) {
-  const { admin, driver, route, rejectReason } = trip;
+  const { admin, driver, route, rejectReason, delayHours = 0 } = trip;
   const currentQuarterHour = dayjs()
     .startOf('minute')
     .subtract(dayjs().minute() % 15, 'minute');
@@ -66,7 +69,8 @@ export async function seedTrip(dependencies, trip) {
     offloading: addWindow(route.offloading, pickupAt.add(route.drivingHours + 1, 'hour')),
   });
 
-  for (const step of listSteps(route).slice(0, STATUS_ORDER.indexOf(trip.status))) {
+  const steps = listSteps({ ...route, drivingHours: route.drivingHours + delayHours });
+  for (const step of steps.slice(0, STATUS_ORDER.indexOf(trip.status))) {
     dependencies.clock.setCurrentTime(pickupAt.add(step.hours, 'hour'));
     if (step.proofType) await seedProof(dependencies, trip, job, step);
     job = await changeJobStatus(dependencies, driver, job.id, {
