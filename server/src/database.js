@@ -15,13 +15,22 @@ function toSnakeCase(identifier) {
   return identifier.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
+// Every cell of every result passes through `toCamelCase`, and the set of column names is small.
+const camelCaseNames = new Map();
+
 function toCamelCase(identifier) {
-  return identifier.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
+  if (!camelCaseNames.has(identifier)) {
+    const name = identifier.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
+    camelCaseNames.set(identifier, name);
+  }
+  return camelCaseNames.get(identifier);
 }
 
 function convertRowKeys(row) {
   if (row === null || typeof row !== 'object') return row;
-  return Object.fromEntries(Object.entries(row).map(([column, value]) => [toCamelCase(column), value]));
+  const convertedRow = {};
+  for (const column of Object.keys(row)) convertedRow[toCamelCase(column)] = row[column];
+  return convertedRow;
 }
 
 function convertResultKeys(result) {

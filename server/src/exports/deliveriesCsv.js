@@ -1,5 +1,4 @@
-import { pipeline } from 'node:stream';
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 
 const COLUMNS = {
   ref: 'Reference',
@@ -25,18 +24,20 @@ const COLUMNS = {
   hasRejectedProof: 'Rejected proof',
 };
 
-/** Returns a readable stream. An unknown value is an empty cell. */
-export function renderDeliveriesCsv(rows) {
-  const stringifier = stringify({
-    columns: COLUMNS,
-    header: true,
+const CSV_OPTIONS = {
+  columns: COLUMNS,
+  record_delimiter: 'windows',
+  escape_formulas: true,
+  quoted_match: /[\r\n\t;]/,
+  cast: { boolean: (value) => (value ? 'Yes' : 'No') },
+};
+
+/** Yields one chunk a page, because compressing a chunk for each row is slow. An unknown value is an empty cell. */
+export async function* renderDeliveriesCsv(pages) {
+  let isFirstPage = true;
+  for await (const rows of pages) {
     // Without a byte order mark, Excel does not read the file as UTF-8.
-    bom: true,
-    record_delimiter: 'windows',
-    escape_formulas: true,
-    quoted_match: /[\r\n\t;]/,
-    cast: { boolean: (value) => (value ? 'Yes' : 'No') },
-  });
-  // A failure destroys the returned stream, whose reader handles it.
-  return pipeline(rows, stringifier, () => {});
+    yield stringify(rows, { ...CSV_OPTIONS, header: isFirstPage, bom: isFirstPage });
+    isFirstPage = false;
+  }
 }

@@ -30,7 +30,7 @@ const BOTTOM_MARGIN = 56;
 const CARD_PADDING = 11;
 const ROW_PADDING = 4;
 const PARAGRAPH_GAP = 2;
-const HEADING_HEIGHT = 30;
+const HEADING_HEIGHT = 36;
 
 const FONT_FILES = {
   'latin-regular': '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
@@ -101,7 +101,7 @@ export function reserveSpace(document, height) {
 /** `contentHeight` is the space that must follow the heading on its page. */
 export function drawHeading(document, text, contentHeight = 60) {
   const top = reserveSpace(document, HEADING_HEIGHT + contentHeight);
-  drawParagraphs(document, [{ text, variant: 'heading' }], { x: MARGIN, y: top + GAP });
+  drawParagraphs(document, [{ text, variant: 'heading' }], { x: MARGIN, y: top + HEADING_HEIGHT / 2 });
   document.y = top + HEADING_HEIGHT;
 }
 

@@ -55,7 +55,7 @@ export function drawIssues(document, { job, timeZone }) {
   drawTable(document, {
     heading: 'Problems',
     columnLabels: ['PROBLEM', 'REPORTED', 'LOCATION', 'STATUS'],
-    rows: (job.issues ?? []).map((issue) => describeIssue(issue, timeZone)),
+    rows: job.issues.map((issue) => describeIssue(issue, timeZone)),
     emptyText: 'No problems were reported.',
   });
 }

@@ -62,15 +62,16 @@ export function getDeliveryMeasures(db, jobId) {
   return db('jobs').where('jobs.id', jobId).modify(joinDeliveryMeasures).first('measures.*');
 }
 
-function selectExportRows(db, user, period) {
+function selectExportRows(db, timeZone, jobIds) {
   const formatLocalTime = (column) =>
-    db.raw("to_char(?? at time zone ?, 'YYYY-MM-DD HH24:MI')", [column, user.timeZone]);
-  return queryVisibleJobs(db, user)
-    .modify(filterDeliveries, user.timeZone, period)
+    db.raw("to_char(?? at time zone ?, 'YYYY-MM-DD HH24:MI')", [column, timeZone]);
+  return db('jobs')
+    .whereRaw('jobs.id = any(?)', [jobIds])
+    .orderBy(['jobs.statusChangedAt', 'jobs.id'])
     .join('users as drivers', 'drivers.id', 'jobs.driverId')
     .join('transporters', 'transporters.id', 'jobs.transporterId')
     .modify(joinDeliveryMeasures)
-    .select('jobs.id', 'jobs.statusChangedAt', 'jobs.ref', 'jobs.cargo', 'jobs.vehicleReg', 'jobs.trailerReg')
+    .select('jobs.ref', 'jobs.cargo', 'jobs.vehicleReg', 'jobs.trailerReg')
     .select('jobs.plannedWeightT', 'jobs.loadedWeightT', 'jobs.deliveredWeightT')
     .select('jobs.hasPendingProof', 'jobs.hasRejectedProof', 'measures.*')
     .select({
@@ -85,16 +86,18 @@ function selectExportRows(db, user, period) {
     });
 }
 
-/** Yields one row a delivery, oldest first. It holds no connection between pages, however slow the reader. */
-export async function* iterateExportRows(db, user, period) {
+/** Yields pages of deliveries, oldest first. It holds no connection between pages, however slow the reader. */
+export async function* iterateExportPages(db, user, period) {
   const sort = { ...DELIVERY_TIME_SORT, direction: 'asc' };
   let cursor = null;
   do {
-    const page = await selectPage(selectExportRows(db, user, period), sort, {
-      cursor,
-      limit: EXPORT_PAGE_SIZE,
-    });
-    yield* page.items;
+    // The IDs come first, so that no query plan can compute the measures of jobs beyond this page.
+    const deliveries = queryVisibleJobs(db, user)
+      .modify(filterDeliveries, user.timeZone, period)
+      .select('id', 'statusChangedAt');
+    const page = await selectPage(deliveries, sort, { cursor, limit: EXPORT_PAGE_SIZE });
+    const jobIds = page.items.map((job) => job.id);
+    yield await selectExportRows(db, user.timeZone, jobIds);
     cursor = page.nextCursor;
   } while (cursor);
 }

@@ -2,7 +2,7 @@ import { assertValidPeriod, listPeriodDates } from '../domain/reportPeriod.js';
 import { assertRole, STAFF_ROLES } from '../domain/roles.js';
 import { renderDeliveriesCsv } from '../exports/deliveriesCsv.js';
 import { renderDeliveryRecord } from '../exports/deliveryRecord.js';
-import { getDeliveryMeasures, iterateExportRows, selectDeliveryPage } from '../repositories/deliveries.js';
+import { getDeliveryMeasures, iterateExportPages, selectDeliveryPage } from '../repositories/deliveries.js';
 import { selectDeliveryTotals } from '../repositories/deliveryTotals.js';
 import { findProfile } from '../repositories/users.js';
 import { getJobDetail } from './jobs.js';
@@ -36,12 +36,12 @@ export function listDeliveries({ db, clock }, user, criteria) {
   return selectDeliveryPage(db, user, criteria, clock.getCurrentTime());
 }
 
-/** @returns {{ fileName: string, content: import('node:stream').Readable }} */
+/** @returns {{ fileName: string, content: AsyncIterable<string> }} */
 export function exportDeliveries({ db }, user, period) {
   assertReportAllowed(user, period);
   return {
     fileName: `deliveries-${period.startDate}-to-${period.endDate}.csv`,
-    content: renderDeliveriesCsv(iterateExportRows(db, user, period)),
+    content: renderDeliveriesCsv(iterateExportPages(db, user, period)),
   };
 }
 
