@@ -1,18 +1,23 @@
+// Runs for every request, so it is a named statement: each connection prepares it once.
+const FIND_SESSION_USER_SQL = `
+  select users.id, users.org_id, users.transporter_id, users.role, users.name, users.language,
+    organisations.country, organisations.time_zone,
+    sessions.id as session_id, sessions.last_used_at as session_last_used_at
+  from sessions
+  join users on users.id = sessions.user_id
+  join organisations on organisations.id = users.org_id
+  where sessions.token_hash = ? and users.active and sessions.last_used_at > ?`;
+
 export async function insertSession(db, session) {
   await db('sessions').insert(session);
 }
 
 /** The active user of a session that was last used after `expiryThreshold`. */
-export function findSessionUser(db, tokenHash, expiryThreshold) {
-  return db('sessions')
-    .join('users', 'users.id', 'sessions.userId')
-    .join('organisations', 'organisations.id', 'users.orgId')
-    .where({ 'sessions.tokenHash': tokenHash, 'users.active': true })
-    .where('sessions.lastUsedAt', '>', expiryThreshold)
-    .select('users.id', 'users.orgId', 'users.transporterId', 'users.role', 'users.name', 'users.language')
-    .select('organisations.country', 'organisations.timeZone')
-    .select({ sessionId: 'sessions.id', sessionLastUsedAt: 'sessions.lastUsedAt' })
-    .first();
+export async function findSessionUser(db, tokenHash, expiryThreshold) {
+  const { rows } = await db
+    .raw(FIND_SESSION_USER_SQL, [tokenHash, expiryThreshold])
+    .options({ name: 'findSessionUser' });
+  return rows[0];
 }
 
 export async function updateSessionLastUse(db, sessionId, lastUsedAt) {
