@@ -1,0 +1,58 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+// Each interface layer may import only those after it.
+const INTERFACE_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context'].map(
+  (name) => `./src/${name}`,
+);
+const STATE_LAYERS = ['./src/stores', './src/offline', './src/tracking'];
+const LOGIC_LAYERS = ['./src/createRuntime.js', ...STATE_LAYERS, './src/services'];
+const BASE_LAYERS = ['./src/theme', './src/i18n', './src/constants', './src/utils'];
+
+const IMPORT_ZONES = [
+  ...INTERFACE_LAYERS.slice(1).map((target, index) => ({
+    target,
+    from: INTERFACE_LAYERS.slice(0, index + 1),
+  })),
+  { target: ['./src/navigation', './src/screens', './src/components'], from: LOGIC_LAYERS },
+  { target: LOGIC_LAYERS, from: INTERFACE_LAYERS },
+  { target: './src/services', from: STATE_LAYERS },
+  { target: BASE_LAYERS, from: [...INTERFACE_LAYERS, ...LOGIC_LAYERS] },
+  { target: ['./App.js', ...INTERFACE_LAYERS, ...LOGIC_LAYERS, ...BASE_LAYERS], from: './src/adapters' },
+  { target: ['./index.js', './App.js', './src'], from: ['./dev', './server', './test', './e2e'] },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['server/', 'dist/', 'dev/dist/', '**/.expo/', 'src/services/apiTypes.d.ts']),
+  expoConfig,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'no-shadow': 'error',
+      'prefer-const': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['index.js', 'App.js', 'src/**'],
+    ignores: ['**/__tests__/**'],
+    rules: { 'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }] },
+  },
+  {
+    // A background task runs these with no component mounted.
+    files: ['src/createRuntime.js', 'src/{stores,offline,tracking,services}/**'],
+    rules: {
+      'no-restricted-imports': ['error', 'react', 'react-native', '@tanstack/react-query', 'zustand'],
+    },
+  },
+  {
+    files: ['**/__tests__/**', 'test/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  {
+    files: ['*.config.js', 'dev/metro.config.js', 'e2e/**', 'scripts/**'],
+    languageOptions: { globals: globals.node },
+  },
+]);

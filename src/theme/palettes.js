@@ -1,0 +1,75 @@
+const COMMON_COLORS = {
+  primary: '#2F58EE',
+  primaryDeep: '#213EA7',
+  danger: '#C62834',
+  accent: '#F0AA48',
+  onAccent: '#171C30',
+  // On `primary`, `danger` and the header gradient.
+  onFill: '#FFFFFF',
+  onFillMuted: '#E6EBFF',
+  onFillTrack: 'rgba(255, 255, 255, 0.32)',
+  onFillShade: 'rgba(10, 20, 70, 0.36)',
+  offlineBanner: '#171C30',
+  viewerBackground: '#2B2E37',
+  scrim: 'rgba(14, 17, 30, 0.58)',
+  transparent: 'transparent',
+};
+
+export const LIGHT_COLORS = {
+  ...COMMON_COLORS,
+  background: '#F3F3F6',
+  backgroundTransparent: '#F3F3F600',
+  surface: '#FFFFFF',
+  text: '#171C30',
+  textMuted: '#555E74',
+  border: '#E2E6EF',
+  track: '#D4D9E6',
+  gradientStart: '#213EA7',
+  gradientEnd: '#2F58EE',
+  info: '#2646BE',
+  infoBackground: '#EAEEFD',
+  success: '#17652E',
+  successBackground: '#E7F4EA',
+  warning: '#8A4B00',
+  warningBackground: '#FDF3E0',
+  error: '#B02330',
+  errorBackground: '#FBEAEA',
+};
+
+export const DARK_COLORS = {
+  ...COMMON_COLORS,
+  background: '#0E1116',
+  backgroundTransparent: '#0E111600',
+  surface: '#181D26',
+  text: '#F2F4F8',
+  textMuted: '#A9B1BD',
+  border: '#2A3240',
+  track: '#39424F',
+  gradientStart: '#14235F',
+  gradientEnd: '#213EA7',
+  offlineBanner: '#39424F',
+  info: '#9DB2FF',
+  infoBackground: '#1D2850',
+  success: '#6FDB8F',
+  successBackground: '#14301F',
+  warning: '#F6C36B',
+  warningBackground: '#382A10',
+  error: '#FF9A9A',
+  errorBackground: '#3D1A1E',
+};
+
+/** A tone is a pair of colour names with a contrast of 4.5:1 or more in both palettes. */
+export const TONES = {
+  neutral: { foreground: 'textMuted', background: 'border' },
+  plain: { foreground: 'text', background: 'background' },
+  info: { foreground: 'info', background: 'infoBackground' },
+  success: { foreground: 'success', background: 'successBackground' },
+  warning: { foreground: 'warning', background: 'warningBackground' },
+  error: { foreground: 'error', background: 'errorBackground' },
+  primary: { foreground: 'onFill', background: 'primary' },
+  danger: { foreground: 'onFill', background: 'danger' },
+  accent: { foreground: 'onAccent', background: 'accent' },
+  // For use on the header gradient.
+  inverse: { foreground: 'primaryDeep', background: 'onFill' },
+  shaded: { foreground: 'onFill', background: 'onFillShade' },
+};

@@ -1,0 +1,39 @@
+import { DMMono_500Medium } from '@expo-google-fonts/dm-mono/500Medium';
+import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+
+export const FONT_FILES = { DMMono_500Medium, DMSans_700Bold, Inter_400Regular, Inter_600SemiBold };
+
+export const MAX_FONT_SCALE = 1.6;
+
+const HEADING = 'DMSans_700Bold';
+const REGULAR = 'Inter_400Regular';
+const SEMIBOLD = 'Inter_600SemiBold';
+const MONO = 'DMMono_500Medium';
+
+export const TEXT_STYLES = {
+  display: { fontFamily: HEADING, fontSize: 38, lineHeight: 46 },
+  title: { fontFamily: HEADING, fontSize: 26, lineHeight: 32 },
+  heading: { fontFamily: HEADING, fontSize: 21, lineHeight: 28 },
+  subheading: { fontFamily: HEADING, fontSize: 17, lineHeight: 24 },
+  lead: { fontFamily: REGULAR, fontSize: 17, lineHeight: 24 },
+  action: { fontFamily: SEMIBOLD, fontSize: 17, lineHeight: 24 },
+  body: { fontFamily: REGULAR, fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontFamily: SEMIBOLD, fontSize: 15, lineHeight: 22 },
+  small: { fontFamily: REGULAR, fontSize: 13, lineHeight: 18 },
+  smallStrong: { fontFamily: SEMIBOLD, fontSize: 13, lineHeight: 18 },
+  control: { fontFamily: SEMIBOLD, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: SEMIBOLD, fontSize: 12, lineHeight: 16 },
+  tab: { fontFamily: SEMIBOLD, fontSize: 11, lineHeight: 16 },
+  label: {
+    fontFamily: SEMIBOLD,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
+  mono: { fontFamily: MONO, fontSize: 15, lineHeight: 22 },
+  monoLarge: { fontFamily: MONO, fontSize: 20, lineHeight: 26 },
+  monoDisplay: { fontFamily: MONO, fontSize: 32, lineHeight: 40 },
+};

@@ -1,0 +1,34 @@
+import { JOB_STEPS } from '../constants/jobs';
+
+/** The number of steps that lead to `status`: 0 for `assigned` and `cancelled`, 7 for `delivered`. */
+export function countCompletedSteps(status) {
+  return JOB_STEPS.findIndex((step) => step.status === status) + 1;
+}
+
+export function isJobOpen(job) {
+  return job.status !== 'delivered' && job.status !== 'cancelled';
+}
+
+export function getJobSegment(job) {
+  if (job.status === 'assigned') return 'assigned';
+  return isJobOpen(job) ? 'in_progress' : 'completed';
+}
+
+export function getNextStep(job) {
+  return isJobOpen(job) ? JOB_STEPS[countCompletedSteps(job.status)] : null;
+}
+
+/** @returns {'loading' | 'offloading'} The site that the truck is at or will reach next. */
+export function getCurrentSiteField(job) {
+  return countCompletedSteps(job.status) < countCompletedSteps('loaded') ? 'loading' : 'offloading';
+}
+
+export function isAtSite(job) {
+  return job.status === 'at_loading' || job.status === 'at_offloading';
+}
+
+/** The job that is furthest along; the first of them on a tie. Undefined for an empty list. */
+export function findLeadingJob(jobs) {
+  const maxStepCount = Math.max(...jobs.map((job) => countCompletedSteps(job.status)));
+  return jobs.find((job) => countCompletedSteps(job.status) === maxStepCount);
+}

@@ -1,0 +1,15 @@
+import { JOB_STEPS } from '../constants/jobs';
+
+export function getRequiredProofType(status) {
+  return JOB_STEPS.find((step) => step.status === status)?.requiredProofType;
+}
+
+/** False for a proof that an admin rejected, or a queued one that the server refused. */
+export function isProofValid(proof) {
+  return proof.review !== 'rejected' && !proof.queueItem?.rejectionCode;
+}
+
+/** The newest valid proof of `type`. `proofs` is ordered oldest first. */
+export function findValidProof(proofs, type) {
+  return proofs.findLast((proof) => proof.type === type && isProofValid(proof));
+}
