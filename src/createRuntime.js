@@ -1,0 +1,87 @@
+import { createCachePersistence } from './offline/cachePersistence';
+import { createCaptureRecovery } from './offline/captureRecovery';
+import { createJobSynchronizer } from './offline/jobSynchronizer';
+import { createMediaCache } from './offline/mediaCache';
+import { createOfflineQueue } from './offline/offlineQueue';
+import { createQueryClient } from './offline/queryClient';
+import { createServerClock } from './offline/serverClock';
+import { createApi } from './services/createApi';
+import { createHttpClient } from './services/httpClient';
+import { createSocketClient } from './services/socketClient';
+import { createConnectionStore } from './stores/connectionStore';
+import { createSessionController } from './stores/sessionController';
+import { createSessionStore } from './stores/sessionStore';
+import { createSettingsStore } from './stores/settingsStore';
+import { createToastStore } from './stores/toastStore';
+
+/** The adapters, stores and clients that session services are built from. */
+function createCore(adapters) {
+  const { apiUrl, keyValueStore, tokenStore } = adapters;
+  const connectionStore = createConnectionStore();
+  const sessionStore = createSessionStore();
+  const settingsStore = createSettingsStore(keyValueStore);
+  const serverClock = createServerClock(settingsStore);
+  const session = createSessionController({ sessionStore, keyValueStore, tokenStore });
+  const socketClient = createSocketClient({ apiUrl, sessionStore, onUnauthorized: session.expireToken });
+  const httpClient = createHttpClient({
+    apiUrl,
+    getToken: session.getToken,
+    onUnauthorized: session.expireToken,
+    onUnreachable: connectionStore.getState().recordRequestFailure,
+    onApiResponse(response) {
+      connectionStore.getState().recordApiResponse();
+      serverClock.recordServerDate(response.headers.date);
+    },
+  });
+
+  return {
+    ...adapters,
+    connectionStore,
+    sessionStore,
+    settingsStore,
+    toastStore: createToastStore(),
+    serverClock,
+    session,
+    httpClient,
+    api: createApi(httpClient),
+    queryClient: createQueryClient(connectionStore),
+    socketClient,
+    socket: socketClient.socket,
+  };
+}
+
+/** Anything may have been missed while the app was disconnected or in the background. */
+function synchronizeOnReturn({ appStateMonitor, networkMonitor, socket, connectionStore, session }) {
+  socket.on('connect', session.synchronizeServices);
+  appStateMonitor.subscribe((isForeground) => {
+    if (isForeground) session.synchronizeServices();
+  });
+  networkMonitor.subscribe((isOnline) => {
+    const hasReconnected = isOnline && !connectionStore.getState().isReportedOnline;
+    connectionStore.getState().recordNetworkState(isOnline);
+    if (hasReconnected) session.synchronizeServices();
+  });
+}
+
+/** Composition root. It uses no React, because a background task runs with no component mounted. */
+export function createRuntime(adapters) {
+  const core = createCore(adapters);
+  const { api, session } = core;
+  const cachePersistence = createCachePersistence(core);
+  const captureRecovery = createCaptureRecovery(core);
+  const mediaCache = createMediaCache(core);
+  const offlineQueue = createOfflineQueue({ ...core, cachePersistence, mediaCache });
+
+  session.addServices([
+    cachePersistence,
+    offlineQueue,
+    core.socketClient,
+    { synchronize: async () => session.updateUser(await api.profile.getProfile()) },
+    createJobSynchronizer(core),
+    captureRecovery,
+    mediaCache,
+  ]);
+  synchronizeOnReturn(core);
+
+  return { ...core, captureRecovery, mediaCache, offlineQueue };
+}

@@ -1,0 +1,94 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+} from '@tanstack/query-persist-client-core';
+import { logUnexpectedError } from '../utils/logging';
+
+const CACHE_FORMAT_VERSION = '1';
+// Android cannot read an AsyncStorage entry above 2 MB, and a character takes up to 3 bytes.
+const MAX_CACHE_LENGTH = 650_000;
+
+/** Keeps the first page of a list, and drops the error of a refetch that failed for lack of signal. */
+function trimQuery(query) {
+  const { data } = query.state;
+  const trimmedData = data?.pages ? { pages: data.pages.slice(0, 1), pageParams: [null] } : data;
+  return {
+    ...query,
+    state: { ...query.state, data: trimmedData, status: 'success', error: null, fetchFailureReason: null },
+  };
+}
+
+/** Serialises the most recently updated queries that fit in MAX_CACHE_LENGTH. */
+export function serializeCache(persistedClient) {
+  const newestFirst = persistedClient.clientState.queries
+    .map(trimQuery)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+
+  const queries = [];
+  let totalLength = 0;
+  for (const query of newestFirst) {
+    const queryLength = JSON.stringify(query).length;
+    if (totalLength + queryLength > MAX_CACHE_LENGTH) continue;
+    totalLength += queryLength;
+    queries.push(query);
+  }
+  return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
+}
+
+function shouldDehydrateQuery(query) {
+  return query.state.data !== undefined && !query.meta?.isTransient;
+}
+
+/** A session service that keeps the user's server data on the phone, so that the app opens with no signal. */
+export function createCachePersistence({ queryClient, keyValueStore }) {
+  const options = {
+    queryClient,
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery },
+  };
+  let subscription = null;
+
+  function createPersister(userId) {
+    return createAsyncStoragePersister({
+      storage: keyValueStore,
+      key: `cache/${userId}`,
+      serialize: serializeCache,
+    });
+  }
+
+  async function restoreCache(user) {
+    const persister = createPersister(user.id);
+    queryClient.clear();
+    await persistQueryClientRestore({ ...options, persister }).catch(logUnexpectedError);
+    subscription = {
+      userId: user.id,
+      persister,
+      unsubscribe: persistQueryClientSubscribe({ ...options, persister }),
+    };
+  }
+
+  /** Saves at once. It takes a new persister, because the subscribed one delays writes by up to a second. */
+  async function saveCache() {
+    if (subscription)
+      await persistQueryClientSave({ ...options, persister: createPersister(subscription.userId) });
+  }
+
+  async function clearCache() {
+    if (!subscription) return;
+    const { persister, unsubscribe } = subscription;
+    subscription = null;
+    unsubscribe();
+    queryClient.clear();
+    await persister.removeClient();
+  }
+
+  return {
+    saveCache,
+    start: restoreCache,
+    synchronize: () => queryClient.invalidateQueries(),
+    stop: clearCache,
+  };
+}

@@ -1,0 +1,81 @@
+import { logUnexpectedError } from '../utils/logging';
+import { serializeRuns } from '../utils/promises';
+import { ITEM_KINDS } from './kinds';
+import { handleRejection, isFinalRejection } from './rejections';
+import { getRetryDelayMs, hasFailedRepeatedly } from './retryPolicy';
+import { isStepGatedBy, selectNextItem } from './sendOrder';
+
+/** Sends the queue one item at a time. `context` is also what each kind's `sendItem` receives. */
+export function createQueueSender(context) {
+  const { queueStore, connectionStore, cachePersistence } = context;
+  const { updateItems, removeItems } = queueStore.getState();
+  let activeController = null;
+  let retryTimeoutId;
+  let retryCount = 0;
+
+  async function completeItem(item) {
+    // The response is on disk before the item leaves it, so that a restart shows one of the two.
+    await cachePersistence.saveCache();
+    await updateItems((other) => other.rejectionCode === 'proof_required' && isStepGatedBy(other, item), {
+      rejectionCode: null,
+    });
+    await removeItems(({ id }) => id === item.id);
+  }
+
+  /** @returns {Promise<'acknowledged' | 'interrupted' | 'rejected' | 'failed'>} */
+  async function attemptItem(item) {
+    const controller = new AbortController();
+    activeController = controller;
+    queueStore.setState({ activeItemId: item.id, activeProgress: 0 });
+    try {
+      const onProgress = (activeProgress) => queueStore.setState({ activeProgress });
+      await ITEM_KINDS[item.kind].sendItem(context, item, { signal: controller.signal, onProgress });
+      await completeItem(item);
+      return 'acknowledged';
+    } catch (error) {
+      if (controller.signal.aborted) return 'interrupted';
+      if (isFinalRejection(error)) {
+        await handleRejection(context, item, error.code);
+        return 'rejected';
+      }
+      logUnexpectedError(error);
+      return 'failed';
+    } finally {
+      queueStore.setState({ activeItemId: null });
+    }
+  }
+
+  /** Counts a failed attempt. Later items may overtake one that keeps failing although there is signal. */
+  async function recordFailure(item) {
+    if (!connectionStore.getState().isOnline) return { canBeOvertaken: false };
+    const failedAttemptCount = item.failedAttemptCount + 1;
+    await updateItems(({ id }) => id === item.id, { failedAttemptCount });
+    return { canBeOvertaken: hasFailedRepeatedly({ failedAttemptCount }) };
+  }
+
+  const flushQueue = serializeRuns(async () => {
+    clearTimeout(retryTimeoutId);
+    const failedIds = new Set();
+
+    let item = selectNextItem(queueStore.getState().items, failedIds);
+    while (item) {
+      if ((await attemptItem(item)) === 'failed') {
+        failedIds.add(item.id);
+        const { canBeOvertaken } = await recordFailure(item);
+        if (!canBeOvertaken) break;
+      }
+      item = selectNextItem(queueStore.getState().items, failedIds);
+    }
+
+    if (failedIds.size > 0) retryTimeoutId = setTimeout(flushQueue, getRetryDelayMs(retryCount));
+    retryCount = failedIds.size > 0 ? retryCount + 1 : 0;
+  });
+
+  /** Aborts the request in flight. Its item stays queued, and the sender selects again. */
+  function interruptSending() {
+    clearTimeout(retryTimeoutId);
+    activeController?.abort();
+  }
+
+  return { flushQueue, interruptSending };
+}

@@ -1,0 +1,74 @@
+import { AppError } from '../utils/errors';
+import { getFileName } from '../utils/files';
+import { logUnexpectedError } from '../utils/logging';
+
+const QUEUE_FORMAT_VERSION = 1;
+
+/**
+ * @typedef {object} QueueItem
+ * @property {number} formatVersion
+ * @property {string} id Also the ID of the record that it creates, which makes a repeated request harmless.
+ * @property {string} userId
+ * @property {number} sequenceNumber
+ * @property {string} kind A key of ITEM_KINDS.
+ * @property {string} jobId
+ * @property {string} jobRef
+ * @property {string} at The capture time. It is never rewritten.
+ * @property {object} payload
+ * @property {{ relativePath: string, mime: string } | null} file Relative, because an app update can move the
+ *   document directory.
+ * @property {boolean} [isUrgent] Sent ahead of the other items.
+ * @property {string} [dependsOnId] An item that must be acknowledged first.
+ * @property {number} failedAttemptCount Attempts that failed while the phone had signal.
+ * @property {string | null} rejectionCode The error code with which the API refused it.
+ */
+
+function getKeyPrefix(userId) {
+  return `queue/${userId}/`;
+}
+
+// One key an item, because Android cannot read an AsyncStorage entry above 2 MB.
+function getStorageKey(item) {
+  return getKeyPrefix(item.userId) + item.id;
+}
+
+export function createQueueStorage({ keyValueStore, fileStore }) {
+  async function loadItems(userId) {
+    const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(getKeyPrefix(userId)));
+    const items = await Promise.all(keys.map(async (key) => JSON.parse(await keyValueStore.getItem(key))));
+    return items.sort((first, second) => first.sequenceNumber - second.sequenceNumber);
+  }
+
+  function saveItem(item) {
+    return keyValueStore.setItem(getStorageKey(item), JSON.stringify(item));
+  }
+
+  /** Copies `sourceFile` out of the picker's purgeable cache, then stores the item that refers to the copy. */
+  async function insertItem(fields, sourceFile) {
+    const file = sourceFile
+      ? { relativePath: `queue/${getFileName(fields.id, sourceFile.mime)}`, mime: sourceFile.mime }
+      : null;
+    const item = {
+      formatVersion: QUEUE_FORMAT_VERSION,
+      ...fields,
+      file,
+      failedAttemptCount: 0,
+      rejectionCode: null,
+    };
+    try {
+      if (file) await fileStore.saveFile(sourceFile.uri, file.relativePath);
+      await saveItem(item);
+    } catch (error) {
+      if (file) await fileStore.removeFile(file.relativePath).catch(logUnexpectedError);
+      throw new AppError('storage_full', `Cannot store queue item "${item.id}"`, { cause: error });
+    }
+    return item;
+  }
+
+  async function deleteItem(item) {
+    await keyValueStore.removeItem(getStorageKey(item));
+    if (item.file) await fileStore.removeFile(item.file.relativePath);
+  }
+
+  return { loadItems, insertItem, saveItem, deleteItem };
+}

@@ -1,0 +1,23 @@
+const MAX_IGNORED_OFFSET_MS = 2 * 60 * 1000;
+// The `Date` header has a resolution of one second and arrives after network latency.
+const MEASUREMENT_NOISE_MS = 10 * 1000;
+
+/** The device time, corrected by the last known offset when the phone's clock is wrong. */
+export function createServerClock(settingsStore) {
+  function recordServerDate(dateHeader) {
+    const measuredOffsetMs = Date.parse(dateHeader) - Date.now();
+    if (Number.isNaN(measuredOffsetMs)) return;
+
+    const clockOffsetMs = Math.abs(measuredOffsetMs) > MAX_IGNORED_OFFSET_MS ? measuredOffsetMs : 0;
+    if (Math.abs(clockOffsetMs - settingsStore.getState().clockOffsetMs) > MEASUREMENT_NOISE_MS) {
+      settingsStore.setState({ clockOffsetMs });
+    }
+  }
+
+  /** @returns {string} ISO 8601 */
+  function getTimestamp(deviceTimeMs = Date.now()) {
+    return new Date(deviceTimeMs + settingsStore.getState().clockOffsetMs).toISOString();
+  }
+
+  return { recordServerDate, getTimestamp };
+}

@@ -1,0 +1,13 @@
+import { createAuthApi } from './authApi';
+import { createJobsApi } from './jobsApi';
+import { createProfileApi } from './profileApi';
+import { createProofsApi } from './proofsApi';
+
+export function createApi(httpClient) {
+  return {
+    auth: createAuthApi(httpClient),
+    jobs: createJobsApi(httpClient),
+    profile: createProfileApi(httpClient),
+    proofs: createProofsApi(httpClient),
+  };
+}
