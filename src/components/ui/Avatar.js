@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { TONES } from '../../theme/palettes';
+import { radii, sizes } from '../../theme/tokens';
+import { getInitials } from '../../utils/text';
+import Text from './Text';
+
+const LARGE_SIZE = 64;
+
+/**
+ * A person's initials in a circle.
+ *
+ *   <Avatar name="Sipho Mahlangu" />
+ */
+export default function Avatar({ name, tone = 'info', isLarge = false }) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  const size = isLarge ? LARGE_SIZE : sizes.iconTile;
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: colors[background] }]}
+    >
+      <Text variant={isLarge ? 'heading' : 'bodyStrong'} color={foreground} maxFontSizeMultiplier={1}>
+        {getInitials(name)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+});

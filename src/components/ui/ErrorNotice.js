@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../hooks/useRuntime';
+import { getErrorText } from '../../utils/errors';
+import Notice from './Notice';
+
+/**
+ * Why an action failed, in the user's words. It renders nothing without an error.
+ *
+ *   <ErrorNotice error={mutation.error} />
+ */
+export default function ErrorNotice({ error }) {
+  const { t } = useTranslation();
+  const { linkOpener } = useRuntime();
+  if (!error) return null;
+
+  const settingsAction = { label: t('common.openSettings'), onPress: linkOpener.openSettings };
+  return (
+    <Notice
+      tone="error"
+      text={getErrorText(error)}
+      action={error.code === 'camera_denied' ? settingsAction : undefined}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
+import FieldFrame from './FieldFrame';
+
+/**
+ * A labelled TextInput with its error underneath. In a form, use FormTextField.
+ *
+ *   <TextField label="Cargo" value={cargo} onChangeText={setCargo} errorText={errorText} />
+ */
+export default function TextField({
+  ref,
+  label,
+  isLabelHidden = false,
+  counter,
+  hint,
+  errorText,
+  leading,
+  trailing,
+  textVariant = 'body',
+  style,
+  onBlur,
+  ...inputProps
+}) {
+  const { colors, isDark } = useTheme();
+  const inputRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <FieldFrame
+      label={isLabelHidden ? undefined : label}
+      counter={counter}
+      hint={hint}
+      errorText={errorText}
+      isFocused={isFocused}
+      leading={leading}
+      trailing={trailing}
+      style={style}
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => inputRef.current.focus()}
+    >
+      <TextInput
+        ref={inputRef}
+        aria-label={label}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textMuted}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        style={[
+          TEXT_STYLES[textVariant],
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          { color: colors.text },
+        ]}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The frame shows the focus.
+  input: { padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  multiline: { minHeight: 66, maxHeight: 176, textAlignVertical: 'top' },
+});

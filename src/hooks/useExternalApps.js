@@ -1,0 +1,14 @@
+import { useFeedback } from './useFeedback';
+import { useRuntime } from './useRuntime';
+
+/** Opens the phone's maps, dialler or SMS app, and says so when there is none. */
+export function useExternalApps() {
+  const { linkOpener } = useRuntime();
+  const { showError } = useFeedback();
+
+  return {
+    openMaps: (site) => linkOpener.openMaps(site).catch(showError),
+    callPhone: (phone) => linkOpener.callPhone(phone).catch(showError),
+    composeSms: (phone, text) => linkOpener.composeSms(phone, text).catch(showError),
+  };
+}

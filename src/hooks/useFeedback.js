@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+import { getErrorText } from '../utils/errors';
+import { logUnexpectedError } from '../utils/logging';
+import { useRuntime } from './useRuntime';
+
+/** Reports the outcome of an action with a haptic and a toast. `action` is `{ label, onPress }`. */
+export function useFeedback() {
+  const { haptics, toastStore } = useRuntime();
+
+  return useMemo(
+    () => ({
+      showSuccess(text, action) {
+        haptics.signalSuccess();
+        toastStore.setState({ toast: { text, action } });
+      },
+      showError(error) {
+        logUnexpectedError(error);
+        haptics.signalError();
+        toastStore.setState({ toast: { text: getErrorText(error), isError: true } });
+      },
+    }),
+    [haptics, toastStore],
+  );
+}

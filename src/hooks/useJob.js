@@ -1,0 +1,38 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { findListedJob, storeJob } from '../offline/jobCache';
+import { applyPendingWrites } from '../offline/pendingWrites';
+import { getJobDetailQuery } from '../services/jobQueries';
+import { useQueueItems } from './useQueue';
+import { useRuntime } from './useRuntime';
+import { useIsDriver } from './useSession';
+
+/** A job's detail with the pending writes applied. `job` is undefined until loaded. */
+export function useJob(jobId) {
+  const { api, queryClient } = useRuntime();
+  const { data, error, refetch } = useQuery(getJobDetailQuery(api, jobId));
+  const queueItems = useQueueItems();
+  const isDriver = useIsDriver();
+
+  const job = useMemo(() => {
+    // A driver who lost signal between the list and the detail can still work from the list's row.
+    const canUseListedJob = isDriver && error?.code !== 'not_found';
+    const serverJob = data ?? (canUseListedJob ? findListedJob(queryClient, jobId) : undefined);
+    return serverJob && applyPendingWrites(serverJob, queueItems);
+  }, [data, error, isDriver, jobId, queryClient, queueItems]);
+
+  return { job, error, refetch };
+}
+
+/** A staff write, which needs a connection. `sendRequest(api, variables)` resolves with the changed job. */
+export function useJobMutation(sendRequest) {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (variables) => sendRequest(api, variables),
+    onSuccess: (job) => storeJob(queryClient, job),
+  });
+}
+
+export function useCancelJob(jobId) {
+  return useJobMutation((api, note) => api.jobs.changeJobStatus(jobId, { to: 'cancelled', note }));
+}

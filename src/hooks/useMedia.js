@@ -1,0 +1,49 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { TRANSIENT_QUERY_OPTIONS } from '../services/pagedQueries';
+import { useFeedback } from './useFeedback';
+import { useRuntime } from './useRuntime';
+
+// Each hook takes a file reference: `{ mime, objectKey }`, or `{ mime, relativePath }` while it is queued.
+function useFileQuery(name, file, queryFn) {
+  return useQuery({
+    queryKey: ['media', name, file.relativePath ?? file.objectKey],
+    queryFn,
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
+}
+
+/** The whole file on the phone, downloaded when there is no copy. */
+export function useFileUri(file) {
+  const { mediaCache } = useRuntime();
+  const { data, error, refetch } = useFileQuery('file', file, () => mediaCache.loadFile(file));
+  return { uri: data, error, refetch };
+}
+
+/** An image `source`: the phone's copy, otherwise the server's thumbnail. Null until that is known. */
+export function useThumbnailSource(file) {
+  const { apiUrl, mediaCache, sessionStore } = useRuntime();
+  const token = useStore(sessionStore, (session) => session.token);
+  const { data: localUri } = useFileQuery('localCopy', file, () => mediaCache.findLocalUri(file));
+
+  return useMemo(() => {
+    if (localUri) return { uri: localUri };
+    if (localUri === undefined || !token || !file.objectKey) return null;
+    return {
+      uri: `${apiUrl}/media/${file.objectKey}/thumbnail`,
+      headers: { Authorization: `Bearer ${token}` },
+    };
+  }, [apiUrl, file.objectKey, localUri, token]);
+}
+
+/** `mutate(file)` opens the phone's share sheet. */
+export function useShareFile() {
+  const { fileStore, mediaCache } = useRuntime();
+  const { showError } = useFeedback();
+  return useMutation({
+    mutationFn: async (file) =>
+      fileStore.shareFile({ uri: await mediaCache.loadFile(file), mime: file.mime }),
+    onError: showError,
+  });
+}

@@ -1,0 +1,17 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { flattenPages } from '../services/pagedQueries';
+
+/** Runs `getPagedQuery` options, and returns the `list` that PagedList takes. `items` is undefined until loaded. */
+export function usePagedQuery(options) {
+  const query = useInfiniteQuery({ ...options, select: flattenPages });
+
+  return {
+    items: query.data,
+    error: query.error,
+    refetch: query.refetch,
+    isLoadingNextPage: query.isFetchingNextPage,
+    loadNextPage() {
+      if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+import { useContext } from 'react';
+import { UserContext } from '../context/UserContext';
+import { logUnexpectedError } from '../utils/logging';
+import { useRuntime } from './useRuntime';
+
+export function useCurrentUser() {
+  return useContext(UserContext);
+}
+
+export function useIsDriver() {
+  return useCurrentUser().role === 'driver';
+}
+
+export function useRequestCode() {
+  const { api } = useRuntime();
+  return useMutation({ mutationFn: (phone) => api.auth.requestCode({ phone }) });
+}
+
+export function useVerifyCode() {
+  const { api, session } = useRuntime();
+  return useMutation({
+    mutationFn: async (verification) => session.beginSession(await api.auth.verifyCode(verification)),
+  });
+}
+
+export function useSignOut() {
+  const { api, session, sessionStore } = useRuntime();
+
+  // Signing out works with no signal; the server then expires the unused token by itself.
+  return function signOut() {
+    const { token } = sessionStore.getState();
+    session.endSession();
+    api.auth.revokeToken(token).catch(logUnexpectedError);
+  };
+}
