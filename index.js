@@ -1,0 +1,46 @@
+import { registerRootComponent } from 'expo';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import App from './App';
+import { getApiUrl } from './src/adapters/apiUrl';
+import { appStateMonitor } from './src/adapters/appStateMonitor';
+import { schedulePeriodicTask } from './src/adapters/backgroundTask';
+import DateTimeInput from './src/adapters/DateTimeInput';
+import { deviceInfo } from './src/adapters/deviceInfo';
+import { fileStore } from './src/adapters/fileStore';
+import { generateId } from './src/adapters/generateId';
+import { haptics } from './src/adapters/haptics';
+import { keyValueStore } from './src/adapters/keyValueStore';
+import { linkOpener } from './src/adapters/linkOpener';
+import { locationProvider } from './src/adapters/locationProvider';
+import { mediaPicker } from './src/adapters/mediaPicker';
+import { createNetworkMonitor } from './src/adapters/networkMonitor';
+import PdfView from './src/adapters/PdfView';
+import { tokenStore } from './src/adapters/tokenStore';
+import { createRuntime } from './src/createRuntime';
+import { logUnexpectedError } from './src/utils/logging';
+
+const apiUrl = getApiUrl();
+const runtime = createRuntime({
+  apiUrl,
+  appStateMonitor,
+  DateTimeInput,
+  deviceInfo,
+  fileStore,
+  generateId,
+  haptics,
+  keyValueStore,
+  linkOpener,
+  locationProvider,
+  mediaPicker,
+  networkMonitor: createNetworkMonitor(apiUrl),
+  PdfView,
+  tokenStore,
+});
+
+schedulePeriodicTask(async () => {
+  await runtime.session.restoreSession();
+  await runtime.session.synchronizeServices();
+}).catch(logUnexpectedError);
+
+preventAutoHideAsync();
+registerRootComponent(() => <App runtime={runtime} onReady={hideAsync} />);

@@ -1,0 +1,35 @@
+// Packages that ship untranspiled code.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@flyerhq',
+  '@shopify/flash-list',
+  'd3-',
+  'internmap',
+  'supercluster',
+  'kdbush',
+];
+
+function defineProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/__tests__/**/*.test.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    defineProject('android'),
+    // Only screens and adapters differ by platform.
+    { ...defineProject('ios'), roots: ['<rootDir>/src/screens', '<rootDir>/src/adapters'] },
+  ],
+};

@@ -1,0 +1,59 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { AppError } from '../utils/errors';
+import { getFileName } from '../utils/files';
+import { generateId } from './generateId';
+
+function getFile(relativePath) {
+  return new File(Paths.document, relativePath);
+}
+
+function prepareDestination(relativePath) {
+  const file = getFile(relativePath);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+/** Files in the app's document directory, addressed by relative path: an app update can move that directory. */
+export const fileStore = {
+  async saveFile(sourceUri, relativePath) {
+    await new File(sourceUri).copy(prepareDestination(relativePath), { overwrite: true });
+  },
+
+  /** Resolves with the file's URI. An interrupted download leaves nothing at `relativePath`. */
+  async downloadFile({ url, headers }, relativePath) {
+    const temporaryFile = await File.downloadFileAsync(url, new File(Paths.cache, generateId()), {
+      headers,
+    }).catch((error) => {
+      throw new AppError('download_failed', `Cannot download "${relativePath}"`, { cause: error });
+    });
+    const destination = prepareDestination(relativePath);
+    await temporaryFile.move(destination, { overwrite: true });
+    return destination.uri;
+  },
+
+  /** Resolves with null when the file does not exist. */
+  async findFileUri(relativePath) {
+    const file = getFile(relativePath);
+    return file.exists ? file.uri : null;
+  },
+
+  async removeFile(relativePath) {
+    const file = getFile(relativePath);
+    if (file.exists) file.delete();
+  },
+
+  async removeDirectory(relativePath) {
+    const directory = new Directory(Paths.document, relativePath);
+    if (directory.exists) directory.delete();
+  },
+
+  /** The value to append to a FormData. React Native streams the file from its URI. */
+  async getUploadPart({ uri, mime }) {
+    return { uri, type: mime, name: getFileName('upload', mime) };
+  },
+
+  async shareFile({ uri, mime }) {
+    await shareAsync(uri, { mimeType: mime });
+  },
+};

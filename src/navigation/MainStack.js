@@ -1,0 +1,32 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import JobCancelledSheet from '../components/queue/JobCancelledSheet';
+import JobDetailScreen from '../screens/jobs/detail/JobDetailScreen';
+import AddProofScreen from '../screens/proofs/AddProofScreen';
+import ProofScreen from '../screens/proofs/ProofScreen';
+import UnsentItemsScreen from '../screens/queue/UnsentItemsScreen';
+import RoleTabs from './RoleTabs';
+import { useCaptureRecovery } from './useCaptureRecovery';
+
+const Stack = createNativeStackNavigator();
+
+// Forms are pushed, not presented as native modals: on iOS a modal would cover the toast.
+const FORM_OPTIONS = { animation: 'slide_from_bottom' };
+
+export default function MainStack() {
+  useCaptureRecovery();
+
+  return (
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={RoleTabs} />
+        <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+        <Stack.Screen name="Proof" component={ProofScreen} />
+        <Stack.Screen name="UnsentItems" component={UnsentItemsScreen} />
+        <Stack.Group screenOptions={FORM_OPTIONS}>
+          <Stack.Screen name="AddProof" component={AddProofScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+      <JobCancelledSheet />
+    </>
+  );
+}

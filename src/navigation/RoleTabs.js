@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsDriver } from '../hooks/useSession';
+import DriverJobsScreen from '../screens/jobs/list/DriverJobsScreen';
+import StaffJobsScreen from '../screens/jobs/list/StaffJobsScreen';
+import TabBar from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+const DRIVER_TABS = {
+  Jobs: DriverJobsScreen,
+};
+
+const STAFF_TABS = {
+  Jobs: StaffJobsScreen,
+};
+
+export default function RoleTabs() {
+  const tabs = useIsDriver() ? DRIVER_TABS : STAFF_TABS;
+
+  return (
+    <Tabs.Navigator
+      initialRouteName="Jobs"
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {Object.entries(tabs).map(([name, component]) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

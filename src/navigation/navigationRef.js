@@ -1,0 +1,4 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+
+/** For navigation that no screen starts, such as resuming an interrupted form. */
+export const navigationRef = createNavigationContainerRef();

@@ -1,0 +1,78 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import logoImage from '../../../assets/logo.png';
+import HeaderSurface from '../../components/HeaderSurface';
+import { Column, GradientPanel, Text } from '../../components/ui';
+import { useBottomMargin } from '../../hooks/useBottomInset';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useTheme } from '../../hooks/useTheme';
+import { radii, spacing } from '../../theme/tokens';
+
+/** The brand panel above a form. The brand gives way to the keyboard, so that a small phone shows the whole form. */
+export default function AuthLayout({ title, message, footer, children }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const paddingBottom = useBottomMargin();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const surfaceStyle = { backgroundColor: colors.surface };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, surfaceStyle]}>
+      <HeaderSurface isFilled />
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <GradientPanel style={[styles.brand, isKeyboardVisible && styles.collapsedBrand]}>
+          {!isKeyboardVisible && (
+            <>
+              <Image source={logoImage} accessibilityLabel="" style={styles.logo} />
+              <Text role="heading" variant="display" color="onFill">
+                {t('auth.appName')}
+              </Text>
+              <Text variant="lead" color="onFillMuted">
+                {t('auth.tagline')}
+              </Text>
+            </>
+          )}
+        </GradientPanel>
+        <Column gap="md" style={[styles.form, surfaceStyle]}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="textMuted">{message}</Text>
+          {children}
+        </Column>
+      </ScrollView>
+      <Column gap="xs" style={[styles.footer, { paddingBottom }]}>
+        {footer}
+      </Column>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  brand: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.xxl,
+    paddingBottom: spacing.xxl + radii.sheet,
+  },
+  collapsedBrand: { flexGrow: 0, paddingBottom: spacing.lg },
+  logo: { width: 72, height: 72, marginBottom: spacing.xs },
+  form: {
+    flexGrow: 1,
+    marginTop: -radii.sheet,
+    paddingTop: spacing.xxl,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.sm,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import FormTextField from '../../components/forms/FormTextField';
+import { Button, ErrorNotice, Notice, Row } from '../../components/ui';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useRequestCode } from '../../hooks/useSession';
+import { isClientError } from '../../utils/errors';
+import { parsePhone } from '../../utils/phoneNumbers';
+import AuthLayout from './AuthLayout';
+import { getCountry } from './countries';
+import CountryButton from './CountryButton';
+
+export default function SignInScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { deviceInfo, sessionStore } = useRuntime();
+  const hasSessionExpired = useStore(sessionStore, (session) => session.hasExpired);
+  const [country, setCountry] = useState(() => getCountry(deviceInfo.getCountry()));
+  const { control, handleSubmit } = useForm({ defaultValues: { phone: '' } });
+  const { mutate: requestCode, isPending, error } = useRequestCode();
+  const canRetry = error && !isClientError(error);
+
+  const submitForm = handleSubmit((values) => {
+    const phone = parsePhone(values.phone, country.code);
+    requestCode(phone, { onSuccess: () => navigation.navigate('VerifyCode', { phone }) });
+  });
+
+  return (
+    <AuthLayout
+      title={t('auth.phone.title')}
+      message={t('auth.phone.message')}
+      footer={
+        <Button
+          label={t(canRetry ? 'common.retry' : 'auth.phone.submit')}
+          isLoading={isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Row align="flex-start">
+        <CountryButton country={country} onChange={setCountry} />
+        <FormTextField
+          control={control}
+          name="phone"
+          label={t('forms.phone.label')}
+          isLabelHidden
+          placeholder={t('forms.phone.label')}
+          requiredText={t('forms.phone.required')}
+          validate={(text) => (parsePhone(text, country.code) ? undefined : t('forms.phone.invalid'))}
+          textVariant="monoLarge"
+          inputMode="tel"
+          autoComplete="tel"
+          onSubmitEditing={submitForm}
+          style={{ flex: 1 }}
+        />
+      </Row>
+      <ErrorNotice error={error} />
+      {hasSessionExpired && !error && <Notice tone="info" text={t('auth.sessionExpired')} />}
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,31 @@
+import countryNames from 'i18n-iso-countries/langs/en.json';
+import { getCountries, getCountryCallingCode } from 'libphonenumber-js';
+
+// Shown before the user has typed anything, after the selected country.
+const SUGGESTED_COUNTRY_CODES = ['ZA', 'IN', 'KE', 'ZM', 'ZW', 'MZ'];
+const MAX_RESULT_COUNT = 8;
+
+const COUNTRIES = getCountries()
+  .filter((code) => countryNames.countries[code])
+  .map((code) => ({
+    code,
+    name: [countryNames.countries[code]].flat()[0],
+    callingCode: `+${getCountryCallingCode(code)}`,
+  }));
+
+/** The country with this ISO code, or the first suggestion when there is none. */
+export function getCountry(countryCode) {
+  return COUNTRIES.find(({ code }) => code === countryCode) ?? getCountry(SUGGESTED_COUNTRY_CODES[0]);
+}
+
+/** Matches a name or a calling code. */
+export function searchCountries(query, selectedCode) {
+  const searchText = query.trim().toLowerCase().replace(/^\+/, '');
+  if (!searchText) return [...new Set([selectedCode, ...SUGGESTED_COUNTRY_CODES])].map(getCountry);
+
+  const prefixMatches = COUNTRIES.filter(
+    ({ name, callingCode }) => name.toLowerCase().startsWith(searchText) || callingCode === `+${searchText}`,
+  );
+  const substringMatches = COUNTRIES.filter(({ name }) => name.toLowerCase().includes(searchText));
+  return [...new Set([...prefixMatches, ...substringMatches])].slice(0, MAX_RESULT_COUNT);
+}

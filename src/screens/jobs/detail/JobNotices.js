@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui';
+import { joinDetails } from '../../../utils/text';
+import { formatWeight } from '../../../utils/weights';
+
+export default function JobNotices({ job }) {
+  const { t } = useTranslation();
+  const cancellationReason = job.events.find((event) => event.to === 'cancelled')?.note;
+
+  return (
+    <>
+      {job.status === 'cancelled' && (
+        <Notice
+          tone="error"
+          icon="close-circle-outline"
+          text={joinDetails(t('errors.job_cancelled'), cancellationReason)}
+        />
+      )}
+      {job.hasWeightWarning && (
+        <Notice
+          tone="warning"
+          icon="scale-outline"
+          text={t('jobs.notice.weightVariance', {
+            loaded: formatWeight(job.loadedWeightT),
+            planned: formatWeight(job.plannedWeightT),
+          })}
+        />
+      )}
+    </>
+  );
+}

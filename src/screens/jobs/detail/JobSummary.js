@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import JobProgress from '../../../components/jobs/JobProgress';
+import RouteTitle from '../../../components/jobs/RouteTitle';
+import { GradientPanel, Row, Text } from '../../../components/ui';
+import { spacing } from '../../../theme/tokens';
+import { joinDetails } from '../../../utils/text';
+import { formatWeight } from '../../../utils/weights';
+
+export default function JobSummary({ job }) {
+  const { t } = useTranslation();
+
+  return (
+    <GradientPanel style={styles.panel}>
+      <RouteTitle job={job} variant="heading" color="onFill" />
+      <JobProgress status={job.status} isOnFill />
+      <Row justify="space-between" canWrap>
+        <Text testID="job-status" variant="bodyStrong" color="onFill">
+          {t(`jobs.status.${job.status}`)}
+        </Text>
+        <Text variant="small" color="onFillMuted" numberOfLines={2}>
+          {joinDetails(job.cargo, formatWeight(job.loadedWeightT ?? job.plannedWeightT), job.vehicleReg)}
+        </Text>
+      </Row>
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+});

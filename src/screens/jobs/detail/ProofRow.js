@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Thumbnail from '../../../components/media/Thumbnail';
+import ProofStateBadge from '../../../components/proofs/ProofStateBadge';
+import QueueItemStatus from '../../../components/queue/QueueItemStatus';
+import { ItemRow, Notice } from '../../../components/ui';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { spacing } from '../../../theme/tokens';
+import { formatTimestamp } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import { formatWeight } from '../../../utils/weights';
+
+export default function ProofRow({ proof, onRetake }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { offlineQueue } = useRuntime();
+  const { queueItem } = proof;
+
+  return (
+    <View>
+      <ItemRow
+        leading={<Thumbnail file={proof} />}
+        title={t(`proofs.type.${proof.type}`)}
+        subtitle={joinDetails(proof.weightT && formatWeight(proof.weightT), formatTimestamp(proof.createdAt))}
+        trailing={<ProofStateBadge proof={proof} />}
+        onPress={() => navigation.navigate('Proof', { jobId: proof.jobId, proofId: proof.id })}
+      />
+      {queueItem && queueItem.uploadState !== 'queued' && (
+        <View style={styles.detail}>
+          <QueueItemStatus
+            item={queueItem}
+            action={{ label: t('common.retry'), onPress: () => offlineQueue.retryItem(queueItem) }}
+          />
+        </View>
+      )}
+      {proof.review === 'rejected' && (
+        <Notice
+          tone={onRetake ? 'error' : 'plain'}
+          text={proof.rejectReason}
+          action={onRetake && { label: t('files.retake'), onPress: onRetake }}
+          style={styles.detail}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { marginBottom: spacing.md },
+});

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import JobProgress from '../../../components/jobs/JobProgress';
+import RouteTitle from '../../../components/jobs/RouteTitle';
+import { Column, Figure, GradientPanel, Row, Text, Touchable } from '../../../components/ui';
+import { radii, shadows, spacing } from '../../../theme/tokens';
+import { formatTimestamp } from '../../../utils/dates';
+import { getCurrentSiteField } from '../../../utils/jobStatus';
+import { formatPickup } from '../../../utils/jobText';
+import { joinDetails } from '../../../utils/text';
+import { formatWeight } from '../../../utils/weights';
+import NextStepButton from '../steps/NextStepButton';
+import JobCardHeader from './JobCardHeader';
+import JobWarnings from './JobWarnings';
+
+/** The job that the driver is working on, with its next step. */
+export default function CurrentJobCard({ job }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const site = job[getCurrentSiteField(job)];
+
+  return (
+    <GradientPanel style={styles.card}>
+      <Touchable onPress={() => navigation.navigate('JobDetail', { jobId: job.id })} style={styles.summary}>
+        <JobCardHeader job={job} isOnFill />
+        <Column>
+          <RouteTitle job={job} variant="heading" color="onFill" />
+          <Text variant="small" color="onFillMuted" numberOfLines={2}>
+            {joinDetails(formatPickup(job), job.cargo)}
+          </Text>
+        </Column>
+        <JobProgress status={job.status} isOnFill />
+        <Row canWrap>
+          <Figure color="onFill" label={t('jobs.windowEnds')} value={formatTimestamp(site.windowEnd)} />
+          <Figure
+            color="onFill"
+            label={t('jobs.load')}
+            value={formatWeight(job.loadedWeightT ?? job.plannedWeightT)}
+          />
+        </Row>
+        <JobWarnings job={job} />
+      </Touchable>
+      <NextStepButton key={job.id} jobId={job.id} variant="inverse" />
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderRadius: radii.card + spacing.xs,
+    boxShadow: shadows.primary,
+  },
+  summary: { gap: spacing.md },
+});

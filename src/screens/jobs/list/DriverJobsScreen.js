@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import PagedList from '../../../components/PagedList';
+import Screen from '../../../components/Screen';
+import TitleBar from '../../../components/TitleBar';
+import { Column, EmptyState, GroupTitle } from '../../../components/ui';
+import { useJobSegment } from '../../../hooks/useJobLists';
+import { useCurrentUser } from '../../../hooks/useSession';
+import { findLeadingJob } from '../../../utils/jobStatus';
+import CurrentJobCard from './CurrentJobCard';
+import JobCard from './JobCard';
+import JobListSkeleton from './JobListSkeleton';
+import JobSegmentTabs from './JobSegmentTabs';
+
+export default function DriverJobsScreen() {
+  const { t } = useTranslation();
+  const { transporterName } = useCurrentUser();
+  const assignedCount = useJobSegment('assigned').items?.length;
+  const inProgressCount = useJobSegment('in_progress').items?.length;
+  const [chosenSegment, setChosenSegment] = useState(null);
+  const segment = chosenSegment ?? (inProgressCount > 0 ? 'in_progress' : 'assigned');
+
+  const list = useJobSegment(segment);
+  const currentJob = segment === 'in_progress' ? findLeadingJob(list.items ?? []) : undefined;
+  const otherJobs = list.items?.filter((job) => job !== currentJob);
+
+  const titleBar = (
+    <TitleBar title={t('tabs.Jobs')}>
+      <JobSegmentTabs
+        segment={segment}
+        assignedCount={assignedCount}
+        inProgressCount={inProgressCount}
+        onChange={setChosenSegment}
+      />
+    </TitleBar>
+  );
+  const listHeader = currentJob && (
+    <Column gap="xl">
+      <CurrentJobCard job={currentJob} />
+      {otherJobs.length > 0 && <GroupTitle>{t('jobs.upNext')}</GroupTitle>}
+    </Column>
+  );
+  const emptyState = !currentJob && (
+    <EmptyState
+      icon="cube-outline"
+      title={t('jobs.empty.title')}
+      message={t(`jobs.empty.driver.${segment}`, { transporterName })}
+    />
+  );
+
+  return (
+    <Screen header={titleBar}>
+      <PagedList
+        key={segment}
+        list={{ ...list, items: otherJobs }}
+        header={listHeader}
+        renderItem={({ item }) => <JobCard job={item} />}
+        skeleton={<JobListSkeleton />}
+        emptyState={emptyState}
+      />
+    </Screen>
+  );
+}

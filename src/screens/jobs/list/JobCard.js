@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import JobProgress from '../../../components/jobs/JobProgress';
+import RouteTitle from '../../../components/jobs/RouteTitle';
+import { Card, Text } from '../../../components/ui';
+import { useIsDriver } from '../../../hooks/useSession';
+import { spacing } from '../../../theme/tokens';
+import { getJobSegment } from '../../../utils/jobStatus';
+import { formatPickup } from '../../../utils/jobText';
+import { joinDetails } from '../../../utils/text';
+import { formatWeight } from '../../../utils/weights';
+import JobCardHeader from './JobCardHeader';
+import JobWarnings from './JobWarnings';
+
+function JobCard({ job }) {
+  const navigation = useNavigation();
+  const isDriver = useIsDriver();
+  const details = isDriver
+    ? [job.cargo, formatWeight(job.loadedWeightT ?? job.plannedWeightT)]
+    : [job.driverName, job.vehicleReg];
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+      style={{ marginBottom: spacing.md }}
+    >
+      <JobCardHeader job={job} />
+      <RouteTitle job={job} />
+      <Text variant="small" color="textMuted" numberOfLines={2}>
+        {joinDetails(formatPickup(job), ...details)}
+      </Text>
+      {!isDriver && getJobSegment(job) === 'in_progress' && <JobProgress status={job.status} />}
+      <JobWarnings job={job} />
+    </Card>
+  );
+}
+
+export default memo(JobCard);

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ConfirmSheet, Divider, IconTile, ItemRow } from '../../../components/ui';
+import { PROOF_ICONS } from '../../../constants/proofs';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useLocatedWrite } from '../../../hooks/useLocatedWrite';
+import { i18n } from '../../../i18n';
+import { formatTime } from '../../../utils/dates';
+import { getDistanceM, SITE_RADIUS_M } from '../../../utils/geography';
+import { findValidProof } from '../../../utils/proofs';
+import { joinDetails } from '../../../utils/text';
+import { formatWeight } from '../../../utils/weights';
+
+function describePosition(position, job) {
+  if (position === undefined) return i18n.t('steps.position.pending');
+  if (position === null) return i18n.t('steps.position.missing');
+
+  const nearbySite = [job.loading, job.offloading].find(
+    (site) => getDistanceM(position, site) <= SITE_RADIUS_M,
+  );
+  return nearbySite
+    ? i18n.t('steps.position.atSite', { siteName: nearbySite.name })
+    : i18n.t('steps.position.found');
+}
+
+export default function StepConfirmationSheet({ job, step, onClose }) {
+  const { t } = useTranslation();
+  const { showSuccess } = useFeedback();
+  const currentTime = useCurrentTime(1000);
+  const { position, submitWrite, isSaving, error } = useLocatedWrite();
+  const proof = findValidProof(job.proofs, step.requiredProofType);
+
+  function confirmStep() {
+    submitWrite({ kind: 'status', job, payload: { to: step.status } }, () => {
+      showSuccess(t(`steps.${step.status}.saved`));
+      onClose();
+    });
+  }
+
+  return (
+    <ConfirmSheet
+      title={t(`steps.${step.status}.question`)}
+      confirmButton={{
+        icon: 'checkmark',
+        label: t('common.confirm'),
+        isLoading: isSaving,
+        onPress: confirmStep,
+      }}
+      cancelLabel={t('steps.notYet')}
+      error={error}
+      onClose={onClose}
+    >
+      <View>
+        {proof && (
+          <>
+            <ItemRow
+              leading={<IconTile icon={PROOF_ICONS[proof.type]} tone="success" />}
+              title={t(`proofs.gate.added.${proof.type}`)}
+              subtitle={proof.weightT && formatWeight(proof.weightT)}
+            />
+            <Divider />
+          </>
+        )}
+        <ItemRow
+          leading={<IconTile icon={position === null ? 'time-outline' : 'location-outline'} />}
+          title={t(position === null ? 'steps.timeRecorded' : 'steps.timeAndLocationRecorded')}
+          subtitle={joinDetails(formatTime(currentTime), describePosition(position, job))}
+        />
+      </View>
+    </ConfirmSheet>
+  );
+}

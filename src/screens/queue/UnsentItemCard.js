@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Thumbnail from '../../components/media/Thumbnail';
+import QueueItemStatus from '../../components/queue/QueueItemStatus';
+import UploadStateBadge from '../../components/queue/UploadStateBadge';
+import { Button, Card, Column, IconTile, ItemRow, Row } from '../../components/ui';
+import { useShareFile } from '../../hooks/useMedia';
+import { useRuntime } from '../../hooks/useRuntime';
+import { spacing } from '../../theme/tokens';
+import { formatTimestamp } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { describeQueueItem } from './describeQueueItem';
+
+export default function UnsentItemCard({ item, onDiscard }) {
+  const { t } = useTranslation();
+  const { offlineQueue } = useRuntime();
+  const { mutate: shareFile } = useShareFile();
+  const { icon, title } = describeQueueItem(item);
+  const buttonProps = { size: 'medium', style: styles.button };
+
+  return (
+    <Card style={styles.card}>
+      <ItemRow
+        leading={item.file ? <Thumbnail file={item.file} /> : <IconTile icon={icon} />}
+        title={title}
+        subtitle={joinDetails(item.jobRef, formatTimestamp(item.at))}
+        trailing={<UploadStateBadge uploadState={item.uploadState} />}
+      />
+      {item.uploadState !== 'queued' && (
+        <Column gap="sm" style={styles.status}>
+          <QueueItemStatus item={item} />
+          {item.uploadState === 'failed' && (
+            <Row canWrap>
+              <Button
+                {...buttonProps}
+                icon="refresh"
+                label={t('common.retry')}
+                onPress={() => offlineQueue.retryItem(item)}
+              />
+              {item.file && (
+                <Button
+                  {...buttonProps}
+                  variant="secondary"
+                  icon="share-outline"
+                  label={t('common.share')}
+                  onPress={() => shareFile(item.file)}
+                />
+              )}
+              <Button
+                {...buttonProps}
+                variant="dangerSecondary"
+                icon="trash-outline"
+                label={t('common.discard')}
+                onPress={onDiscard}
+              />
+            </Row>
+          )}
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, marginBottom: spacing.sm, paddingVertical: 0 },
+  status: { paddingBottom: spacing.lg },
+  button: { flexGrow: 1 },
+});

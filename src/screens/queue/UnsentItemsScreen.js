@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import NavigationBar from '../../components/NavigationBar';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import { ConfirmSheet, EmptyState, Notice } from '../../components/ui';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useQueueItems } from '../../hooks/useQueue';
+import { useRuntime } from '../../hooks/useRuntime';
+import UnsentItemCard from './UnsentItemCard';
+
+export default function UnsentItemsScreen() {
+  const { t } = useTranslation();
+  const { offlineQueue } = useRuntime();
+  const items = useQueueItems();
+  const isOnline = useIsOnline();
+  const [itemToDiscard, setItemToDiscard] = useState(null);
+
+  function discardItem() {
+    offlineQueue.discardItem(itemToDiscard);
+    setItemToDiscard(null);
+  }
+
+  return (
+    <Screen header={<NavigationBar title={t('queue.title')} />} banners={null}>
+      <PagedList
+        list={{ items, refetch: offlineQueue.flushQueue }}
+        header={
+          items.length > 0 ? (
+            <Notice
+              tone="info"
+              icon="phone-portrait-outline"
+              text={t(isOnline ? 'queue.onlineHint' : 'queue.offlineHint')}
+            />
+          ) : null
+        }
+        renderItem={({ item }) => <UnsentItemCard item={item} onDiscard={() => setItemToDiscard(item)} />}
+        emptyState={
+          <EmptyState
+            icon="cloud-done-outline"
+            tone="success"
+            title={t('queue.empty.title')}
+            message={t('queue.empty.message')}
+          />
+        }
+      />
+      {itemToDiscard && (
+        <ConfirmSheet
+          title={t('queue.discard.title')}
+          message={t(itemToDiscard.kind === 'status' ? 'queue.discard.stepMessage' : 'queue.discard.message')}
+          confirmButton={{
+            variant: 'danger',
+            icon: 'trash-outline',
+            label: t('queue.discard.confirm'),
+            onPress: discardItem,
+          }}
+          cancelLabel={t('queue.discard.keep')}
+          onClose={() => setItemToDiscard(null)}
+        />
+      )}
+    </Screen>
+  );
+}

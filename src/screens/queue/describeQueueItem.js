@@ -1,0 +1,12 @@
+import { PROOF_ICONS } from '../../constants/proofs';
+import { i18n } from '../../i18n';
+
+const DESCRIBERS = {
+  proof: ({ type }) => ({ icon: PROOF_ICONS[type], title: i18n.t(`proofs.type.${type}`) }),
+  status: ({ to }) => ({ icon: 'flag-outline', title: i18n.t(`steps.${to}.button`) }),
+};
+
+/** @returns {{ icon: string, title: string }} */
+export function describeQueueItem(item) {
+  return DESCRIBERS[item.kind](item.payload);
+}

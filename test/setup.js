@@ -1,0 +1,14 @@
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
+jest.mock('socket.io-client', () => ({ io: jest.requireActual('./fakeSocket').createFakeSocket }));
+
+// FlashList renders nothing until it has measured its viewport.
+jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
