@@ -1,0 +1,51 @@
+import { AppError } from '../../src/utils/errors';
+import { getFileName } from '../../src/utils/files';
+
+// The Cache API stands in for the document directory: it holds blobs by path and survives a reload.
+function openStorage() {
+  return caches.open('documents');
+}
+
+async function listRelativePaths(directory) {
+  const requests = await (await openStorage()).keys();
+  return requests
+    .map(({ url }) => new URL(url).pathname.slice(1))
+    .filter((path) => path.startsWith(`${directory}/`));
+}
+
+export const fileStore = {
+  async saveFile(sourceUri, relativePath) {
+    await (await openStorage()).put(`/${relativePath}`, await fetch(sourceUri));
+  },
+
+  async downloadFile({ url, headers }, relativePath) {
+    const response = await fetch(url, { headers }).catch(() => null);
+    if (!response?.ok) throw new AppError('download_failed', `Cannot download "${relativePath}"`);
+    await (await openStorage()).put(`/${relativePath}`, new Response(await response.blob()));
+    return fileStore.findFileUri(relativePath);
+  },
+
+  async findFileUri(relativePath) {
+    const response = await (await openStorage()).match(`/${relativePath}`);
+    return response ? URL.createObjectURL(await response.blob()) : null;
+  },
+
+  async removeFile(relativePath) {
+    await (await openStorage()).delete(`/${relativePath}`);
+  },
+
+  async removeDirectory(directory) {
+    await Promise.all((await listRelativePaths(directory)).map(fileStore.removeFile));
+  },
+
+  async getUploadPart({ uri }) {
+    return (await fetch(uri)).blob();
+  },
+
+  async shareFile({ uri, mime }) {
+    Object.assign(document.createElement('a'), {
+      href: uri,
+      download: getFileName('haulnote', mime),
+    }).click();
+  },
+};

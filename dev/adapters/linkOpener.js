@@ -1,0 +1,8 @@
+import { linkOpener as nativeLinkOpener } from '../../src/adapters/linkOpener';
+
+export const linkOpener = {
+  ...nativeLinkOpener,
+  openMaps: async ({ name, lat, lng }) =>
+    window.alert(`A phone opens its maps app at ${name} (${lat}, ${lng}).`),
+  openSettings: async () => window.alert("A phone opens Haulnote's page in its settings."),
+};

@@ -1,0 +1,27 @@
+import { convertToJpeg } from '../../src/adapters/imageConverter';
+import { PDF_MIME } from '../../src/utils/files';
+
+function openFileDialog(accept) {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+    input.addEventListener('change', () => resolve(input.files[0]));
+    input.addEventListener('cancel', () => resolve(null));
+    input.click();
+  });
+}
+
+/** Every source opens the browser's file dialog. */
+export const mediaPicker = {
+  async pickFile(source) {
+    const file = await openFileDialog(source === 'files' ? `image/*,${PDF_MIME}` : 'image/*');
+    if (!file) return null;
+    if (file.type === PDF_MIME)
+      return { uri: URL.createObjectURL(file), mime: PDF_MIME, sizeBytes: file.size };
+
+    const uri = await convertToJpeg(URL.createObjectURL(file));
+    const jpeg = await (await fetch(uri)).blob();
+    return { uri, mime: jpeg.type, sizeBytes: jpeg.size };
+  },
+
+  recoverPhoto: async () => null,
+};

@@ -1,0 +1,38 @@
+import { registerRootComponent } from 'expo';
+import App from '../App';
+import { appStateMonitor } from '../src/adapters/appStateMonitor';
+import { deviceInfo } from '../src/adapters/deviceInfo';
+import { generateId } from '../src/adapters/generateId';
+import { haptics } from '../src/adapters/haptics';
+import { keyValueStore } from '../src/adapters/keyValueStore';
+import { createRuntime } from '../src/createRuntime';
+import DateTimeInput from './adapters/DateTimeInput';
+import { fileStore } from './adapters/fileStore';
+import { linkOpener } from './adapters/linkOpener';
+import { locationProvider } from './adapters/locationProvider';
+import { mediaPicker } from './adapters/mediaPicker';
+import { networkMonitor } from './adapters/networkMonitor';
+import PdfView from './adapters/PdfView';
+import { tokenStore } from './adapters/tokenStore';
+import { mountDeveloperPanel } from './panel/mountDeveloperPanel';
+import { previewConfig } from './previewConfig';
+
+const runtime = createRuntime({
+  apiUrl: previewConfig.apiUrl,
+  appStateMonitor,
+  DateTimeInput,
+  deviceInfo,
+  fileStore,
+  generateId,
+  haptics,
+  keyValueStore,
+  linkOpener,
+  locationProvider,
+  mediaPicker,
+  networkMonitor,
+  PdfView,
+  tokenStore,
+});
+
+registerRootComponent(() => <App runtime={runtime} />);
+if (previewConfig.toolsUrl) mountDeveloperPanel(runtime);

@@ -1,0 +1,15 @@
+import SmsInbox from './SmsInbox';
+import TestLogins from './TestLogins';
+
+// The same width as in panel.css.
+const isWideWindow = window.matchMedia('(min-width: 820px)').matches;
+
+export default function DeveloperPanel({ runtime }) {
+  return (
+    <details className="panel" open={isWideWindow}>
+      <summary>Test logins and SMS</summary>
+      <TestLogins runtime={runtime} />
+      <SmsInbox />
+    </details>
+  );
+}

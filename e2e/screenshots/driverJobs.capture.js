@@ -1,0 +1,71 @@
+import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
+import { createJobFixture } from '../../server/test/support/jobFixtures.js';
+import {
+  confirmSheet,
+  fillField,
+  getVisibleText,
+  openJob,
+  openTab,
+  PHOTO_FILE,
+  pickFile,
+  pressButton,
+} from '../support/actions.js';
+import {
+  failRequests,
+  getLoadingIndicator,
+  restartWithoutCache,
+  stallRequests,
+} from './support/apiStates.js';
+import { captureScreen } from './support/captureScreen.js';
+import { DARK_PHONE, SMALL_PHONE, test } from './support/test.js';
+
+const PHONES = { '': {}, '-dark': DARK_PHONE, '-small': SMALL_PHONE };
+
+for (const [suffix, phone] of Object.entries(PHONES)) {
+  test(`jobs list${suffix}`, async ({ seededUsers, openApp }) => {
+    const page = await openApp(seededUsers.driver, phone);
+    await captureScreen(page, `jobs-driver${suffix}`, 'Up next');
+
+    await openTab(page, 'Completed');
+    await captureScreen(page, `jobs-driver-completed${suffix}`, 'Delivered');
+  });
+
+  test(`loading with no signal${suffix}`, async ({ server, openApp }) => {
+    const { driver, job } = await createJobFixture(server, { status: 'at_loading' });
+    const page = await openApp(driver, phone);
+    await openJob(page, job);
+    await captureScreen(page, `job-detail${suffix}`, 'Accepted');
+
+    await page.context().setOffline(true);
+    await pressButton(page, 'Loaded');
+    await captureScreen(page, `step-gate${suffix}`, 'Add the weighbridge bill');
+
+    await pickFile(page, 'Take photo', PHOTO_FILE);
+    await fillField(page, 'Net weight', '34.18');
+    await captureScreen(page, `proof-form${suffix}`, 'Retake');
+
+    await pressButton(page, 'Save bill');
+    await captureScreen(page, `step-confirmation${suffix}`, 'Mark as Loaded?');
+
+    await confirmSheet(page);
+    await getVisibleText(page, '3 steps to go').scrollIntoViewIfNeeded();
+    await captureScreen(page, `job-detail-offline${suffix}`, 'Queued');
+
+    await pressButton(page, /No signal/);
+    await captureScreen(page, `queue-offline${suffix}`, 'Waiting to send');
+  });
+}
+
+test('jobs list states', async ({ server, openApp }) => {
+  const { driver } = await createOrganisationFixture(server);
+  const page = await openApp(driver);
+  await captureScreen(page, 'jobs-driver-empty', 'No jobs yet');
+
+  await stallRequests(page, /\/jobs\?/);
+  await restartWithoutCache(page);
+  await captureScreen(page, 'jobs-loading', getLoadingIndicator(page));
+
+  await failRequests(page, /\/jobs\?/);
+  await restartWithoutCache(page);
+  await captureScreen(page, 'jobs-error', 'Could not load this');
+});
