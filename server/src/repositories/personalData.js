@@ -22,6 +22,17 @@ const AUTHORED_TEXT_COLUMNS = [
   { table: 'documents', column: 'title', authorColumn: 'uploadedBy' },
 ];
 
+const SITE_COLUMNS = [
+  { table: 'jobs', column: 'loading' },
+  { table: 'jobs', column: 'offloading' },
+  { table: 'sites', column: 'site' },
+];
+const REDACTED_SITE_SQL = `:column: || jsonb_build_object(
+  'contactPhone', nullif(:column: ->> 'contactPhone', :phone),
+  'contactRole', regexp_replace(:column: ->> 'contactRole', :identityPattern, :redactedText, 'gi'),
+  'instructions', regexp_replace(:column: ->> 'instructions', :identityPattern, :redactedText, 'gi')
+)`;
+
 function queryUsersDueForDeletion(db, deletionThreshold) {
   return db('users').where('deletionRequestedAt', '<=', deletionThreshold).whereNull('deletedAt');
 }
@@ -56,6 +67,17 @@ export async function redactAuthoredText(transaction, userId, identityPattern) {
       .whereIn('jobId', jobIds)
       .whereRaw('parameters::text ~* ?', [identityPattern])
       .delete();
+  }
+}
+
+/** A site records no author, so this covers all sites of the user's organisation. */
+export async function redactSiteContacts(transaction, { orgId, phone }, identityPattern) {
+  for (const { table, column } of SITE_COLUMNS) {
+    const bindings = { column, phone, identityPattern, redactedText: REDACTED_TEXT };
+    await transaction(table)
+      .where({ orgId })
+      .whereRaw('??::text ~* ?', [column, identityPattern])
+      .update(column, transaction.raw(REDACTED_SITE_SQL, bindings));
   }
 }
 

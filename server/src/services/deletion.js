@@ -1,4 +1,5 @@
 import { buildIdentityPattern, getAnonymousName, getDeletionThreshold } from '../domain/deletion.js';
+import { isStaff } from '../domain/roles.js';
 import { deleteDocuments } from '../repositories/documents.js';
 import { scheduleFileRemovals } from '../repositories/fileRemovals.js';
 import {
@@ -10,12 +11,13 @@ import {
   lockOpenJobs,
   lockUserDueForDeletion,
   redactAuthoredText,
+  redactSiteContacts,
 } from '../repositories/personalData.js';
 import { deleteUserSessions } from '../repositories/sessions.js';
 import { runAfterCommit } from '../repositories/transactions.js';
 import { listCompanyUserIds, lockUser, updateUser } from '../repositories/users.js';
 import { removePendingFiles } from './fileRemovals.js';
-import { notifyUsers } from './notifications.js';
+import { notifyAboutJob } from './notifications.js';
 import { getProfile } from './profile.js';
 import { assertNotLastAdmin } from './users.js';
 
@@ -36,8 +38,10 @@ export async function withdrawDeletionRequest({ db, clock }, user) {
 }
 
 async function deletePersonalData(transaction, user, deletedAt) {
+  const identityPattern = buildIdentityPattern(user);
+  if (isStaff(user)) await redactSiteContacts(transaction, user, identityPattern);
   // Redaction finds messages by their sender, so it precedes their anonymisation.
-  await redactAuthoredText(transaction, user.id, buildIdentityPattern(user));
+  await redactAuthoredText(transaction, user.id, identityPattern);
   await anonymizeMessages(transaction, user.id);
   await deleteUserSessions(transaction, user.id);
   await deleteUserNotifications(transaction, user.id);
@@ -58,12 +62,9 @@ async function deletePersonalData(transaction, user, deletedAt) {
 
 async function requestReassignment(dependencies, transaction, job) {
   const staffIds = await listCompanyUserIds(transaction, job.transporterId, 'transporter');
-  await notifyUsers(dependencies, transaction, staffIds, {
+  await notifyAboutJob(dependencies, transaction, job, staffIds, {
     kind: 'job_changed',
-    target: { type: 'job', id: job.id },
     template: 'driverDeleted',
-    parameters: { ref: job.ref },
-    jobId: job.id,
   });
   runAfterCommit(transaction, () => dependencies.eventPublisher.publishJobUpdated(job));
 }

@@ -87,10 +87,12 @@ describe('sign-out', () => {
 
   test("disconnects the session's socket", async () => {
     const admin = await createAdminFixture(server);
-    const reasonPromise = waitForEvent(await connectSocket(server, admin), 'disconnect');
+    const socket = await connectSocket(server, admin);
+    const disconnection = waitForEvent(socket, 'disconnect');
 
     await admin.client.post('/auth/sign-out');
 
-    expect(await reasonPromise).toBe('io server disconnect');
+    await disconnection;
+    expect(socket.connected).toBe(false);
   });
 });

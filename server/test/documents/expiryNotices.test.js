@@ -3,7 +3,7 @@ import { sendExpiryNotices } from '../../src/services/expiryNotices.js';
 import { createOrganisationFixture } from '../support/accountFixtures.js';
 import { createDocumentFixture } from '../support/documentFixtures.js';
 import { createJobFixture } from '../support/jobFixtures.js';
-import { fetchAllPages } from '../support/pages.js';
+import { fetchNotifications } from '../support/notificationFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 const server = useTestServer();
@@ -21,8 +21,7 @@ async function runTaskOnDates(dates) {
 
 /** Oldest first. */
 async function fetchNotices(user) {
-  const notifications = await fetchAllPages(user, '/notifications');
-  return notifications.filter(({ kind }) => kind === 'doc_expiring').reverse();
+  return (await fetchNotifications(user, 'doc_expiring')).reverse();
 }
 
 async function fetchNoticeTitles(user) {
