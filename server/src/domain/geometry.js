@@ -1,5 +1,7 @@
 import polyline from '@mapbox/polyline';
 import { distance } from '@turf/distance';
+import { lineString } from '@turf/helpers';
+import { length } from '@turf/length';
 
 /** Converts `{ lat, lng }` to GeoJSON's axis order. */
 export function toCoordinates({ lat, lng }) {
@@ -13,6 +15,10 @@ export function toLocation([lng, lat]) {
 /** The great-circle distance. */
 export function getDistanceKm(origin, destination) {
   return distance(toCoordinates(origin), toCoordinates(destination));
+}
+
+export function getPathLengthKm(locations) {
+  return locations.length < 2 ? 0 : length(lineString(locations.map(toCoordinates)));
 }
 
 /** Encodes at precision 5. */

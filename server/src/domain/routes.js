@@ -1,6 +1,6 @@
 import { lineString } from '@turf/helpers';
 import { nearestPointOnLine } from '@turf/nearest-point-on-line';
-import { decodePolyline, encodePolyline, getDistanceKm, toCoordinates } from './geometry.js';
+import { decodePolyline, encodePolyline, getDistanceKm, getPathLengthKm, toCoordinates } from './geometry.js';
 
 export const ROUTE_REFRESH_INTERVAL_MS = 5 * 60 * 1000;
 const ROAD_DISTANCE_FACTOR = 1.2;
@@ -40,10 +40,13 @@ function getDrivenDistanceKm(route, position) {
   const distancesKm = locations.map((location) => getDistanceKm(location, position));
   const nearestIndex = distancesKm.indexOf(Math.min(...distancesKm));
 
-  // Projection costs far more than a distance, so it skips the segments ahead of the nearest vertex.
-  const drivenLine = lineString(locations.slice(0, nearestIndex + 2).map(toCoordinates));
-  const { pointDistance, totalDistance } = nearestPointOnLine(drivenLine, toCoordinates(position)).properties;
-  return pointDistance <= MAX_ROUTE_DEVIATION_KM ? totalDistance : null;
+  // Projection costs far more than a distance, so it covers only the segments at the nearest vertex.
+  const startIndex = Math.max(nearestIndex - 1, 0);
+  const nearbyLine = lineString(locations.slice(startIndex, nearestIndex + 2).map(toCoordinates));
+  const { pointDistance, totalDistance } = nearestPointOnLine(nearbyLine, toCoordinates(position)).properties;
+  if (pointDistance > MAX_ROUTE_DEVIATION_KM) return null;
+
+  return getPathLengthKm(locations.slice(0, startIndex + 1)) + totalDistance;
 }
 
 /** The distance to the job's next site: along `route` if it leads there, and otherwise an estimate. */

@@ -1,6 +1,6 @@
+import { isFinalStatus } from '../domain/jobStatus.js';
 import { assertRole, STAFF_ROLES } from '../domain/roles.js';
 import { getRouteLine } from '../domain/routes.js';
-import { isFinalStatus } from '../domain/jobStatus.js';
 import { encodeSimplifiedPolyline } from '../domain/simplifiedPolyline.js';
 import { findRoute } from '../repositories/jobRoutes.js';
 import { getVisibleJob } from '../repositories/jobs.js';
