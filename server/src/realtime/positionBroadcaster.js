@@ -1,4 +1,4 @@
-import { listPositionUpdates } from '../services/liveMap.js';
+import { listPositionUpdates } from '../services/vehicleMap.js';
 import { listViewerRooms } from './rooms.js';
 
 const BROADCAST_INTERVAL_MS = 1000;

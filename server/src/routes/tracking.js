@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { getJobRoute, listActiveVehicles } from '../services/liveMap.js';
+import { getJobRoute, listActiveVehicles } from '../services/vehicleMap.js';
 import { recordPositions } from '../services/positions.js';
 
 export function createTrackingRouter(dependencies) {

@@ -4,7 +4,7 @@ import { countJobsByFilter, countOpenJobs, selectJobPage } from '../repositories
 import { getVisibleJob } from '../repositories/jobs.js';
 import { listProofs } from '../repositories/proofs.js';
 import { listStatusEvents } from '../repositories/statusEvents.js';
-import { getTrackingDetail } from './liveMap.js';
+import { getTrackingDetail } from './vehicleMap.js';
 
 export function listJobs({ db, clock }, user, criteria) {
   if (criteria.filter) assertRole(user, STAFF_ROLES);
