@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsDriver } from '../hooks/useSession';
 import DriverJobsScreen from '../screens/jobs/list/DriverJobsScreen';
 import StaffJobsScreen from '../screens/jobs/list/StaffJobsScreen';
+import MoreScreen from '../screens/more/MoreScreen';
 import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -12,6 +13,7 @@ const DRIVER_TABS = {
 
 const STAFF_TABS = {
   Jobs: StaffJobsScreen,
+  More: MoreScreen,
 };
 
 export default function RoleTabs() {

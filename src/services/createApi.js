@@ -1,5 +1,6 @@
 import { createAuthApi } from './authApi';
 import { createJobsApi } from './jobsApi';
+import { createPeopleApi } from './peopleApi';
 import { createProfileApi } from './profileApi';
 import { createProofsApi } from './proofsApi';
 
@@ -7,6 +8,7 @@ export function createApi(httpClient) {
   return {
     auth: createAuthApi(httpClient),
     jobs: createJobsApi(httpClient),
+    people: createPeopleApi(httpClient),
     profile: createProfileApi(httpClient),
     proofs: createProofsApi(httpClient),
   };

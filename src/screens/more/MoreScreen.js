@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import Screen from '../../components/Screen';
+import ScrollBody from '../../components/ScrollBody';
+import TitleBar from '../../components/TitleBar';
+import { Avatar, IconTile, ItemRow, RowGroup } from '../../components/ui';
+import { useCurrentUser } from '../../hooks/useSession';
+import { formatRoleAndCompany } from '../../utils/people';
+
+export default function MoreScreen({ navigation }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+
+  return (
+    <Screen header={<TitleBar title={t('tabs.More')} />}>
+      <ScrollBody>
+        <RowGroup>
+          <ItemRow
+            leading={<IconTile icon="people-outline" />}
+            title={t('people.title')}
+            subtitle={t('more.people')}
+            onPress={() => navigation.navigate('People')}
+          />
+          <ItemRow
+            leading={<IconTile icon="document-text-outline" />}
+            title={t('tabs.Documents')}
+            subtitle={t('more.documents')}
+            onPress={() => navigation.navigate('DocumentLibrary')}
+          />
+        </RowGroup>
+        <RowGroup>
+          <ItemRow
+            leading={<Avatar name={user.name} tone="accent" />}
+            title={t('tabs.Profile')}
+            subtitle={`${user.name}\n${formatRoleAndCompany(user)}`}
+            onPress={() => navigation.navigate('StaffProfile')}
+          />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}
