@@ -18,8 +18,9 @@ export async function buildSearchCondition(db, user, searchText, { isOpenSegment
     searchKey: db.raw('to_search_key(?)', [searchText]),
     driverIds: db.raw('array?', [matchingDrivers]),
   });
-  const ref = parseJobRef(searchKey);
+  if (searchKey === '') return (condition) => condition.where(false);
 
+  const ref = parseJobRef(searchKey);
   return (condition) => {
     condition.whereRaw('jobs.driver_id = any(?)', [driverIds]);
     if (ref) condition.orWhere({ 'jobs.orgId': user.orgId, 'jobs.ref': ref });
