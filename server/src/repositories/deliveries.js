@@ -1,8 +1,8 @@
-import { selectJobListItems } from './jobLists.js';
+import { NEWEST_FIRST_SORT, selectJobListItems } from './jobLists.js';
 import { queryVisibleJobs } from './jobs.js';
 import { selectPage } from './pagination.js';
 
-const DELIVERY_TIME_SORT = { table: 'jobs', field: 'statusChangedAt' };
+const EXPORT_ORDER = ['jobs.statusChangedAt', 'jobs.id'];
 const EXPORT_PAGE_SIZE = 1000;
 
 /** The contract's `DeliveryGroup`, as conditions on `jobs`. */
@@ -55,23 +55,23 @@ export function filterDeliveries(query, timeZone, { startDate, endDate }) {
 export function selectDeliveryPage(db, user, { group, ...criteria }, currentTime) {
   const query = selectJobListItems(db, user, currentTime).modify(filterDeliveries, user.timeZone, criteria);
   if (group) query.whereRaw(DELIVERY_GROUPS[group]);
-  return selectPage(query, { ...DELIVERY_TIME_SORT, direction: 'desc' }, criteria);
+  return selectPage(query, NEWEST_FIRST_SORT, criteria);
 }
 
 export function getDeliveryMeasures(db, jobId) {
   return db('jobs').where('jobs.id', jobId).modify(joinDeliveryMeasures).first('measures.*');
 }
 
-function selectExportRows(db, timeZone, jobIds) {
+function selectExportRows(db, timeZone, jobsQuery) {
   const formatLocalTime = (column) =>
     db.raw("to_char(?? at time zone ?, 'YYYY-MM-DD HH24:MI')", [column, timeZone]);
-  return db('jobs')
-    .whereRaw('jobs.id = any(?)', [jobIds])
-    .orderBy(['jobs.statusChangedAt', 'jobs.id'])
+  return db
+    .from(jobsQuery.as('jobs'))
+    .orderBy(EXPORT_ORDER)
     .join('users as drivers', 'drivers.id', 'jobs.driverId')
     .join('transporters', 'transporters.id', 'jobs.transporterId')
     .modify(joinDeliveryMeasures)
-    .select('jobs.ref', 'jobs.cargo', 'jobs.vehicleReg', 'jobs.trailerReg')
+    .select(...EXPORT_ORDER, 'jobs.ref', 'jobs.cargo', 'jobs.vehicleReg', 'jobs.trailerReg')
     .select('jobs.plannedWeightT', 'jobs.loadedWeightT', 'jobs.deliveredWeightT')
     .select('jobs.hasPendingProof', 'jobs.hasRejectedProof', 'measures.*')
     .select({
@@ -88,16 +88,18 @@ function selectExportRows(db, timeZone, jobIds) {
 
 /** Yields pages of deliveries, oldest first. It holds no connection between pages, however slow the reader. */
 export async function* iterateExportPages(db, user, period) {
-  const sort = { ...DELIVERY_TIME_SORT, direction: 'asc' };
-  let cursor = null;
+  let rows = [];
   do {
-    // The IDs come first, so that no query plan can compute the measures of jobs beyond this page.
-    const deliveries = queryVisibleJobs(db, user)
+    // The limit is in a subquery, so that no query plan can compute the measures of jobs beyond this page.
+    const jobsQuery = queryVisibleJobs(db, user)
       .modify(filterDeliveries, user.timeZone, period)
-      .select('id', 'statusChangedAt');
-    const page = await selectPage(deliveries, sort, { cursor, limit: EXPORT_PAGE_SIZE });
-    const jobIds = page.items.map((job) => job.id);
-    yield await selectExportRows(db, user.timeZone, jobIds);
-    cursor = page.nextCursor;
-  } while (cursor);
+      .orderBy(EXPORT_ORDER)
+      .limit(EXPORT_PAGE_SIZE);
+    const lastRow = rows.at(-1);
+    if (lastRow)
+      jobsQuery.whereRaw('(status_changed_at, id) > (?, ?)', [lastRow.statusChangedAt, lastRow.id]);
+
+    rows = await selectExportRows(db, user.timeZone, jobsQuery);
+    yield rows;
+  } while (rows.length === EXPORT_PAGE_SIZE);
 }

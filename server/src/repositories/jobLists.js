@@ -10,7 +10,7 @@ import {
 } from './trackingFields.js';
 
 const PICKUP_SORT = { table: 'jobs', field: 'pickupAt', direction: 'asc' };
-const NEWEST_FIRST_SORT = { table: 'jobs', field: 'statusChangedAt', direction: 'desc' };
+export const NEWEST_FIRST_SORT = { table: 'jobs', field: 'statusChangedAt', direction: 'desc' };
 const OPEN_SEGMENTS = ['assigned', 'in_progress'];
 const MAX_FILTER_COUNT = 1000;
 

@@ -89,3 +89,13 @@ test("returns 404 for another transporter's job", async () => {
 
   expect((await getRecord(transporter, job)).status).toBe(404);
 });
+
+test("lists the job's issues", async () => {
+  const { admin, driver, job } = await createJobFixture(server);
+  const issue = { category: 'road_closure', severity: 'high', text: 'The N2 is closed.' };
+  await driver.client.post(`/jobs/${job.id}/issues`).send(issue).expect(201);
+
+  expect(await fetchRecordTexts(admin, job)).toEqual(
+    expect.arrayContaining(['Road closure · High', issue.text]),
+  );
+});
