@@ -11,7 +11,7 @@ import { generateId } from './src/adapters/generateId';
 import { haptics } from './src/adapters/haptics';
 import { keyValueStore } from './src/adapters/keyValueStore';
 import { linkOpener } from './src/adapters/linkOpener';
-import { locationProvider } from './src/adapters/locationProvider';
+import { defineLocationTask, locationProvider } from './src/adapters/locationProvider';
 import { mediaPicker } from './src/adapters/mediaPicker';
 import { createNetworkMonitor } from './src/adapters/networkMonitor';
 import PdfView from './src/adapters/PdfView';
@@ -37,6 +37,7 @@ const runtime = createRuntime({
   tokenStore,
 });
 
+defineLocationTask(runtime.tracker.handleFixes);
 schedulePeriodicTask(async () => {
   await runtime.session.restoreSession();
   await runtime.session.synchronizeServices();

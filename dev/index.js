@@ -9,13 +9,19 @@ import { createRuntime } from '../src/createRuntime';
 import DateTimeInput from './adapters/DateTimeInput';
 import { fileStore } from './adapters/fileStore';
 import { linkOpener } from './adapters/linkOpener';
-import { locationProvider } from './adapters/locationProvider';
+import { createBrowserLocationProvider } from './adapters/locationProvider';
 import { mediaPicker } from './adapters/mediaPicker';
 import { networkMonitor } from './adapters/networkMonitor';
 import PdfView from './adapters/PdfView';
+import { createSimulatedLocationProvider } from './adapters/simulatedLocationProvider';
 import { tokenStore } from './adapters/tokenStore';
 import { mountDeveloperPanel } from './panel/mountDeveloperPanel';
 import { previewConfig } from './previewConfig';
+
+const handleFixes = (fixes) => runtime.tracker.handleFixes(fixes);
+const locationProvider = previewConfig.toolsUrl
+  ? createSimulatedLocationProvider(handleFixes, () => runtime)
+  : createBrowserLocationProvider(handleFixes);
 
 const runtime = createRuntime({
   apiUrl: previewConfig.apiUrl,

@@ -13,6 +13,7 @@ import { createSessionController } from './stores/sessionController';
 import { createSessionStore } from './stores/sessionStore';
 import { createSettingsStore } from './stores/settingsStore';
 import { createToastStore } from './stores/toastStore';
+import { createTracker } from './tracking/tracker';
 
 /** The adapters, stores and clients that session services are built from. */
 function createCore(adapters) {
@@ -71,10 +72,12 @@ export function createRuntime(adapters) {
   const captureRecovery = createCaptureRecovery(core);
   const mediaCache = createMediaCache(core);
   const offlineQueue = createOfflineQueue({ ...core, cachePersistence, mediaCache });
+  const tracker = createTracker({ ...core, offlineQueue });
 
   session.addServices([
     cachePersistence,
     offlineQueue,
+    tracker,
     core.socketClient,
     { synchronize: async () => session.updateUser(await api.profile.getProfile()) },
     createJobSynchronizer(core),
@@ -83,5 +86,5 @@ export function createRuntime(adapters) {
   ]);
   synchronizeOnReturn(core);
 
-  return { ...core, captureRecovery, mediaCache, offlineQueue };
+  return { ...core, captureRecovery, mediaCache, offlineQueue, tracker };
 }

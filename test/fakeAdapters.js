@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 import { PHOTO_FILE } from './builders';
+import { createFakeLocationProvider } from './fakeLocationProvider';
 
 /** What a phone keeps across restarts. Pass the same device to a second runtime to restart the app. */
 export function createFakeDevice() {
@@ -30,6 +31,12 @@ function createFakeFileStore(device) {
       files.set(relativePath, url);
       return findFileUri(relativePath);
     }),
+    appendText: async (relativePath, text) => files.set(relativePath, (files.get(relativePath) ?? '') + text),
+    readText: async (relativePath) => files.get(relativePath) ?? null,
+    listFileNames: async (directory) =>
+      [...files.keys()]
+        .filter((path) => path.startsWith(`${directory}/`))
+        .map((path) => path.slice(directory.length + 1)),
     removeFile: async (relativePath) => files.delete(relativePath),
     async removeDirectory(directory) {
       for (const relativePath of files.keys())
@@ -65,7 +72,7 @@ export function createFakeAdapters(device) {
       composeSms: createAsyncMock(),
       openSettings: createAsyncMock(),
     },
-    locationProvider: { getCurrentPosition: createAsyncMock({ lat: -25.87, lng: 29.23 }) },
+    locationProvider: createFakeLocationProvider(),
     mediaPicker: { pickFile: createAsyncMock(PHOTO_FILE), recoverPhoto: createAsyncMock(null) },
     networkMonitor: createFakeMonitor(),
     PdfView: ({ uri }) => <View testID="pdf-view" uri={uri} />,

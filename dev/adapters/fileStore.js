@@ -30,6 +30,20 @@ export const fileStore = {
     return response ? URL.createObjectURL(await response.blob()) : null;
   },
 
+  async appendText(relativePath, text) {
+    const storedText = (await fileStore.readText(relativePath)) ?? '';
+    await (await openStorage()).put(`/${relativePath}`, new Response(storedText + text));
+  },
+
+  async readText(relativePath) {
+    const response = await (await openStorage()).match(`/${relativePath}`);
+    return response ? response.text() : null;
+  },
+
+  async listFileNames(directory) {
+    return (await listRelativePaths(directory)).map((path) => path.slice(directory.length + 1));
+  },
+
   async removeFile(relativePath) {
     await (await openStorage()).delete(`/${relativePath}`);
   },

@@ -1,3 +1,4 @@
+import LocationControls from './LocationControls';
 import SmsInbox from './SmsInbox';
 import TestLogins from './TestLogins';
 
@@ -9,6 +10,7 @@ export default function DeveloperPanel({ runtime }) {
     <details className="panel" open={isWideWindow}>
       <summary>Test logins and SMS</summary>
       <TestLogins runtime={runtime} />
+      <LocationControls runtime={runtime} />
       <SmsInbox />
     </details>
   );

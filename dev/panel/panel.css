@@ -38,6 +38,7 @@
   color: #fff;
 }
 .panel button,
+.panel select,
 .panel .message {
   display: block;
   box-sizing: border-box;

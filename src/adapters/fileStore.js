@@ -38,6 +38,22 @@ export const fileStore = {
     return file.exists ? file.uri : null;
   },
 
+  /** Creates the file when it does not exist. */
+  async appendText(relativePath, text) {
+    prepareDestination(relativePath).write(text, { append: true });
+  },
+
+  /** Resolves with null when the file does not exist. */
+  async readText(relativePath) {
+    const file = getFile(relativePath);
+    return file.exists ? file.text() : null;
+  },
+
+  async listFileNames(relativePath) {
+    const directory = new Directory(Paths.document, relativePath);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+
   async removeFile(relativePath) {
     const file = getFile(relativePath);
     if (file.exists) file.delete();

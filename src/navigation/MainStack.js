@@ -4,8 +4,10 @@ import JobDetailScreen from '../screens/jobs/detail/JobDetailScreen';
 import AddProofScreen from '../screens/proofs/AddProofScreen';
 import ProofScreen from '../screens/proofs/ProofScreen';
 import UnsentItemsScreen from '../screens/queue/UnsentItemsScreen';
+import LocationAccessScreen from '../screens/tracking/LocationAccessScreen';
 import RoleTabs from './RoleTabs';
 import { useCaptureRecovery } from './useCaptureRecovery';
+import { useLocationExplanation } from './useLocationExplanation';
 
 const Stack = createNativeStackNavigator();
 
@@ -14,6 +16,7 @@ const FORM_OPTIONS = { animation: 'slide_from_bottom' };
 
 export default function MainStack() {
   useCaptureRecovery();
+  useLocationExplanation();
 
   return (
     <>
@@ -22,6 +25,7 @@ export default function MainStack() {
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
         <Stack.Screen name="Proof" component={ProofScreen} />
         <Stack.Screen name="UnsentItems" component={UnsentItemsScreen} />
+        <Stack.Screen name="LocationAccess" component={LocationAccessScreen} />
         <Stack.Group screenOptions={FORM_OPTIONS}>
           <Stack.Screen name="AddProof" component={AddProofScreen} />
         </Stack.Group>

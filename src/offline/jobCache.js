@@ -1,10 +1,17 @@
 import { JOB_SEGMENTS } from '../constants/jobs';
-import { jobKeys } from '../services/jobQueries';
+import { isJobDetailKey, jobKeys } from '../services/jobQueries';
 import { flattenPages } from '../services/pagedQueries';
 import { getJobSegment } from '../utils/jobStatus';
 
 export function listCachedSegment(queryClient, segment) {
   return flattenPages(queryClient.getQueryData(jobKeys.segment(segment))) ?? [];
+}
+
+export function listCachedDetails(queryClient) {
+  return queryClient
+    .getQueriesData({ predicate: ({ queryKey }) => isJobDetailKey(queryKey) })
+    .map(([, job]) => job)
+    .filter(Boolean);
 }
 
 /** A job's list row in the shape of a detail, with no history yet. Undefined when no cached list has it. */

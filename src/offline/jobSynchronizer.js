@@ -1,8 +1,8 @@
 import { JOB_SEGMENTS, OPEN_SEGMENTS } from '../constants/jobs';
-import { getJobDetailQuery, getJobSegmentQuery, isJobDetailKey, jobKeys } from '../services/jobQueries';
+import { getJobDetailQuery, getJobSegmentQuery, jobKeys } from '../services/jobQueries';
 import { isJobOpen } from '../utils/jobStatus';
 import { serializeRuns } from '../utils/promises';
-import { listCachedSegment } from './jobCache';
+import { listCachedDetails, listCachedSegment } from './jobCache';
 
 const MAX_OPEN_PAGE_COUNT = 10;
 // An admin of a large fleet receives several events a second.
@@ -15,10 +15,7 @@ export function createJobSynchronizer({ api, queryClient, sessionStore, socket }
   // Cached details count too: the 404 for a job that left the lists is what removes it from the phone.
   function listOpenJobIds() {
     const listedJobs = OPEN_SEGMENTS.flatMap((segment) => listCachedSegment(queryClient, segment));
-    const detailedJobs = queryClient
-      .getQueriesData({ predicate: ({ queryKey }) => isJobDetailKey(queryKey) })
-      .map(([, job]) => job)
-      .filter((job) => job && isJobOpen(job));
+    const detailedJobs = listCachedDetails(queryClient).filter(isJobOpen);
     return [...new Set([...listedJobs, ...detailedJobs].map((job) => job.id))];
   }
 

@@ -46,6 +46,7 @@ export function createOfflineQueue(context) {
     flushQueue,
     start: (user) => loadItems(user.id),
     synchronize: flushQueue,
+    poll: flushQueue,
     stop: stopQueue,
   };
 }

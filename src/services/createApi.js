@@ -1,6 +1,7 @@
 import { createAuthApi } from './authApi';
 import { createJobsApi } from './jobsApi';
 import { createPeopleApi } from './peopleApi';
+import { createPositionsApi } from './positionsApi';
 import { createProfileApi } from './profileApi';
 import { createProofsApi } from './proofsApi';
 
@@ -9,6 +10,7 @@ export function createApi(httpClient) {
     auth: createAuthApi(httpClient),
     jobs: createJobsApi(httpClient),
     people: createPeopleApi(httpClient),
+    positions: createPositionsApi(httpClient),
     profile: createProfileApi(httpClient),
     proofs: createProofsApi(httpClient),
   };

@@ -6,6 +6,7 @@ const USER_STORAGE_KEY = 'session/user';
  * Begins and ends sessions, and runs the session services. A session service has any of these methods:
  * - `start(user)` loads local state. It never waits on the network, because the first screen waits for it.
  * - `synchronize()` catches up with the server: after start, on reconnect, in the foreground and in background tasks.
+ * - `poll()` does the little that cannot wait while the app is in the background. The location task calls it.
  * - `stop()` releases whatever belongs to the user.
  */
 export function createSessionController({ sessionStore, keyValueStore, tokenStore }) {
@@ -20,11 +21,19 @@ export function createSessionController({ sessionStore, keyValueStore, tokenStor
     return sessionStore.getState().token;
   }
 
-  async function synchronizeServices() {
+  async function runOnServices(callService) {
     if (sessionStore.getState().status !== 'signedIn') return;
     await getToken().catch(logUnexpectedError);
-    const results = await Promise.allSettled(services.map(async (service) => service.synchronize?.()));
+    const results = await Promise.allSettled(services.map(async (service) => callService(service)));
     for (const { reason } of results) if (reason) logUnexpectedError(reason);
+  }
+
+  function synchronizeServices() {
+    return runOnServices((service) => service.synchronize?.());
+  }
+
+  function pollServices() {
+    return runOnServices((service) => service.poll?.());
   }
 
   async function startServices(user, token) {
@@ -82,6 +91,7 @@ export function createSessionController({ sessionStore, keyValueStore, tokenStor
     beginSession,
     updateUser,
     synchronizeServices,
+    pollServices,
     endSession,
     expireToken,
   };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import TitleBar from '../../../components/TitleBar';
+import SharingIndicator from '../../../components/tracking/SharingIndicator';
 import { Column, EmptyState, GroupTitle } from '../../../components/ui';
 import { useJobSegment } from '../../../hooks/useJobLists';
 import { useCurrentUser } from '../../../hooks/useSession';
@@ -25,7 +26,7 @@ export default function DriverJobsScreen() {
   const otherJobs = list.items?.filter((job) => job !== currentJob);
 
   const titleBar = (
-    <TitleBar title={t('tabs.Jobs')}>
+    <TitleBar title={t('tabs.Jobs')} actions={<SharingIndicator />}>
       <JobSegmentTabs
         segment={segment}
         assignedCount={assignedCount}

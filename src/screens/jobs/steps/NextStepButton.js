@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import StepConfirmationSheet from '../../../components/jobs/StepConfirmationSheet';
 import { Button } from '../../../components/ui';
 import { useJob } from '../../../hooks/useJob';
 import { getNextStep } from '../../../utils/jobStatus';
 import { findValidProof } from '../../../utils/proofs';
 import ProofGateSheet from './ProofGateSheet';
-import StepConfirmationSheet from './StepConfirmationSheet';
 
 /** Opens the next step's confirmation, by way of capturing its proof when that is missing. */
 export default function NextStepButton({ jobId, variant }) {

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useArrivingJob } from '../../hooks/useTracking';
+import { getCurrentSiteField, getNextStep } from '../../utils/jobStatus';
+import StepConfirmationSheet from '../jobs/StepConfirmationSheet';
+import { Banner } from '../ui';
+
+/** Offers the arrival step near the next site. Only a tap opens the sheet, so it never meets another sheet. */
+export default function ArrivalBanner() {
+  const { t } = useTranslation();
+  const arrivingJob = useArrivingJob();
+  // Held in state, so that a fix outside the site's radius does not close the open sheet.
+  const [selectedJob, setSelectedJob] = useState(null);
+
+  return (
+    <>
+      {arrivingJob && (
+        <Banner
+          background="primaryDeep"
+          icon="flag"
+          text={t('tracking.arrival.prompt', {
+            siteName: arrivingJob[getCurrentSiteField(arrivingJob)].name,
+          })}
+          action={{ label: t('tracking.arrival.action'), onPress: () => setSelectedJob(arrivingJob) }}
+        />
+      )}
+      {selectedJob && (
+        <StepConfirmationSheet
+          job={selectedJob}
+          step={getNextStep(selectedJob)}
+          onClose={() => setSelectedJob(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { JOB_SEGMENTS } from '../constants/jobs';
+import { listCachedDetails, listCachedSegment } from '../offline/jobCache';
+import { applyPendingWrites } from '../offline/pendingWrites';
+import { getDistanceM, SITE_RADIUS_M } from '../utils/geography';
+import {
+  findLeadingJob,
+  getCurrentSiteField,
+  getJobSegment,
+  getNextStep,
+  isAtSite,
+  isJobOpen,
+} from '../utils/jobStatus';
+
+/** The jobs from `accepted` to `at_offloading` as the phone sees them: cached, with the queued steps applied. */
+export function listActiveJobs(queryClient, queueItems) {
+  const listedJobs = JOB_SEGMENTS.flatMap((segment) => listCachedSegment(queryClient, segment));
+  const cachedJobs = [...listCachedDetails(queryClient), ...listedJobs];
+  const jobIds = new Set(cachedJobs.filter(isJobOpen).map((job) => job.id));
+
+  // A job's detail and its list row are refreshed separately. A status never moves back, so the later one holds.
+  return [...jobIds]
+    .map((jobId) => cachedJobs.filter((job) => job.id === jobId))
+    .filter((copies) => copies.every(isJobOpen))
+    .map((copies) =>
+      applyPendingWrites({ events: [], proofs: [], issues: [], ...findLeadingJob(copies) }, queueItems),
+    )
+    .filter((job) => getJobSegment(job) === 'in_progress');
+}
+
+/** The system may deliver a cached fix from before the driver accepted the job. */
+export function isCapturedDuringJob(position, job) {
+  const acceptance = job.events.find((event) => event.to === 'accepted');
+  return !acceptance || Date.parse(position.at) >= Date.parse(acceptance.at);
+}
+
+/** The job whose next step is to arrive at a site near `position`, or undefined. */
+export function findArrivingJob(activeJobs, position) {
+  if (!position || position.accuracyM > SITE_RADIUS_M) return undefined;
+  return activeJobs.find(
+    (job) =>
+      isAtSite(getNextStep(job)) && getDistanceM(position, job[getCurrentSiteField(job)]) <= SITE_RADIUS_M,
+  );
+}

@@ -1,0 +1,72 @@
+// About 12 KB, which a weak connection uploads within the request timeout.
+export const MAX_CHUNK_POSITION_COUNT = 100;
+
+/** Returns null for the incomplete line that an interrupted write leaves. */
+function parseLine(line) {
+  try {
+    return JSON.parse(line);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * One user's unsent positions. A chunk is one job's batch: a file with one JSON position a line, named
+ * `<time of its first position>_<job ID>_<unique ID>.jsonl`.
+ */
+export function createPositionBuffer({ fileStore, generateId }, userId) {
+  const directory = `positions/${userId}`;
+  // Oldest first.
+  let chunks = [];
+  let lastOperation = Promise.resolve();
+
+  function runExclusively(operation) {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
+
+  function createChunk(fileName, freeCount) {
+    return { relativePath: `${directory}/${fileName}`, jobId: fileName.split('_')[1], freeCount };
+  }
+
+  /** Nothing is appended to a stored chunk, because its last line may be incomplete. */
+  async function loadChunks() {
+    const fileNames = await fileStore.listFileNames(directory);
+    chunks = fileNames.sort().map((fileName) => createChunk(fileName, 0));
+  }
+
+  async function appendPosition(jobId, position) {
+    let chunk = chunks.find((candidate) => candidate.jobId === jobId && candidate.freeCount > 0);
+    if (!chunk) {
+      chunk = createChunk(
+        `${Date.parse(position.at)}_${jobId}_${generateId()}.jsonl`,
+        MAX_CHUNK_POSITION_COUNT,
+      );
+      chunks.push(chunk);
+    }
+    chunk.freeCount -= 1;
+    await fileStore.appendText(chunk.relativePath, `${JSON.stringify(position)}\n`);
+  }
+
+  async function readPositions(chunk) {
+    const text = (await fileStore.readText(chunk.relativePath)) ?? '';
+    return text.trimEnd().split('\n').map(parseLine).filter(Boolean);
+  }
+
+  /** Positions appended after the first `sentCount` move to a new chunk. */
+  async function removeChunk(chunk, sentCount) {
+    chunk.freeCount = 0;
+    const unsentPositions = (await readPositions(chunk)).slice(sentCount);
+    for (const position of unsentPositions) await appendPosition(chunk.jobId, position);
+    chunks = chunks.filter((candidate) => candidate !== chunk);
+    await fileStore.removeFile(chunk.relativePath);
+  }
+
+  return {
+    loadChunks: () => runExclusively(loadChunks),
+    appendPosition: (jobId, position) => runExclusively(() => appendPosition(jobId, position)),
+    readPositions: (chunk) => runExclusively(() => readPositions(chunk)),
+    removeChunk: (chunk, sentCount) => runExclusively(() => removeChunk(chunk, sentCount)),
+    listChunks: () => chunks,
+  };
+}

@@ -1,0 +1,29 @@
+import { getDistanceM } from '../utils/geography';
+
+const SAMPLE_INTERVAL_MS = 30_000;
+const SAMPLE_DISTANCE_M = 200;
+
+/** Converts a fix of the location provider to the API's position. */
+export function createPosition({ timestampMs, ...measurements }, serverClock) {
+  // A fix is timed by the phone's clock or by the satellites. Only the phone's clock needs the server's offset.
+  const serverTimeMs = Date.parse(serverClock.getTimestamp());
+  const isSatelliteTime = Math.abs(timestampMs - serverTimeMs) < Math.abs(timestampMs - Date.now());
+  const at = isSatelliteTime ? new Date(timestampMs).toISOString() : serverClock.getTimestamp(timestampMs);
+  return { ...measurements, at };
+}
+
+function isSampleDue(position, previousSample) {
+  if (!previousSample) return true;
+  // The absolute value keeps samples coming after the phone's clock has been set back.
+  const elapsedMs = Math.abs(Date.parse(position.at) - Date.parse(previousSample.at));
+  return elapsedMs >= SAMPLE_INTERVAL_MS || getDistanceM(previousSample, position) >= SAMPLE_DISTANCE_M;
+}
+
+/** The `positions` that are 30 s or 200 m from the sample before them. `previousSample` may be null. */
+export function selectSamples(positions, previousSample) {
+  const samples = [];
+  for (const position of positions) {
+    if (isSampleDue(position, samples.at(-1) ?? previousSample)) samples.push(position);
+  }
+  return samples;
+}

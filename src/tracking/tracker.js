@@ -1,0 +1,99 @@
+import { getCurrentSiteField } from '../utils/jobStatus';
+import { logUnexpectedError } from '../utils/logging';
+import { serializeRuns } from '../utils/promises';
+import { listActiveJobs } from './activeJobs';
+import { createPositionRecorder } from './positionRecorder';
+import { createTrackingStore } from './trackingStore';
+import { createUpdateSupervisor } from './updateSupervisor';
+
+const POLL_INTERVAL_MS = 30_000;
+
+function serializeTrackedFields(jobs) {
+  return JSON.stringify(
+    jobs.map((job) => [job.id, job.status, job.events.length, job[getCurrentSiteField(job)]]),
+  );
+}
+
+/** A session service that shares a driver's position while they have a job in progress. */
+export function createTracker(core) {
+  const { appStateMonitor, locationProvider, offlineQueue, queryClient, session } = core;
+  const trackingStore = createTrackingStore();
+  const context = { ...core, trackingStore };
+  const { checkUpdates, recordActivity } = createUpdateSupervisor(context);
+  // Null unless a driver is signed in.
+  let recorder = null;
+  let lastPollTimeMs = 0;
+
+  function refreshActiveJobs() {
+    const activeJobs = recorder ? listActiveJobs(queryClient, offlineQueue.queueStore.getState().items) : [];
+    if (serializeTrackedFields(activeJobs) === serializeTrackedFields(trackingStore.getState().activeJobs))
+      return;
+
+    trackingStore.setState({ activeJobs });
+    if (activeJobs.length === 0) trackingStore.setState({ position: null, uploadResult: null });
+    checkUpdates();
+  }
+
+  // Deferred, because a job that moves between two cached lists is briefly in neither.
+  const requestJobRefresh = serializeRuns(refreshActiveJobs);
+
+  queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === 'updated') requestJobRefresh();
+  });
+  offlineQueue.queueStore.subscribe(({ items }, { items: previousItems }) => {
+    if (items !== previousItems) requestJobRefresh();
+    // An acknowledged `accepted` step releases the positions of its job.
+    if (items.length < previousItems.length) recorder?.flushPositions();
+  });
+
+  // Android stops timers in the background, which leaves the location task as the only periodic trigger.
+  async function pollInBackground() {
+    if (appStateMonitor.isForeground() || Math.abs(Date.now() - lastPollTimeMs) < POLL_INTERVAL_MS) return;
+    lastPollTimeMs = Date.now();
+    await session.pollServices();
+  }
+
+  /** The body of the location task. A fix is `{ lat, lng, speedKmh, heading, accuracyM, timestampMs }`. */
+  async function handleFixes(fixes) {
+    // The system may have launched the app for this task alone.
+    await session.restoreSession();
+    if (trackingStore.getState().activeJobs.length === 0) {
+      await checkUpdates();
+      return;
+    }
+
+    if (fixes.length > 0) {
+      recordActivity();
+      await recorder.recordFixes(fixes).catch(logUnexpectedError);
+    }
+    await pollInBackground();
+  }
+
+  async function requestAccess() {
+    await locationProvider.requestAccess(trackingStore.getState().access);
+    await checkUpdates();
+  }
+
+  async function startTracking(user) {
+    if (user.role !== 'driver') return;
+    recorder = createPositionRecorder(context, user.id);
+    await recorder.loadBuffer().catch(logUnexpectedError);
+    refreshActiveJobs();
+  }
+
+  function stopTracking() {
+    recorder?.stopSending();
+    recorder = null;
+    refreshActiveJobs();
+  }
+
+  return {
+    trackingStore,
+    handleFixes,
+    requestAccess,
+    checkUpdates,
+    start: startTracking,
+    synchronize: () => Promise.all([checkUpdates(), recorder?.flushPositions()]),
+    stop: stopTracking,
+  };
+}
