@@ -2,6 +2,7 @@ const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.haulnote';
 const BRAND_COLOR = '#213EA7';
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const LOCATION_PERMISSION_TEXT =
   'Haulnote shares your location with your office while you are on a job, and at no other time.';
 
@@ -27,6 +28,7 @@ module.exports = {
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
   plugins: [
     'expo-background-task',
     'expo-localization',
@@ -51,6 +53,7 @@ module.exports = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 112, backgroundColor: BRAND_COLOR }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
     '@react-native-community/datetimepicker',

@@ -12,6 +12,7 @@ import { haptics } from './src/adapters/haptics';
 import { keyValueStore } from './src/adapters/keyValueStore';
 import { linkOpener } from './src/adapters/linkOpener';
 import { defineLocationTask, locationProvider } from './src/adapters/locationProvider';
+import { selectMapAdapter } from './src/adapters/mapView';
 import { mediaPicker } from './src/adapters/mediaPicker';
 import { createNetworkMonitor } from './src/adapters/networkMonitor';
 import PdfView from './src/adapters/PdfView';
@@ -31,6 +32,7 @@ const runtime = createRuntime({
   keyValueStore,
   linkOpener,
   locationProvider,
+  ...selectMapAdapter(),
   mediaPicker,
   networkMonitor: createNetworkMonitor(apiUrl),
   PdfView,

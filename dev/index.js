@@ -5,6 +5,7 @@ import { deviceInfo } from '../src/adapters/deviceInfo';
 import { generateId } from '../src/adapters/generateId';
 import { haptics } from '../src/adapters/haptics';
 import { keyValueStore } from '../src/adapters/keyValueStore';
+import VectorMap from '../src/components/map/vector/VectorMap';
 import { createRuntime } from '../src/createRuntime';
 import DateTimeInput from './adapters/DateTimeInput';
 import { fileStore } from './adapters/fileStore';
@@ -31,9 +32,11 @@ const runtime = createRuntime({
   fileStore,
   generateId,
   haptics,
+  isBasemapRequired: true,
   keyValueStore,
   linkOpener,
   locationProvider,
+  MapView: VectorMap,
   mediaPicker,
   networkMonitor,
   PdfView,

@@ -1,3 +1,4 @@
+import { createBasemapCache } from './offline/basemapCache';
 import { createCachePersistence } from './offline/cachePersistence';
 import { createCaptureRecovery } from './offline/captureRecovery';
 import { createJobSynchronizer } from './offline/jobSynchronizer';
@@ -13,6 +14,7 @@ import { createSessionController } from './stores/sessionController';
 import { createSessionStore } from './stores/sessionStore';
 import { createSettingsStore } from './stores/settingsStore';
 import { createToastStore } from './stores/toastStore';
+import { createPositionFeed } from './tracking/positionFeed';
 import { createTracker } from './tracking/tracker';
 
 /** The adapters, stores and clients that session services are built from. */
@@ -68,10 +70,12 @@ function synchronizeOnReturn({ appStateMonitor, networkMonitor, socket, connecti
 export function createRuntime(adapters) {
   const core = createCore(adapters);
   const { api, session } = core;
+  const basemapCache = createBasemapCache(core);
   const cachePersistence = createCachePersistence(core);
   const captureRecovery = createCaptureRecovery(core);
   const mediaCache = createMediaCache(core);
   const offlineQueue = createOfflineQueue({ ...core, cachePersistence, mediaCache });
+  const positionFeed = createPositionFeed(core);
   const tracker = createTracker({ ...core, offlineQueue });
 
   session.addServices([
@@ -81,10 +85,12 @@ export function createRuntime(adapters) {
     core.socketClient,
     { synchronize: async () => session.updateUser(await api.profile.getProfile()) },
     createJobSynchronizer(core),
+    positionFeed,
+    basemapCache,
     captureRecovery,
     mediaCache,
   ]);
   synchronizeOnReturn(core);
 
-  return { ...core, captureRecovery, mediaCache, offlineQueue, tracker };
+  return { ...core, basemapCache, captureRecovery, mediaCache, offlineQueue, positionFeed, tracker };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
+import VectorMap from '../src/components/map/vector/VectorMap';
 import { PHOTO_FILE } from './builders';
 import { createFakeLocationProvider } from './fakeLocationProvider';
 
@@ -60,6 +61,7 @@ export function createFakeAdapters(device) {
     fileStore: createFakeFileStore(device),
     generateId: randomUUID,
     haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },
+    isBasemapRequired: true,
     keyValueStore: {
       getItem: async (key) => storedValues.get(key) ?? null,
       setItem: async (key, value) => storedValues.set(key, value),
@@ -73,6 +75,7 @@ export function createFakeAdapters(device) {
       openSettings: createAsyncMock(),
     },
     locationProvider: createFakeLocationProvider(),
+    MapView: VectorMap,
     mediaPicker: { pickFile: createAsyncMock(PHOTO_FILE), recoverPhoto: createAsyncMock(null) },
     networkMonitor: createFakeMonitor(),
     PdfView: ({ uri }) => <View testID="pdf-view" uri={uri} />,

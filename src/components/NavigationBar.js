@@ -6,7 +6,7 @@ import HeaderSurface from './HeaderSurface';
 import { Column, IconButton, Row, Text } from './ui';
 
 /** A pushed screen's header. A form (`isForm`) has a close button in place of the back arrow. */
-export default function NavigationBar({ title, subtitle, isForm = false, actions, children }) {
+export default function NavigationBar({ title, subtitle, isForm = false, onBack, actions, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -16,7 +16,7 @@ export default function NavigationBar({ title, subtitle, isForm = false, actions
         <IconButton
           icon={isForm ? 'close' : 'chevron-back'}
           label={t(isForm ? 'common.close' : 'common.back')}
-          onPress={() => navigation.goBack()}
+          onPress={onBack ?? (() => navigation.goBack())}
         />
         <Column flex={1}>
           <Text role="heading" variant="subheading" numberOfLines={1}>

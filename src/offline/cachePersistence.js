@@ -1,9 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-  persistQueryClientSubscribe,
-} from '@tanstack/query-persist-client-core';
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/query-persist-client-core';
 import { logUnexpectedError } from '../utils/logging';
 
 const CACHE_FORMAT_VERSION = '1';
@@ -41,6 +37,11 @@ function shouldDehydrateQuery(query) {
   return query.state.data !== undefined && !query.meta?.isTransient;
 }
 
+// The library's own subscription also rewrites the cache for a transient query, such as one that the map polls.
+function isPersistedChange({ type, query }) {
+  return ['added', 'removed', 'updated'].includes(type) && !query.meta?.isTransient;
+}
+
 /** A session service that keeps the user's server data on the phone, so that the app opens with no signal. */
 export function createCachePersistence({ queryClient, keyValueStore }) {
   const options = {
@@ -66,7 +67,9 @@ export function createCachePersistence({ queryClient, keyValueStore }) {
     subscription = {
       userId: user.id,
       persister,
-      unsubscribe: persistQueryClientSubscribe({ ...options, persister }),
+      unsubscribe: queryClient.getQueryCache().subscribe((event) => {
+        if (isPersistedChange(event)) persistQueryClientSave({ ...options, persister });
+      }),
     };
   }
 

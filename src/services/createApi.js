@@ -1,5 +1,6 @@
 import { createAuthApi } from './authApi';
 import { createJobsApi } from './jobsApi';
+import { createMapApi } from './mapApi';
 import { createPeopleApi } from './peopleApi';
 import { createPositionsApi } from './positionsApi';
 import { createProfileApi } from './profileApi';
@@ -9,6 +10,7 @@ export function createApi(httpClient) {
   return {
     auth: createAuthApi(httpClient),
     jobs: createJobsApi(httpClient),
+    map: createMapApi(httpClient),
     people: createPeopleApi(httpClient),
     positions: createPositionsApi(httpClient),
     profile: createProfileApi(httpClient),

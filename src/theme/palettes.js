@@ -10,6 +10,7 @@ const COMMON_COLORS = {
   onFillTrack: 'rgba(255, 255, 255, 0.32)',
   onFillShade: 'rgba(10, 20, 70, 0.36)',
   offlineBanner: '#171C30',
+  mapInactive: '#6B7489',
   viewerBackground: '#2B2E37',
   scrim: 'rgba(14, 17, 30, 0.58)',
   transparent: 'transparent',
@@ -34,6 +35,13 @@ export const LIGHT_COLORS = {
   warningBackground: '#FDF3E0',
   error: '#B02330',
   errorBackground: '#FBEAEA',
+  mapLand: '#EDEFEA',
+  mapWater: '#C9DDF5',
+  mapBorder: '#A9AFBE',
+  mapGrid: 'rgba(255, 255, 255, 0.55)',
+  mapLegend: 'rgba(237, 239, 234, 0.92)',
+  mapRoute: '#6F8CF5',
+  mapBreadcrumb: '#2F58EE',
 };
 
 export const DARK_COLORS = {
@@ -56,6 +64,13 @@ export const DARK_COLORS = {
   warningBackground: '#382A10',
   error: '#FF9A9A',
   errorBackground: '#3D1A1E',
+  mapLand: '#222831',
+  mapWater: '#0F1B30',
+  mapBorder: '#566072',
+  mapGrid: 'rgba(255, 255, 255, 0.04)',
+  mapLegend: 'rgba(34, 40, 49, 0.92)',
+  mapRoute: '#5B74CE',
+  mapBreadcrumb: '#7D9BFF',
 };
 
 /** A tone is a pair of colour names with a contrast of 4.5:1 or more in both palettes. */

@@ -1,12 +1,9 @@
 import { Animated } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { clampValue } from '../../utils/numbers';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
-
-function clampValue(value, minimum, maximum) {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** Pinch, drag and double tap for one view. Returns the `gesture`, the `transform` and the view's `onLayout`. */
 export function createZoomGesture() {

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { useTheme } from '../../hooks/useTheme';
+import MapControls from './MapControls';
+
+const NO_ITEMS = [];
+
+/**
+ * Fills its parent with the MapView adapter, under a `header` and a `footer` that float on it. `mapCamera` comes
+ * from useMapCamera, and `children` cover the area between the header and the footer.
+ *
+ *   <MapFrame mapCamera={mapCamera} lines={lines} markers={markers} footer={<Card>…</Card>} />
+ */
+export default function MapFrame({
+  mapCamera,
+  lines = NO_ITEMS,
+  markers = NO_ITEMS,
+  hasControls = true,
+  onMarkerPress,
+  header,
+  footer,
+  children,
+}) {
+  const { MapView } = useRuntime();
+  const { colors } = useTheme();
+  const { camera, viewport, moveCamera, onFrameLayout, onUncoveredAreaLayout } = mapCamera;
+  const handleCameraChange = useStableCallback(moveCamera);
+  const handleMarkerPress = useStableCallback(onMarkerPress);
+
+  return (
+    <View
+      testID="map-frame"
+      onLayout={onFrameLayout}
+      style={[styles.frame, { backgroundColor: colors.mapLand }]}
+    >
+      {camera && (
+        <MapView
+          camera={camera}
+          viewport={viewport}
+          lines={lines}
+          markers={markers}
+          onCameraChange={handleCameraChange}
+          onMarkerPress={handleMarkerPress}
+        />
+      )}
+      {header}
+      <View testID="map-uncovered-area" onLayout={onUncoveredAreaLayout} style={styles.uncoveredArea}>
+        {children}
+        {camera && hasControls && <MapControls mapCamera={mapCamera} />}
+      </View>
+      {footer}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  uncoveredArea: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../../hooks/useTheme';
+import { spacing } from '../../../theme/tokens';
+import { formatDistance } from '../../../utils/geography';
+import { getMetresPerPixel } from '../../../utils/mapCamera';
+import { Row, Text } from '../../ui';
+
+const MAX_SCALE_BAR_WIDTH_PX = 88;
+
+/** The largest of 1, 2 or 5 times a power of ten that does not exceed `maxDistanceM`. */
+function getRoundDistanceM(maxDistanceM) {
+  const powerOfTen = 10 ** Math.floor(Math.log10(maxDistanceM));
+  return ([5, 2].find((factor) => factor * powerOfTen <= maxDistanceM) ?? 1) * powerOfTen;
+}
+
+/** The scale bar, and the credit that the map data's licence requires. */
+function MapLegend({ camera, bottom }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const metresPerPixel = getMetresPerPixel(camera);
+  const distanceM = getRoundDistanceM(MAX_SCALE_BAR_WIDTH_PX * metresPerPixel);
+
+  return (
+    <View style={[styles.legend, { bottom: bottom + spacing.xs, backgroundColor: colors.mapLegend }]}>
+      <Row gap="xs">
+        <View
+          style={[styles.scaleBar, { width: distanceM / metresPerPixel, borderColor: colors.textMuted }]}
+        />
+        <Text testID="map-scale" variant="mapCredit" color="textMuted" maxFontSizeMultiplier={1}>
+          {formatDistance(distanceM)}
+        </Text>
+      </Row>
+      <Text variant="mapCredit" color="textMuted" maxFontSizeMultiplier={1}>
+        {t('map.credit')}
+      </Text>
+    </View>
+  );
+}
+
+export default memo(MapLegend);
+
+const styles = StyleSheet.create({
+  legend: {
+    position: 'absolute',
+    left: spacing.md,
+    paddingVertical: spacing.xxs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: 6,
+    pointerEvents: 'none',
+  },
+  scaleBar: { height: 5, borderWidth: 1, borderTopWidth: 0 },
+});

@@ -1,0 +1,50 @@
+// Text is not measured, so a label's width is estimated from a character that is wider than the average.
+const CHARACTER_WIDTH_PX = 7.4;
+const DOT_WIDTH_PX = 14;
+const LABEL_SPACING_PX = { horizontal: 28, vertical: 30 };
+// The half width and half height that each kind of marker keeps clear.
+const MARKER_CLEARANCES_PX = { dot: [4, 4], cluster: [24, 24], site: [48, 42], vehicle: [42, 42] };
+
+export const LABEL_HEIGHT_PX = 16;
+
+export function estimateLabelWidth(name) {
+  return DOT_WIDTH_PX + Math.ceil(name.length * CHARACTER_WIDTH_PX);
+}
+
+function getLabelBox({ name, x, y }, { horizontal, vertical } = { horizontal: 0, vertical: 0 }) {
+  return {
+    left: x - horizontal,
+    right: x + estimateLabelWidth(name) + horizontal,
+    top: y - LABEL_HEIGHT_PX / 2 - vertical,
+    bottom: y + LABEL_HEIGHT_PX / 2 + vertical,
+  };
+}
+
+function getMarkerBox({ kind, x, y }) {
+  const [halfWidth, halfHeight] = MARKER_CLEARANCES_PX[kind];
+  return { left: x - halfWidth, right: x + halfWidth, top: y - halfHeight, bottom: y + halfHeight };
+}
+
+function hasOverlap(box, otherBoxes) {
+  return otherBoxes.some(
+    (other) =>
+      box.left < other.right && box.right > other.left && box.top < other.bottom && box.bottom > other.top,
+  );
+}
+
+/** The projected towns that get a label. Of two that would be too close, the larger one does. */
+export function selectLabelledTowns(towns) {
+  const labelledTowns = [];
+  const occupiedBoxes = [];
+  for (const town of [...towns].sort((first, second) => second.population - first.population)) {
+    if (hasOverlap(getLabelBox(town), occupiedBoxes)) continue;
+    labelledTowns.push(town);
+    occupiedBoxes.push(getLabelBox(town, LABEL_SPACING_PX));
+  }
+  return labelledTowns;
+}
+
+export function omitCoveredTowns(towns, markers) {
+  const markerBoxes = markers.map(getMarkerBox);
+  return towns.filter((town) => !hasOverlap(getLabelBox(town), markerBoxes));
+}

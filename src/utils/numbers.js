@@ -1,0 +1,3 @@
+export function clampValue(value, minimum, maximum) {
+  return Math.min(Math.max(value, minimum), maximum);
+}
