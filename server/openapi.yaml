@@ -202,6 +202,8 @@ paths:
       summary: List users by name (staff)
       parameters:
         - { name: role, in: query, schema: { $ref: '#/components/schemas/Role' } }
+        - { name: active, in: query, schema: { type: boolean } }
+        - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - $ref: '#/components/parameters/Query'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
@@ -1343,13 +1345,10 @@ components:
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
     JobCounts:
       type: object
-      required: [assignedCount, inProgressCount, lateCount, noSignalCount]
+      required: [assignedCount, inProgressCount]
       properties:
         assignedCount: { type: integer }
         inProgressCount: { type: integer }
-        problemCount: { type: integer, description: Staff only. The number of jobs with an unresolved issue. }
-        lateCount: { type: integer }
-        noSignalCount: { type: integer }
         filterCounts:
           type: object
           description: Staff only. The number of jobs for each JobFilter, within `segment` if given, at most 1000.
@@ -1923,8 +1922,10 @@ components:
     # Geography
     GeocodeResult:
       type: object
-      required: [town, region, country, lat, lng]
+      required: [isExact, town, region, country, lat, lng]
       properties:
+        isExact:
+          { type: boolean, description: '`lat` and `lng` are from the query, not the centre of `town`.' }
         town: { type: string }
         region: { type: string, nullable: true }
         country: { $ref: '#/components/schemas/Country' }

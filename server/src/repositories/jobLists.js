@@ -1,13 +1,7 @@
 import { queryVisibleJobs, selectVisibleJobs } from './jobs.js';
 import { buildSearchCondition } from './jobSearch.js';
 import { selectPage } from './pagination.js';
-import {
-  buildAlertCounts,
-  buildTrackingFields,
-  filterLateJobs,
-  filterNoSignalJobs,
-  joinTracking,
-} from './trackingFields.js';
+import { buildTrackingFields, filterLateJobs, filterNoSignalJobs, joinTracking } from './trackingFields.js';
 
 const PICKUP_SORT = { table: 'jobs', field: 'pickupAt', direction: 'asc' };
 export const NEWEST_FIRST_SORT = { table: 'jobs', field: 'statusChangedAt', direction: 'desc' };
@@ -44,14 +38,12 @@ export async function selectJobPage(db, user, criteria, currentTime) {
 }
 
 /** Completed jobs are not counted: their number is unbounded. */
-export function countOpenJobs(db, user, currentTime) {
+export function countOpenJobs(db, user) {
   return queryVisibleJobs(db, user)
-    .modify(joinTracking)
     .whereIn('segment', OPEN_SEGMENTS)
     .first({
       assignedCount: db.raw("count(*) filter (where segment = 'assigned')"),
       inProgressCount: db.raw("count(*) filter (where segment = 'in_progress')"),
-      ...buildAlertCounts(db, currentTime),
     });
 }
 

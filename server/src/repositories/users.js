@@ -85,12 +85,14 @@ export async function getVisibleUser(db, staffUser, userId) {
   return user;
 }
 
-export function selectUserPage(db, staffUser, { role, query: searchText, ...page }) {
+export function selectUserPage(db, staffUser, { role, active, transporterId, query: searchText, ...page }) {
   const query = selectUsers(db)
     .where(getVisibilityFilter(staffUser, 'users'))
     .whereNull('users.deletedAt')
     .modify(filterByNameOrPhone, 'users', searchText);
   if (role) query.where('users.role', role);
+  if (active !== undefined) query.where('users.active', active);
+  if (transporterId) query.where('users.transporterId', transporterId);
   return selectPage(query, { table: 'users', field: 'name', direction: 'asc', type: 'text' }, page);
 }
 

@@ -5,8 +5,8 @@ import { buildSearchTerms, rankMatches } from '../domain/townSearch.js';
 import { selectNearbyCountries, selectTownMatches } from '../repositories/townNames.js';
 import { findNearestTown } from '../repositories/towns.js';
 
-function toGeocodeResult({ name, region, country, lat, lng }) {
-  return { town: name, region, country, lat, lng };
+function toGeocodeResult({ name, region, country, lat, lng, isExact = false }) {
+  return { isExact, town: name, region, country, lat, lng };
 }
 
 async function searchTowns(db, address, homeCountry) {
@@ -21,7 +21,7 @@ export async function geocodeQuery({ db }, user, query) {
   assertRole(user, STAFF_ROLES);
   const { location, address } = parseLocationQuery(query);
   const towns = location
-    ? [{ ...(await findNearestTown(db, location)), ...location }]
+    ? [{ ...(await findNearestTown(db, location)), ...location, isExact: true }]
     : await searchTowns(db, address, user.country);
   return { items: towns.map(toGeocodeResult), nextCursor: null };
 }

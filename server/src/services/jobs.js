@@ -12,10 +12,10 @@ export function listJobs({ db, clock }, user, criteria) {
 }
 
 export async function getJobCounts({ db, clock }, user, { segment }) {
-  const counts = await countOpenJobs(db, user, clock.getCurrentTime());
+  const counts = await countOpenJobs(db, user);
   if (!isStaff(user)) return counts;
   const filterCounts = await countJobsByFilter(db, user, segment, clock.getCurrentTime());
-  return { ...counts, problemCount: filterCounts.problems, filterCounts };
+  return { ...counts, filterCounts };
 }
 
 /** The contract's `JobDetail`, which is also the response to every write to a job. */

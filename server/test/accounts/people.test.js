@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import {
   createAdminFixture,
+  createCompanyFixture,
   createInvitationFixture,
   createOrganisationFixture,
   createUserFixture,
@@ -40,6 +41,28 @@ describe('the list', () => {
     const { admin } = await createOrganisationFixture(server);
 
     expect(await fetchUserNames(admin, query)).toEqual(expectedNames);
+  });
+
+  test.each([
+    [true, ['Lerato Mokoena', 'Priya Naidoo']],
+    [false, ['Sipho Mahlangu']],
+  ])('filters by active=%s', async (active, expectedNames) => {
+    const { admin, driver } = await createOrganisationFixture(server);
+    await postDeactivation(admin, driver).expect(200);
+
+    expect(await fetchUserNames(admin, { active })).toEqual(expectedNames);
+  });
+
+  test('filters by transporterId', async () => {
+    const { admin } = await createOrganisationFixture(server);
+    const { driver } = await createCompanyFixture(server, admin, 'Karoo Bulk');
+
+    const users = await fetchAllPages(admin, '/users', {
+      role: 'driver',
+      transporterId: driver.transporterId,
+    });
+
+    expect(users).toMatchObject([{ id: driver.id }]);
   });
 
   test('finds a user by the national form of their phone', async () => {

@@ -19,6 +19,7 @@ test('describes a town by its region, country and coordinates', async () => {
   const [result] = await fetchResults('Richards Bay');
 
   expect(result).toEqual({
+    isExact: false,
     town: 'Richards Bay',
     region: 'KwaZulu-Natal',
     country: 'ZA',
@@ -56,7 +57,7 @@ test.each([
 
 test('names exact coordinates after the nearest town', async () => {
   expect(await fetchResults('-28,8; 32,05')).toMatchObject([
-    { town: 'Richards Bay', lat: -28.8, lng: 32.05 },
+    { isExact: true, town: 'Richards Bay', lat: -28.8, lng: 32.05 },
   ]);
 });
 

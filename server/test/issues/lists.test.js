@@ -93,6 +93,6 @@ describe('jobs with problems', () => {
 
     const { body } = await admin.client.get('/job-counts');
 
-    expect(body.problemCount).toBe(1);
+    expect(body.filterCounts.problems).toBe(1);
   });
 });

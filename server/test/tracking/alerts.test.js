@@ -97,6 +97,8 @@ describe('the job list', () => {
   test('counts the jobs of each alert', async () => {
     const { admin } = await createAlertFixture();
 
-    expect((await admin.client.get('/job-counts')).body).toMatchObject({ lateCount: 1, noSignalCount: 1 });
+    const { body } = await admin.client.get('/job-counts');
+
+    expect(body.filterCounts).toMatchObject({ late: 1, no_signal: 1 });
   });
 });
