@@ -11,3 +11,5 @@ export const JOB_STEPS = [
 
 export const OPEN_SEGMENTS = ['assigned', 'in_progress'];
 export const JOB_SEGMENTS = [...OPEN_SEGMENTS, 'completed'];
+
+export const JOB_FILTERS = ['problems', 'late', 'no_signal', 'rejected_proof', 'weight_warning'];

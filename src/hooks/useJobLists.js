@@ -1,11 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { findListedJob } from '../offline/jobCache';
 import { applyPendingWrites, mergeChangedJobs } from '../offline/pendingWrites';
-import { getJobSegmentQuery, jobKeys } from '../services/jobQueries';
+import { getJobSegmentQuery, getMatchingJobsQuery, jobKeys } from '../services/jobQueries';
+import { useDebouncedValue } from './useDebouncedValue';
 import { usePagedQuery } from './usePagedQuery';
 import { useQueueItems } from './useQueue';
 import { useRuntime } from './useRuntime';
+
+// A job becomes late, or loses its signal, without any event from the server.
+const STAFF_REFETCH_INTERVAL_MS = 60_000;
 
 /** One segment's jobs. A job with queued steps is in the segment that those steps lead to. */
 export function useJobSegment(segment) {
@@ -25,8 +29,31 @@ export function useJobSegment(segment) {
   return { ...list, items };
 }
 
-/** Undefined until loaded. */
-export function useJobCounts() {
+/** One segment's jobs, narrowed by `filter` (one of JOB_FILTERS) when it is given. */
+export function useStaffJobs(segment, filter) {
   const { api } = useRuntime();
-  return useQuery({ queryKey: jobKeys.counts, queryFn: () => api.jobs.getJobCounts() }).data;
+  const query = filter ? getMatchingJobsQuery(api, { segment, filter }) : getJobSegmentQuery(api, segment);
+  return usePagedQuery({ ...query, refetchInterval: STAFF_REFETCH_INTERVAL_MS });
+}
+
+/** The jobs of all segments that match `searchText`, most recently changed first. */
+export function useJobSearch(searchText) {
+  const { api } = useRuntime();
+  const query = useDebouncedValue(searchText.trim());
+  return usePagedQuery({ ...getMatchingJobsQuery(api, { query }), placeholderData: keepPreviousData });
+}
+
+function omitFilterCounts(counts) {
+  return counts && { ...counts, filterCounts: {} };
+}
+
+/** Undefined until loaded. `filterCounts` is within `segment` when it is given; the other counts are not. */
+export function useJobCounts(segment) {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: jobKeys.counts(segment),
+    queryFn: () => api.jobs.getJobCounts({ segment }),
+    placeholderData: omitFilterCounts,
+    refetchInterval: STAFF_REFETCH_INTERVAL_MS,
+  }).data;
 }

@@ -8,7 +8,7 @@ export const peopleKeys = {
   transporters: ['people', 'transporters'],
 };
 
-/** @param {{ role?: string, query?: string }} filters */
+/** @param {{ role?: string, active?: boolean, transporterId?: string, query?: string }} filters */
 export function getUsersQuery(api, filters) {
   return {
     ...getPagedQuery(peopleKeys.users(filters), (cursor) => api.people.listUsers({ ...filters, cursor })),

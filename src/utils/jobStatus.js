@@ -9,6 +9,11 @@ export function isJobOpen(job) {
   return job.status !== 'delivered' && job.status !== 'cancelled';
 }
 
+/** Until the truck departs, a job can be edited, and reassigned to a driver of any transporter. */
+export function isBeforeDeparture(job) {
+  return job.status === 'assigned' || job.status === 'accepted';
+}
+
 export function getJobSegment(job) {
   if (job.status === 'assigned') return 'assigned';
   return isJobOpen(job) ? 'in_progress' : 'completed';

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MAX_QUERY_LENGTH } from '../../constants/limits';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import TextField from './TextField';
-
-const MAX_QUERY_LENGTH = 100;
 
 /**
  * A search box with a clear button. `label` is also its placeholder.
