@@ -16,6 +16,7 @@ import { selectMapAdapter } from './src/adapters/mapView';
 import { mediaPicker } from './src/adapters/mediaPicker';
 import { createNetworkMonitor } from './src/adapters/networkMonitor';
 import PdfView from './src/adapters/PdfView';
+import { createPushGateway } from './src/adapters/pushGateway';
 import { tokenStore } from './src/adapters/tokenStore';
 import { createRuntime } from './src/createRuntime';
 import { logUnexpectedError } from './src/utils/logging';
@@ -24,6 +25,7 @@ const apiUrl = getApiUrl();
 const runtime = createRuntime({
   apiUrl,
   appStateMonitor,
+  createPushGateway,
   DateTimeInput,
   deviceInfo,
   fileStore,

@@ -15,6 +15,7 @@ import { mediaPicker } from './adapters/mediaPicker';
 import { networkMonitor } from './adapters/networkMonitor';
 import PdfView from './adapters/PdfView';
 import { createSimulatedLocationProvider } from './adapters/simulatedLocationProvider';
+import { createPushGateway } from './adapters/pushGateway';
 import { tokenStore } from './adapters/tokenStore';
 import { mountDeveloperPanel } from './panel/mountDeveloperPanel';
 import { previewConfig } from './previewConfig';
@@ -27,6 +28,7 @@ const locationProvider = previewConfig.toolsUrl
 const runtime = createRuntime({
   apiUrl: previewConfig.apiUrl,
   appStateMonitor,
+  createPushGateway,
   DateTimeInput,
   deviceInfo,
   fileStore,

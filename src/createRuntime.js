@@ -1,4 +1,7 @@
 import { createBasemapCache } from './offline/basemapCache';
+import { createChatService } from './messaging/chatService';
+import { createNotificationService } from './messaging/notificationService';
+import { createPushRegistration } from './messaging/pushRegistration';
 import { createCachePersistence } from './offline/cachePersistence';
 import { createCaptureRecovery } from './offline/captureRecovery';
 import { createJobSynchronizer } from './offline/jobSynchronizer';
@@ -50,6 +53,7 @@ function createCore(adapters) {
     queryClient: createQueryClient(connectionStore),
     socketClient,
     socket: socketClient.socket,
+    pushGateway: adapters.createPushGateway(socketClient.socket),
   };
 }
 
@@ -77,6 +81,8 @@ export function createRuntime(adapters) {
   const offlineQueue = createOfflineQueue({ ...core, cachePersistence, mediaCache });
   const positionFeed = createPositionFeed(core);
   const tracker = createTracker({ ...core, offlineQueue });
+  const chatService = createChatService(core);
+  const notificationService = createNotificationService({ ...core, chatService });
 
   session.addServices([
     cachePersistence,
@@ -89,8 +95,21 @@ export function createRuntime(adapters) {
     basemapCache,
     captureRecovery,
     mediaCache,
+    chatService,
+    createPushRegistration(core),
+    notificationService,
   ]);
   synchronizeOnReturn(core);
 
-  return { ...core, basemapCache, captureRecovery, mediaCache, offlineQueue, positionFeed, tracker };
+  return {
+    ...core,
+    basemapCache,
+    captureRecovery,
+    chatService,
+    mediaCache,
+    notificationService,
+    offlineQueue,
+    positionFeed,
+    tracker,
+  };
 }

@@ -66,6 +66,7 @@ export function buildJob(fields) {
       lat: -28.78,
       lng: 32.04,
     }),
+    unreadMessageCount: 0,
     pickupAt: buildSite().windowStart,
     statusChangedAt: CREATED_AT,
     createdAt: CREATED_AT,

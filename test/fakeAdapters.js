@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 import VectorMap from '../src/components/map/vector/VectorMap';
 import { PHOTO_FILE } from './builders';
+import { createFakePushGateway } from './fakePushGateway';
 import { createFakeLocationProvider } from './fakeLocationProvider';
 
 /** What a phone keeps across restarts. Pass the same device to a second runtime to restart the app. */
@@ -55,6 +56,7 @@ export function createFakeAdapters(device) {
   return {
     apiUrl: 'https://api.test',
     appStateMonitor: { ...createFakeMonitor(), isForeground: () => true },
+    createPushGateway: createFakePushGateway,
     // A test picks a date with `fireEvent(screen.getByLabelText(label), 'change', date)`.
     DateTimeInput: ({ label, ...props }) => <View aria-label={label} {...props} />,
     deviceInfo: { getAppVersion: () => '1.0.0', getCountry: () => 'ZA' },

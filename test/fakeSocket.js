@@ -8,6 +8,8 @@ export function createFakeSocket() {
     on: (event, listener) => emitter.on(event, listener),
     off: (event, listener) => emitter.off(event, listener),
     emit: jest.fn(),
+    emitWithAck: jest.fn(async () => ({ data: {} })),
+    timeout: () => socket,
     connect: jest.fn(() => socket),
     disconnect: jest.fn(() => socket),
     receiveEvent: (event, payload) => emitter.emit(event, payload),

@@ -9,3 +9,4 @@ export const MAX_REGISTRATION_LENGTH = 20;
 export const MAX_JOB_BATCH_SIZE = 100;
 export const MAX_QUERY_LENGTH = 100;
 export const MAX_GEOCODE_QUERY_LENGTH = 4000;
+export const MAX_MESSAGE_LENGTH = 2000;

@@ -1,6 +1,9 @@
 import { createAuthApi } from './authApi';
 import { createJobsApi } from './jobsApi';
 import { createMapApi } from './mapApi';
+import { createMediaApi } from './mediaApi';
+import { createMessagesApi } from './messagesApi';
+import { createNotificationsApi } from './notificationsApi';
 import { createPeopleApi } from './peopleApi';
 import { createPositionsApi } from './positionsApi';
 import { createProfileApi } from './profileApi';
@@ -11,6 +14,9 @@ export function createApi(httpClient) {
     auth: createAuthApi(httpClient),
     jobs: createJobsApi(httpClient),
     map: createMapApi(httpClient),
+    media: createMediaApi(httpClient),
+    messages: createMessagesApi(httpClient),
+    notifications: createNotificationsApi(httpClient),
     people: createPeopleApi(httpClient),
     positions: createPositionsApi(httpClient),
     profile: createProfileApi(httpClient),

@@ -1,3 +1,4 @@
+import { messageKind } from './messageKind';
 import { proofKind } from './proofKind';
 import { statusKind } from './statusKind';
 
@@ -8,6 +9,7 @@ import { statusKind } from './statusKind';
  * - `applyToJob(job, item)` returns the job as it will be after the write. It is pure.
  */
 export const ITEM_KINDS = {
+  message: messageKind,
   proof: proofKind,
   status: statusKind,
 };

@@ -2,6 +2,7 @@ import { PROOF_ICONS } from '../../constants/proofs';
 import { i18n } from '../../i18n';
 
 const DESCRIBERS = {
+  message: ({ text }) => ({ icon: 'chatbubble-outline', title: text || i18n.t('chat.photo') }),
   proof: ({ type }) => ({ icon: PROOF_ICONS[type], title: i18n.t(`proofs.type.${type}`) }),
   status: ({ to }) => ({ icon: 'flag-outline', title: i18n.t(`steps.${to}.button`) }),
 };

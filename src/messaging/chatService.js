@@ -1,0 +1,86 @@
+import { updateCachedJob } from '../offline/jobCache';
+import { emitSocketEvent } from '../services/emitSocketEvent';
+import { jobKeys } from '../services/jobQueries';
+import { logUnexpectedError } from '../utils/logging';
+import { serializeRuns } from '../utils/promises';
+import { createChatStore } from './chatStore';
+import { invalidateNotifications } from './notificationCache';
+import { getThreadQuery, refreshThread, storeMessage, storeReadReceipt } from './threadCache';
+
+/** A session service that keeps the open thread live and sends read receipts. The offline queue sends messages. */
+export function createChatService(context) {
+  const { api, appStateMonitor, keyValueStore, pushGateway, queryClient, sessionStore, socket } = context;
+  const chatStore = createChatStore(keyValueStore);
+  const { saveUnsentReceipt, loadState, clearState } = chatStore.getState();
+  let openThread = null;
+
+  async function joinOpenThread() {
+    if (!openThread || !socket.connected) return;
+    const { jobId } = openThread;
+    await emitSocketEvent(socket, 'job:join', { jobId });
+    // Events from before the join did not reach this socket.
+    await refreshThread(queryClient, jobId);
+  }
+
+  /** Keeps the socket in the job's room, across reconnects. Returns a function that unsubscribes. */
+  function subscribeToThread(jobId) {
+    const thread = { jobId };
+    openThread = thread;
+    joinOpenThread();
+
+    return function unsubscribeFromThread() {
+      // The next chat screen can gain focus before this one loses it.
+      if (openThread === thread) openThread = null;
+      if (openThread?.jobId !== jobId) emitSocketEvent(socket, 'job:leave', { jobId });
+    };
+  }
+
+  const sendReadReceipts = serializeRuns(async () => {
+    for (const [jobId, messageId] of Object.entries(chatStore.getState().unsentReceipts)) {
+      const acknowledgement = await emitSocketEvent(socket, 'message:read', { jobId, messageId });
+      const isLatestReceipt = chatStore.getState().unsentReceipts[jobId] === messageId;
+      if (acknowledgement && isLatestReceipt) saveUnsentReceipt(jobId, null);
+    }
+  });
+
+  /** Marks `message` and the earlier ones as read. With no connection the receipt is sent on reconnect. */
+  async function markThreadRead({ id, jobId, sequenceNumber }) {
+    const userId = sessionStore.getState().user.id;
+    const newlyReadCount = storeReadReceipt(queryClient, { jobId, sequenceNumber, userId });
+    saveUnsentReceipt(jobId, id);
+    pushGateway.dismissNotification({ target: { type: 'chat', id: jobId } }).catch(logUnexpectedError);
+
+    if (socket.connected) return sendReadReceipts();
+    return updateCachedJob(queryClient, jobId, (job) => ({
+      ...job,
+      unreadMessageCount: Math.max(0, job.unreadMessageCount - newlyReadCount),
+    }));
+  }
+
+  function refreshUnreadCounts(jobId) {
+    queryClient.invalidateQueries({ queryKey: jobKeys.detail(jobId) });
+    queryClient.invalidateQueries({ queryKey: jobKeys.lists });
+    invalidateNotifications(queryClient);
+  }
+
+  socket.on('connect', () => {
+    joinOpenThread();
+    sendReadReceipts();
+  });
+  socket.on('message:new', (message) => storeMessage(queryClient, message));
+  socket.on('message:read', (receipt) => {
+    storeReadReceipt(queryClient, receipt);
+    if (receipt.userId === sessionStore.getState().user?.id) refreshUnreadCounts(receipt.jobId);
+  });
+
+  return {
+    chatStore,
+    subscribeToThread,
+    markThreadRead,
+    isThreadOnScreen: (jobId) => openThread?.jobId === jobId && appStateMonitor.isForeground(),
+    prefetchThread: (jobId) =>
+      queryClient.prefetchInfiniteQuery({ ...getThreadQuery(api, jobId), retry: false }),
+    start: loadState,
+    stop: clearState,
+  };
+}

@@ -1,0 +1,106 @@
+import { logUnexpectedError } from '../utils/logging';
+import { invalidateNotifications, setCachedNotificationRead } from './notificationCache';
+
+const PRESENTED_IDS_STORAGE_KEY = 'session/presentedNotificationIds';
+const MAX_PRESENTED_ID_COUNT = 200;
+// The location task runs every few seconds. The server waits 20 s for an acknowledgement.
+const MIN_POLL_INTERVAL_MS = 10_000;
+const POLL_PAGE_SIZE = 20;
+// An older notification appears only in the list.
+const MAX_PRESENTABLE_AGE_MS = 24 * 60 * 60_000;
+
+/**
+ * A session service that presents each notification once, and acknowledges those that were presented. The server
+ * sends an urgent notification by SMS unless it is acknowledged.
+ */
+export function createNotificationService(context) {
+  const { api, chatService, keyValueStore, pushGateway, queryClient, serverClock, sessionStore } = context;
+  let presentedIds = [];
+  let lastPresentation = Promise.resolve();
+  let lastPollTimeMs = 0;
+
+  /** Resolves with whether the user has been shown the notification, now or earlier. */
+  async function presentOnce(notification) {
+    const { id, userId, jobId, kind } = notification;
+    if (userId !== sessionStore.getState().user?.id) return false;
+    if (presentedIds.includes(id)) return true;
+
+    const isAlreadyOnScreen = kind === 'message' && chatService.isThreadOnScreen(jobId);
+    if (!isAlreadyOnScreen && !(await pushGateway.presentNotification(notification))) return false;
+    // The signal may be gone by the time that the user taps the notification.
+    if (kind === 'message') chatService.prefetchThread(jobId);
+
+    presentedIds = [...presentedIds, id].slice(-MAX_PRESENTED_ID_COUNT);
+    await keyValueStore.setItem(PRESENTED_IDS_STORAGE_KEY, JSON.stringify(presentedIds));
+    return true;
+  }
+
+  /** One at a time, because the socket and a poll can deliver the same notification together. */
+  function enqueuePresentation(notification) {
+    lastPresentation = lastPresentation.then(() => presentOnce(notification)).catch(logUnexpectedError);
+    return lastPresentation;
+  }
+
+  async function deliverNotifications(notifications) {
+    const shownIds = [];
+    for (const notification of notifications) {
+      if (await enqueuePresentation(notification)) shownIds.push(notification.id);
+    }
+    if (shownIds.length > 0) await api.notifications.acknowledgeNotifications(shownIds);
+  }
+
+  function isMissed({ read, acknowledgedAt, createdAt }) {
+    const ageMs = Date.parse(serverClock.getTimestamp()) - Date.parse(createdAt);
+    return !read && !acknowledgedAt && ageMs < MAX_PRESENTABLE_AGE_MS;
+  }
+
+  async function deliverMissedNotifications() {
+    const { items } = await api.notifications.listNotifications({ limit: POLL_PAGE_SIZE });
+    await deliverNotifications(items.filter(isMissed).reverse());
+  }
+
+  /** For background tasks, where the socket may be down. It is throttled, and never rejects. */
+  async function pollNotifications() {
+    const isDue = Math.abs(Date.now() - lastPollTimeMs) >= MIN_POLL_INTERVAL_MS;
+    if (!isDue || sessionStore.getState().status !== 'signedIn') return;
+    lastPollTimeMs = Date.now();
+    await deliverMissedNotifications().catch(logUnexpectedError);
+  }
+
+  async function markRead(notification) {
+    setCachedNotificationRead(queryClient, notification.id);
+    await pushGateway.dismissNotification(notification);
+    await api.notifications.markNotificationRead(notification.id);
+    await invalidateNotifications(queryClient);
+  }
+
+  async function markAllRead() {
+    await api.notifications.markAllNotificationsRead();
+    await pushGateway.dismissAllNotifications();
+    await invalidateNotifications(queryClient);
+  }
+
+  async function loadPresentedIds() {
+    presentedIds = JSON.parse(await keyValueStore.getItem(PRESENTED_IDS_STORAGE_KEY)) ?? [];
+  }
+
+  async function clearNotifications() {
+    await lastPresentation;
+    await pushGateway.dismissAllNotifications();
+    await keyValueStore.removeItem(PRESENTED_IDS_STORAGE_KEY);
+  }
+
+  pushGateway.onNotification((notification) => {
+    invalidateNotifications(queryClient);
+    return deliverNotifications([notification]).catch(logUnexpectedError);
+  });
+
+  return {
+    markRead,
+    markAllRead,
+    poll: pollNotifications,
+    start: loadPresentedIds,
+    synchronize: deliverMissedNotifications,
+    stop: clearNotifications,
+  };
+}

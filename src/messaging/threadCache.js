@@ -1,0 +1,59 @@
+import { jobKeys } from '../services/jobQueries';
+import { flattenPages, getPagedQuery } from '../services/pagedQueries';
+import { isUnreadBy } from '../utils/messages';
+
+const EMPTY_THREAD = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
+
+function getThreadKey(jobId) {
+  return [...jobKeys.job(jobId), 'messages'];
+}
+
+export function getThreadQuery(api, jobId) {
+  return getPagedQuery(getThreadKey(jobId), (cursor) => api.messages.listMessages(jobId, { cursor }));
+}
+
+/** Refetches an open thread with a request that starts after this call. */
+export async function refreshThread(queryClient, jobId) {
+  const queryKey = getThreadKey(jobId);
+  // Invalidation restarts a refetch, but only joins a first load.
+  if (!queryClient.getQueryData(queryKey)) await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+function updateThreadPages(queryClient, jobId, updatePages) {
+  const queryKey = getThreadKey(jobId);
+  const thread = queryClient.getQueryData(queryKey) ?? EMPTY_THREAD;
+  queryClient.setQueryData(queryKey, { ...thread, pages: updatePages(thread.pages) });
+
+  // A request in flight would overwrite the update with older data.
+  const isFetching = queryClient.isFetching({ queryKey }) > 0;
+  if (isFetching || thread === EMPTY_THREAD) queryClient.invalidateQueries({ queryKey });
+}
+
+/** Idempotent: a sender receives its message both as the acknowledgement and as `message:new`. */
+export function storeMessage(queryClient, message) {
+  updateThreadPages(queryClient, message.jobId, (pages) => {
+    if (flattenPages({ pages }).some(({ id }) => id === message.id)) return pages;
+    const [newestPage, ...olderPages] = pages;
+    const items = [message, ...newestPage.items].sort(
+      (first, second) => second.sequenceNumber - first.sequenceNumber,
+    );
+    return [{ ...newestPage, items }, ...olderPages];
+  });
+}
+
+/** Marks the cached messages up to `sequenceNumber` as read by `userId`. Returns how many were unread. */
+export function storeReadReceipt(queryClient, { jobId, sequenceNumber, userId }) {
+  const isNewlyRead = (message) => message.sequenceNumber <= sequenceNumber && isUnreadBy(message, userId);
+  const addReader = (message) =>
+    isNewlyRead(message) ? { ...message, readBy: [...message.readBy, userId] } : message;
+
+  const messages = flattenPages(queryClient.getQueryData(getThreadKey(jobId))) ?? [];
+  const newlyReadCount = messages.filter(isNewlyRead).length;
+  if (newlyReadCount > 0) {
+    updateThreadPages(queryClient, jobId, (pages) =>
+      pages.map((page) => ({ ...page, items: page.items.map(addReader) })),
+    );
+  }
+  return newlyReadCount;
+}

@@ -1,0 +1,46 @@
+import { storeMessage } from '../../messaging/threadCache';
+import { emitSocketEvent } from '../../services/emitSocketEvent';
+import { assertAcknowledged } from './acknowledgement';
+import { uploadQueuedFile } from './uploadQueuedFile';
+
+async function uploadPhoto(context, { id, jobId, file }, options) {
+  const { objectKey } = await uploadQueuedFile(context, file, (filePart) =>
+    context.api.media.addJobPhoto({ id, jobId, file: filePart }, options),
+  );
+  return objectKey;
+}
+
+/** Resolves with the stored message, or with undefined when the socket did not deliver it. */
+async function sendOverSocket({ appStateMonitor, connectionStore, socket }, event, signal) {
+  if (signal.aborted || !connectionStore.getState().isOnline) return undefined;
+  // Android suspends the acknowledgement timeout in the background, where a dead socket would block the queue.
+  if (!appStateMonitor.isForeground()) return undefined;
+
+  let unsubscribe;
+  const interruption = new Promise((resolve) => {
+    unsubscribe = appStateMonitor.subscribe(() => resolve(null));
+    signal.addEventListener('abort', () => resolve(null));
+  });
+  const acknowledgement = await Promise.race([emitSocketEvent(socket, 'message:send', event), interruption]);
+  unsubscribe();
+  return acknowledgement?.data;
+}
+
+/** Payload: `{ text }`, with or without a photo. */
+export const messageKind = {
+  async sendItem(context, item, options) {
+    const { id, jobId, at, payload, file } = item;
+    const { signal } = options;
+    const photoKey = file ? await uploadPhoto(context, item, options) : null;
+    const messageInput = { id, text: payload.text, photoKey, sentAt: at };
+
+    // HTTP also follows an error acknowledgement, because its status tells the queue whether to retry.
+    const socketMessage = await sendOverSocket(context, { jobId, ...messageInput }, signal);
+    const message =
+      socketMessage ?? (await context.api.messages.sendMessage(jobId, messageInput, { signal }));
+    assertAcknowledged(message.id, id);
+    storeMessage(context.queryClient, message);
+  },
+
+  applyToJob: (job) => job,
+};
