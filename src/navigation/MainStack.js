@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import JobCancelledSheet from '../components/queue/JobCancelledSheet';
 import JobDetailScreen from '../screens/jobs/detail/JobDetailScreen';
+import JobRouteScreen from '../screens/map/JobRouteScreen';
 import AddProofScreen from '../screens/proofs/AddProofScreen';
 import ProofScreen from '../screens/proofs/ProofScreen';
 import UnsentItemsScreen from '../screens/queue/UnsentItemsScreen';
@@ -23,6 +24,7 @@ export default function MainStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={RoleTabs} />
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+        <Stack.Screen name="JobRoute" component={JobRouteScreen} />
         <Stack.Screen name="Proof" component={ProofScreen} />
         <Stack.Screen name="UnsentItems" component={UnsentItemsScreen} />
         <Stack.Screen name="LocationAccess" component={LocationAccessScreen} />

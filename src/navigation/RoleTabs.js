@@ -2,16 +2,20 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsDriver } from '../hooks/useSession';
 import DriverJobsScreen from '../screens/jobs/list/DriverJobsScreen';
 import StaffJobsScreen from '../screens/jobs/list/StaffJobsScreen';
+import DriverMapScreen from '../screens/map/DriverMapScreen';
+import StaffMapScreen from '../screens/map/StaffMapScreen';
 import MoreScreen from '../screens/more/MoreScreen';
 import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
 const DRIVER_TABS = {
+  Map: DriverMapScreen,
   Jobs: DriverJobsScreen,
 };
 
 const STAFF_TABS = {
+  Map: StaffMapScreen,
   Jobs: StaffJobsScreen,
   More: MoreScreen,
 };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useMapCamera } from '../../hooks/useMapCamera';
 import { formatCoordinates, formatDistance, getDistanceM } from '../../utils/geography';

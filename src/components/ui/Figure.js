@@ -2,19 +2,26 @@ import Column from './Column';
 import Text from './Text';
 
 /**
- * A labelled number. Several in a Row share its width.
+ * A labelled number, with an optional `note` below it. Several in a Row share its width.
  *
  *   <Figure label="To go" value="312 km" />
  */
-export default function Figure({ label, value, color = 'text' }) {
+export default function Figure({ label, value, note, color = 'text' }) {
+  const mutedColor = color === 'onFill' ? 'onFillMuted' : 'textMuted';
+
   return (
     <Column accessible gap="xxs" style={{ flexGrow: 1 }}>
-      <Text variant="small" color={color === 'onFill' ? 'onFillMuted' : 'textMuted'}>
+      <Text variant="small" color={mutedColor}>
         {label}
       </Text>
       <Text variant="monoLarge" color={color}>
         {value}
       </Text>
+      {note && (
+        <Text variant="small" color={mutedColor}>
+          {note}
+        </Text>
+      )}
     </Column>
   );
 }

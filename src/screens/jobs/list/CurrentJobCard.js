@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import JobProgress from '../../../components/jobs/JobProgress';
 import RouteTitle from '../../../components/jobs/RouteTitle';
-import { Column, Figure, GradientPanel, Row, Text, Touchable } from '../../../components/ui';
+import TripFigures from '../../../components/map/TripFigures';
+import { Column, Figure, GradientPanel, Text, Touchable } from '../../../components/ui';
+import { useLiveJob } from '../../../hooks/useLiveJob';
 import { radii, shadows, spacing } from '../../../theme/tokens';
-import { formatTimestamp } from '../../../utils/dates';
-import { getCurrentSiteField } from '../../../utils/jobStatus';
 import { formatPickup } from '../../../utils/jobText';
 import { joinDetails } from '../../../utils/text';
 import { formatWeight } from '../../../utils/weights';
@@ -18,7 +18,7 @@ import JobWarnings from './JobWarnings';
 export default function CurrentJobCard({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const site = job[getCurrentSiteField(job)];
+  const liveJob = useLiveJob(job);
 
   return (
     <GradientPanel style={styles.card}>
@@ -31,14 +31,13 @@ export default function CurrentJobCard({ job }) {
           </Text>
         </Column>
         <JobProgress status={job.status} isOnFill />
-        <Row canWrap>
-          <Figure color="onFill" label={t('jobs.windowEnds')} value={formatTimestamp(site.windowEnd)} />
+        <TripFigures job={liveJob} color="onFill">
           <Figure
             color="onFill"
             label={t('jobs.load')}
             value={formatWeight(job.loadedWeightT ?? job.plannedWeightT)}
           />
-        </Row>
+        </TripFigures>
         <JobWarnings job={job} />
       </Touchable>
       <NextStepButton key={job.id} jobId={job.id} variant="inverse" />

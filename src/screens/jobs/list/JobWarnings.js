@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { getLateWarning, getNoSignalWarning } from '../../../components/map/trackingWarnings';
 import { Badge, Row } from '../../../components/ui';
+import { useLiveJob } from '../../../hooks/useLiveJob';
 
 /** A badge for each thing about the job that needs attention. */
 export default function JobWarnings({ job }) {
   const { t } = useTranslation();
+  const liveJob = useLiveJob(job);
   const warnings = [
+    getNoSignalWarning(liveJob),
+    getLateWarning(liveJob),
     job.hasRejectedProof && {
       tone: 'error',
       icon: 'close-circle-outline',

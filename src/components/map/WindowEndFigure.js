@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import { getCurrentSiteField } from '../../utils/jobStatus';
+import TimeFigure from './TimeFigure';
+
+export default function WindowEndFigure({ job }) {
+  const { t } = useTranslation();
+  return <TimeFigure label={t('jobs.windowEnds')} time={job[getCurrentSiteField(job)].windowEnd} />;
+}

@@ -1,0 +1,14 @@
+import { i18n } from '../../i18n';
+import { formatTimestamp } from '../../utils/dates';
+
+/** Badge props, or null while the live job is not late. */
+export function getLateWarning({ isLate }) {
+  return isLate ? { tone: 'warning', icon: 'time-outline', label: i18n.t('map.late') } : null;
+}
+
+/** Badge props, or null while the live job has a signal. */
+export function getNoSignalWarning({ noSignalSince }) {
+  if (!noSignalSince) return null;
+  const label = i18n.t('map.noSignalSince', { time: formatTimestamp(noSignalSince) });
+  return { tone: 'warning', icon: 'cloud-offline-outline', label };
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import PunctualityBadge from '../../components/map/PunctualityBadge';
+import TripFigures from '../../components/map/TripFigures';
+import WindowEndFigure from '../../components/map/WindowEndFigure';
+import { Button, Row, Text } from '../../components/ui';
+import { useExternalApps } from '../../hooks/useExternalApps';
+import { getCurrentSiteField, isAtSite } from '../../utils/jobStatus';
+import MapCard from './MapCard';
+import RouteNotes from './RouteNotes';
+
+/** The driver's card for a live job in progress. */
+export default function TripCard({ job, layers }) {
+  const { t } = useTranslation();
+  const { openMaps } = useExternalApps();
+  const site = job[getCurrentSiteField(job)];
+
+  return (
+    <MapCard>
+      <Row>
+        <Text role="heading" variant="subheading" numberOfLines={1} style={{ flex: 1 }}>
+          {isAtSite(job)
+            ? t('map.route.atSite', { siteName: site.name })
+            : t('map.route.toTown', { town: site.town })}
+        </Text>
+        <PunctualityBadge job={job} />
+      </Row>
+      <TripFigures job={job}>
+        <WindowEndFigure job={job} />
+      </TripFigures>
+      <RouteNotes job={job} layers={layers} />
+      <Button
+        variant="secondary"
+        icon="navigate-outline"
+        label={t('jobs.site.openInMaps')}
+        onPress={() => openMaps(site)}
+      />
+    </MapCard>
+  );
+}

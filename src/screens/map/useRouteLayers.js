@@ -1,0 +1,60 @@
+import { decode } from '@mapbox/polyline';
+import { useMemo } from 'react';
+import { useJobRoute } from '../../hooks/useLiveJob';
+import { getCurrentSiteField, getJobSegment, isAtSite } from '../../utils/jobStatus';
+
+const SITE_FIELDS = ['loading', 'offloading'];
+const EMPTY_LAYERS = { lines: [], markers: [], positions: [] };
+
+function useDecodedPolyline(polyline = '') {
+  return useMemo(() => decode(polyline).map(([lat, lng]) => ({ lat, lng })), [polyline]);
+}
+
+function buildSiteMarker(job, siteField) {
+  const { lat, lng, town } = job[siteField];
+  return { id: siteField, kind: 'site', siteField, lat, lng, label: town };
+}
+
+// Memoised, so that another truck's position does not redraw them.
+function useRouteLines(job, route, truckPosition) {
+  // A job's detail has the route line too, and a driver has that with no signal.
+  const { routePolyline, isRouteEstimated = true } = route ?? job ?? {};
+  const routePositions = useDecodedPolyline(routePolyline);
+  const breadcrumb = useDecodedPolyline(route?.breadcrumbPolyline);
+  const { loading, offloading } = job ?? {};
+  const isBeforeLoading = Boolean(truckPosition) && getCurrentSiteField(job) === 'loading' && !isAtSite(job);
+
+  return useMemo(() => {
+    const directPositions = isBeforeLoading ? [truckPosition, loading, offloading] : [loading, offloading];
+    return [
+      isRouteEstimated
+        ? { id: 'estimate', kind: 'estimate', positions: directPositions }
+        : { id: 'route', kind: 'route', positions: routePositions },
+      { id: 'breadcrumb', kind: 'breadcrumb', positions: breadcrumb },
+      { id: 'latest', kind: 'breadcrumb', positions: [breadcrumb.at(-1), truckPosition].filter(Boolean) },
+    ].filter((line) => line.positions.length > 1);
+  }, [isRouteEstimated, routePositions, breadcrumb, loading, offloading, isBeforeLoading, truckPosition]);
+}
+
+/**
+ * What the map draws for a live job, except its truck: `lines`, `markers`, and the `positions` to keep in view.
+ * `truckPosition` is null unless the job is in progress.
+ */
+export function useRouteLayers(job) {
+  const { route, error, refetch } = useJobRoute(job?.id);
+  const truckPosition = job && getJobSegment(job) === 'in_progress' ? job.lastPosition : null;
+  const lines = useRouteLines(job, route, truckPosition);
+  if (!job) return EMPTY_LAYERS;
+
+  const dots = (route?.recentPositions ?? []).map(({ at, lat, lng }) => ({ id: at, kind: 'dot', lat, lng }));
+  const linePositions = lines.flatMap((line) => line.positions);
+  return {
+    lines,
+    markers: [...dots, ...SITE_FIELDS.map((siteField) => buildSiteMarker(job, siteField))],
+    positions: [job.loading, job.offloading, truckPosition, ...linePositions].filter(Boolean),
+    truckPosition,
+    isRouteEstimated: lines.some((line) => line.kind === 'estimate'),
+    hasLoadFailed: !route && Boolean(error),
+    refetch,
+  };
+}

@@ -1,0 +1,72 @@
+import { getDistanceM } from './geography';
+import { countCompletedSteps, getCurrentSiteField, getJobSegment, isAtSite, isJobOpen } from './jobStatus';
+
+// These functions keep the API's tracking fields of a job or a vehicle current between two requests.
+
+const NO_SIGNAL_TIMEOUT_MS = 10 * 60 * 1000;
+const MAX_SERVER_LAG_MS = 2 * 60 * 1000;
+// The API's ratio of road distance to great-circle distance.
+const DETOUR_FACTOR = 1.2;
+
+function getPositionTimeMs(position) {
+  return position ? Date.parse(position.at) : 0;
+}
+
+/** Applies an item of `positions:updated`, unless `record` is newer or has another driver. */
+export function applyPositionUpdate(record, update) {
+  const isNewer = getPositionTimeMs(update?.lastPosition) > getPositionTimeMs(record.lastPosition);
+  if (!isNewer || update.driverId !== record.driverId) return record;
+
+  const { lastPosition, noSignalSince, etaAt, remainingKm, isLate } = update;
+  // With another status, the estimate may be to another site.
+  const estimate = update.status === record.status ? { etaAt, remainingKm, isLate } : {};
+  return { ...record, lastPosition, noSignalSince, ...estimate };
+}
+
+/** Sets `noSignalSince` once the timeout has passed. A job with no position counts from its last change. */
+export function applySignalTimeout(record, currentTimeMs) {
+  if (record.noSignalSince || getJobSegment(record) !== 'in_progress') return record;
+  const lastSignalAt = record.lastPosition?.at ?? record.updatedAt;
+  const hasTimedOut = currentTimeMs - Date.parse(lastSignalAt) >= NO_SIGNAL_TIMEOUT_MS;
+  return hasTimedOut ? { ...record, noSignalSince: lastSignalAt } : record;
+}
+
+function findUnreachedSite(job) {
+  const stepCount = countCompletedSteps(job.status);
+  if (!isJobOpen(job) || stepCount >= countCompletedSteps('at_offloading')) return undefined;
+  return stepCount < countCompletedSteps('at_loading') ? job.loading : job.offloading;
+}
+
+/** Sets `isLate` once the window of the next site has ended. */
+export function applyWindowEnd(job, currentTimeMs) {
+  const hasWindowEnded = Date.parse(findUnreachedSite(job)?.windowEnd) < currentTimeMs;
+  return hasWindowEnded ? { ...job, isLate: true } : job;
+}
+
+/** The API's estimate predates a queued step, so it may be to the previous site. */
+export function discardOutdatedEstimate(job) {
+  const hasQueuedStep = job.events?.some((event) => event.queueItem);
+  return hasQueuedStep ? { ...job, etaAt: null, remainingKm: null, isLate: false } : job;
+}
+
+/**
+ * Applies the driver's own GPS position. While the API is not receiving it, the distance is measured on the phone,
+ * and `etaOutdatedSince` is the time of the position that the ETA came from.
+ */
+export function applyOwnPosition(job, position) {
+  const lagMs = getPositionTimeMs(position) - getPositionTimeMs(job.lastPosition);
+  if (!position || lagMs < 0 || getJobSegment(job) !== 'in_progress') return job;
+  if (isAtSite(job) || (job.etaAt && lagMs <= MAX_SERVER_LAG_MS)) return { ...job, lastPosition: position };
+
+  return {
+    ...job,
+    lastPosition: position,
+    remainingKm: (getDistanceM(position, job[getCurrentSiteField(job)]) * DETOUR_FACTOR) / 1000,
+    etaOutdatedSince: job.etaAt ? job.lastPosition.at : null,
+  };
+}
+
+/** False with no ETA, and during a rest stop that moves the ETA past the window without making the job late. */
+export function isOnTime(job) {
+  return !job.isLate && Date.parse(job.etaAt) <= Date.parse(job[getCurrentSiteField(job)].windowEnd);
+}
