@@ -4,8 +4,10 @@ import { createNotificationService } from './messaging/notificationService';
 import { createPushRegistration } from './messaging/pushRegistration';
 import { createCachePersistence } from './offline/cachePersistence';
 import { createCaptureRecovery } from './offline/captureRecovery';
+import { createDocumentSynchronizer } from './offline/documentSynchronizer';
 import { createJobSynchronizer } from './offline/jobSynchronizer';
 import { createMediaCache } from './offline/mediaCache';
+import { createMediaSynchronizer } from './offline/mediaSynchronizer';
 import { createOfflineQueue } from './offline/offlineQueue';
 import { createQueryClient } from './offline/queryClient';
 import { createServerClock } from './offline/serverClock';
@@ -78,6 +80,7 @@ export function createRuntime(adapters) {
   const cachePersistence = createCachePersistence(core);
   const captureRecovery = createCaptureRecovery(core);
   const mediaCache = createMediaCache(core);
+  const mediaSynchronizer = createMediaSynchronizer({ ...core, mediaCache });
   const offlineQueue = createOfflineQueue({ ...core, cachePersistence, mediaCache });
   const positionFeed = createPositionFeed(core);
   const tracker = createTracker({ ...core, offlineQueue });
@@ -91,10 +94,12 @@ export function createRuntime(adapters) {
     core.socketClient,
     { synchronize: async () => session.updateUser(await api.profile.getProfile()) },
     createJobSynchronizer(core),
+    createDocumentSynchronizer({ ...core, cachePersistence, mediaSynchronizer }),
     positionFeed,
     basemapCache,
     captureRecovery,
     mediaCache,
+    mediaSynchronizer,
     chatService,
     createPushRegistration(core),
     notificationService,
@@ -107,6 +112,7 @@ export function createRuntime(adapters) {
     captureRecovery,
     chatService,
     mediaCache,
+    mediaSynchronizer,
     notificationService,
     offlineQueue,
     positionFeed,

@@ -39,6 +39,7 @@ function createFakeFileStore(device) {
       [...files.keys()]
         .filter((path) => path.startsWith(`${directory}/`))
         .map((path) => path.slice(directory.length + 1)),
+    getFileInfo: jest.fn(async () => ({ sizeBytes: PHOTO_FILE.sizeBytes, modifiedAtMs: Date.now() })),
     removeFile: async (relativePath) => files.delete(relativePath),
     async removeDirectory(directory) {
       for (const relativePath of files.keys())

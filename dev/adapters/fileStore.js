@@ -44,6 +44,12 @@ export const fileStore = {
     return (await listRelativePaths(directory)).map((path) => path.slice(directory.length + 1));
   },
 
+  // The Cache API records no modification time, so files never age in the preview.
+  async getFileInfo(relativePath) {
+    const response = await (await openStorage()).match(`/${relativePath}`);
+    return { sizeBytes: response ? (await response.blob()).size : 0, modifiedAtMs: Date.now() };
+  },
+
   async removeFile(relativePath) {
     await (await openStorage()).delete(`/${relativePath}`);
   },

@@ -54,6 +54,11 @@ export const fileStore = {
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
 
+  async getFileInfo(relativePath) {
+    const file = getFile(relativePath);
+    return { sizeBytes: file.size, modifiedAtMs: file.lastModified };
+  },
+
   async removeFile(relativePath) {
     const file = getFile(relativePath);
     if (file.exists) file.delete();

@@ -9,6 +9,7 @@ export function usePagedQuery(options) {
     items: query.data,
     error: query.error,
     refetch: query.refetch,
+    hasNextPage: query.hasNextPage,
     isLoadingNextPage: query.isFetchingNextPage,
     loadNextPage() {
       if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();

@@ -1,7 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import JobCancelledSheet from '../components/queue/JobCancelledSheet';
+import AddDocumentScreen from '../screens/documents/AddDocumentScreen';
+import DocumentLibraryScreen from '../screens/documents/DocumentLibraryScreen';
+import DocumentScreen from '../screens/documents/DocumentScreen';
 import JobDetailScreen from '../screens/jobs/detail/JobDetailScreen';
 import JobRouteScreen from '../screens/map/JobRouteScreen';
+import EditPersonScreen from '../screens/people/EditPersonScreen';
+import InviteScreen from '../screens/people/InviteScreen';
+import PeopleScreen from '../screens/people/PeopleScreen';
+import PersonScreen from '../screens/people/PersonScreen';
+import DataDeletionScreen from '../screens/profile/DataDeletionScreen';
+import PrivacyScreen from '../screens/profile/PrivacyScreen';
+import ProfileScreen from '../screens/profile/ProfileScreen';
 import AddProofScreen from '../screens/proofs/AddProofScreen';
 import ProofScreen from '../screens/proofs/ProofScreen';
 import UnsentItemsScreen from '../screens/queue/UnsentItemsScreen';
@@ -28,8 +38,18 @@ export default function MainStack() {
         <Stack.Screen name="Proof" component={ProofScreen} />
         <Stack.Screen name="UnsentItems" component={UnsentItemsScreen} />
         <Stack.Screen name="LocationAccess" component={LocationAccessScreen} />
+        <Stack.Screen name="People" component={PeopleScreen} />
+        <Stack.Screen name="Person" component={PersonScreen} />
+        <Stack.Screen name="DocumentLibrary" component={DocumentLibraryScreen} />
+        <Stack.Screen name="Document" component={DocumentScreen} />
+        <Stack.Screen name="StaffProfile" component={ProfileScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
         <Stack.Group screenOptions={FORM_OPTIONS}>
           <Stack.Screen name="AddProof" component={AddProofScreen} />
+          <Stack.Screen name="Invite" component={InviteScreen} />
+          <Stack.Screen name="EditPerson" component={EditPersonScreen} />
+          <Stack.Screen name="AddDocument" component={AddDocumentScreen} />
         </Stack.Group>
       </Stack.Navigator>
       <JobCancelledSheet />

@@ -1,17 +1,21 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsDriver } from '../hooks/useSession';
+import DriverDocumentsScreen from '../screens/documents/DriverDocumentsScreen';
 import DriverJobsScreen from '../screens/jobs/list/DriverJobsScreen';
 import StaffJobsScreen from '../screens/jobs/list/StaffJobsScreen';
 import DriverMapScreen from '../screens/map/DriverMapScreen';
 import StaffMapScreen from '../screens/map/StaffMapScreen';
 import MoreScreen from '../screens/more/MoreScreen';
+import ProfileScreen from '../screens/profile/ProfileScreen';
 import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
 const DRIVER_TABS = {
   Map: DriverMapScreen,
+  Documents: DriverDocumentsScreen,
   Jobs: DriverJobsScreen,
+  Profile: ProfileScreen,
 };
 
 const STAFF_TABS = {

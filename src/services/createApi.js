@@ -1,4 +1,5 @@
 import { createAuthApi } from './authApi';
+import { createDocumentsApi } from './documentsApi';
 import { createJobsApi } from './jobsApi';
 import { createMapApi } from './mapApi';
 import { createMediaApi } from './mediaApi';
@@ -12,6 +13,7 @@ import { createProofsApi } from './proofsApi';
 export function createApi(httpClient) {
   return {
     auth: createAuthApi(httpClient),
+    documents: createDocumentsApi(httpClient),
     jobs: createJobsApi(httpClient),
     map: createMapApi(httpClient),
     media: createMediaApi(httpClient),

@@ -1,4 +1,5 @@
-import { getPagedQuery, TRANSIENT_QUERY_OPTIONS } from './pagedQueries';
+import { jobKeys } from './jobQueries';
+import { fetchAllItems, getPagedQuery, TRANSIENT_QUERY_OPTIONS } from './pagedQueries';
 
 export const peopleKeys = {
   all: ['people'],
@@ -28,4 +29,18 @@ export function getInvitationsQuery(api, filters) {
 
 export function getTransportersQuery(api) {
   return getPagedQuery(peopleKeys.transporters, (cursor) => api.people.listTransporters({ cursor }));
+}
+
+export function getUserQuery(api, userId) {
+  return { queryKey: peopleKeys.user(userId), queryFn: () => api.people.getUser(userId) };
+}
+
+/** A driver's open jobs, those in progress first. Its key is a job list's, so that job changes refresh it. */
+export function getDriverJobsQuery(api, driverId) {
+  const fetchSegment = (segment) =>
+    fetchAllItems((page) => api.jobs.listJobs({ segment, driverId, ...page }));
+  return {
+    queryKey: [...jobKeys.lists, 'openByDriver', driverId],
+    queryFn: async () => (await Promise.all([fetchSegment('in_progress'), fetchSegment('assigned')])).flat(),
+  };
 }

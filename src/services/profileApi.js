@@ -7,5 +7,17 @@ export function createProfileApi(httpClient) {
     return response.data;
   }
 
-  return { getProfile };
+  /** @returns {Promise<Schemas['Profile']>} */
+  async function requestDeletion() {
+    const response = await httpClient.post('/me/deletion-request');
+    return response.data;
+  }
+
+  /** @returns {Promise<Schemas['Profile']>} */
+  async function withdrawDeletionRequest() {
+    const response = await httpClient.delete('/me/deletion-request');
+    return response.data;
+  }
+
+  return { getProfile, requestDeletion, withdrawDeletionRequest };
 }

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import DocumentSummaryRow from '../../components/documents/DocumentSummaryRow';
+import FileViewer from '../../components/media/FileViewer';
+import NavigationBar from '../../components/NavigationBar';
+import PendingRecordScreen from '../../components/PendingRecordScreen';
+import Screen from '../../components/Screen';
+import { IconButton, Row } from '../../components/ui';
+import { useDocument } from '../../hooks/useDocuments';
+import { useShareFile } from '../../hooks/useMedia';
+import { useIsDriver } from '../../hooks/useSession';
+import { getDocumentOwnerName } from '../../utils/documents';
+import DeleteDocumentButton from './DeleteDocumentButton';
+
+/** Params: `documentId`. */
+export default function DocumentScreen({ route }) {
+  const { t } = useTranslation();
+  const isDriver = useIsDriver();
+  const { document, error, refetch } = useDocument(route.params.documentId);
+  const { mutate: shareFile } = useShareFile();
+
+  if (!document) {
+    return (
+      <PendingRecordScreen
+        title={t('documents.document')}
+        missingIcon="document-outline"
+        missingTitle={t('documents.missing')}
+        error={error}
+        onRetry={refetch}
+      />
+    );
+  }
+
+  const actions = (
+    <Row>
+      {!isDriver && <DeleteDocumentButton document={document} />}
+      <IconButton
+        icon="share-outline"
+        tone="info"
+        label={t('common.share')}
+        onPress={() => shareFile(document)}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen
+      header={
+        <NavigationBar title={document.title} subtitle={getDocumentOwnerName(document)} actions={actions} />
+      }
+      footer={<DocumentSummaryRow document={document} />}
+    >
+      <FileViewer file={document} label={document.title} />
+    </Screen>
+  );
+}

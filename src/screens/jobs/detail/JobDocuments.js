@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import DocumentsCard from '../../../components/documents/DocumentsCard';
+import { useJobDocuments } from '../../../hooks/useDocuments';
+import { useIsDriver } from '../../../hooks/useSession';
+import { formatJobSubtitle } from '../../../utils/jobText';
+
+export default function JobDocuments({ job }) {
+  const { t } = useTranslation();
+  const isDriver = useIsDriver();
+  const list = useJobDocuments(job);
+  if (isDriver && !list.items?.length) return null;
+
+  return (
+    <DocumentsCard
+      list={list}
+      scope="job"
+      owner={{ id: job.id, name: formatJobSubtitle(job) }}
+      emptyText={t('documents.noneForJob')}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar, ItemRow } from '../../components/ui';
+import { formatPhone } from '../../utils/phoneNumbers';
+import { joinDetails } from '../../utils/text';
+import PersonStatusBadge from './PersonStatusBadge';
+
+export default function InvitationRow({ invitation, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <ItemRow
+      leading={<Avatar name={invitation.name} tone="neutral" />}
+      title={invitation.name}
+      subtitle={joinDetails(t(`roles.${invitation.role}`), formatPhone(invitation.phone))}
+      trailing={<PersonStatusBadge status="pending" />}
+      onPress={onPress}
+    />
+  );
+}

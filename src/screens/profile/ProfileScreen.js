@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import PersonDetails from '../../components/people/PersonDetails';
+import Screen from '../../components/Screen';
+import ScrollBody from '../../components/ScrollBody';
+import LocationSharingRow from '../../components/tracking/LocationSharingRow';
+import { Button, IconTile, ItemRow, Notice, RowGroup, Text } from '../../components/ui';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useQueueState } from '../../hooks/useQueue';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useCurrentUser, useIsDriver } from '../../hooks/useSession';
+import { formatDate } from '../../utils/dates';
+import AppearanceRow from './AppearanceRow';
+import ProfileBanner from './ProfileBanner';
+import SignOutButton from './SignOutButton';
+
+/** A driver's tab, and the StaffProfile route. */
+export default function ProfileScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { api, deviceInfo, session } = useRuntime();
+  const { showError } = useFeedback();
+  const user = useCurrentUser();
+  const isDriver = useIsDriver();
+  const unsentCount = useQueueState((queue) => queue.items.length);
+  const openDeletion = () => navigation.navigate('DataDeletion');
+  const refreshProfile = () => api.profile.getProfile().then(session.updateUser).catch(showError);
+
+  return (
+    <Screen header={<ProfileBanner user={user} hasBackButton={!isDriver} />}>
+      <ScrollBody onRefresh={refreshProfile}>
+        {user.deletionScheduledAt && (
+          <Notice
+            tone="error"
+            icon="trash-outline"
+            text={t('deletion.scheduled', { date: formatDate(user.deletionScheduledAt) })}
+            action={{ label: t('deletion.review'), onPress: openDeletion }}
+          />
+        )}
+        <PersonDetails person={user} />
+        <RowGroup>
+          {isDriver && <LocationSharingRow />}
+          <ItemRow
+            leading={
+              unsentCount > 0 ? (
+                <IconTile icon="cloud-upload-outline" tone="warning" />
+              ) : (
+                <IconTile icon="cloud-done-outline" />
+              )
+            }
+            title={t('queue.title')}
+            subtitle={unsentCount > 0 ? t('profile.unsent', { count: unsentCount }) : t('queue.empty.title')}
+            onPress={() => navigation.navigate('UnsentItems')}
+          />
+          <AppearanceRow />
+          <ItemRow
+            leading={<IconTile icon="shield-checkmark-outline" />}
+            title={t('privacy.title')}
+            subtitle={t('privacy.subtitle')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </RowGroup>
+        <SignOutButton unsentCount={unsentCount} />
+        {!user.deletionScheduledAt && (
+          <Button variant="dangerLink" size="medium" label={t('deletion.action')} onPress={openDeletion} />
+        )}
+        <Text variant="small" color="textMuted" align="center">
+          {t('profile.version', { version: deviceInfo.getAppVersion() })}
+        </Text>
+      </ScrollBody>
+    </Screen>
+  );
+}

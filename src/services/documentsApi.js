@@ -1,0 +1,39 @@
+import { postMultipart } from './postMultipart';
+
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+
+export function createDocumentsApi(httpClient) {
+  /**
+   * @param {import('./apiTypes').operations['listDocuments']['parameters']['query']} params
+   * @returns {Promise<Schemas['DocumentPage']>}
+   */
+  async function listDocuments(params) {
+    const response = await httpClient.get('/documents', { params });
+    return response.data;
+  }
+
+  /**
+   * @param {string} documentId
+   * @returns {Promise<Schemas['Document']>}
+   */
+  async function getDocument(documentId) {
+    const response = await httpClient.get(`/documents/${documentId}`);
+    return response.data;
+  }
+
+  /**
+   * @param {Schemas['DocumentUpload']} upload
+   * @returns {Promise<Schemas['Document']>}
+   */
+  async function addDocument(upload, options) {
+    const response = await postMultipart(httpClient, '/documents', upload, options);
+    return response.data;
+  }
+
+  /** @param {Schemas['Document']['id']} documentId */
+  async function deleteDocument(documentId) {
+    await httpClient.delete(`/documents/${documentId}`);
+  }
+
+  return { listDocuments, getDocument, addDocument, deleteDocument };
+}

@@ -1,0 +1,22 @@
+const DAY_MS = 24 * 60 * 60 * 1000;
+const WARNING_PERIOD_DAYS = 30;
+const NO_EXPIRY_SORT_KEY = '9999-12-31';
+
+/** The calendar days from the date that `timeZone` has at `currentTimeMs` to `date` ("YYYY-MM-DD"). */
+export function countDaysUntil(date, currentTimeMs, timeZone) {
+  // The Swedish date format is ISO 8601.
+  const currentDate = new Date(currentTimeMs).toLocaleDateString('sv-SE', { timeZone });
+  return (Date.parse(date) - Date.parse(currentDate)) / DAY_MS;
+}
+
+/** 'error' once expired, 'warning' in the last WARNING_PERIOD_DAYS, and otherwise null. */
+export function getExpiryTone(daysUntilExpiry) {
+  if (daysUntilExpiry === null || daysUntilExpiry > WARNING_PERIOD_DAYS) return null;
+  return daysUntilExpiry < 0 ? 'error' : 'warning';
+}
+
+/** The earliest expiry first, and documents that never expire last. */
+export function sortByExpiry(documents) {
+  const getSortKey = (document) => Date.parse(document.expiresOn ?? NO_EXPIRY_SORT_KEY);
+  return [...documents].sort((first, second) => getSortKey(first) - getSortKey(second));
+}
