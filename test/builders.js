@@ -92,3 +92,36 @@ export function buildProof(fields) {
     ...fields,
   };
 }
+
+export function buildMessage(fields) {
+  return {
+    id: randomUUID(),
+    jobId: 'job-1',
+    sequenceNumber: 1,
+    senderId: 'manager-1',
+    senderName: 'Lerato Mokoena',
+    senderRole: 'transporter',
+    text: 'Use Gate 3 today.',
+    photoKey: null,
+    sentAt: CREATED_AT,
+    readBy: [],
+    ...fields,
+  };
+}
+
+export function buildNotification({ kind = 'assigned', jobId = 'job-1', ...fields } = {}) {
+  return {
+    id: randomUUID(),
+    userId: 'driver-1',
+    kind,
+    jobId,
+    target: { type: kind === 'message' ? 'chat' : 'job', id: jobId },
+    title: 'New job for you',
+    body: 'J-004821 · eMalahleni to Richards Bay',
+    isUrgent: kind === 'assigned',
+    read: false,
+    acknowledgedAt: null,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  };
+}

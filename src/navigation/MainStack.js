@@ -3,6 +3,8 @@ import JobCancelledSheet from '../components/queue/JobCancelledSheet';
 import AddDocumentScreen from '../screens/documents/AddDocumentScreen';
 import DocumentLibraryScreen from '../screens/documents/DocumentLibraryScreen';
 import DocumentScreen from '../screens/documents/DocumentScreen';
+import ChatPhotoScreen from '../screens/chat/ChatPhotoScreen';
+import ChatScreen from '../screens/chat/ChatScreen';
 import JobDetailScreen from '../screens/jobs/detail/JobDetailScreen';
 import JobRouteScreen from '../screens/map/JobRouteScreen';
 import EditPersonScreen from '../screens/people/EditPersonScreen';
@@ -19,6 +21,7 @@ import LocationAccessScreen from '../screens/tracking/LocationAccessScreen';
 import RoleTabs from './RoleTabs';
 import { useCaptureRecovery } from './useCaptureRecovery';
 import { useLocationExplanation } from './useLocationExplanation';
+import { useNotificationPress } from './useNotificationPress';
 
 const Stack = createNativeStackNavigator();
 
@@ -27,6 +30,7 @@ const FORM_OPTIONS = { animation: 'slide_from_bottom' };
 
 export default function MainStack() {
   useCaptureRecovery();
+  useNotificationPress();
   useLocationExplanation();
 
   return (
@@ -35,6 +39,8 @@ export default function MainStack() {
         <Stack.Screen name="Tabs" component={RoleTabs} />
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
         <Stack.Screen name="JobRoute" component={JobRouteScreen} />
+        <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="ChatPhoto" component={ChatPhotoScreen} />
         <Stack.Screen name="Proof" component={ProofScreen} />
         <Stack.Screen name="UnsentItems" component={UnsentItemsScreen} />
         <Stack.Screen name="LocationAccess" component={LocationAccessScreen} />

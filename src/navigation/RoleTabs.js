@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useUnreadNotificationCount } from '../hooks/useNotifications';
 import { useIsDriver } from '../hooks/useSession';
 import DriverDocumentsScreen from '../screens/documents/DriverDocumentsScreen';
 import DriverJobsScreen from '../screens/jobs/list/DriverJobsScreen';
@@ -7,6 +8,7 @@ import DriverMapScreen from '../screens/map/DriverMapScreen';
 import StaffMapScreen from '../screens/map/StaffMapScreen';
 import MoreScreen from '../screens/more/MoreScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
+import NotificationsScreen from '../screens/notifications/NotificationsScreen';
 import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -15,17 +17,20 @@ const DRIVER_TABS = {
   Map: DriverMapScreen,
   Documents: DriverDocumentsScreen,
   Jobs: DriverJobsScreen,
+  Alerts: NotificationsScreen,
   Profile: ProfileScreen,
 };
 
 const STAFF_TABS = {
   Map: StaffMapScreen,
   Jobs: StaffJobsScreen,
+  Alerts: NotificationsScreen,
   More: MoreScreen,
 };
 
 export default function RoleTabs() {
   const tabs = useIsDriver() ? DRIVER_TABS : STAFF_TABS;
+  const badgeCounts = { Alerts: useUnreadNotificationCount() };
 
   return (
     <Tabs.Navigator
@@ -35,7 +40,12 @@ export default function RoleTabs() {
       tabBar={(props) => <TabBar {...props} />}
     >
       {Object.entries(tabs).map(([name, component]) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ tabBarBadge: badgeCounts[name] }}
+        />
       ))}
     </Tabs.Navigator>
   );

@@ -1,18 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import HeaderSurface from '../../../components/HeaderSurface';
 import { IconButton, Row, Text } from '../../../components/ui';
 import { spacing } from '../../../theme/tokens';
+import ChatButton from './ChatButton';
+
+// The width that the reference and two labelled buttons need at the default text size.
+const MIN_FULL_WIDTH = 380;
 
 /** The part of the header that stays when the rest has scrolled away. */
 export default function JobTopBar({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [width, setWidth] = useState(Infinity);
+  const isCompact = width < MIN_FULL_WIDTH * PixelRatio.getFontScale();
 
   return (
     <HeaderSurface isFilled>
-      <Row gap="xs" style={styles.row}>
+      <Row gap="xs" style={styles.row} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <IconButton
           icon="chevron-back"
           color="onFill"
@@ -22,6 +29,7 @@ export default function JobTopBar({ job }) {
         <Text variant="mono" color="onFill" numberOfLines={1} style={styles.reference}>
           {job.ref}
         </Text>
+        <ChatButton job={job} isCompact={isCompact} />
       </Row>
     </HeaderSurface>
   );

@@ -1,12 +1,25 @@
+import { useTranslation } from 'react-i18next';
 import JobStatusChip from '../../../components/jobs/JobStatusChip';
-import { Row, Text } from '../../../components/ui';
+import { Badge, Row, Text } from '../../../components/ui';
 
 export default function JobCardHeader({ job, isOnFill = false }) {
+  const { t } = useTranslation();
+  const count = job.unreadMessageCount;
+
   return (
     <Row canWrap>
       <Text variant="mono" color={isOnFill ? 'onFillMuted' : 'textMuted'} style={{ flexGrow: 1 }}>
         {job.ref}
       </Text>
+      {count > 0 && (
+        <Badge
+          role="img"
+          aria-label={t('chat.unreadCount', { count })}
+          tone={isOnFill ? 'inverse' : 'primary'}
+          icon="chatbubble"
+          label={count}
+        />
+      )}
       <JobStatusChip status={job.status} tone={isOnFill ? 'shaded' : undefined} />
     </Row>
   );

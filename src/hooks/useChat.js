@@ -1,0 +1,63 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { getThreadQuery } from '../messaging/threadCache';
+import { addQueuedMessages, isUnreadBy } from '../utils/messages';
+import { useIsForeground } from './useIsForeground';
+import { usePagedQuery } from './usePagedQuery';
+import { useQueueItems } from './useQueue';
+import { useRuntime } from './useRuntime';
+import { useCurrentUser } from './useSession';
+
+/** A job's `messages`, newest first. Until `isLoaded`, they are only those in the offline queue. */
+export function useThread(jobId) {
+  const { api } = useRuntime();
+  const user = useCurrentUser();
+  const { items, ...list } = usePagedQuery(getThreadQuery(api, jobId));
+  const queueItems = useQueueItems();
+
+  const messages = useMemo(
+    () => addQueuedMessages(items ?? [], queueItems, { jobId, user }),
+    [items, queueItems, jobId, user],
+  );
+
+  return {
+    ...list,
+    messages,
+    isLoaded: Boolean(items),
+    hasEarlierMessages: items?.at(-1)?.sequenceNumber > 1,
+  };
+}
+
+/** Receives the thread's live events while the screen has focus. */
+export function useThreadSubscription(jobId) {
+  const { chatService } = useRuntime();
+  useFocusEffect(useCallback(() => chatService.subscribeToThread(jobId), [chatService, jobId]));
+}
+
+/** Sends a receipt for the newest unread of `visibleMessages`, while the user can see the screen. */
+export function useReadReceipts(visibleMessages) {
+  const { chatService } = useRuntime();
+  const user = useCurrentUser();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const { id, jobId, sequenceNumber } = visibleMessages.find((message) => isUnreadBy(message, user.id)) ?? {};
+
+  useEffect(() => {
+    if (id && isFocused && isForeground) chatService.markThreadRead({ id, jobId, sequenceNumber });
+  }, [chatService, id, jobId, sequenceNumber, isFocused, isForeground]);
+}
+
+/** Like `useState`, for typed text that outlives the screen and a restart. */
+export function useMessageDraft(jobId) {
+  const { chatStore } = useRuntime().chatService;
+  const draft = useStore(chatStore, (chat) => chat.drafts[jobId] ?? '');
+  return [draft, (text) => chatStore.getState().saveDraft(jobId, text)];
+}
+
+/** `sendMessage({ text, photo })` resolves once the message is in the offline queue. */
+export function useSendMessage(job) {
+  const { offlineQueue } = useRuntime();
+  return ({ text, photo }) =>
+    offlineQueue.enqueueWrite({ kind: 'message', job, payload: { text }, sourceFile: photo });
+}

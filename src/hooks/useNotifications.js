@@ -1,0 +1,33 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { getNotificationsQuery } from '../messaging/notificationCache';
+import { TRANSIENT_QUERY_OPTIONS } from '../services/pagedQueries';
+import { usePagedQuery } from './usePagedQuery';
+import { useRuntime } from './useRuntime';
+
+export function useNotificationList() {
+  return usePagedQuery(getNotificationsQuery(useRuntime().api));
+}
+
+export function useUnreadNotificationCount() {
+  const { api } = useRuntime();
+  const query = useInfiniteQuery({
+    ...getNotificationsQuery(api),
+    select: (data) => data.pages[0].unreadCount,
+  });
+  return query.data ?? 0;
+}
+
+export function useMarkAllNotificationsRead(options) {
+  return useMutation({ mutationFn: useRuntime().notificationService.markAllRead, ...options });
+}
+
+/** Like every query, it is checked again when the app returns to the foreground, as from the phone's settings. */
+export function useAreNotificationsBlocked() {
+  const { pushGateway } = useRuntime();
+  const { data: hasPermission } = useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: () => pushGateway.hasPermission(),
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
+  return hasPermission === false;
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import JobLoader from '../../components/jobs/JobLoader';
+import FileViewer from '../../components/media/FileViewer';
+import NavigationBar from '../../components/NavigationBar';
+import Screen from '../../components/Screen';
+import { EmptyState, IconButton } from '../../components/ui';
+import { useThread } from '../../hooks/useChat';
+import { useShareFile } from '../../hooks/useMedia';
+import { formatDayAndTime } from '../../utils/dates';
+import { getMessagePhoto } from '../../utils/messages';
+import { joinDetails } from '../../utils/text';
+
+function ChatPhotoViewer({ job, messageId }) {
+  const { t } = useTranslation();
+  const { mutate: shareFile } = useShareFile();
+  const message = useThread(job.id).messages.find(({ id }) => id === messageId);
+
+  if (!message) {
+    return (
+      <Screen header={<NavigationBar title={t('chat.photo')} />}>
+        <EmptyState
+          icon="image-outline"
+          tone="neutral"
+          title={t('chat.photoMissing')}
+          message={t('errors.not_found')}
+        />
+      </Screen>
+    );
+  }
+
+  const photo = getMessagePhoto(message);
+  const header = (
+    <NavigationBar
+      title={message.senderName}
+      subtitle={joinDetails(job.ref, formatDayAndTime(message.sentAt))}
+      actions={
+        <IconButton
+          icon="share-outline"
+          tone="info"
+          label={t('common.share')}
+          onPress={() => shareFile(photo)}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen header={header}>
+      <FileViewer file={photo} label={t('chat.photo')} />
+    </Screen>
+  );
+}
+
+/** Params: `jobId` and `messageId`. */
+export default function ChatPhotoScreen({ route }) {
+  const { t } = useTranslation();
+  const { jobId, messageId } = route.params;
+
+  return (
+    <JobLoader jobId={jobId} title={t('chat.photo')}>
+      {(job) => <ChatPhotoViewer job={job} messageId={messageId} />}
+    </JobLoader>
+  );
+}

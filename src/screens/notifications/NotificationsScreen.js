@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import TitleBar from '../../components/TitleBar';
+import { Button, EmptyState, GroupedRow, Notice, RowGroupSkeleton } from '../../components/ui';
+import { useFeedback } from '../../hooks/useFeedback';
+import {
+  useAreNotificationsBlocked,
+  useMarkAllNotificationsRead,
+  useNotificationList,
+  useUnreadNotificationCount,
+} from '../../hooks/useNotifications';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useIsDriver } from '../../hooks/useSession';
+import { formatDay } from '../../utils/dates';
+import NotificationRow from './NotificationRow';
+
+function getDayTitle(notification) {
+  return notification && formatDay(notification.createdAt);
+}
+
+function MarkAllReadButton() {
+  const { t } = useTranslation();
+  const { showSuccess, showError } = useFeedback();
+  const unreadCount = useUnreadNotificationCount();
+  const { mutate: markAllRead, isPending } = useMarkAllNotificationsRead({
+    onSuccess: () => showSuccess(t('notifications.allMarkedRead')),
+    onError: showError,
+  });
+  if (unreadCount === 0) return null;
+
+  return (
+    <Button
+      variant="link"
+      size="inline"
+      label={t('notifications.markAllRead')}
+      isLoading={isPending}
+      onPress={() => markAllRead()}
+    />
+  );
+}
+
+export default function NotificationsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { linkOpener } = useRuntime();
+  const isDriver = useIsDriver();
+  const list = useNotificationList();
+  const areNotificationsBlocked = useAreNotificationsBlocked();
+
+  function renderNotification({ item, index }) {
+    const title = getDayTitle(item);
+    return (
+      <GroupedRow
+        title={title}
+        isFirst={title !== getDayTitle(list.items[index - 1])}
+        isLast={title !== getDayTitle(list.items[index + 1])}
+      >
+        <NotificationRow notification={item} />
+      </GroupedRow>
+    );
+  }
+
+  const permissionNotice = (
+    <Notice
+      tone="warning"
+      icon="notifications-off-outline"
+      text={t('notifications.permissionOff')}
+      action={{ label: t('common.openSettings'), onPress: linkOpener.openSettings }}
+    />
+  );
+
+  return (
+    <Screen header={<TitleBar title={t('tabs.Alerts')} actions={<MarkAllReadButton />} />}>
+      <PagedList
+        list={list}
+        header={areNotificationsBlocked ? permissionNotice : null}
+        renderItem={renderNotification}
+        skeleton={<RowGroupSkeleton />}
+        emptyState={
+          <EmptyState
+            icon="notifications-outline"
+            title={t('notifications.empty.title')}
+            message={t(isDriver ? 'notifications.empty.driver' : 'notifications.empty.staff')}
+            action={{
+              variant: 'secondary',
+              icon: 'cube-outline',
+              label: t('notifications.empty.action'),
+              onPress: () => navigation.navigate('Jobs'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
