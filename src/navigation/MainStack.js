@@ -6,6 +6,9 @@ import DocumentScreen from '../screens/documents/DocumentScreen';
 import ChatPhotoScreen from '../screens/chat/ChatPhotoScreen';
 import ChatScreen from '../screens/chat/ChatScreen';
 import JobDetailScreen from '../screens/jobs/detail/JobDetailScreen';
+import ReassignJobScreen from '../screens/jobs/drivers/ReassignJobScreen';
+import JobFormScreen from '../screens/jobs/form/JobFormScreen';
+import JobSearchScreen from '../screens/jobs/list/JobSearchScreen';
 import JobRouteScreen from '../screens/map/JobRouteScreen';
 import EditPersonScreen from '../screens/people/EditPersonScreen';
 import InviteScreen from '../screens/people/InviteScreen';
@@ -38,6 +41,7 @@ export default function MainStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={RoleTabs} />
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+        <Stack.Screen name="JobSearch" component={JobSearchScreen} />
         <Stack.Screen name="JobRoute" component={JobRouteScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="ChatPhoto" component={ChatPhotoScreen} />
@@ -53,6 +57,8 @@ export default function MainStack() {
         <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
         <Stack.Group screenOptions={FORM_OPTIONS}>
           <Stack.Screen name="AddProof" component={AddProofScreen} />
+          <Stack.Screen name="JobForm" component={JobFormScreen} />
+          <Stack.Screen name="ReassignJob" component={ReassignJobScreen} />
           <Stack.Screen name="Invite" component={InviteScreen} />
           <Stack.Screen name="EditPerson" component={EditPersonScreen} />
           <Stack.Screen name="AddDocument" component={AddDocumentScreen} />

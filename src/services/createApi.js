@@ -9,6 +9,7 @@ import { createPeopleApi } from './peopleApi';
 import { createPositionsApi } from './positionsApi';
 import { createProfileApi } from './profileApi';
 import { createProofsApi } from './proofsApi';
+import { createSitesApi } from './sitesApi';
 
 export function createApi(httpClient) {
   return {
@@ -23,5 +24,6 @@ export function createApi(httpClient) {
     positions: createPositionsApi(httpClient),
     profile: createProfileApi(httpClient),
     proofs: createProofsApi(httpClient),
+    sites: createSitesApi(httpClient),
   };
 }

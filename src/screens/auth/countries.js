@@ -1,15 +1,15 @@
-import countryNames from 'i18n-iso-countries/langs/en.json';
 import { getCountries, getCountryCallingCode } from 'libphonenumber-js';
+import { getCountryName } from '../../utils/countries';
 
 // Shown before the user has typed anything, after the selected country.
 const SUGGESTED_COUNTRY_CODES = ['ZA', 'IN', 'KE', 'ZM', 'ZW', 'MZ'];
 const MAX_RESULT_COUNT = 8;
 
 const COUNTRIES = getCountries()
-  .filter((code) => countryNames.countries[code])
+  .filter(getCountryName)
   .map((code) => ({
     code,
-    name: [countryNames.countries[code]].flat()[0],
+    name: getCountryName(code),
     callingCode: `+${getCountryCallingCode(code)}`,
   }));
 

@@ -28,7 +28,7 @@ function JobDetail({ job, refetch }) {
   const isDriver = useIsDriver();
   const paddingBottom = useBottomInset() + spacing.xs;
   const currentSiteField = getCurrentSiteField(job);
-  const footer = isDriver && isJobOpen(job) && <NextStepButton jobId={job.id} />;
+  const footer = isDriver ? isJobOpen(job) && <NextStepButton jobId={job.id} /> : <StaffActions job={job} />;
 
   return (
     <Screen header={<JobTopBar job={job} />} banners={null} footer={footer}>
@@ -50,7 +50,6 @@ function JobDetail({ job, refetch }) {
           <StatusTimeline job={job} />
           <JobSite job={job} siteField={currentSiteField === 'loading' ? 'offloading' : 'loading'} />
           <LoadDetails job={job} />
-          {!isDriver && <StaffActions job={job} />}
         </Column>
       </ScrollView>
     </Screen>

@@ -1,23 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile, ItemRow, RowGroup } from '../../../components/ui';
-import { isJobOpen } from '../../../utils/jobStatus';
+import { Button, Row } from '../../../components/ui';
+import { isBeforeDeparture, isJobOpen } from '../../../utils/jobStatus';
 import CancelJobSheet from './CancelJobSheet';
+import StaffActionTile from './StaffActionTile';
 
+/** The footer of Job detail for staff. */
 export default function StaffActions({ job }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [isCancelling, setIsCancelling] = useState(false);
-  if (!isJobOpen(job) && !isCancelling) return null;
+  const repeatAction = {
+    icon: 'repeat',
+    label: t('dispatch.repeatJob'),
+    onPress: () => navigation.navigate('JobForm', { repeatJobId: job.id }),
+  };
 
   return (
     <>
-      <RowGroup>
-        <ItemRow
-          leading={<IconTile icon="close-circle-outline" tone="error" />}
-          title={t('jobs.cancel.action')}
-          onPress={() => setIsCancelling(true)}
-        />
-      </RowGroup>
+      {isJobOpen(job) ? (
+        <Row align="stretch">
+          {isBeforeDeparture(job) && (
+            <StaffActionTile
+              icon="create-outline"
+              label={t('dispatch.editJob')}
+              onPress={() => navigation.navigate('JobForm', { jobId: job.id })}
+            />
+          )}
+          <StaffActionTile
+            icon="people-outline"
+            label={t('dispatch.reassign.action')}
+            onPress={() => navigation.navigate('ReassignJob', { jobId: job.id })}
+          />
+          <StaffActionTile {...repeatAction} />
+          <StaffActionTile
+            icon="close-circle-outline"
+            tone="error"
+            label={t('jobs.cancel.action')}
+            onPress={() => setIsCancelling(true)}
+          />
+        </Row>
+      ) : (
+        <Button {...repeatAction} />
+      )}
       {isCancelling && <CancelJobSheet job={job} onClose={() => setIsCancelling(false)} />}
     </>
   );

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import JobLoader from '../../../components/jobs/JobLoader';
+import { useCreateJobs, useEditJob } from '../../../hooks/useDispatch';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { formatJobSubtitle } from '../../../utils/jobText';
+import JobFormStack from './JobFormStack';
+import {
+  buildJobBatch,
+  buildJobChanges,
+  EMPTY_JOB_VALUES,
+  getJobValues,
+  getRepeatedLoadValues,
+} from './jobValues';
+
+function NewJobForm({ repeatedJob }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const mutation = useCreateJobs();
+  const [initialValues] = useState(() =>
+    repeatedJob
+      ? { ...getJobValues(repeatedJob), ...getRepeatedLoadValues(repeatedJob, new Date()) }
+      : EMPTY_JOB_VALUES,
+  );
+
+  function showAssignedJobs(jobs) {
+    showSuccess(t('dispatch.form.assigned', { count: jobs.length, ref: jobs[0].ref }));
+    navigation.popTo('Tabs', { screen: 'Jobs', params: { segment: 'assigned' } });
+  }
+
+  return (
+    <JobFormStack
+      mode={repeatedJob ? 'repeatJob' : 'newJob'}
+      subtitle={repeatedJob && formatJobSubtitle(repeatedJob)}
+      initialValues={initialValues}
+      mutation={mutation}
+      buildRequest={buildJobBatch}
+      onSaved={showAssignedJobs}
+    />
+  );
+}
+
+function EditJobForm({ job }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const mutation = useEditJob(job.id);
+  const [initialValues] = useState(() => getJobValues(job));
+
+  function showEditedJob() {
+    showSuccess(t('dispatch.form.edited', { ref: job.ref }));
+    navigation.pop();
+  }
+
+  return (
+    <JobFormStack
+      mode="editJob"
+      subtitle={formatJobSubtitle(job)}
+      initialValues={initialValues}
+      mutation={mutation}
+      buildRequest={(values) => buildJobChanges(initialValues, values)}
+      onSaved={showEditedJob}
+    />
+  );
+}
+
+/** With the param `jobId` it edits that job; with `repeatJobId` it starts a new job from that one. */
+export default function JobFormScreen({ route }) {
+  const { t } = useTranslation();
+  const { jobId, repeatJobId } = route.params ?? {};
+  if (!jobId && !repeatJobId) return <NewJobForm />;
+
+  return (
+    <JobLoader jobId={jobId ?? repeatJobId} title={t(jobId ? 'dispatch.editJob' : 'dispatch.repeatJob')}>
+      {(job) => (jobId ? <EditJobForm job={job} /> : <NewJobForm repeatedJob={job} />)}
+    </JobLoader>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { IconTile, ItemRow, RowGroup } from '../../../components/ui';
+import { formatWindow } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import FormSection from './FormSection';
+import RowError from './RowError';
+
+const SITE_ICONS = { loading: 'arrow-up-circle-outline', offloading: 'arrow-down-circle-outline' };
+
+function SiteRow({ siteField, validate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rules = { required: t(`dispatch.site.${siteField}.required`), validate };
+  const { field, fieldState } = useController({ name: siteField, rules });
+  const site = field.value;
+
+  return (
+    <>
+      <ItemRow
+        leading={<IconTile icon={SITE_ICONS[siteField]} />}
+        title={site ? site.name : t(`dispatch.site.${siteField}.title`)}
+        subtitle={site ? joinDetails(site.town, formatWindow(site)) : t(`dispatch.site.${siteField}.prompt`)}
+        onPress={() => navigation.navigate(site ? 'SiteForm' : 'SiteSearch', { siteField })}
+      />
+      <RowError error={fieldState.error} />
+    </>
+  );
+}
+
+export default function RouteSection() {
+  const { t } = useTranslation();
+
+  function validateWindowOrder(offloading, { loading }) {
+    const endsBeforeLoading = loading && dayjs(offloading.windowEnd).isBefore(loading.windowStart);
+    return endsBeforeLoading ? t('dispatch.form.offloadingTooEarly') : undefined;
+  }
+
+  return (
+    <FormSection title={t('dispatch.form.route')}>
+      <RowGroup>
+        <SiteRow siteField="loading" />
+        <SiteRow siteField="offloading" validate={validateWindowOrder} />
+      </RowGroup>
+    </FormSection>
+  );
+}

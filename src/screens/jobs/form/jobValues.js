@@ -1,0 +1,60 @@
+import { parseWeight } from '../../../utils/weights';
+import { buildAssignment, getJobVehicle } from '../drivers/vehicleValues';
+import { moveRouteAfter } from './timeWindows';
+
+/** `loading` and `offloading` hold the API's `Site`. `vehicles` is keyed by driver ID. */
+export const EMPTY_JOB_VALUES = {
+  cargo: '',
+  plannedWeightT: '',
+  loading: null,
+  offloading: null,
+  drivers: [],
+  vehicles: {},
+};
+
+function getLoadValues({ cargo, plannedWeightT, loading, offloading }) {
+  return { cargo, plannedWeightT: String(plannedWeightT), loading, offloading };
+}
+
+export function getJobValues(job) {
+  return {
+    ...getLoadValues(job),
+    drivers: [{ id: job.driverId, name: job.driverName }],
+    vehicles: { [job.driverId]: getJobVehicle(job) },
+  };
+}
+
+/** The cargo and sites of a job or a recent route, with windows on their next date after `currentTime`. */
+export function getRepeatedLoadValues(source, currentTime) {
+  return getLoadValues({ ...source, ...moveRouteAfter(source, currentTime) });
+}
+
+export function buildJobBatch({ cargo, plannedWeightT, loading, offloading, drivers, vehicles }) {
+  return {
+    cargo: cargo.trim(),
+    plannedWeightT: parseWeight(plannedWeightT).weightT,
+    loading,
+    offloading,
+    assignments: drivers.map((driver) => buildAssignment(driver, vehicles[driver.id])),
+  };
+}
+
+function buildJobInput(values) {
+  const { assignments, ...sharedInput } = buildJobBatch(values);
+  return { ...sharedInput, ...assignments[0] };
+}
+
+/** Only the edited fields, so that a save does not undo what a colleague changed while the form was open. */
+export function buildJobChanges(initialValues, values) {
+  const initialInput = buildJobInput(initialValues);
+  const changedEntries = Object.entries(buildJobInput(values)).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialInput[field]),
+  );
+  return Object.fromEntries(changedEntries);
+}
+
+/** Sets fields from outside their inputs. As with typing, they are validated again only after a first submit. */
+export function setFormValues(form, values) {
+  for (const [name, value] of Object.entries(values)) form.setValue(name, value, { shouldDirty: true });
+  if (form.formState.isSubmitted) form.trigger();
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import ListToolbar from '../../../components/ListToolbar';
+import NavigationBar from '../../../components/NavigationBar';
+import Screen from '../../../components/Screen';
+import ScrollBody from '../../../components/ScrollBody';
+import { ErrorState, RowGroupSkeleton, SearchField } from '../../../components/ui';
+import { MAX_GEOCODE_QUERY_LENGTH } from '../../../constants/limits';
+import { useSiteSearch } from '../../../hooks/useDispatch';
+import { moveWindowAfter } from '../form/timeWindows';
+import SiteSearchResults from './SiteSearchResults';
+import { getLocationValues, getSiteValues } from './siteValues';
+
+/** Finds the site for the job form's field in the param `siteField`, and passes it on to SiteFormScreen. */
+export default function SiteSearchScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { siteField } = route.params;
+  const jobForm = useFormContext();
+  const [searchText, setSearchText] = useState('');
+  const { data: results, error, refetch } = useSiteSearch(searchText);
+
+  // `popTo` returns to an open site form, or else replaces this screen with one.
+  function openSiteForm(foundValues) {
+    navigation.popTo('SiteForm', { siteField, foundValues });
+  }
+
+  function chooseUsedSite(site) {
+    const previousSite = siteField === 'offloading' ? jobForm.getValues('loading') : null;
+    openSiteForm(getSiteValues(moveWindowAfter(site, previousSite?.windowStart ?? new Date())));
+  }
+
+  return (
+    <Screen header={<NavigationBar title={t(`dispatch.site.${siteField}.title`)} />}>
+      <ListToolbar>
+        <SearchField
+          autoFocus
+          label={t('dispatch.siteSearch.label')}
+          maxLength={MAX_GEOCODE_QUERY_LENGTH}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </ListToolbar>
+      <ScrollBody>
+        {results && (
+          <SiteSearchResults
+            results={results}
+            onChooseUsedSite={chooseUsedSite}
+            onChooseLocation={(location) => openSiteForm(getLocationValues(location, results.query))}
+          />
+        )}
+        {!results && (error ? <ErrorState error={error} onRetry={refetch} /> : <RowGroupSkeleton />)}
+      </ScrollBody>
+    </Screen>
+  );
+}
