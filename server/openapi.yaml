@@ -1151,6 +1151,7 @@ components:
     # Jobs
     JobStatus:
       type: string
+      x-required-proofs: { loaded: weighbridge_bill, delivered: offloading_receipt }
       enum:
         [
           assigned,

@@ -1,37 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/query-persist-client-core';
 import { logUnexpectedError } from '../utils/logging';
+import { serializeCache } from './cacheSerialization';
 
 const CACHE_FORMAT_VERSION = '1';
-// Android cannot read an AsyncStorage entry above 2 MB, and a character takes up to 3 bytes.
-const MAX_CACHE_LENGTH = 650_000;
-
-/** Keeps the first page of a list, and drops the error of a refetch that failed for lack of signal. */
-function trimQuery(query) {
-  const { data } = query.state;
-  const trimmedData = data?.pages ? { pages: data.pages.slice(0, 1), pageParams: [null] } : data;
-  return {
-    ...query,
-    state: { ...query.state, data: trimmedData, status: 'success', error: null, fetchFailureReason: null },
-  };
-}
-
-/** Serialises the most recently updated queries that fit in MAX_CACHE_LENGTH. */
-export function serializeCache(persistedClient) {
-  const newestFirst = persistedClient.clientState.queries
-    .map(trimQuery)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
-
-  const queries = [];
-  let totalLength = 0;
-  for (const query of newestFirst) {
-    const queryLength = JSON.stringify(query).length;
-    if (totalLength + queryLength > MAX_CACHE_LENGTH) continue;
-    totalLength += queryLength;
-    queries.push(query);
-  }
-  return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
-}
 
 function shouldDehydrateQuery(query) {
   return query.state.data !== undefined && !query.meta?.isTransient;

@@ -1,6 +1,8 @@
+import { isJobDetailKey } from '../services/jobQueries';
 import { createQueueSender } from './queueSender';
 import { createQueueStorage } from './queueStorage';
 import { createQueueStore } from './queueStore';
+import { isRejectionOutdated } from './rejections';
 import { isContinuationOf } from './sendOrder';
 
 /** A session service and the one path of every driver write: persist, send, remove once acknowledged. */
@@ -37,6 +39,15 @@ export function createOfflineQueue(context) {
     unloadItems();
     interruptSending();
   }
+
+  // Staff can add the missing proof too. Only a fetched job counts, because the cached one may predate a rejection.
+  context.queryClient.getQueryCache().subscribe(({ query, action }) => {
+    if (action?.type !== 'success' || action.manual || !isJobDetailKey(query.queryKey)) return;
+    queueStore
+      .getState()
+      .items.filter((item) => isRejectionOutdated(item, action.data))
+      .forEach(retryItem);
+  });
 
   return {
     queueStore,

@@ -1,4 +1,5 @@
 import { isClientError } from '../utils/errors';
+import { findValidProof, getRequiredProofType } from '../utils/proofs';
 import { invalidateJob, removeCachedJob, updateCachedJob } from './jobCache';
 
 /** A 401 is not final: it ends the session, and the item is sent when its user signs in again. */
@@ -25,4 +26,12 @@ export async function handleRejection({ queueStore, queryClient }, item, rejecti
     await updateItems(({ id }) => id === item.id, { rejectionCode });
   }
   invalidateJob(queryClient, item.jobId);
+}
+
+/** True when a step was refused for a missing proof, and `job` has since gained that proof or been cancelled. */
+export function isRejectionOutdated(item, job) {
+  if (item.jobId !== job.id || item.rejectionCode !== 'proof_required') return false;
+  return (
+    job.status === 'cancelled' || Boolean(findValidProof(job.proofs, getRequiredProofType(item.payload.to)))
+  );
 }
