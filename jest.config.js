@@ -21,6 +21,8 @@ function defineProject(platform) {
     roots: ['<rootDir>/src'],
     testMatch: ['**/__tests__/**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    // The preset transforms only .js and .ts files.
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };
 }
