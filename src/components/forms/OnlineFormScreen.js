@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import ConnectionBanner from '../ConnectionBanner';
 import NavigationBar from '../NavigationBar';
 import Screen from '../Screen';
 import ScrollBody from '../ScrollBody';
 import { Button, ErrorNotice } from '../ui';
 import DiscardSheet from './DiscardSheet';
+import OfflineNotice from './OfflineNotice';
 
 /**
  * The frame of a form that needs a connection. `onSubmit(values, closeForm)` runs once `form` is valid, and calls
@@ -32,7 +32,7 @@ export default function OnlineFormScreen({
 
   const footer = (
     <>
-      <ErrorNotice error={error} />
+      {error ? <ErrorNotice error={error} /> : <OfflineNotice />}
       {progress}
       <Button
         icon="checkmark"
@@ -45,7 +45,7 @@ export default function OnlineFormScreen({
   return (
     <Screen
       header={<NavigationBar isForm title={title} subtitle={subtitle} />}
-      banners={<ConnectionBanner />}
+      banners={null}
       footer={footer}
     >
       <ScrollBody>{children}</ScrollBody>
