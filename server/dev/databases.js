@@ -3,7 +3,7 @@ import { readDatabaseUrl } from '../src/config.js';
 import { useDatabase } from '../src/database.js';
 
 /** The address of another database on the server at DATABASE_URL. */
-function getDatabaseUrl(databaseName) {
+export function getDatabaseUrl(databaseName) {
   const url = new URL(readDatabaseUrl(process.env));
   url.pathname = databaseName;
   return url.href;
