@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
   'internmap',
   'supercluster',
   'kdbush',
+  'yaml',
 ];
 
 function defineProject(platform) {

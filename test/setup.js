@@ -1,5 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/query-core';
+import { act, configure } from '@testing-library/react-native';
+
+// TanStack Query notifies components from a timer, which can fire between a test's own `act` calls.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 configure({ asyncUtilTimeout: 15_000 });
 
