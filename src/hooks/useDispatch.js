@@ -4,13 +4,11 @@ import { MAX_QUERY_LENGTH } from '../constants/limits';
 import { createJobBatchSender } from '../services/jobBatchSender';
 import { jobKeys } from '../services/jobQueries';
 import { TRANSIENT_QUERY_OPTIONS } from '../services/pagedQueries';
-import { getTransportersQuery, getUsersQuery, peopleKeys } from '../services/peopleQueries';
+import { getUserQuery } from '../services/peopleQueries';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useJobMutation } from './useJob';
-import { usePagedQuery } from './usePagedQuery';
+import { useTransporters, useUsers } from './usePeople';
 import { useRuntime } from './useRuntime';
-
-const ACTIVE_DRIVER_FILTERS = { role: 'driver', active: true };
 
 // No socket event invalidates the queries of this module, so each has `staleTime: 0` and refetches on mount.
 
@@ -43,14 +41,9 @@ export function useSiteSearch(searchText) {
 }
 
 /** The active drivers that match `searchText`, of one company when `transporterId` is given. */
-export function useActiveDrivers(searchText = '', transporterId = undefined) {
-  const { api } = useRuntime();
+export function useActiveDrivers({ searchText = '', transporterId } = {}) {
   const query = useDebouncedValue(searchText.trim());
-  return usePagedQuery({
-    ...getUsersQuery(api, { ...ACTIVE_DRIVER_FILTERS, transporterId, query }),
-    placeholderData: keepPreviousData,
-    staleTime: 0,
-  });
+  return useUsers({ role: 'driver', active: true, transporterId, query });
 }
 
 /** The full record of `driver`. A driver taken from a job has only `id` and `name` until it has loaded. */
@@ -58,8 +51,7 @@ export function useDriverRecord(driver) {
   const { api } = useRuntime();
   const isComplete = driver.role !== undefined;
   const { data } = useQuery({
-    queryKey: peopleKeys.user(driver.id),
-    queryFn: () => api.people.getUser(driver.id),
+    ...getUserQuery(api, driver.id),
     enabled: !isComplete,
     staleTime: 0,
   });
@@ -68,9 +60,8 @@ export function useDriverRecord(driver) {
 
 /** @returns {'inviteTransporter' | 'inviteDriver' | 'createJob' | undefined} Undefined until it is known. */
 export function useNextSetupStep() {
-  const { api } = useRuntime();
   const drivers = useActiveDrivers().items;
-  const transporters = usePagedQuery({ ...getTransportersQuery(api), staleTime: 0 }).items;
+  const transporters = useTransporters().items;
 
   if (drivers?.length > 0) return 'createJob';
   if (!drivers || !transporters) return undefined;

@@ -1,25 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Row } from '../../../components/ui';
-
-const AVAILABILITY_TONES = { deactivated: 'neutral', onJob: 'info', assigned: 'warning', free: 'success' };
-
-function getAvailability(driver) {
-  if (!driver.active) return 'deactivated';
-  if (driver.isOnJob) return 'onJob';
-  return driver.openJobCount > 0 ? 'assigned' : 'free';
-}
+import { getPersonStatus } from '../../../utils/people';
+import PersonStatusBadge from '../../people/PersonStatusBadge';
 
 /** Whether a driver is free, and whether any of their papers have expired. */
 export default function AvailabilityBadges({ driver }) {
   const { t } = useTranslation();
-  const availability = getAvailability(driver);
 
   return (
     <Row canWrap gap="xs">
-      <Badge
-        tone={AVAILABILITY_TONES[availability]}
-        label={t(`dispatch.drivers.availability.${availability}`, { count: driver.openJobCount })}
-      />
+      <PersonStatusBadge status={getPersonStatus(driver)} />
       {driver.expiredDocumentCount > 0 && (
         <Badge
           tone="error"

@@ -12,7 +12,7 @@ export default function DriverPicker({ selectedIds, canSelectMany = false, trans
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
-  const list = useActiveDrivers(searchText, transporterId);
+  const list = useActiveDrivers({ searchText, transporterId });
 
   function renderDriver({ item: driver, index }) {
     return (
