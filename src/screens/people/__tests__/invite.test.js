@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+import { buildUser } from '../../../../test/builders';
+import { createTestRuntime } from '../../../../test/createTestRuntime';
+import { servePeople } from '../../../../test/peopleServer';
+import { fillField, pressButton, renderApp } from '../../../../test/renderApp';
+
+const COMPANY = { id: 'transporter-2', name: 'Karoo Bulk', registrationNo: '' };
+
+function renderInvite({ userRole = 'transporter', role, transporters = [COMPANY] } = {}) {
+  const runtime = createTestRuntime();
+  servePeople(runtime.server, { transporters });
+  return renderApp({
+    runtime,
+    user: buildUser({ role: userRole }),
+    jobs: [],
+    route: { name: 'Invite', params: { role } },
+  });
+}
+
+async function submitInvitation(phoneText = '082 123 4567') {
+  await fillField('Full name', 'Zanele Khumalo');
+  await fillField('Phone number', phoneText);
+  await pressButton(/^Invite (driver|transporter|admin)$/);
+}
+
+function getSentInvitation({ server }) {
+  return server.listRequests('POST /invitations')[0]?.body;
+}
+
+test.each(['082 123 4567', '(082) 123-4567', '+27 82 123 4567', '0027821234567'])(
+  'sends the phone "%s" as E.164',
+  async (phoneText) => {
+    const runtime = await renderInvite();
+
+    await submitInvitation(phoneText);
+
+    expect(getSentInvitation(runtime).phone).toBe('+27821234567');
+  },
+);
+
+test('shows a field error for an incomplete phone', async () => {
+  await renderInvite();
+
+  await submitInvitation('082');
+
+  expect(await screen.findByText('Check the number and its country code.')).toBeOnTheScreen();
+});
+
+test('shows a field error for "phone_in_use"', async () => {
+  const { server } = await renderInvite();
+  server.setError('POST /invitations', 409, 'phone_in_use');
+
+  await submitInvitation();
+
+  expect(await screen.findByText('This number already has an account or an invitation.')).toBeOnTheScreen();
+});
+
+test('ignores the role param for a transporter', async () => {
+  const runtime = await renderInvite({ role: 'admin' });
+
+  await submitInvitation();
+
+  expect(getSentInvitation(runtime).role).toBe('driver');
+});
+
+test("requires a company for an admin's driver", async () => {
+  await renderInvite({ userRole: 'admin', role: 'driver' });
+
+  await submitInvitation();
+
+  expect(await screen.findByText('Choose their company.')).toBeOnTheScreen();
+});
+
+test('sends the ID of the company that an admin chose', async () => {
+  const runtime = await renderInvite({ userRole: 'admin', role: 'driver' });
+  await pressButton('Company: Choose');
+  await pressButton(/Karoo Bulk/);
+
+  await submitInvitation();
+
+  expect(getSentInvitation(runtime).transporterId).toBe(COMPANY.id);
+});
+
+test('asks for a company name when the organisation has no company', async () => {
+  const runtime = await renderInvite({ userRole: 'admin', role: 'driver', transporters: [] });
+  await fillField('Company name', 'Umvoti Carriers');
+
+  await submitInvitation();
+
+  expect(getSentInvitation(runtime).transporterName).toBe('Umvoti Carriers');
+});
+
+test('sends no company for an invited admin', async () => {
+  const runtime = await renderInvite({ userRole: 'admin', role: 'admin' });
+
+  await submitInvitation();
+
+  expect(Object.keys(getSentInvitation(runtime))).toEqual(['id', 'name', 'phone', 'role']);
+});
+
+test('asks before discarding typed input', async () => {
+  await renderInvite();
+  await fillField('Full name', 'Zanele Khumalo');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
