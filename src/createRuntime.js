@@ -5,6 +5,7 @@ import { createPushRegistration } from './messaging/pushRegistration';
 import { createCachePersistence } from './offline/cachePersistence';
 import { createCaptureRecovery } from './offline/captureRecovery';
 import { createDocumentSynchronizer } from './offline/documentSynchronizer';
+import { createExportFiles } from './offline/exportFiles';
 import { createJobSynchronizer } from './offline/jobSynchronizer';
 import { createMediaCache } from './offline/mediaCache';
 import { createMediaSynchronizer } from './offline/mediaSynchronizer';
@@ -81,6 +82,7 @@ export function createRuntime(adapters) {
   const captureRecovery = createCaptureRecovery(core);
   const mediaCache = createMediaCache(core);
   const mediaSynchronizer = createMediaSynchronizer({ ...core, mediaCache });
+  const exportFiles = createExportFiles({ ...core, mediaCache });
   const offlineQueue = createOfflineQueue({ ...core, cachePersistence, mediaCache });
   const positionFeed = createPositionFeed(core);
   const tracker = createTracker({ ...core, offlineQueue });
@@ -99,6 +101,7 @@ export function createRuntime(adapters) {
     basemapCache,
     captureRecovery,
     mediaCache,
+    exportFiles,
     mediaSynchronizer,
     chatService,
     createPushRegistration(core),
@@ -110,6 +113,7 @@ export function createRuntime(adapters) {
     ...core,
     basemapCache,
     captureRecovery,
+    exportFiles,
     chatService,
     mediaCache,
     mediaSynchronizer,

@@ -1,5 +1,7 @@
 import { AppError } from '../../src/utils/errors';
-import { getFileName } from '../../src/utils/files';
+
+// A phone shares a file under its own name, which a blob URI does not carry.
+const fileNamesByUri = new Map();
 
 // The Cache API stands in for the document directory: it holds blobs by path and survives a reload.
 function openStorage() {
@@ -27,7 +29,11 @@ export const fileStore = {
 
   async findFileUri(relativePath) {
     const response = await (await openStorage()).match(`/${relativePath}`);
-    return response ? URL.createObjectURL(await response.blob()) : null;
+    if (!response) return null;
+
+    const uri = URL.createObjectURL(await response.blob());
+    fileNamesByUri.set(uri, relativePath.split('/').at(-1));
+    return uri;
   },
 
   async appendText(relativePath, text) {
@@ -62,10 +68,10 @@ export const fileStore = {
     return (await fetch(uri)).blob();
   },
 
-  async shareFile({ uri, mime }) {
+  async shareFile({ uri }) {
     Object.assign(document.createElement('a'), {
       href: uri,
-      download: getFileName('haulnote', mime),
+      download: fileNamesByUri.get(uri),
     }).click();
   },
 };

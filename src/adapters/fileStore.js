@@ -22,9 +22,10 @@ export const fileStore = {
 
   /** Resolves with the file's URI. An interrupted download leaves nothing at `relativePath`. */
   async downloadFile({ url, headers }, relativePath) {
-    const temporaryFile = await File.downloadFileAsync(url, new File(Paths.cache, generateId()), {
-      headers,
-    }).catch((error) => {
+    const temporaryFile = new File(Paths.cache, generateId());
+    await File.downloadFileAsync(url, temporaryFile, { headers }).catch((error) => {
+      // Android leaves the part that it has received.
+      if (temporaryFile.exists) temporaryFile.delete();
       throw new AppError('download_failed', `Cannot download "${relativePath}"`, { cause: error });
     });
     const destination = prepareDestination(relativePath);

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import ConnectionBanner from './ConnectionBanner';
+import CriticalIssueBanner from './issues/CriticalIssueBanner';
 import ArrivalBanner from './tracking/ArrivalBanner';
 import LocationBanner from './tracking/LocationBanner';
 
@@ -7,6 +8,7 @@ import LocationBanner from './tracking/LocationBanner';
 export default function StatusBanners() {
   return (
     <View>
+      <CriticalIssueBanner />
       <ConnectionBanner />
       <LocationBanner />
       <ArrivalBanner />

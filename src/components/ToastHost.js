@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useBottomMargin } from '../hooks/useBottomInset';
 import { useRuntime } from '../hooks/useRuntime';
@@ -15,6 +16,8 @@ export default function ToastHost() {
   const { toastStore } = useRuntime();
   const { colors } = useTheme();
   const toast = useStore(toastStore, (state) => state.toast);
+  const isAtTop = useStore(toastStore, (state) => state.isAtTop);
+  const top = useSafeAreaInsets().top + spacing.sm;
   const bottom = useBottomMargin() + sizes.tabBar + sizes.tabBarOverhang + spacing.sm;
 
   useEffect(() => {
@@ -36,7 +39,8 @@ export default function ToastHost() {
     <View
       style={[
         styles.toast,
-        { bottom, backgroundColor: toast.isError ? colors.danger : colors.offlineBanner },
+        isAtTop ? { top } : { bottom },
+        { backgroundColor: toast.isError ? colors.danger : colors.offlineBanner },
       ]}
     >
       <Row style={styles.message}>

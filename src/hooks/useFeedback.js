@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { getErrorText } from '../utils/errors';
 import { logUnexpectedError } from '../utils/logging';
 import { useRuntime } from './useRuntime';
@@ -21,4 +21,14 @@ export function useFeedback() {
     }),
     [haptics, toastStore],
   );
+}
+
+/** Moves toasts to the top while `isActive`, for a screen whose buttons are where a toast would appear. */
+export function useToastsAtTop(isActive) {
+  const { toastStore } = useRuntime();
+
+  useEffect(() => {
+    toastStore.setState({ isAtTop: isActive });
+    return () => toastStore.setState({ isAtTop: false });
+  }, [isActive, toastStore]);
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useUnreadNotificationCount } from '../hooks/useNotifications';
+import { useReviewCount } from '../hooks/useProofReview';
 import { useIsDriver } from '../hooks/useSession';
 import DriverDocumentsScreen from '../screens/documents/DriverDocumentsScreen';
 import DriverJobsScreen from '../screens/jobs/list/DriverJobsScreen';
@@ -9,6 +10,7 @@ import StaffMapScreen from '../screens/map/StaffMapScreen';
 import MoreScreen from '../screens/more/MoreScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
 import NotificationsScreen from '../screens/notifications/NotificationsScreen';
+import ReviewScreen from '../screens/review/ReviewScreen';
 import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -23,6 +25,7 @@ const DRIVER_TABS = {
 
 const STAFF_TABS = {
   Map: StaffMapScreen,
+  Review: ReviewScreen,
   Jobs: StaffJobsScreen,
   Alerts: NotificationsScreen,
   More: MoreScreen,
@@ -30,7 +33,7 @@ const STAFF_TABS = {
 
 export default function RoleTabs() {
   const tabs = useIsDriver() ? DRIVER_TABS : STAFF_TABS;
-  const badgeCounts = { Alerts: useUnreadNotificationCount() };
+  const badgeCounts = { Alerts: useUnreadNotificationCount(), Review: useReviewCount() };
 
   return (
     <Tabs.Navigator

@@ -12,5 +12,33 @@ export function createProofsApi(httpClient) {
     return response.data;
   }
 
-  return { addProof };
+  /**
+   * @param {import('./apiTypes').operations['listPendingProofs']['parameters']['query']} params
+   * @returns {Promise<Schemas['ProofQueuePage']>}
+   */
+  async function listPendingProofs(params) {
+    const response = await httpClient.get('/proofs', { params });
+    return response.data;
+  }
+
+  /**
+   * @param {string} proofId
+   * @returns {Promise<Schemas['ProofDetail']>}
+   */
+  async function getProof(proofId) {
+    const response = await httpClient.get(`/proofs/${proofId}`);
+    return response.data;
+  }
+
+  /**
+   * @param {string} proofId
+   * @param {Schemas['ProofReviewInput']} reviewInput
+   * @returns {Promise<Schemas['ProofDetail']>}
+   */
+  async function reviewProof(proofId, reviewInput) {
+    const response = await httpClient.post(`/proofs/${proofId}/review`, reviewInput);
+    return response.data;
+  }
+
+  return { addProof, listPendingProofs, getProof, reviewProof };
 }

@@ -4,8 +4,14 @@ import { i18n } from '../i18n';
 const RELATIVE_DAY_KEYS = { '-1': 'dates.yesterday', 0: 'dates.today', 1: 'dates.tomorrow' };
 
 // The locale is explicit because the chat library resets dayjs's global one.
-function formatWithPattern(time, pattern) {
+export function formatWithPattern(time, pattern) {
   return dayjs(time).locale(i18n.language).format(pattern);
+}
+
+/** The date ("YYYY-MM-DD") that `timeZone` has at `timeMs`. */
+export function getDateInTimeZone(timeMs, timeZone) {
+  // The Swedish date format is ISO 8601.
+  return new Date(timeMs).toLocaleDateString('sv-SE', { timeZone });
 }
 
 /** "08:00" */

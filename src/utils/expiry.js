@@ -1,11 +1,12 @@
+import { getDateInTimeZone } from './dates';
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 const WARNING_PERIOD_DAYS = 30;
 const NO_EXPIRY_SORT_KEY = '9999-12-31';
 
 /** The calendar days from the date that `timeZone` has at `currentTimeMs` to `date` ("YYYY-MM-DD"). */
 export function countDaysUntil(date, currentTimeMs, timeZone) {
-  // The Swedish date format is ISO 8601.
-  const currentDate = new Date(currentTimeMs).toLocaleDateString('sv-SE', { timeZone });
+  const currentDate = getDateInTimeZone(currentTimeMs, timeZone);
   return (Date.parse(date) - Date.parse(currentDate)) / DAY_MS;
 }
 

@@ -1,3 +1,5 @@
+import { issueKind } from './issueKind';
+import { issuePhotoKind } from './issuePhotoKind';
 import { messageKind } from './messageKind';
 import { proofKind } from './proofKind';
 import { statusKind } from './statusKind';
@@ -9,6 +11,8 @@ import { statusKind } from './statusKind';
  * - `applyToJob(job, item)` returns the job as it will be after the write. It is pure.
  */
 export const ITEM_KINDS = {
+  issue: issueKind,
+  issuePhoto: issuePhotoKind,
   message: messageKind,
   proof: proofKind,
   status: statusKind,

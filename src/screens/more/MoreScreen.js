@@ -26,6 +26,12 @@ export default function MoreScreen({ navigation }) {
             subtitle={t('more.documents')}
             onPress={() => navigation.navigate('DocumentLibrary')}
           />
+          <ItemRow
+            leading={<IconTile icon="bar-chart-outline" />}
+            title={t('reports.title')}
+            subtitle={t('more.deliveries')}
+            onPress={() => navigation.navigate('Deliveries')}
+          />
         </RowGroup>
         <RowGroup>
           <ItemRow

@@ -1,23 +1,36 @@
 import { useTranslation } from 'react-i18next';
 import JobLoader from '../../components/jobs/JobLoader';
+import MissingJobRecord from '../../components/jobs/MissingJobRecord';
 import FileViewer from '../../components/media/FileViewer';
+import ShareFileButton from '../../components/media/ShareFileButton';
 import NavigationBar from '../../components/NavigationBar';
+import DecisionButtons from '../../components/proofs/DecisionButtons';
+import ProofInspector from '../../components/proofs/ProofInspector';
 import ProofStateBadge from '../../components/proofs/ProofStateBadge';
 import Screen from '../../components/Screen';
-import { EmptyState, IconButton, ItemRow, Notice } from '../../components/ui';
-import { useShareFile } from '../../hooks/useMedia';
+import ScrollBody from '../../components/ScrollBody';
+import { ItemRow, Notice } from '../../components/ui';
+import { useCanReviewProofs, useProofDecisions, useProofDetail } from '../../hooks/useProofReview';
+import { useIsDriver } from '../../hooks/useSession';
 import { formatDayAndTime } from '../../utils/dates';
 import { formatJobSubtitle } from '../../utils/jobText';
 import { joinDetails } from '../../utils/text';
 import { formatWeight } from '../../utils/weights';
 
+function ProofHeader({ job, proof }) {
+  const { t } = useTranslation();
+  return (
+    <NavigationBar
+      title={t(`proofs.type.${proof.type}`)}
+      subtitle={formatJobSubtitle(job)}
+      actions={<ShareFileButton file={proof} />}
+    />
+  );
+}
+
 function ProofViewer({ job, proof }) {
   const { t } = useTranslation();
-  const { mutate: shareFile } = useShareFile();
   const title = t(`proofs.type.${proof.type}`);
-  const shareButton = (
-    <IconButton icon="share-outline" tone="info" label={t('common.share')} onPress={() => shareFile(proof)} />
-  );
 
   const footer = (
     <>
@@ -32,11 +45,26 @@ function ProofViewer({ job, proof }) {
   );
 
   return (
-    <Screen
-      header={<NavigationBar title={title} subtitle={formatJobSubtitle(job)} actions={shareButton} />}
-      footer={footer}
-    >
+    <Screen header={<ProofHeader job={job} proof={proof} />} footer={footer}>
       <FileViewer file={proof} label={title} />
+    </Screen>
+  );
+}
+
+function StaffProofViewer({ job, proof }) {
+  const { ref: jobRef, driverName, vehicleReg, plannedWeightT, loadedWeightT } = job;
+  const detail = useProofDetail({ ...proof, jobRef, driverName, vehicleReg, plannedWeightT, loadedWeightT });
+  const { decideProof, failures, isPending } = useProofDecisions();
+  const canReview = useCanReviewProofs();
+  const failure = failures[proof.id];
+
+  const footer = canReview && (
+    <DecisionButtons proof={detail} failure={failure} isDisabled={isPending} onDecide={decideProof} />
+  );
+
+  return (
+    <Screen header={<ProofHeader job={job} proof={proof} />} footer={footer}>
+      <ProofInspector proof={detail} failure={failure} hasFooter={canReview} />
     </Screen>
   );
 }
@@ -44,21 +72,22 @@ function ProofViewer({ job, proof }) {
 /** Params: `jobId` and `proofId`. */
 export default function ProofScreen({ route }) {
   const { t } = useTranslation();
+  const isDriver = useIsDriver();
   const { jobId, proofId } = route.params;
 
   function renderProof(job) {
     const proof = job.proofs.find(({ id }) => id === proofId);
-    if (proof) return <ProofViewer job={job} proof={proof} />;
-    return (
-      <Screen header={<NavigationBar title={t('proofs.title')} />}>
-        <EmptyState
-          icon="document-outline"
-          tone="neutral"
-          title={t('proofs.missingTitle')}
-          message={t('errors.not_found')}
-        />
-      </Screen>
-    );
+    if (!proof) {
+      return (
+        <Screen header={<NavigationBar title={t('proofs.title')} />}>
+          <ScrollBody>
+            <MissingJobRecord jobId={jobId} icon="document-outline" title={t('proofs.missingTitle')} />
+          </ScrollBody>
+        </Screen>
+      );
+    }
+    const Viewer = isDriver || proof.queueItem ? ProofViewer : StaffProofViewer;
+    return <Viewer job={job} proof={proof} />;
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui';
+import { describeShortfall } from '../../../utils/proofReview';
 import { joinDetails } from '../../../utils/text';
 import { formatWeight } from '../../../utils/weights';
 
@@ -25,6 +26,16 @@ export default function JobNotices({ job }) {
             planned: formatWeight(job.plannedWeightT),
           })}
         />
+      )}
+      {job.hasWeightShortfall && (
+        <Notice
+          tone="warning"
+          icon="trending-down"
+          text={describeShortfall(job.loadedWeightT, job.deliveredWeightT)}
+        />
+      )}
+      {job.hasDuplicateFile && (
+        <Notice tone="warning" icon="copy-outline" text={t('jobs.notice.duplicateFile')} />
       )}
     </>
   );

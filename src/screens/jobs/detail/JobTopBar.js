@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet } from 'react-native';
 import HeaderSurface from '../../../components/HeaderSurface';
 import { IconButton, Row, Text } from '../../../components/ui';
+import { useIsDriver } from '../../../hooks/useSession';
 import { spacing } from '../../../theme/tokens';
 import ChatButton from './ChatButton';
+import ReportIssueButton from './ReportIssueButton';
 
 // The width that the reference and two labelled buttons need at the default text size.
 const MIN_FULL_WIDTH = 380;
@@ -14,6 +16,7 @@ const MIN_FULL_WIDTH = 380;
 export default function JobTopBar({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isDriver = useIsDriver();
   const [width, setWidth] = useState(Infinity);
   const isCompact = width < MIN_FULL_WIDTH * PixelRatio.getFontScale();
 
@@ -30,6 +33,7 @@ export default function JobTopBar({ job }) {
           {job.ref}
         </Text>
         <ChatButton job={job} isCompact={isCompact} />
+        {isDriver && <ReportIssueButton job={job} />}
       </Row>
     </HeaderSurface>
   );

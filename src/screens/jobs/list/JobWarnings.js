@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getLateWarning, getNoSignalWarning } from '../../../components/map/trackingWarnings';
 import { Badge, Row } from '../../../components/ui';
+import { SEVERITY_APPEARANCES } from '../../../constants/issues';
 import { useLiveJob } from '../../../hooks/useLiveJob';
 
 /** A badge for each thing about the job that needs attention. */
@@ -8,6 +9,10 @@ export default function JobWarnings({ job }) {
   const { t } = useTranslation();
   const liveJob = useLiveJob(job);
   const warnings = [
+    job.openIssue && {
+      ...SEVERITY_APPEARANCES[job.openIssue.severity],
+      label: t(`issues.category.${job.openIssue.category}`),
+    },
     getNoSignalWarning(liveJob),
     getLateWarning(liveJob),
     job.hasRejectedProof && {
@@ -16,6 +21,8 @@ export default function JobWarnings({ job }) {
       label: t('jobs.warning.rejectedProof'),
     },
     job.hasWeightWarning && { tone: 'warning', icon: 'scale-outline', label: t('jobs.warning.weight') },
+    job.hasWeightShortfall && { tone: 'warning', icon: 'trending-down', label: t('jobs.warning.shortfall') },
+    job.hasDuplicateFile && { tone: 'warning', icon: 'copy-outline', label: t('jobs.warning.duplicateFile') },
   ].filter(Boolean);
   if (warnings.length === 0) return null;
 

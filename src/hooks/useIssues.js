@@ -1,0 +1,49 @@
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { updateCachedJob } from '../offline/jobCache';
+import { getIssuesQuery } from '../services/reviewQueries';
+import { usePagedQuery } from './usePagedQuery';
+import { useRuntime } from './useRuntime';
+import { useIsDriver } from './useSession';
+
+/** @param {'unresolved' | 'resolved'} status */
+export function useIssueList(status) {
+  return usePagedQuery(getIssuesQuery(useRuntime().api, status));
+}
+
+function summarizeIssues({ pages: [{ items, unresolvedCount, unacknowledgedCriticalCount }] }) {
+  return { mostUrgentIssue: items[0], unresolvedCount, unacknowledgedCriticalCount };
+}
+
+/** The counts are zero for a driver, and until loaded. */
+export function useIssueSummary() {
+  const { api } = useRuntime();
+  const { data } = useInfiniteQuery({
+    ...getIssuesQuery(api, 'unresolved'),
+    select: summarizeIssues,
+    enabled: !useIsDriver(),
+  });
+  return data ?? { unresolvedCount: 0, unacknowledgedCriticalCount: 0 };
+}
+
+// `onSaved` is not an option of `mutate`, which drops its callbacks when the change unmounts the caller.
+function useIssueMutation(sendRequest, onSaved) {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (variables) => sendRequest(api, variables),
+    async onSuccess(changedIssue) {
+      await updateCachedJob(queryClient, changedIssue.jobId, (job) => ({
+        ...job,
+        issues: job.issues.map((issue) => (issue.id === changedIssue.id ? changedIssue : issue)),
+      }));
+      onSaved();
+    },
+  });
+}
+
+export function useAcknowledgeIssue(issueId, onSaved) {
+  return useIssueMutation((api) => api.issues.acknowledgeIssue(issueId), onSaved);
+}
+
+export function useResolveIssue(issueId, onSaved) {
+  return useIssueMutation((api, note) => api.issues.resolveIssue(issueId, { note }), onSaved);
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import MapFrame from '../../components/map/MapFrame';
+import { Card, IconButton, ItemRow, Notice } from '../../components/ui';
+import { useExternalApps } from '../../hooks/useExternalApps';
+import { useMapCamera } from '../../hooks/useMapCamera';
+import { spacing } from '../../theme/tokens';
+import { formatCoordinates } from '../../utils/geography';
+import { hasLocation } from '../../utils/issues';
+
+// Wide enough to include a town when the truck stands on an open road.
+const REGION_ZOOM = 8;
+
+function IssueMap({ lat, lng }) {
+  const mapCamera = useMapCamera({ positions: [] });
+  const camera = mapCamera.viewport && { lat, lng, zoom: REGION_ZOOM };
+  const markers = [{ id: 'issue', kind: 'vehicle', condition: 'problem', lat, lng }];
+
+  return (
+    <View aria-hidden style={styles.map}>
+      <MapFrame mapCamera={{ ...mapCamera, camera }} markers={markers} hasControls={false} />
+    </View>
+  );
+}
+
+export default function IssueLocation({ job, issue }) {
+  const { t } = useTranslation();
+  const { openMaps } = useExternalApps();
+  if (!hasLocation(issue))
+    return <Notice tone="neutral" icon="location-outline" text={t('issues.location.missing')} />;
+
+  const position = { lat: issue.lat, lng: issue.lng };
+  return (
+    <Card style={styles.card}>
+      <IssueMap {...position} />
+      <ItemRow
+        title={t('issues.location.title')}
+        subtitle={formatCoordinates(position)}
+        trailing={
+          <IconButton
+            icon="navigate-outline"
+            tone="info"
+            label={t('jobs.site.openInMaps')}
+            onPress={() => openMaps({ name: job.vehicleReg, ...position })}
+          />
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0, overflow: 'hidden' },
+  map: { height: 148, marginHorizontal: -spacing.lg, pointerEvents: 'none' },
+});

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconTile, ItemRow, RowGroup } from '../../components/ui';
+import { joinDetails } from '../../utils/text';
+import { formatWeight } from '../../utils/weights';
+
+const GROUPS = [
+  { group: 'missing_weight', countField: 'missingWeightCount', icon: 'scale-outline', tone: 'warning' },
+  { group: 'unreviewed_proof', countField: 'unreviewedProofCount', icon: 'hourglass-outline', tone: 'info' },
+  { group: 'rejected_proof', countField: 'rejectedProofCount', icon: 'close-circle-outline', tone: 'error' },
+  { group: 'shortfall', countField: 'shortfallCount', icon: 'trending-down', tone: 'warning' },
+];
+
+/** The jobs that the report counts apart. Each row opens its list. */
+export default function DeliveryGroups({ report }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const period = { startDate: report.startDate, endDate: report.endDate };
+  const groups = GROUPS.filter(({ countField }) => report[countField] > 0);
+  if (groups.length === 0) return null;
+
+  return (
+    <RowGroup title={t('reports.groupsTitle')}>
+      {groups.map(({ group, countField, icon, tone }) => (
+        <ItemRow
+          key={group}
+          leading={<IconTile icon={icon} tone={tone} />}
+          title={t(`reports.group.${group}.title`)}
+          subtitle={joinDetails(
+            t('reports.loads', { count: report[countField] }),
+            t(`reports.group.${group}.hint`, { weight: formatWeight(report.unreviewedWeightT) }),
+          )}
+          onPress={() => navigation.navigate('DeliveryGroup', { period, group })}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Figure, GradientPanel, Row, Text } from '../../components/ui';
+import { radii, shadows, spacing } from '../../theme/tokens';
+import { joinDetails } from '../../utils/text';
+import { formatWeight } from '../../utils/weights';
+import DeliveryChart from './DeliveryChart';
+import { formatOnTimeShare, formatSiteTime } from './deliveryText';
+
+export default function DeliveryTotals({ report }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <GradientPanel style={styles.panel}>
+        <Column accessible>
+          <Text variant="label" color="onFillMuted">
+            {t('reports.delivered')}
+          </Text>
+          <Text variant="monoDisplay" color="onFill">
+            {formatWeight(report.deliveredWeightT)}
+          </Text>
+          <Text variant="small" color="onFillMuted">
+            {joinDetails(
+              t('reports.loads', { count: report.jobCount }),
+              t('reports.withAcceptedProof', { count: report.acceptedProofCount }),
+            )}
+          </Text>
+        </Column>
+        <DeliveryChart days={report.days} />
+      </GradientPanel>
+      <Card>
+        <Row gap="md" canWrap>
+          <Figure label={t('reports.onTime')} value={formatOnTimeShare(report)} />
+          <Figure label={t('reports.siteTime')} value={formatSiteTime(report)} />
+          <Figure label={t('reports.shortfall')} value={formatWeight(report.shortfallT)} />
+        </Row>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: spacing.lg,
+    padding: spacing.xl,
+    borderRadius: radii.card + spacing.xs,
+    boxShadow: shadows.primary,
+  },
+});

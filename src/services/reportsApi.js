@@ -1,0 +1,23 @@
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+
+export function createReportsApi(httpClient) {
+  /**
+   * @param {import('./apiTypes').operations['getDeliveryReport']['parameters']['query']} params
+   * @returns {Promise<Schemas['DeliveryReport']>}
+   */
+  async function getDeliveryReport(params) {
+    const response = await httpClient.get('/reports/deliveries', { params });
+    return response.data;
+  }
+
+  /**
+   * @param {import('./apiTypes').operations['listDeliveries']['parameters']['query']} params
+   * @returns {Promise<Schemas['JobPage']>}
+   */
+  async function listDeliveries(params) {
+    const response = await httpClient.get('/reports/deliveries/jobs', { params });
+    return response.data;
+  }
+
+  return { getDeliveryReport, listDeliveries };
+}

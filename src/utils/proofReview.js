@@ -1,0 +1,26 @@
+import { i18n } from '../i18n';
+import { formatWeight } from './weights';
+
+/**
+ * The weight that a proof's own weight is compared with.
+ * @returns {{ name: 'planned' | 'loaded', weightT: number }}
+ */
+export function getReferenceWeight({ type, plannedWeightT, loadedWeightT }) {
+  return type === 'offloading_receipt' && loadedWeightT
+    ? { name: 'loaded', weightT: loadedWeightT }
+    : { name: 'planned', weightT: plannedWeightT };
+}
+
+/** "+0.5%", "−1.2%" or "0%" */
+export function formatWeightDifference(weightT, referenceWeightT) {
+  const percent = Number(((Math.abs(weightT - referenceWeightT) / referenceWeightT) * 100).toFixed(1));
+  const sign = weightT > referenceWeightT ? '+' : '−';
+  return `${percent === 0 ? '' : sign}${percent}%`;
+}
+
+export function describeShortfall(loadedWeightT, deliveredWeightT) {
+  return i18n.t('jobs.notice.shortfall', {
+    shortfall: formatWeight(loadedWeightT - deliveredWeightT),
+    loaded: formatWeight(loadedWeightT),
+  });
+}
