@@ -4,11 +4,15 @@ import { MAX_QUERY_LENGTH } from '../constants/limits';
 import { createJobBatchSender } from '../services/jobBatchSender';
 import { jobKeys } from '../services/jobQueries';
 import { TRANSIENT_QUERY_OPTIONS } from '../services/pagedQueries';
-import { getUserQuery } from '../services/peopleQueries';
+import { getUserQuery, getUsersQuery } from '../services/peopleQueries';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useJobMutation } from './useJob';
+import { usePagedQuery } from './usePagedQuery';
 import { useTransporters, useUsers } from './usePeople';
 import { useRuntime } from './useRuntime';
+
+const ACTIVE_DRIVER_FILTERS = { role: 'driver', active: true };
+const FIRST_DRIVER_POLL_INTERVAL_MS = 15_000;
 
 // No socket event invalidates the queries of this module, so each has `staleTime: 0` and refetches on mount.
 
@@ -43,7 +47,7 @@ export function useSiteSearch(searchText) {
 /** The active drivers that match `searchText`, of one company when `transporterId` is given. */
 export function useActiveDrivers({ searchText = '', transporterId } = {}) {
   const query = useDebouncedValue(searchText.trim());
-  return useUsers({ role: 'driver', active: true, transporterId, query });
+  return useUsers({ ...ACTIVE_DRIVER_FILTERS, transporterId, query });
 }
 
 /** The full record of `driver`. A driver taken from a job has only `id` and `name` until it has loaded. */
@@ -60,7 +64,12 @@ export function useDriverRecord(driver) {
 
 /** @returns {'inviteTransporter' | 'inviteDriver' | 'createJob' | undefined} Undefined until it is known. */
 export function useNextSetupStep() {
-  const drivers = useActiveDrivers().items;
+  const { api } = useRuntime();
+  const drivers = usePagedQuery({
+    ...getUsersQuery(api, { ...ACTIVE_DRIVER_FILTERS, limit: 1 }),
+    staleTime: 0,
+    refetchInterval: ({ state }) => state.data?.pages[0].items.length === 0 && FIRST_DRIVER_POLL_INTERVAL_MS,
+  }).items;
   const transporters = useTransporters().items;
 
   if (drivers?.length > 0) return 'createJob';

@@ -20,7 +20,7 @@ export default function StaffActions({ job }) {
   return (
     <>
       {isJobOpen(job) ? (
-        <Row align="stretch">
+        <Row align="stretch" gap="xs">
           {isBeforeDeparture(job) && (
             <StaffActionTile
               icon="create-outline"

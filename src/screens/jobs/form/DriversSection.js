@@ -1,34 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Icon, IconTile, ItemRow, Row, RowGroup, Touchable } from '../../../components/ui';
-import { useDriverRecord } from '../../../hooks/useDispatch';
-import { sizes, spacing } from '../../../theme/tokens';
-import DriverIdentity from '../drivers/DriverIdentity';
-import VehicleFields from '../drivers/VehicleFields';
+import { Button, IconTile, ItemRow, RowGroup } from '../../../components/ui';
+import AssignmentCard from './AssignmentCard';
 import FormSection from './FormSection';
+import { setFormValues } from './jobValues';
 import RowError from './RowError';
-
-function AssignmentCard({ driver, onPress }) {
-  const { control } = useFormContext();
-  const driverRecord = useDriverRecord(driver);
-
-  return (
-    <Card style={{ gap: spacing.md }}>
-      <Touchable onPress={onPress}>
-        <Row gap="md" style={{ minHeight: sizes.touchTarget }}>
-          <DriverIdentity driver={driverRecord} />
-          <Icon name="chevron-forward" size={18} color="textMuted" />
-        </Row>
-      </Touchable>
-      <VehicleFields control={control} name={`vehicles.${driver.id}`} />
-    </Card>
-  );
-}
 
 export default function DriversSection({ canSelectMany }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const form = useFormContext();
   const { field, fieldState } = useController({
     name: 'drivers',
     rules: { required: t('dispatch.drivers.required') },
@@ -37,6 +19,10 @@ export default function DriversSection({ canSelectMany }) {
 
   function openPicker() {
     navigation.navigate('DriverSelection', { canSelectMany });
+  }
+
+  function removeDriver(driver) {
+    setFormValues(form, { drivers: drivers.filter(({ id }) => id !== driver.id) });
   }
 
   if (drivers.length === 0) {
@@ -61,7 +47,12 @@ export default function DriversSection({ canSelectMany }) {
     <FormSection title={t('dispatch.form.drivers', { count: drivers.length })}>
       <RowError error={fieldState.error} />
       {drivers.map((driver) => (
-        <AssignmentCard key={driver.id} driver={driver} onPress={openPicker} />
+        <AssignmentCard
+          key={driver.id}
+          driver={driver}
+          onPress={openPicker}
+          onRemove={canSelectMany ? () => removeDriver(driver) : undefined}
+        />
       ))}
       {canSelectMany && (
         <Button

@@ -4,11 +4,20 @@ import NavigationBar from '../../../components/NavigationBar';
 import OfflineNotice from '../../../components/forms/OfflineNotice';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
-import { Button, ErrorNotice } from '../../../components/ui';
+import { Button, ErrorNotice, Notice } from '../../../components/ui';
 import DriversSection from './DriversSection';
 import LoadSection from './LoadSection';
 import RecentRoutesSection from './RecentRoutesSection';
 import RouteSection from './RouteSection';
+
+/** Why the form cannot be saved. It is in the footer because the field at fault may be scrolled out of view. */
+function SubmitNotice({ error }) {
+  const { t } = useTranslation();
+  const { errors } = useFormContext().formState;
+
+  if (Object.keys(errors).length > 0) return <Notice tone="error" text={t('dispatch.form.hasErrors')} />;
+  return error ? <ErrorNotice error={error} /> : <OfflineNotice />;
+}
 
 export default function JobFieldsScreen({ mode, subtitle, mutation, onSubmit }) {
   const { t } = useTranslation();
@@ -18,7 +27,7 @@ export default function JobFieldsScreen({ mode, subtitle, mutation, onSubmit }) 
 
   const footer = (
     <>
-      {mutation.error ? <ErrorNotice error={mutation.error} /> : <OfflineNotice />}
+      <SubmitNotice error={mutation.error} />
       <Button
         icon={isEditing ? 'checkmark' : 'paper-plane'}
         label={isEditing ? t('dispatch.form.save') : t('dispatch.form.assign', { count: jobCount })}
