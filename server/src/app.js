@@ -1,11 +1,11 @@
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
-import helmet from 'helmet';
 import { authenticateRequests } from './middleware/authentication.js';
 import { validateContract } from './middleware/contractValidation.js';
 import { rejectUnknownRoute, sendErrorResponse } from './middleware/errorResponses.js';
 import { logRequests } from './middleware/requestLogging.js';
+import { setSecurityHeaders } from './middleware/securityHeaders.js';
 import { removeTemporaryUploads } from './middleware/temporaryUploads.js';
 import { createRouters } from './routes/index.js';
 
@@ -17,10 +17,13 @@ export function createApp(dependencies) {
 
   app.set('trust proxy', config.trustedProxyCount);
   app.set('etag', false);
+  app.set('x-powered-by', false);
   app.use(logRequests(logger));
-  app.use(helmet());
-  // The app reads `Date` to measure its clock offset.
-  app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Date', 'Retry-After'] }));
+  app.use(setSecurityHeaders());
+  if (config.corsOrigins.length > 0) {
+    // The app reads `Date` to measure its clock offset.
+    app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Date', 'Retry-After'] }));
+  }
   app.use(compression());
 
   // Authentication precedes body parsing, so an anonymous request cannot write an upload to disk.

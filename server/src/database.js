@@ -43,7 +43,12 @@ function convertResultKeys(result) {
 export function getKnexConfig(databaseUrl) {
   return {
     client: 'pg',
-    connection: { connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS },
+    connection: {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      // JIT compilation takes longer than any of our queries runs.
+      options: '-c jit=off',
+    },
     pool: { min: 0, max: POOL_SIZE },
     acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
     migrations: { directory: path.join(import.meta.dirname, '../migrations') },

@@ -1,13 +1,14 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { createMediaStorage } from './adapters/mediaStorage.js';
 import { createValhallaRouteProvider } from './adapters/routeProvider.js';
 import { createApp } from './app.js';
 import { connectToDatabase } from './database.js';
+import { createHttpServer } from './httpServer.js';
 import { createEventPublisher } from './realtime/eventPublisher.js';
 import { startPositionBroadcaster } from './realtime/positionBroadcaster.js';
 import { registerSocketHandlers } from './realtime/socketHandlers.js';
 import { createSocketServer } from './realtime/socketServer.js';
+import { createBatchedQueries } from './repositories/batchedQueries.js';
 
 /**
  * Composition root, shared by production, development and tests. `adapters` holds `config`, `logger`,
@@ -20,13 +21,14 @@ export async function startServer(adapters) {
   const positionBroadcaster = startPositionBroadcaster(socketServer.io, { db, ...adapters });
   const dependencies = {
     db,
+    batchedQueries: createBatchedQueries(db),
     eventPublisher: createEventPublisher(socketServer.io, positionBroadcaster),
     mediaStorage: await createMediaStorage(config.mediaDirectory),
     routeProvider: config.routeProviderUrl ? createValhallaRouteProvider(config.routeProviderUrl) : null,
     ...adapters,
   };
 
-  const httpServer = http.createServer(createApp(dependencies));
+  const httpServer = createHttpServer(createApp(dependencies));
   socketServer.io.attach(httpServer);
   registerSocketHandlers(socketServer.io, dependencies);
   httpServer.listen(config.port, config.host);

@@ -52,8 +52,6 @@ function selectRollup(db, user, period, { table, column }) {
 export function selectDeliveryTotals(db, user, period, breakdownBy) {
   return db.transaction(
     async (transaction) => {
-      // JIT compilation takes longer than these queries run.
-      await transaction.raw('set local jit = off');
       const [{ id, name, ...totals }, ...breakdown] = await selectRollup(
         transaction,
         user,

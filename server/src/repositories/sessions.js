@@ -1,23 +1,23 @@
 // Runs for every request, so it is a named statement: each connection prepares it once.
+// The subquery hides the number of hashes from the planner, which would otherwise plan each execution again.
 const FIND_SESSION_USER_SQL = `
   select users.id, users.org_id, users.transporter_id, users.role, users.name, users.language,
     organisations.country, organisations.time_zone,
-    sessions.id as session_id, sessions.last_used_at as session_last_used_at
+    sessions.id as session_id, sessions.last_used_at as session_last_used_at, sessions.token_hash
   from sessions
   join users on users.id = sessions.user_id
   join organisations on organisations.id = users.org_id
-  where sessions.token_hash = ? and users.active and sessions.last_used_at > ?`;
+  where sessions.token_hash = any(array(select unnest(?::text[]))) and users.active`;
 
 export async function insertSession(db, session) {
   await db('sessions').insert(session);
 }
 
-/** The active user of a session that was last used after `expiryThreshold`. */
-export async function findSessionUser(db, tokenHash, expiryThreshold) {
-  const { rows } = await db
-    .raw(FIND_SESSION_USER_SQL, [tokenHash, expiryThreshold])
-    .options({ name: 'findSessionUser' });
-  return rows[0];
+/** For each hash, the session's active user, or undefined. The caller checks whether the session has expired. */
+export async function findSessionUserBatch(db, tokenHashes) {
+  const { rows } = await db.raw(FIND_SESSION_USER_SQL, [tokenHashes]).options({ name: 'findSessionUser' });
+  const usersByTokenHash = new Map(rows.map(({ tokenHash, ...user }) => [tokenHash, user]));
+  return tokenHashes.map((tokenHash) => usersByTokenHash.get(tokenHash));
 }
 
 export async function updateSessionLastUse(db, sessionId, lastUsedAt) {

@@ -2,6 +2,7 @@ import { SPEED_WINDOW_MS } from '../domain/eta.js';
 import { LAST_POSITION_SQL } from './trackingFields.js';
 
 // Both statements run for every position request, so they are named: each connection prepares them once.
+// The subquery hides the number of IDs from the planner, which would otherwise plan each execution again.
 // Instants inside the JSON values are epoch milliseconds.
 const FIND_TRACKING_SQL = `
   select jobs.id, jobs.org_id, jobs.transporter_id, jobs.driver_id, jobs.status, jobs.status_changed_at,
@@ -28,13 +29,22 @@ const FIND_TRACKING_SQL = `
     ) as route
   from jobs
   left join job_tracking on job_tracking.job_id = jobs.id
-  where jobs.id = ?`;
+  where jobs.id = any(array(select unnest(?::uuid[])))`;
 
+// The order gives concurrent statements the same lock order.
 const SAVE_TRACKING_SQL = `
-  with saved as (
+  with writes as (
+    select * from jsonb_to_recordset(?) as writes (
+      "jobId" uuid, "driverId" uuid, version integer, "startedAt" timestamptz, at timestamptz, lat float8,
+      lng float8, "speedKmh" float8, heading float8, "remainingKm" float8, "etaAt" timestamptz,
+      "isMoving" boolean, positions jsonb
+    )
+  ), saved as (
     insert into job_tracking
       (job_id, version, started_at, position_at, lat, lng, speed_kmh, heading, remaining_km, eta_at, is_moving)
-    values (:jobId, :version, :startedAt, :at, :lat, :lng, :speedKmh, :heading, :remainingKm, :etaAt, :isMoving)
+    select "jobId", version, "startedAt", at, lat, lng, "speedKmh", heading, "remainingKm", "etaAt", "isMoving"
+    from writes
+    order by "jobId"
     on conflict (job_id) do update
       set (version, started_at, position_at, lat, lng, speed_kmh, heading, remaining_km, eta_at, is_moving) = (
         excluded.version, excluded.started_at, excluded.position_at, excluded.lat, excluded.lng,
@@ -44,22 +54,22 @@ const SAVE_TRACKING_SQL = `
     returning job_id
   ), inserted as (
     insert into positions (job_id, driver_id, at, lat, lng, speed_kmh, heading, accuracy_m)
-    select saved.job_id, :driverId, batch.*
-    from saved, json_to_recordset(:positions)
+    select saved.job_id, writes."driverId", batch.*
+    from saved
+    join writes on writes."jobId" = saved.job_id
+    cross join jsonb_to_recordset(writes.positions)
       as batch (at timestamptz, lat float8, lng float8, "speedKmh" float8, heading float8, "accuracyM" float8)
     on conflict do nothing
-    returning 1
+    returning job_id
   )
-  select exists (select from saved) as is_saved, (select count(*) from inserted) as inserted_count`;
+  select job_id, count(inserted.job_id) as inserted_count
+  from saved
+  left join inserted using (job_id)
+  group by job_id`;
 
 const NO_POSITION = { at: null, lat: null, lng: null, speedKmh: null, heading: null };
 
-/** A job with its live state and all inputs of `estimateArrival`. The caller checks visibility. */
-export async function findTracking(db, jobId) {
-  const { rows } = await db.raw(FIND_TRACKING_SQL, [jobId]).options({ name: 'findTracking' });
-  if (rows.length === 0) return undefined;
-
-  const { version, startedAt, lastPosition, positionTuples, route, ...job } = rows[0];
+function toTracking({ version, startedAt, lastPosition, positionTuples, route, ...job }) {
   return {
     job,
     version,
@@ -71,20 +81,49 @@ export async function findTracking(db, jobId) {
 }
 
 /**
- * Writes the live state and inserts `positions`, atomically. Writes nothing when another writer has changed
- * the row since `findTracking` read `tracking.version`.
- * @returns {Promise<{ isSaved: boolean, insertedCount: number }>}
+ * For each ID, the job with its live state and all inputs of `estimateArrival`, or undefined. The caller checks
+ * visibility.
  */
-export async function saveTracking(db, tracking, estimate, positions = []) {
-  const bindings = {
+export async function findTrackingBatch(db, jobIds) {
+  const { rows } = await db.raw(FIND_TRACKING_SQL, [jobIds]).options({ name: 'findTracking' });
+  const trackingByJobId = new Map(rows.map((row) => [row.id, toTracking(row)]));
+  return jobIds.map((jobId) => trackingByJobId.get(jobId.toLowerCase()));
+}
+
+export async function findTracking(db, jobId) {
+  const [tracking] = await findTrackingBatch(db, [jobId]);
+  return tracking;
+}
+
+function toWriteRecord({ tracking, estimate, positions }) {
+  return {
     jobId: tracking.job.id,
     driverId: tracking.job.driverId,
     version: tracking.version + 1,
     startedAt: tracking.startedAt,
     ...(tracking.lastPosition ?? NO_POSITION),
     ...estimate,
-    positions: JSON.stringify(positions),
+    positions,
   };
-  const { rows } = await db.raw(SAVE_TRACKING_SQL, bindings).options({ name: 'saveTracking' });
-  return rows[0];
+}
+
+/**
+ * Each write stores a job's live state and inserts its `positions`, atomically. It has no effect when another
+ * writer, also one earlier in `writes`, has changed the row since `tracking.version` was read.
+ * @param {{ tracking: object, estimate: object, positions: object[] }[]} writes
+ * @returns {Promise<{ isSaved: boolean, insertedCount: number }[]>} One result for each write.
+ */
+export async function saveTrackingBatch(db, writes) {
+  const jobIds = writes.map(({ tracking }) => tracking.job.id);
+  const isFirstOfJob = (index) => jobIds.indexOf(jobIds[index]) === index;
+  const records = writes.filter((write, index) => isFirstOfJob(index)).map(toWriteRecord);
+
+  const { rows } = await db
+    .raw(SAVE_TRACKING_SQL, [JSON.stringify(records)])
+    .options({ name: 'saveTracking' });
+  const insertedCountByJobId = new Map(rows.map((row) => [row.jobId, row.insertedCount]));
+  return jobIds.map((jobId, index) => {
+    const isSaved = isFirstOfJob(index) && insertedCountByJobId.has(jobId);
+    return { isSaved, insertedCount: isSaved ? insertedCountByJobId.get(jobId) : 0 };
+  });
 }

@@ -3,7 +3,6 @@ import { estimateArrival } from '../domain/eta.js';
 import { filterPositions } from '../domain/positionFilters.js';
 import { assertRole } from '../domain/roles.js';
 import { isJobVisible } from '../domain/visibility.js';
-import { findTracking, saveTracking } from '../repositories/tracking.js';
 
 /** A batch may be older than the stored positions, and `lastPosition` never moves backwards in time. */
 function mergePositions(tracking, positions) {
@@ -21,10 +20,10 @@ function mergePositions(tracking, positions) {
  * step or reassignment, it starts again from the new state.
  */
 export async function recordPositions(dependencies, user, jobId, inputs) {
-  const { db, clock, eventPublisher } = dependencies;
+  const { batchedQueries, clock, eventPublisher } = dependencies;
   const receivedAt = clock.getCurrentTime();
 
-  const currentTracking = await findTracking(db, jobId);
+  const currentTracking = await batchedQueries.findTracking(jobId);
   const job = currentTracking?.job;
   if (!job || !isJobVisible(job, user)) throw new NotFoundError('Job', jobId);
   assertRole(user, ['driver']);
@@ -34,7 +33,7 @@ export async function recordPositions(dependencies, user, jobId, inputs) {
 
   const tracking = mergePositions(currentTracking, positions);
   const estimate = estimateArrival(tracking, receivedAt);
-  const { isSaved, insertedCount } = await saveTracking(db, tracking, estimate, positions);
+  const { isSaved, insertedCount } = await batchedQueries.saveTracking({ tracking, estimate, positions });
   if (!isSaved) return recordPositions(dependencies, user, jobId, inputs);
 
   if (insertedCount > 0) eventPublisher.publishPositionUpdated(job.id);

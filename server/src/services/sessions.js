@@ -4,7 +4,6 @@ import { deleteExpiredRateLimits } from '../repositories/rateLimits.js';
 import {
   deleteExpiredSessions,
   deleteSession,
-  findSessionUser,
   insertSession,
   updateSessionLastUse,
 } from '../repositories/sessions.js';
@@ -27,12 +26,12 @@ export async function createSession(db, userId, currentTime) {
 }
 
 /** Returns the `user` that services take: identity, role, language, `sessionId`, `country` and `timeZone`. */
-export async function authenticateToken({ db, clock }, token) {
+export async function authenticateToken({ db, batchedQueries, clock }, token) {
   if (typeof token !== 'string') throw new UnauthorizedError();
 
   const currentTime = clock.getCurrentTime();
-  const user = await findSessionUser(db, hashSessionToken(token), getExpiryThreshold(currentTime));
-  if (!user) throw new UnauthorizedError();
+  const user = await batchedQueries.findSessionUser(hashSessionToken(token));
+  if (!user || user.sessionLastUsedAt <= getExpiryThreshold(currentTime)) throw new UnauthorizedError();
 
   if (currentTime - user.sessionLastUsedAt > LAST_USE_RESOLUTION_MS) {
     await updateSessionLastUse(db, user.sessionId, currentTime);

@@ -1,7 +1,7 @@
 import { estimateArrival } from '../domain/eta.js';
 import { isFinalStatus } from '../domain/jobStatus.js';
 import { clearRoute } from '../repositories/jobRoutes.js';
-import { findTracking, saveTracking } from '../repositories/tracking.js';
+import { findTracking, saveTrackingBatch } from '../repositories/tracking.js';
 
 /**
  * Recomputes the ETA after a change to the status, sites or route of a job that the caller has locked.
@@ -13,7 +13,8 @@ export async function refreshTracking(transaction, jobId, currentTime, changes) 
   // The last route covers only the end of the trip.
   if (isFinalStatus(tracking.job.status)) await clearRoute(transaction, jobId);
 
-  const { isSaved } = await saveTracking(transaction, tracking, estimateArrival(tracking, currentTime));
+  const estimate = estimateArrival(tracking, currentTime);
+  const [{ isSaved }] = await saveTrackingBatch(transaction, [{ tracking, estimate, positions: [] }]);
   if (!isSaved) await refreshTracking(transaction, jobId, currentTime, changes);
 }
 

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { recordPositions } from '../../src/services/positions.js';
 import { createUserFixture } from '../support/accountFixtures.js';
 import { createJobFixture, fetchJob } from '../support/jobFixtures.js';
 import {
@@ -88,6 +89,14 @@ describe('POST /jobs/:id/positions', () => {
     });
   });
 
+  test('accepts a job ID in upper case', async () => {
+    const { driver, job } = await createActiveJobFixture();
+
+    const response = await postPositions(driver, { id: job.id.toUpperCase() }, [buildPosition(server)]);
+
+    expect(response.body.acceptedCount).toBe(1);
+  });
+
   test('drops every position while the job is assigned', async () => {
     const { driver, job } = await createJobFixture(server);
 
@@ -130,5 +139,41 @@ describe('POST /jobs/:id/positions', () => {
     const { transporter, job } = await createActiveJobFixture();
 
     expect((await postPositions(transporter, job, [buildPosition(server)])).status).toBe(403);
+  });
+});
+
+describe('recordPositions calls that share a statement', () => {
+  function recordMinutes({ driver, job }, minutesAgoValues) {
+    const positions = minutesAgoValues.map((minutesAgo) => buildPosition(server, { minutesAgo }));
+    return recordPositions(server.dependencies, driver, job.id, positions);
+  }
+
+  test('each return the count of their own job', async () => {
+    const fixtures = [await createActiveJobFixture(), await createActiveJobFixture()];
+
+    const results = await Promise.all([recordMinutes(fixtures[0], [0]), recordMinutes(fixtures[1], [0, 1])]);
+
+    expect(results.map((result) => result.acceptedCount)).toEqual([1, 2]);
+  });
+
+  test('count a position that both hold once', async () => {
+    const fixture = await createActiveJobFixture();
+    const positions = [buildPosition(server)];
+    const recordBatch = () => recordPositions(server.dependencies, fixture.driver, fixture.job.id, positions);
+
+    const results = await Promise.all([recordBatch(), recordBatch()]);
+
+    expect(results.map((result) => result.acceptedCount)).toEqual([1, 0]);
+  });
+
+  test("succeed beside a call for another driver's job", async () => {
+    const [fixture, { job }] = [await createActiveJobFixture(), await createActiveJobFixture()];
+
+    const results = await Promise.allSettled([
+      recordMinutes({ ...fixture, job }, [0]),
+      recordMinutes(fixture, [0]),
+    ]);
+
+    expect(results).toMatchObject([{ reason: { status: 404 } }, { value: { acceptedCount: 1 } }]);
   });
 });
