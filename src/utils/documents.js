@@ -1,7 +1,7 @@
 import { DOCUMENT_TYPE_ICONS, OFFERED_DOCUMENT_TYPES } from '../constants/documents';
 import { i18n } from '../i18n';
 import { formatDate } from './dates';
-import { joinDetails } from './text';
+import { joinDetails, preventLineBreaks } from './text';
 
 export function getDocumentIcon({ type }) {
   return DOCUMENT_TYPE_ICONS[OFFERED_DOCUMENT_TYPES.includes(type) ? type : 'Other'];
@@ -15,7 +15,7 @@ export function getDocumentOwnerName(document) {
 function formatValidity(expiresOn, daysUntilExpiry) {
   if (!expiresOn) return i18n.t('documents.expiry.none');
   return i18n.t(daysUntilExpiry < 0 ? 'documents.expiry.ended' : 'documents.expiry.until', {
-    date: formatDate(expiresOn),
+    date: preventLineBreaks(formatDate(expiresOn)),
   });
 }
 

@@ -17,3 +17,8 @@ export function getInitials(name) {
 export function normalizeDigits(text) {
   return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - '०'.charCodeAt(0)));
 }
+
+/** Replaces spaces with no-break spaces, so that a date or a phone number wraps as a whole. */
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00a0');
+}

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDaysUntilExpiry } from '../../hooks/useDaysUntilExpiry';
+import { spacing } from '../../theme/tokens';
 import { formatDate } from '../../utils/dates';
+import { getExpiryTone } from '../../utils/expiry';
 import { formatPhone } from '../../utils/phoneNumbers';
 import ExpiryBadge from '../documents/ExpiryBadge';
-import { Column, Row, RowGroup, ValueRow } from '../ui';
+import { RowGroup, ValueRow } from '../ui';
 
 function OptionalValueRow({ label, value }) {
   const { t } = useTranslation();
@@ -24,16 +27,22 @@ export default function PersonDetails({ person }) {
       <ValueRow label={t('people.phone')} value={formatPhone(phone)} />
       {isDriver && <OptionalValueRow label={t('people.licenceNo')} value={licenceNo} />}
       {isDriver && (
-        <Row>
-          <Column flex={1}>
-            <OptionalValueRow
-              label={t('people.licenceExpiry')}
-              value={licenceExpiry && formatDate(licenceExpiry)}
-            />
-          </Column>
-          <ExpiryBadge daysUntilExpiry={daysUntilExpiry} />
-        </Row>
+        <View>
+          <OptionalValueRow
+            label={t('people.licenceExpiry')}
+            value={licenceExpiry && formatDate(licenceExpiry)}
+          />
+          {getExpiryTone(daysUntilExpiry) && (
+            <View style={styles.badge}>
+              <ExpiryBadge daysUntilExpiry={daysUntilExpiry} />
+            </View>
+          )}
+        </View>
       )}
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { alignSelf: 'flex-end', marginTop: -spacing.sm, marginBottom: spacing.md },
+});

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar, ItemRow } from '../../components/ui';
 import { formatPhone } from '../../utils/phoneNumbers';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import PersonStatusBadge from './PersonStatusBadge';
 
 export default function InvitationRow({ invitation, onPress }) {
@@ -10,7 +10,7 @@ export default function InvitationRow({ invitation, onPress }) {
     <ItemRow
       leading={<Avatar name={invitation.name} tone="neutral" />}
       title={invitation.name}
-      subtitle={joinDetails(t(`roles.${invitation.role}`), formatPhone(invitation.phone))}
+      subtitle={joinDetails(t(`roles.${invitation.role}`), preventLineBreaks(formatPhone(invitation.phone)))}
       trailing={<PersonStatusBadge status="pending" />}
       onPress={onPress}
     />

@@ -18,7 +18,11 @@ function InvitationDetails({ invitation, onRevoke }) {
     <>
       <RowGroup>
         <ValueRow label={t('people.phone')} value={formatPhone(invitation.phone)} />
-        <ValueRow label={t('people.group.invited')} value={formatDay(invitation.createdAt)} />
+        <ValueRow
+          label={t('people.group.invited')}
+          value={formatDay(invitation.createdAt)}
+          valueVariant="bodyStrong"
+        />
       </RowGroup>
       <Button
         icon="chatbubble-outline"

@@ -53,7 +53,7 @@ test('reports a failed download in place of the saved text', async () => {
 
   await renderOwnDocuments([buildDocument()], { runtime });
 
-  expect(await screen.findByText(/1 is not on this phone yet/)).toBeOnTheScreen();
+  expect(await screen.findByText(/1 document is not on this phone yet/)).toBeOnTheScreen();
   expect(screen.queryByText(SAVED_TEXT)).toBeNull();
 });
 
