@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { fitCamera, getCameraTransform, TOWN_ZOOM } from '../utils/mapCamera';
 
+const MAX_COMPACT_HEIGHT_PX = 680;
 const MAX_IGNORED_OFFSET_PX = 12;
 const MAX_IGNORED_SCALE_CHANGE = 0.05;
 
@@ -40,6 +41,7 @@ function useViewport() {
 /**
  * The `mapCamera` that MapFrame takes. The camera shows all of `positions`, follows `followedPosition`, or stays
  * where the user moved it. Each `subjectKey` remembers its own choice. `camera` is null until the map is measured.
+ * `isCompact` is true on a short screen, where overlays should leave more of the map uncovered.
  */
 export function useMapCamera({ subjectKey = 'default', positions, followedPosition }) {
   const { viewport, ...layoutHandlers } = useViewport();
@@ -59,6 +61,7 @@ export function useMapCamera({ subjectKey = 'default', positions, followedPositi
     ...layoutHandlers,
     viewport,
     camera: isFollowing ? followingCamera : (choice.camera ?? fittedCamera),
+    isCompact: Boolean(viewport) && viewport.height <= MAX_COMPACT_HEIGHT_PX,
     isFollowing,
     moveCamera: (camera) => setChoice({ camera }),
     recentreCamera: () => setChoice({ isFollowing: Boolean(followedPosition) }),

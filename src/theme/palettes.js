@@ -40,7 +40,7 @@ export const LIGHT_COLORS = {
   mapBorder: '#A9AFBE',
   mapGrid: 'rgba(255, 255, 255, 0.55)',
   mapLegend: 'rgba(237, 239, 234, 0.92)',
-  mapRoute: '#6F8CF5',
+  mapRoute: '#6482F0',
   mapBreadcrumb: '#2F58EE',
 };
 
@@ -64,12 +64,12 @@ export const DARK_COLORS = {
   warningBackground: '#382A10',
   error: '#FF9A9A',
   errorBackground: '#3D1A1E',
-  mapLand: '#222831',
+  mapLand: '#29303B',
   mapWater: '#0F1B30',
   mapBorder: '#566072',
   mapGrid: 'rgba(255, 255, 255, 0.04)',
-  mapLegend: 'rgba(34, 40, 49, 0.92)',
-  mapRoute: '#5B74CE',
+  mapLegend: 'rgba(41, 48, 59, 0.92)',
+  mapRoute: '#6680DB',
   mapBreadcrumb: '#7D9BFF',
 };
 

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { VEHICLES_KEY } from '../services/mapQueries';
 
 // A large fleet changes a job every second, and the vehicle list is not paged.
-export const VEHICLE_REFRESH_INTERVAL_MS = 10_000;
+const VEHICLE_REFRESH_INTERVAL_MS = 10_000;
 
 /**
  * A session service that holds the latest `positions:updated` item of each job. The items stay in memory, out of

@@ -7,7 +7,8 @@ import { clampValue } from './numbers';
 const WORLD_WIDTH_AT_ZOOM_0_PX = 256;
 const EQUATOR_LENGTH_M = 40_075_017;
 const MAX_LATITUDE = 80;
-const FIT_MARGIN_PX = { horizontal: 76, vertical: 48 };
+// Room for the labels of markers, and on the right for the map's buttons.
+const FIT_MARGIN_PX = { left: 52, right: 112, vertical: 48 };
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;
@@ -76,10 +77,13 @@ export function fitCamera(positions, viewport, maxZoom = TOWN_ZOOM) {
   const [lng, lat] = projection.invert([(left + right) / 2, (top + bottom) / 2]);
 
   const uncoveredHeight = getUncoveredHeight(viewport);
-  const width = Math.max(viewport.width - 2 * FIT_MARGIN_PX.horizontal, viewport.width / 2);
+  const width = Math.max(viewport.width - FIT_MARGIN_PX.left - FIT_MARGIN_PX.right, viewport.width / 3);
   const height = Math.max(uncoveredHeight - 2 * FIT_MARGIN_PX.vertical, uncoveredHeight / 2);
   const zoom = Math.log2(Math.min(width / (right - left), height / (bottom - top)));
-  return { lat, lng, zoom: clampValue(zoom, MIN_ZOOM, maxZoom) };
+  if (zoom > maxZoom + 1) return { lat, lng, zoom: maxZoom };
+
+  const camera = { lat, lng, zoom: clampValue(zoom, MIN_ZOOM, maxZoom) };
+  return panCamera(camera, (FIT_MARGIN_PX.left - FIT_MARGIN_PX.right) / 2, 0);
 }
 
 /** The bounds of the whole viewport, extended by `marginPx` on each side. */

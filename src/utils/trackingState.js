@@ -5,6 +5,7 @@ import { countCompletedSteps, getCurrentSiteField, getJobSegment, isAtSite, isJo
 
 const NO_SIGNAL_TIMEOUT_MS = 10 * 60 * 1000;
 const MAX_SERVER_LAG_MS = 2 * 60 * 1000;
+const MAX_SERVER_LAG_M = 1000;
 // The API's ratio of road distance to great-circle distance.
 const DETOUR_FACTOR = 1.2;
 
@@ -56,7 +57,10 @@ export function discardOutdatedEstimate(job) {
 export function applyOwnPosition(job, position) {
   const lagMs = getPositionTimeMs(position) - getPositionTimeMs(job.lastPosition);
   if (!position || lagMs < 0 || getJobSegment(job) !== 'in_progress') return job;
-  if (isAtSite(job) || (job.etaAt && lagMs <= MAX_SERVER_LAG_MS)) return { ...job, lastPosition: position };
+
+  const isEstimateCurrent =
+    job.etaAt && lagMs <= MAX_SERVER_LAG_MS && getDistanceM(job.lastPosition, position) <= MAX_SERVER_LAG_M;
+  if (isAtSite(job) || isEstimateCurrent) return { ...job, lastPosition: position };
 
   return {
     ...job,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isOnTime } from '../../utils/trackingState';
 import { Badge } from '../ui';
-import { getLateWarning } from './trackingWarnings';
+import { getLateWarning } from '../jobs/warningBadges';
 
 /** "Late", "On time", or nothing when the live job's ETA is too uncertain to say. */
 export default function PunctualityBadge({ job }) {

@@ -23,7 +23,7 @@ export default function JobMap({ job, header, untrackedAction }) {
   const TrackedJobCard = isDriver ? TripCard : VehicleCard;
   const card =
     getJobSegment(job) === 'in_progress' ? (
-      <TrackedJobCard job={liveJob} layers={layers} />
+      <TrackedJobCard job={liveJob} layers={layers} isCompact={mapCamera.isCompact} />
     ) : (
       <UntrackedJobCard job={liveJob} layers={layers}>
         {untrackedAction}

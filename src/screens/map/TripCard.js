@@ -2,17 +2,19 @@ import { useTranslation } from 'react-i18next';
 import PunctualityBadge from '../../components/map/PunctualityBadge';
 import TripFigures from '../../components/map/TripFigures';
 import WindowEndFigure from '../../components/map/WindowEndFigure';
-import { Button, Row, Text } from '../../components/ui';
+import { Button, IconButton, Row, Text } from '../../components/ui';
 import { useExternalApps } from '../../hooks/useExternalApps';
+import { spacing } from '../../theme/tokens';
 import { getCurrentSiteField, isAtSite } from '../../utils/jobStatus';
 import MapCard from './MapCard';
 import RouteNotes from './RouteNotes';
 
 /** The driver's card for a live job in progress. */
-export default function TripCard({ job, layers }) {
+export default function TripCard({ job, layers, isCompact }) {
   const { t } = useTranslation();
   const { openMaps } = useExternalApps();
   const site = job[getCurrentSiteField(job)];
+  const mapsAction = { icon: 'navigate-outline', label: t('jobs.site.openInMaps'), onPress: () => openMaps(site) };
 
   return (
     <MapCard>
@@ -23,17 +25,13 @@ export default function TripCard({ job, layers }) {
             : t('map.route.toTown', { town: site.town })}
         </Text>
         <PunctualityBadge job={job} />
+{isCompact && <IconButton tone="info" style={{ marginVertical: -spacing.sm }} {...mapsAction} />}
       </Row>
       <TripFigures job={job}>
         <WindowEndFigure job={job} />
       </TripFigures>
       <RouteNotes job={job} layers={layers} />
-      <Button
-        variant="secondary"
-        icon="navigate-outline"
-        label={t('jobs.site.openInMaps')}
-        onPress={() => openMaps(site)}
-      />
+{!isCompact && <Button variant="secondary" {...mapsAction} />}
     </MapCard>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import PunctualityBadge from '../../components/map/PunctualityBadge';
-import { getNoSignalWarning } from '../../components/map/trackingWarnings';
+import { getIssueWarning, getNoSignalWarning } from '../../components/jobs/warningBadges';
 import TripFigures from '../../components/map/TripFigures';
 import WindowEndFigure from '../../components/map/WindowEndFigure';
 import { Avatar, Badge, Button, Column, Figure, IconButton, Row, Text } from '../../components/ui';
@@ -68,7 +68,7 @@ export default function VehicleCard({ job, layers, onClose, onOpenJob }) {
   const { callPhone } = useExternalApps();
   const speedKmh = job.lastPosition?.speedKmh;
   const hasCurrentSpeed = Number.isFinite(speedKmh) && !job.noSignalSince && !isAtSite(job);
-  const warnings = [getNoSignalWarning(job)].filter(Boolean);
+  const warnings = [getIssueWarning(job), getNoSignalWarning(job)].filter(Boolean);
 
   return (
     <MapCard>

@@ -15,17 +15,24 @@ function buildSiteMarker(job, siteField) {
   return { id: siteField, kind: 'site', siteField, lat, lng, label: town };
 }
 
+/** The direct line through the sites, which starts at the truck once the breadcrumb shows the way so far. */
+function listDirectPositions(job, truckPosition, breadcrumb) {
+  const { loading, offloading } = job;
+  if (!truckPosition || isAtSite(job)) return [loading, offloading];
+  if (getCurrentSiteField(job) === 'loading') return [truckPosition, loading, offloading];
+  return breadcrumb.length > 0 ? [truckPosition, offloading] : [loading, truckPosition, offloading];
+}
+
 // Memoised, so that another truck's position does not redraw them.
 function useRouteLines(job, route, truckPosition) {
   // A job's detail has the route line too, and a driver has that with no signal.
   const { routePolyline, isRouteEstimated = true } = route ?? job ?? {};
   const routePositions = useDecodedPolyline(routePolyline);
   const breadcrumb = useDecodedPolyline(route?.breadcrumbPolyline);
-  const { loading, offloading } = job ?? {};
-  const isBeforeLoading = Boolean(truckPosition) && getCurrentSiteField(job) === 'loading' && !isAtSite(job);
+  const { status, loading, offloading } = job ?? {};
 
   return useMemo(() => {
-    const directPositions = isBeforeLoading ? [truckPosition, loading, offloading] : [loading, offloading];
+    const directPositions = listDirectPositions({ status, loading, offloading }, truckPosition, breadcrumb);
     return [
       isRouteEstimated
         ? { id: 'estimate', kind: 'estimate', positions: directPositions }
@@ -33,7 +40,7 @@ function useRouteLines(job, route, truckPosition) {
       { id: 'breadcrumb', kind: 'breadcrumb', positions: breadcrumb },
       { id: 'latest', kind: 'breadcrumb', positions: [breadcrumb.at(-1), truckPosition].filter(Boolean) },
     ].filter((line) => line.positions.length > 1);
-  }, [isRouteEstimated, routePositions, breadcrumb, loading, offloading, isBeforeLoading, truckPosition]);
+  }, [isRouteEstimated, routePositions, breadcrumb, status, loading, offloading, truckPosition]);
 }
 
 /**

@@ -28,7 +28,7 @@ function MapLegend({ camera, bottom }) {
         <View
           style={[styles.scaleBar, { width: distanceM / metresPerPixel, borderColor: colors.textMuted }]}
         />
-        <Text testID="map-scale" variant="mapCredit" color="textMuted" maxFontSizeMultiplier={1}>
+        <Text variant="mapCredit" color="textMuted" maxFontSizeMultiplier={1}>
           {formatDistance(distanceM)}
         </Text>
       </Row>

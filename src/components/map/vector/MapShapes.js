@@ -20,7 +20,7 @@ function TileShapes({ projection, tile }) {
   const [right, bottom] = projection([tile.bounds.east, Math.max(tile.bounds.south, -85)]);
 
   return (
-    <G strokeLinejoin="round">
+    <G testID="basemap-tile" strokeLinejoin="round">
       <Rect
         x={left}
         y={top}

@@ -34,11 +34,11 @@ const TownLabel = memo(function TownLabel({ name, population, x, y, inverseScale
 });
 
 /** `markers` are projected. A moving marker hides the labels under it, and does not rearrange the others. */
-export default function TownLabels({ projection, bounds, tiles, markers, inverseScale }) {
+export default function TownLabels({ projection, viewport, bounds, tiles, markers, inverseScale }) {
   const labelledTowns = useMemo(() => {
     const towns = tiles.flatMap((tile) => tile.towns);
-    return selectLabelledTowns(projectVisibleItems(towns, projection, bounds));
-  }, [tiles, projection, bounds]);
+    return selectLabelledTowns(projectVisibleItems(towns, projection, bounds), viewport);
+  }, [tiles, projection, bounds, viewport]);
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>

@@ -48,7 +48,7 @@ export default function VectorMap({ camera, viewport, lines, markers, onCameraCh
             lines={lines}
           />
           <TownLabels
-            projection={projection}
+            projection={projection} viewport={viewport}
             bounds={bounds}
             tiles={tiles}
             markers={visibleMarkers}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import PunctualityBadge from '../../../components/map/PunctualityBadge';
-import { getNoSignalWarning } from '../../../components/map/trackingWarnings';
+import { getNoSignalWarning } from '../../../components/jobs/warningBadges';
 import TripFigures from '../../../components/map/TripFigures';
 import WindowEndFigure from '../../../components/map/WindowEndFigure';
 import { Badge, Card, Icon, IconTile, Row, Text } from '../../../components/ui';

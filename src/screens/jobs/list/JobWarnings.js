@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { getLateWarning, getNoSignalWarning } from '../../../components/map/trackingWarnings';
+import { getIssueWarning, getLateWarning, getNoSignalWarning } from '../../../components/jobs/warningBadges';
 import { Badge, Row } from '../../../components/ui';
-import { SEVERITY_APPEARANCES } from '../../../constants/issues';
 import { useLiveJob } from '../../../hooks/useLiveJob';
 
 /** A badge for each thing about the job that needs attention. */
@@ -9,10 +8,7 @@ export default function JobWarnings({ job }) {
   const { t } = useTranslation();
   const liveJob = useLiveJob(job);
   const warnings = [
-    job.openIssue && {
-      ...SEVERITY_APPEARANCES[job.openIssue.severity],
-      label: t(`issues.category.${job.openIssue.category}`),
-    },
+    getIssueWarning(job),
     getNoSignalWarning(liveJob),
     getLateWarning(liveJob),
     job.hasRejectedProof && {

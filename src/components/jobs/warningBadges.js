@@ -1,3 +1,4 @@
+import { SEVERITY_APPEARANCES } from '../../constants/issues';
 import { i18n } from '../../i18n';
 import { formatTimestamp } from '../../utils/dates';
 
@@ -11,4 +12,10 @@ export function getNoSignalWarning({ noSignalSince }) {
   if (!noSignalSince) return null;
   const label = i18n.t('map.noSignalSince', { time: formatTimestamp(noSignalSince) });
   return { tone: 'warning', icon: 'cloud-offline-outline', label };
+}
+
+/** Badge props, or null while the job has no open issue. */
+export function getIssueWarning({ openIssue }) {
+  if (!openIssue) return null;
+  return { ...SEVERITY_APPEARANCES[openIssue.severity], label: i18n.t(`issues.category.${openIssue.category}`) };
 }

@@ -1,0 +1,150 @@
+import { createOrganisationFixture, createUserFixture } from '../../server/test/support/accountFixtures.js';
+import { addJob, buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
+import { buildPosition, postPositions } from '../../server/test/support/trackingFixtures.js';
+import { getButton, getVisibleText, openJob, openTab, pressButton } from '../support/actions.js';
+import { failRequests, getLoadingIndicator, stallRequests } from './support/apiStates.js';
+import { captureScreen } from './support/captureScreen.js';
+import { DARK_PHONE, SMALL_PHONE, test } from './support/test.js';
+
+const PHONES = { '': {}, '-dark': DARK_PHONE, '-small': SMALL_PHONE };
+
+async function getSeededGeolocation({ admin, driver }) {
+  const { body } = await admin.client.get('/vehicles').expect(200);
+  const { lat, lng } = body.items.find((vehicle) => vehicle.driverId === driver.id).lastPosition;
+  return { latitude: lat, longitude: lng };
+}
+
+async function addTruck(server, { transporter }, name, jobFields) {
+  const driver = await createUserFixture(server, transporter, { name });
+  return { driver, job: await addJob({ transporter, driver }, jobFields) };
+}
+
+for (const [suffix, phone] of Object.entries(PHONES)) {
+  test(`driver map${suffix}`, async ({ seededUsers, openApp }) => {
+    const page = await openApp(seededUsers.driver, {
+      ...phone,
+      geolocation: await getSeededGeolocation(seededUsers),
+    });
+    await captureScreen(page, `map-current-job${suffix}`, 'To go');
+
+    await openTab(page, 'Map');
+    await captureScreen(page, `map-driver${suffix}`, page.getByTestId('dot-marker'));
+
+    await pressButton(page, 'Recentre');
+    await captureScreen(page, `map-driver-following${suffix}`, getButton(page, 'Show whole route'));
+
+    await page.context().setOffline(true);
+    await page.reload();
+    await openTab(page, 'Map');
+    await captureScreen(page, `map-driver-offline${suffix}`, 'Open in maps');
+  });
+
+  test(`staff map${suffix}`, async ({ seededUsers, openApp }) => {
+    const page = await openApp(seededUsers.admin, phone);
+    await openTab(page, 'Map');
+    await captureScreen(page, `map-staff${suffix}`, page.getByTestId('basemap-tile'));
+
+    const map = page.getByTestId('vector-map');
+    await pressButton(page, 'Zoom in');
+    await map.dragTo(map, { sourcePosition: { x: 280, y: 100 }, targetPosition: { x: 160, y: 140 }, steps: 10, force: true });
+    await captureScreen(page, `map-staff-zoomed${suffix}`, page.getByTestId('basemap-tile'));
+
+    await page.getByRole('radio', { name: /No signal/ }).click();
+    await pressButton(page, /^JC80PW NW/);
+    await captureScreen(page, `map-staff-no-signal${suffix}`, page.getByTestId('dot-marker'));
+
+    await page.getByRole('radio', { name: /Late/ }).click();
+    await pressButton(page, /^HB17LM MP/);
+    await captureScreen(page, `map-staff-selected${suffix}`, page.getByTestId('dot-marker'));
+
+    await pressButton(page, 'Open job');
+    await getButton(page, /View route/).scrollIntoViewIfNeeded();
+    await captureScreen(page, `map-job-detail${suffix}`, 'View route');
+
+    await pressButton(page, /View route/);
+    await captureScreen(page, `map-job-route${suffix}`, 'Route');
+  });
+}
+
+test('driver map states', async ({ server, openApp }) => {
+  const users = await createOrganisationFixture(server);
+  const page = await openApp(users.driver);
+  await openTab(page, 'Map');
+  await captureScreen(page, 'map-driver-empty', 'No trip to show');
+
+  await addJob(users);
+  await captureScreen(page, 'map-driver-assigned', page.getByTestId('basemap-tile'));
+});
+
+test('driver map at a site with location off', async ({ server, openApp }) => {
+  const loading = buildSite({
+    name: 'Greater Nkangala Consolidated Colliery, North Gate',
+    town: 'Kwa-Guqa Extension Eighteen',
+  });
+  const { driver } = await createJobFixture(server, { status: 'at_loading', loading });
+  const page = await openApp(driver, { permissions: [] });
+  await openTab(page, 'Map');
+  await captureScreen(page, 'map-driver-on-site', page.getByTestId('basemap-tile'));
+});
+
+test('staff map states', async ({ server, openApp }) => {
+  const { transporter } = await createOrganisationFixture(server);
+  const page = await openApp(transporter);
+  await openTab(page, 'Map');
+  await captureScreen(page, 'map-staff-empty', 'No trucks on the road');
+
+  await stallRequests(page, /\/vehicles/);
+  await page.reload();
+  await openTab(page, 'Map');
+  await captureScreen(page, 'map-staff-loading', getLoadingIndicator(page));
+
+  await failRequests(page, /\/vehicles/);
+  await page.reload();
+  await openTab(page, 'Map');
+  await captureScreen(page, 'map-staff-error', 'Retry');
+});
+
+test('trucks in one yard', async ({ server, openApp }) => {
+  const users = await createOrganisationFixture(server);
+  const trucks = [
+    await addTruck(server, users, 'Nomvula Precious Mahlangu-van der Westhuizen', { status: 'at_loading' }),
+    await addTruck(server, users, 'Johan Botha', { status: 'loaded', vehicleReg: 'FZ63HN GP' }),
+  ];
+  const page = await openApp(users.transporter);
+  await openTab(page, 'Map');
+  await captureScreen(page, 'map-staff-no-positions', 'Waiting for positions');
+
+  for (const { driver, job } of trucks) {
+    await postPositions(driver, job, [buildPosition(server, { distanceKm: 0, speedKmh: 0 })]);
+  }
+  await pressButton(page, '2 trucks here');
+  await captureScreen(page, 'map-staff-yard', getVisibleText(page.getByRole('dialog'), 'FZ63HN GP'));
+
+  await failRequests(page, /\/route$/);
+  await pressButton(page.getByRole('dialog'), /KX42RT MP/);
+  await captureScreen(page, 'map-staff-track-error', getButton(page, /could not be loaded/));
+});
+
+test('route of a delivered job', async ({ server, openApp }) => {
+  const { transporter, job } = await createJobFixture(server, { status: 'delivered' });
+  const page = await openApp(transporter);
+  await openTab(page, 'Completed');
+  await openJob(page, job);
+  await pressButton(page, /View route/);
+  await captureScreen(page, 'map-job-route-delivered', page.getByTestId('basemap-tile'));
+});
+
+test('pin adjuster', async ({ server, openApp }) => {
+  const { transporter, job } = await createJobFixture(server);
+  const page = await openApp(transporter);
+  await openTab(page, 'Assigned');
+  await openJob(page, job);
+  await pressButton(page, 'Edit job');
+  await page.getByRole('button', { name: job.offloading.name }).click();
+  await captureScreen(page, 'map-pin-preview', page.getByTestId('basemap-tile'));
+
+  await pressButton(page, 'Adjust pin');
+  const pinEditor = page.getByRole('dialog');
+  await pinEditor.dragTo(pinEditor, { targetPosition: { x: 150, y: 360 }, steps: 10 });
+  await captureScreen(page, 'map-pin-editor', /^Moved/);
+});
