@@ -3,8 +3,6 @@ import { invalidateNotifications, setCachedNotificationRead } from './notificati
 
 const PRESENTED_IDS_STORAGE_KEY = 'session/presentedNotificationIds';
 const MAX_PRESENTED_ID_COUNT = 200;
-// The location task runs every few seconds. The server waits 20 s for an acknowledgement.
-const MIN_POLL_INTERVAL_MS = 10_000;
 const POLL_PAGE_SIZE = 20;
 // An older notification appears only in the list.
 const MAX_PRESENTABLE_AGE_MS = 24 * 60 * 60_000;
@@ -17,7 +15,6 @@ export function createNotificationService(context) {
   const { api, chatService, keyValueStore, pushGateway, queryClient, serverClock, sessionStore } = context;
   let presentedIds = [];
   let lastPresentation = Promise.resolve();
-  let lastPollTimeMs = 0;
 
   /** Resolves with whether the user has been shown the notification, now or earlier. */
   async function presentOnce(notification) {
@@ -59,14 +56,6 @@ export function createNotificationService(context) {
     await deliverNotifications(items.filter(isMissed).reverse());
   }
 
-  /** For background tasks, where the socket may be down. It is throttled, and never rejects. */
-  async function pollNotifications() {
-    const isDue = Math.abs(Date.now() - lastPollTimeMs) >= MIN_POLL_INTERVAL_MS;
-    if (!isDue || sessionStore.getState().status !== 'signedIn') return;
-    lastPollTimeMs = Date.now();
-    await deliverMissedNotifications().catch(logUnexpectedError);
-  }
-
   async function markRead(notification) {
     setCachedNotificationRead(queryClient, notification.id);
     await pushGateway.dismissNotification(notification);
@@ -98,7 +87,7 @@ export function createNotificationService(context) {
   return {
     markRead,
     markAllRead,
-    poll: pollNotifications,
+    poll: deliverMissedNotifications,
     start: loadPresentedIds,
     synchronize: deliverMissedNotifications,
     stop: clearNotifications,

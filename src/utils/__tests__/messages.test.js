@@ -1,0 +1,50 @@
+import { buildMessage, buildUser } from '../../../test/builders';
+import { addQueuedMessages, convertToChatMessages } from '../messages';
+
+const THREAD = { jobId: 'job-1', user: buildUser() };
+
+function buildMessageItem(fields) {
+  return { kind: 'message', jobId: 'job-1', payload: { text: 'OK' }, file: null, ...fields };
+}
+
+test('puts queued messages after the sent ones, newest first', () => {
+  const queueItems = [buildMessageItem({ id: 'second' }), buildMessageItem({ id: 'third' })];
+
+  const messages = addQueuedMessages([buildMessage({ id: 'first' })], queueItems, THREAD);
+
+  expect(messages.map(({ id }) => id)).toEqual(['third', 'second', 'first']);
+});
+
+test.each([
+  ['the server already has', { id: 'sent' }],
+  ['belongs to another job', { id: 'queued', jobId: 'job-2' }],
+  ['is not a message', { id: 'queued', kind: 'proof' }],
+])('omits a queue item that %s', (description, fields) => {
+  const messages = [buildMessage({ id: 'sent' })];
+
+  expect(addQueuedMessages(messages, [buildMessageItem(fields)], THREAD)).toEqual(messages);
+});
+
+test('marks the first message of each local day', () => {
+  const messages = ['2027-01-08T15:00', '2027-01-08T00:01', '2027-01-07T23:59'].map((sentAt) =>
+    buildMessage({ sentAt }),
+  );
+
+  expect(convertToChatMessages(messages).map(({ isFirstOfDay }) => isFirstOfDay)).toEqual([
+    false,
+    true,
+    true,
+  ]);
+});
+
+test('distinguishes deleted senders by their placeholder names', () => {
+  const messages = ['Former driver', 'Former driver', 'Former staff member'].map((senderName) =>
+    buildMessage({ senderId: null, senderName }),
+  );
+
+  expect(convertToChatMessages(messages).map(({ isFirstOfSender }) => isFirstOfSender)).toEqual([
+    false,
+    true,
+    true,
+  ]);
+});
