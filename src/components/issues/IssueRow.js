@@ -1,21 +1,35 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ISSUE_ICONS, SEVERITY_APPEARANCES } from '../../constants/issues';
+import { spacing } from '../../theme/tokens';
 import { formatTimestamp } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { IconTile, ItemRow } from '../ui';
+import { Column, IconTile, Row, Text } from '../ui';
 import IssueStateBadge from './IssueStateBadge';
 
-export default function IssueRow({ issue, ...props }) {
+/** Unlike in an ItemRow, a wide badge moves under the title and does not squeeze it. */
+export default function IssueRow({ issue }) {
   const { t } = useTranslation();
   const tone = issue.status === 'resolved' ? 'neutral' : SEVERITY_APPEARANCES[issue.severity].tone;
 
   return (
-    <ItemRow
-      leading={<IconTile icon={ISSUE_ICONS[issue.category]} tone={tone} />}
-      title={t(`issues.category.${issue.category}`)}
-      subtitle={joinDetails(t(`issues.severity.${issue.severity}`), formatTimestamp(issue.createdAt))}
-      trailing={<IssueStateBadge issue={issue} />}
-      {...props}
-    />
+    <Row gap="md" align="flex-start" style={styles.row}>
+      <IconTile icon={ISSUE_ICONS[issue.category]} tone={tone} />
+      <Row gap="xs" justify="space-between" canWrap style={styles.content}>
+        <Column gap="xxs" style={styles.text}>
+          <Text variant="bodyStrong">{t(`issues.category.${issue.category}`)}</Text>
+          <Text variant="small" color="textMuted">
+            {joinDetails(t(`issues.severity.${issue.severity}`), formatTimestamp(issue.createdAt))}
+          </Text>
+        </Column>
+        <IssueStateBadge issue={issue} />
+      </Row>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  content: { flex: 1 },
+  text: { flexShrink: 1 },
+});

@@ -38,12 +38,12 @@ export default function ProofFacts({ proof, onCorrectWeight }) {
           <Text variant="subheading">{t(`proofs.type.${proof.type}`)}</Text>
           <SiteDistanceBadge proof={proof} />
         </Row>
-        <Text variant="small" color="textMuted">
+        <Text variant="small" color="textMuted" numberOfLines={1}>
           <Text variant="smallStrong" color="info">
             {proof.jobRef}
           </Text>
           {' · '}
-          {joinDetails(proof.uploadedByName, proof.vehicleReg, formatTimestamp(proof.createdAt))}
+          {joinDetails(proof.vehicleReg, formatTimestamp(proof.createdAt), proof.uploadedByName)}
         </Text>
       </Touchable>
       {WEIGHED_PROOF_TYPES.includes(proof.type) && <ProofWeights proof={proof} onCorrect={onCorrectWeight} />}

@@ -51,6 +51,6 @@ export default function ProofInspector({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
-  viewer: { flexGrow: 1, minHeight: 150, overflow: 'hidden', borderRadius: radii.card },
+  viewer: { flexGrow: 1, minHeight: 124, overflow: 'hidden', borderRadius: radii.card },
   viewerAction: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

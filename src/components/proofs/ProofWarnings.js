@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { radii, spacing } from '../../theme/tokens';
 import { formatDistance } from '../../utils/geography';
 import { describeShortfall } from '../../utils/proofReview';
 import { formatWeight } from '../../utils/weights';
-import { Notice } from '../ui';
+import { Column, Icon, Row, Text } from '../ui';
 
+/** The warnings share one box, which leaves more height for the file than a Notice for each. */
 export default function ProofWarnings({ proof }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const warnings = [
     proof.hasDuplicateFile && {
       icon: 'copy-outline',
@@ -32,6 +37,22 @@ export default function ProofWarnings({ proof }) {
       }),
     },
   ].filter(Boolean);
+  if (warnings.length === 0) return null;
 
-  return warnings.map((warning) => <Notice key={warning.icon} tone="warning" {...warning} />);
+  return (
+    <Column gap="xs" style={[styles.box, { backgroundColor: colors.warningBackground }]}>
+      {warnings.map(({ icon, text }) => (
+        <Row key={icon} align="flex-start">
+          <Icon name={icon} size={18} color="warning" />
+          <Text variant="small" color="warning">
+            {text}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
 }
+
+const styles = StyleSheet.create({
+  box: { padding: spacing.md, borderRadius: radii.field },
+});

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import JobLoader from '../../components/jobs/JobLoader';
 import FileViewer from '../../components/media/FileViewer';
+import ShareFileButton from '../../components/media/ShareFileButton';
 import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
-import { EmptyState, IconButton } from '../../components/ui';
+import { EmptyState } from '../../components/ui';
 import { useThread } from '../../hooks/useChat';
-import { useShareFile } from '../../hooks/useMedia';
 import { formatDayAndTime } from '../../utils/dates';
 import { getMessagePhoto } from '../../utils/messages';
 import { joinDetails } from '../../utils/text';
 
 function ChatPhotoViewer({ job, messageId }) {
   const { t } = useTranslation();
-  const { mutate: shareFile } = useShareFile();
   const message = useThread(job.id).messages.find(({ id }) => id === messageId);
 
   if (!message) {
@@ -33,14 +32,7 @@ function ChatPhotoViewer({ job, messageId }) {
     <NavigationBar
       title={message.senderName}
       subtitle={joinDetails(job.ref, formatDayAndTime(message.sentAt))}
-      actions={
-        <IconButton
-          icon="share-outline"
-          tone="info"
-          label={t('common.share')}
-          onPress={() => shareFile(photo)}
-        />
-      }
+      actions={<ShareFileButton file={photo} />}
     />
   );
 

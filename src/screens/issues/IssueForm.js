@@ -42,11 +42,12 @@ export default function IssueForm({ job, defaultValues }) {
   });
 
   const report = useReportIssue(job, (issueId) => {
-    showSuccess(t('issues.form.saved'));
     discardGuard.allowExit();
-    // The Issue screen shows whether the report has reached the office.
-    if (isCritical) navigation.replace('Issue', { jobId: job.id, issueId });
-    else navigation.goBack();
+    // The driver may have closed the form while the report waited for the GPS fix.
+    if (navigation.isFocused()) navigation.goBack();
+    // "Saved" could be read as sent. The Issue screen shows whether the report has reached the office.
+    if (isCritical) navigation.navigate('Issue', { jobId: job.id, issueId });
+    else showSuccess(t('issues.form.saved'));
   });
 
   const submitForm = handleSubmit((validValues) => {

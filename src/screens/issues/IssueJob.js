@@ -14,8 +14,8 @@ export default function IssueJob({ job }) {
       <JobContactRow job={job} />
       <ItemRow
         leading={<IconTile icon="cube-outline" />}
-        title={joinDetails(job.ref, job.vehicleReg)}
-        subtitle={joinDetails(t(`jobs.status.${job.status}`), job.cargo)}
+        title={job.ref}
+        subtitle={joinDetails(job.vehicleReg, t(`jobs.status.${job.status}`))}
         onPress={() => navigation.navigate('JobDetail', { jobId: job.id }, { pop: true })}
       />
     </RowGroup>

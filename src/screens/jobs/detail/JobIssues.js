@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import IssueRow from '../../../components/issues/IssueRow';
 import UnsentIssueAlert from '../../../components/issues/UnsentIssueAlert';
-import { RowGroup } from '../../../components/ui';
+import { RowGroup, Touchable } from '../../../components/ui';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { isCriticalIssueUnsent } from '../../../utils/issues';
 
@@ -20,11 +20,12 @@ export default function JobIssues({ job, isResolved = false }) {
       {unsentIssue && <UnsentIssueAlert job={job} issue={unsentIssue} />}
       <RowGroup title={t(isResolved ? 'issues.resolvedTitle' : 'issues.listTitle')}>
         {issues.map((issue) => (
-          <IssueRow
+          <Touchable
             key={issue.id}
-            issue={issue}
             onPress={() => navigation.navigate('Issue', { jobId: job.id, issueId: issue.id })}
-          />
+          >
+            <IssueRow issue={issue} />
+          </Touchable>
         ))}
       </RowGroup>
     </>
