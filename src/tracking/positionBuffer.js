@@ -1,3 +1,5 @@
+import { logUnexpectedError } from '../utils/logging';
+
 // About 12 KB, which a weak connection uploads within the request timeout.
 export const MAX_CHUNK_POSITION_COUNT = 100;
 
@@ -26,13 +28,24 @@ export function createPositionBuffer({ fileStore, generateId }, userId) {
   }
 
   function createChunk(fileName, freeCount) {
-    return { relativePath: `${directory}/${fileName}`, jobId: fileName.split('_')[1], freeCount };
+    return {
+      relativePath: `${directory}/${fileName}`,
+      jobId: fileName.split('_')[1],
+      freeCount,
+      unwrittenPositions: [],
+    };
   }
 
   /** Nothing is appended to a stored chunk, because its last line may be incomplete. */
   async function loadChunks() {
     const fileNames = await fileStore.listFileNames(directory);
     chunks = fileNames.sort().map((fileName) => createChunk(fileName, 0));
+  }
+
+  async function writeChunk(chunk) {
+    const lines = chunk.unwrittenPositions.map((position) => `${JSON.stringify(position)}\n`);
+    await fileStore.appendText(chunk.relativePath, lines.join(''));
+    chunk.unwrittenPositions = [];
   }
 
   async function appendPosition(jobId, position) {
@@ -45,12 +58,15 @@ export function createPositionBuffer({ fileStore, generateId }, userId) {
       chunks.push(chunk);
     }
     chunk.freeCount -= 1;
-    await fileStore.appendText(chunk.relativePath, `${JSON.stringify(position)}\n`);
+    chunk.unwrittenPositions.push(position);
+    // With the phone's storage full, positions stay in memory and are sent from there.
+    await writeChunk(chunk).catch(logUnexpectedError);
   }
 
   async function readPositions(chunk) {
     const text = (await fileStore.readText(chunk.relativePath)) ?? '';
-    return text.trimEnd().split('\n').map(parseLine).filter(Boolean);
+    const storedPositions = text.trimEnd().split('\n').map(parseLine).filter(Boolean);
+    return [...storedPositions, ...chunk.unwrittenPositions];
   }
 
   /** Positions appended after the first `sentCount` move to a new chunk. */

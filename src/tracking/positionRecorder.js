@@ -1,7 +1,7 @@
 import { isCapturedDuringJob } from './activeJobs';
 import { createPositionBuffer } from './positionBuffer';
 import { createPositionSender } from './positionSender';
-import { createPosition, selectSamples } from './sampling';
+import { createPosition, hasCoordinates, selectSamples } from './sampling';
 
 /** The path of one driver's positions during one session: sample, buffer, send. */
 export function createPositionRecorder(context, userId) {
@@ -24,13 +24,18 @@ export function createPositionRecorder(context, userId) {
     return samples.map((sample) => positionBuffer.appendPosition(job.id, sample));
   }
 
-  /** `fixes` holds one fix or more, oldest first. */
   async function recordFixes(fixes) {
-    const positions = fixes.map((fix) => createPosition(fix, serverClock));
+    const positions = fixes
+      .filter(hasCoordinates)
+      .map((fix) => createPosition(fix, serverClock))
+      .sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
+    if (positions.length === 0) return;
     publishPosition(positions.at(-1));
 
     const writes = trackingStore.getState().activeJobs.flatMap((job) => bufferSamples(job, positions));
-    if (writes.length > 0) await Promise.all(writes).finally(flushPositions);
+    if (writes.length === 0) return;
+    await Promise.all(writes);
+    await flushPositions();
   }
 
   return { loadBuffer: positionBuffer.loadChunks, recordFixes, flushPositions, stopSending };

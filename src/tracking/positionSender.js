@@ -15,7 +15,9 @@ export function createPositionSender({ api, offlineQueue, queryClient, trackingS
   // The API drops the positions of a job whose `accepted` step it has not received.
   function isSendable(chunk) {
     const { items } = offlineQueue.queueStore.getState();
-    return !items.some((item) => item.jobId === chunk.jobId && item.payload.to === 'accepted');
+    return !items.some(
+      (item) => item.jobId === chunk.jobId && item.payload.to === 'accepted' && !item.rejectionCode,
+    );
   }
 
   async function applyJobStatus(jobId, status) {

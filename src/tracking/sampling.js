@@ -3,6 +3,11 @@ import { getDistanceM } from '../utils/geography';
 const SAMPLE_INTERVAL_MS = 30_000;
 const SAMPLE_DISTANCE_M = 200;
 
+/** A receiver without a fix can report 0,0. */
+export function hasCoordinates({ lat, lng }) {
+  return lat !== 0 || lng !== 0;
+}
+
 /** Converts a fix of the location provider to the API's position. */
 export function createPosition({ timestampMs, ...measurements }, serverClock) {
   // A fix is timed by the phone's clock or by the satellites. Only the phone's clock needs the server's offset.

@@ -62,11 +62,8 @@ export function createTracker(core) {
       return;
     }
 
-    if (fixes.length > 0) {
-      recordActivity();
-      await recorder.recordFixes(fixes).catch(logUnexpectedError);
-    }
-    await pollInBackground();
+    if (fixes.length > 0) recordActivity();
+    await Promise.all([recorder.recordFixes(fixes), pollInBackground()]);
   }
 
   async function requestAccess() {
