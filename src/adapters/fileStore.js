@@ -4,6 +4,8 @@ import { AppError } from '../utils/errors';
 import { getFileName } from '../utils/files';
 import { generateId } from './generateId';
 
+const MIN_FREE_SPACE_BYTES = 1024 * 1024;
+
 function getFile(relativePath) {
   return new File(Paths.document, relativePath);
 }
@@ -41,6 +43,13 @@ export const fileStore = {
 
   /** Creates the file when it does not exist. */
   async appendText(relativePath, text) {
+    // On iOS, appending to a full disk raises a native exception in place of an error.
+    if (Paths.availableDiskSpace < MIN_FREE_SPACE_BYTES) {
+      throw new AppError(
+        'storage_full',
+        `Less than ${MIN_FREE_SPACE_BYTES} bytes are free for "${relativePath}"`,
+      );
+    }
     prepareDestination(relativePath).write(text, { append: true });
   },
 
