@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { buildJob, buildSite, buildUser } from './builders';
+import { buildSite, buildUser } from './builders';
 import { createTestRuntime, serveJobs, signInUser } from './createTestRuntime';
 
 const METRES_PER_DEGREE_OF_LATITUDE = 111_195;
