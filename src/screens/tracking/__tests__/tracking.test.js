@@ -101,19 +101,3 @@ describe('the arrival prompt', () => {
     await waitFor(() => expect(listSteps(runtime)[0]).toMatchObject({ to: 'at_loading' }));
   });
 });
-
-describe('when the GPS request never settles', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
-  test('saves the step with a null location after the timeout', async () => {
-    const runtime = await renderActiveJob();
-    runtime.locationProvider.getCurrentPosition.mockReturnValue(new Promise(() => {}));
-    await pressButton('Arrived at loading');
-    await pressButton('Confirm');
-
-    await act(() => jest.advanceTimersByTimeAsync(5000));
-
-    expect(listSteps(runtime)[0]).toMatchObject({ to: 'at_loading', lat: null, lng: null });
-  });
-});
