@@ -986,6 +986,7 @@ components:
     Name: { type: string, pattern: '\S', maxLength: 120 }
     PhoneInput: { type: string, maxLength: 40, description: As typed or pasted. Stored as E.164. }
     Country: { type: string, pattern: '^[A-Z]{2}$' }
+    Language: { type: string, enum: [en, hi] }
     Latitude: { type: number, minimum: -90, maximum: 90 }
     Longitude: { type: number, minimum: -180, maximum: 180 }
     NullableLatitude: { type: number, minimum: -90, maximum: 90, nullable: true }
@@ -1027,6 +1028,7 @@ components:
       properties:
         phone: { $ref: '#/components/schemas/PhoneInput' }
         country: { $ref: '#/components/schemas/Country' }
+        language: { $ref: '#/components/schemas/Language' }
     CodeVerification:
       type: object
       additionalProperties: false
@@ -1086,7 +1088,7 @@ components:
       additionalProperties: false
       required: [language]
       properties:
-        language: { type: string, enum: [en, hi] }
+        language: { $ref: '#/components/schemas/Language' }
     UserPage:
       type: object
       required: [items, nextCursor]

@@ -16,6 +16,7 @@ import { createApi } from './services/createApi';
 import { createHttpClient } from './services/httpClient';
 import { createSocketClient } from './services/socketClient';
 import { createConnectionStore } from './stores/connectionStore';
+import { createProfileSynchronizer } from './stores/profileSynchronizer';
 import { createSessionController } from './stores/sessionController';
 import { createSessionStore } from './stores/sessionStore';
 import { createSettingsStore } from './stores/settingsStore';
@@ -28,7 +29,7 @@ function createCore(adapters) {
   const { apiUrl, keyValueStore, tokenStore } = adapters;
   const connectionStore = createConnectionStore();
   const sessionStore = createSessionStore();
-  const settingsStore = createSettingsStore(keyValueStore);
+  const settingsStore = createSettingsStore(adapters);
   const serverClock = createServerClock(settingsStore);
   const session = createSessionController({ sessionStore, keyValueStore, tokenStore });
   const socketClient = createSocketClient({ apiUrl, sessionStore, onUnauthorized: session.expireToken });
@@ -76,7 +77,6 @@ function synchronizeOnReturn({ appStateMonitor, networkMonitor, socket, connecti
 /** Composition root. It uses no React, because a background task runs with no component mounted. */
 export function createRuntime(adapters) {
   const core = createCore(adapters);
-  const { api, session } = core;
   const basemapCache = createBasemapCache(core);
   const cachePersistence = createCachePersistence(core);
   const captureRecovery = createCaptureRecovery(core);
@@ -89,12 +89,12 @@ export function createRuntime(adapters) {
   const chatService = createChatService(core);
   const notificationService = createNotificationService({ ...core, chatService });
 
-  session.addServices([
+  core.session.addServices([
     cachePersistence,
     offlineQueue,
     tracker,
     core.socketClient,
-    { synchronize: async () => session.updateUser(await api.profile.getProfile()) },
+    createProfileSynchronizer(core),
     createJobSynchronizer(core),
     createDocumentSynchronizer({ ...core, cachePersistence, mediaSynchronizer }),
     positionFeed,

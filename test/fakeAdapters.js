@@ -60,7 +60,7 @@ export function createFakeAdapters(device) {
     createPushGateway: createFakePushGateway,
     // A test picks a date with `fireEvent(screen.getByLabelText(label), 'change', date)`.
     DateTimeInput: ({ label, ...props }) => <View aria-label={label} {...props} />,
-    deviceInfo: { getAppVersion: () => '1.0.0', getCountry: () => 'ZA' },
+    deviceInfo: { getAppVersion: () => '1.0.0', getCountry: () => 'ZA', listLanguages: () => ['en'] },
     fileStore: createFakeFileStore(device),
     generateId: randomUUID,
     haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useContext } from 'react';
 import { UserContext } from '../context/UserContext';
 import { logUnexpectedError } from '../utils/logging';
+import { useLanguage } from './useLanguage';
 import { useRuntime } from './useRuntime';
 
 export function useCurrentUser() {
@@ -14,7 +15,8 @@ export function useIsDriver() {
 
 export function useRequestCode() {
   const { api } = useRuntime();
-  return useMutation({ mutationFn: (phone) => api.auth.requestCode({ phone }) });
+  const language = useLanguage();
+  return useMutation({ mutationFn: (phone) => api.auth.requestCode({ phone, language }) });
 }
 
 export function useVerifyCode() {

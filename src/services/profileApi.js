@@ -19,5 +19,14 @@ export function createProfileApi(httpClient) {
     return response.data;
   }
 
-  return { getProfile, requestDeletion, withdrawDeletionRequest };
+  /**
+   * @param {Schemas['ProfileChanges']} changes
+   * @returns {Promise<Schemas['Profile']>}
+   */
+  async function editProfile(changes) {
+    const response = await httpClient.patch('/me', changes);
+    return response.data;
+  }
+
+  return { getProfile, editProfile, requestDeletion, withdrawDeletionRequest };
 }

@@ -1,10 +1,13 @@
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
+import { DEFAULT_LANGUAGE, LANGUAGE_NAMES } from '../i18n';
 
 /** The phone's own settings, which outlive a session. `appearance` is 'system', 'light' or 'dark'. */
-export function createSettingsStore(keyValueStore) {
+export function createSettingsStore({ keyValueStore, deviceInfo }) {
+  const language = deviceInfo.listLanguages().find((code) => code in LANGUAGE_NAMES) ?? DEFAULT_LANGUAGE;
+
   return createStore(
-    persist(() => ({ appearance: 'system', clockOffsetMs: 0 }), {
+    persist(() => ({ appearance: 'system', language, clockOffsetMs: 0 }), {
       name: 'settings',
       version: 1,
       storage: createJSONStorage(() => keyValueStore),

@@ -1,9 +1,10 @@
 import i18next from 'i18next';
 import en from './en.json' with { type: 'json' };
+import hi from './hi.json' with { type: 'json' };
 
 const translator = i18next.createInstance();
 await translator.init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, hi: { translation: hi } },
   fallbackLng: 'en',
   // The output is plain text, never HTML.
   interpolation: { escapeValue: false },

@@ -32,7 +32,7 @@ export async function requestSignInCode(dependencies, input) {
   try {
     await smsGateway.sendSms({
       to: phone,
-      text: translateText(account.language, 'sms.signInCode', { code }),
+      text: translateText(input.language ?? account.language, 'sms.signInCode', { code }),
     });
   } catch (error) {
     await releaseCodeQuota(dependencies, phone);

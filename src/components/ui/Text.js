@@ -1,6 +1,7 @@
 import { Text as NativeText } from 'react-native';
+import { useTextStyles } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
-import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 
 /**
  * All text. `variant` is a key of TEXT_STYLES, and `color` a name in the palette.
@@ -9,10 +10,11 @@ import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
  */
 export default function Text({ variant = 'body', color = 'text', align, style, ...props }) {
   const { colors } = useTheme();
+  const textStyles = useTextStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[textStyles[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
       {...props}
     />
   );

@@ -1,7 +1,8 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { useTextStyles } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
-import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import FieldFrame from './FieldFrame';
 
 /**
@@ -24,6 +25,7 @@ export default function TextField({
   ...inputProps
 }) {
   const { colors, isDark } = useTheme();
+  const textStyles = useTextStyles();
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
@@ -56,7 +58,7 @@ export default function TextField({
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[
-          TEXT_STYLES[textVariant],
+          textStyles[textVariant],
           styles.input,
           inputProps.multiline && styles.multiline,
           { color: colors.text },

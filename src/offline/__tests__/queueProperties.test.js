@@ -22,6 +22,7 @@ const NETWORK_MODES = {
   outage: () => null,
   serverError: () => buildErrorResponse(503, 'database_unavailable'),
   lostResponse: (applyWrite) => applyWrite() && null,
+  weakSignal: (applyWrite, request) => (request.body.file ? null : applyWrite()),
   captivePortal: () => ({ status: 200, data: '<html></html>' }),
 };
 
@@ -65,7 +66,7 @@ async function createSimulation() {
     simulation.server,
     trips.map((trip) => trip.job),
     (request, applyWrite) => {
-      const response = NETWORK_MODES[simulation.networkMode](applyWrite);
+      const response = NETWORK_MODES[simulation.networkMode](applyWrite, request);
       if (response?.status === 409 || response?.status === 422) simulation.refusals.push(response.data.code);
       return response;
     },

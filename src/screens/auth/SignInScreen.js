@@ -11,6 +11,7 @@ import { parsePhone } from '../../utils/phoneNumbers';
 import AuthLayout from './AuthLayout';
 import { getCountry } from './countries';
 import CountryButton from './CountryButton';
+import LanguageButton from './LanguageButton';
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
@@ -31,11 +32,14 @@ export default function SignInScreen({ navigation }) {
       title={t('auth.phone.title')}
       message={t('auth.phone.message')}
       footer={
-        <Button
-          label={t(canRetry ? 'common.retry' : 'auth.phone.submit')}
-          isLoading={isPending}
-          onPress={submitForm}
-        />
+        <>
+          <Button
+            label={t(canRetry ? 'common.retry' : 'auth.phone.submit')}
+            isLoading={isPending}
+            onPress={submitForm}
+          />
+          <LanguageButton />
+        </>
       }
     >
       <Row align="flex-start">

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '../../components/ui';
+import { useTextStyles } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
 import { sizes, spacing } from '../../theme/tokens';
-import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 
 const MAX_VISIBLE_LINE_COUNT = 4;
 
@@ -11,6 +12,7 @@ const MAX_VISIBLE_LINE_COUNT = 4;
 export default function MessageInput({ value, onChangeText }) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
+  const textStyles = useTextStyles();
 
   return (
     <View style={[styles.frame, { borderColor: colors.track }]}>
@@ -27,7 +29,7 @@ export default function MessageInput({ value, onChangeText }) {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={value}
         onChangeText={onChangeText}
-        style={[TEXT_STYLES.body, styles.content, styles.input, { color: colors.text }]}
+        style={[textStyles.body, styles.content, styles.input, { color: colors.text }]}
       />
     </View>
   );

@@ -10,6 +10,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useCurrentUser, useIsDriver } from '../../hooks/useSession';
 import { formatDate } from '../../utils/dates';
 import AppearanceRow from './AppearanceRow';
+import LanguageRow from './LanguageRow';
 import ProfileBanner from './ProfileBanner';
 import SignOutButton from './SignOutButton';
 
@@ -50,6 +51,7 @@ export default function ProfileScreen({ navigation }) {
             subtitle={unsentCount > 0 ? t('profile.unsent', { count: unsentCount }) : t('queue.empty.title')}
             onPress={() => navigation.navigate('UnsentItems')}
           />
+          <LanguageRow />
           <AppearanceRow />
           <ItemRow
             leading={<IconTile icon="shield-checkmark-outline" />}

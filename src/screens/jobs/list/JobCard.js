@@ -3,6 +3,7 @@ import { memo } from 'react';
 import JobProgress from '../../../components/jobs/JobProgress';
 import RouteTitle from '../../../components/jobs/RouteTitle';
 import { Card, Text } from '../../../components/ui';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useIsDriver } from '../../../hooks/useSession';
 import { spacing } from '../../../theme/tokens';
 import { getJobSegment } from '../../../utils/jobStatus';
@@ -13,6 +14,8 @@ import JobCardHeader from './JobCardHeader';
 import JobWarnings from './JobWarnings';
 
 function JobCard({ job }) {
+  // The formatters below read the language, and `memo` would keep their previous text.
+  useLanguage();
   const navigation = useNavigation();
   const isDriver = useIsDriver();
   const details = isDriver
