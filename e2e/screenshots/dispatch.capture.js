@@ -1,0 +1,135 @@
+import {
+  createAdminFixture,
+  createOrganisationFixture,
+  createUserFixture,
+} from '../../server/test/support/accountFixtures.js';
+import { addJob, buildSite } from '../../server/test/support/jobFixtures.js';
+import { fillField, getButton, openJob, openTab, pressButton } from '../support/actions.js';
+import { pressRow, searchSite } from '../support/dispatchActions.js';
+import {
+  failRequests,
+  getLoadingIndicator,
+  restartWithoutCache,
+  stallRequests,
+} from './support/apiStates.js';
+import { captureScreen } from './support/captureScreen.js';
+import { PHONES, test } from './support/test.js';
+
+const JOB_REF_PATTERN = /^J-\d{6}$/;
+
+for (const [suffix, phone] of Object.entries(PHONES)) {
+  test(`staff jobs and reassignment${suffix}`, async ({ seededUsers, openApp }) => {
+    const page = await openApp(seededUsers.admin, phone);
+    await captureScreen(page, `jobs-staff${suffix}`, 'Problems');
+
+    await pressRow(page, 'J-');
+    await pressButton(page, 'Reassign');
+    await captureScreen(page, `reassign${suffix}`, 'On a job');
+
+    await page.getByRole('radio', { checked: false }).first().click();
+    await captureScreen(page, `reassign-confirmation${suffix}`, 'Same truck');
+  });
+
+  test(`new job${suffix}`, async ({ seededUsers, openApp }) => {
+    const page = await openApp(seededUsers.transporter, phone);
+    await openTab(page, 'Assigned');
+    await pressRow(page, 'J-');
+    await captureScreen(page, `job-detail-staff${suffix}`, 'Edit job');
+
+    await pressButton(page, 'Back');
+    await pressButton(page, 'New job');
+    await page.getByRole('radio').first().click();
+    await pressRow(page, 'Choose drivers');
+    await page.getByRole('checkbox', { name: 'expired' }).first().click();
+    await page.getByRole('checkbox', { checked: false }).first().click();
+    await captureScreen(page, `driver-picker${suffix}`, 'Done');
+
+    await pressButton(page, 'Done');
+    await captureScreen(page, `job-form${suffix}`, 'Assign 2 jobs');
+
+    await page
+      .getByRole('button', { name: /\d\d:\d\d/ })
+      .first()
+      .click();
+    await captureScreen(page, `site-form${suffix}`, 'Use this site');
+  });
+}
+
+test('job search', async ({ seededUsers, openApp }) => {
+  const page = await openApp(seededUsers.admin);
+  await pressButton(page, 'Search jobs');
+  await fillField(page, 'Job, driver, truck or town', 'Timbuktu');
+  await captureScreen(page, 'job-search-empty', 'No job matches');
+
+  await fillField(page, 'Job, driver, truck or town', 'richards');
+  await captureScreen(page, 'job-search', JOB_REF_PATTERN);
+});
+
+test('site search and form errors', async ({ seededUsers, openApp }) => {
+  const page = await openApp(seededUsers.transporter);
+  await pressButton(page, 'New job');
+  await captureScreen(page, 'job-form-empty', 'Start from a recent route');
+
+  await fillField(page, 'Weight (t)', '34180');
+  await pressButton(page, 'Assign job');
+  await captureScreen(page, 'job-form-errors', 'Enter the cargo.');
+
+  await searchSite(page, 'Loading site', 'Rich');
+  await captureScreen(page, 'site-search', 'Towns');
+
+  await fillField(page, 'Site, address or map link', 'https://maps.app.goo.gl/x1');
+  await captureScreen(page, 'site-search-short-link', /Shortened links/);
+
+  await fillField(page, 'Site, address or map link', '-28.8, 32.05');
+  await captureScreen(page, 'site-search-coordinates', 'Exact spot');
+
+  await pressRow(page, 'Near');
+  await pressButton(page, 'Use this site');
+  await page.getByLabel('Contact phone (optional)').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'site-form-errors', 'Choose when the window starts.');
+});
+
+test('a new organisation', async ({ server, openApp }) => {
+  const page = await openApp(await createAdminFixture(server));
+  await captureScreen(page, 'jobs-staff-empty', 'Invite a transporter');
+
+  await pressButton(page, 'New job');
+  await pressRow(page, 'Loading site');
+  await captureScreen(page, 'site-search-empty', 'Where is the site?');
+
+  await pressButton(page, 'Back');
+  await pressRow(page, 'Choose drivers');
+  await captureScreen(page, 'driver-picker-empty', 'No drivers yet');
+});
+
+test('staff jobs without a response', async ({ seededUsers, openApp }) => {
+  const page = await openApp(seededUsers.admin);
+  await stallRequests(page, /\/job/);
+  await restartWithoutCache(page);
+  await captureScreen(page, 'jobs-staff-loading', getLoadingIndicator(page));
+
+  await failRequests(page, /\/job/);
+  await restartWithoutCache(page);
+  await captureScreen(page, 'jobs-staff-error', getButton(page, 'Retry'));
+});
+
+test('an edit with long text and no signal', async ({ server, openApp }) => {
+  const { transporter } = await createOrganisationFixture(server);
+  const driver = await createUserFixture(server, transporter, {
+    name: 'Johannes Christiaan van der Westhuizen-Mahlangu',
+  });
+  const loading = buildSite({
+    name: 'Highveld Consolidated Collieries, North Shaft Rapid Load-out Terminal, Gate 14',
+  });
+  const job = await addJob(
+    { transporter, driver },
+    { cargo: 'Washed thermal coal, export grade RB1', loading },
+  );
+  const page = await openApp(transporter);
+  await openJob(page, job);
+  await pressButton(page, 'Edit job');
+  await captureScreen(page, 'job-form-long-text', 'Assigned');
+
+  await page.context().setOffline(true);
+  await captureScreen(page, 'job-form-offline', /You need a connection/);
+});

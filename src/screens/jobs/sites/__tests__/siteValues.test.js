@@ -1,0 +1,55 @@
+import { buildSite } from '../../../../../test/builders';
+import {
+  buildSiteInput,
+  containsLink,
+  getLocationValues,
+  getSiteValues,
+  mergeFoundValues,
+} from '../siteValues';
+
+const TOWN = { isExact: false, town: 'Richards Bay', region: 'KwaZulu-Natal', lat: -28.78, lng: 32.04 };
+
+test.each([
+  ['richa', 'Richards Bay, KwaZulu-Natal'],
+  ['Gate 3, richa', 'Gate 3, Richards Bay'],
+  ['4 Harbour Road Richards Bay', '4 Harbour Road Richards Bay'],
+  ['Richards Bay port https://maps.app.goo.gl/x1', 'Richards Bay, KwaZulu-Natal'],
+])('derives from query "%s" the address "%s"', (query, expectedAddress) => {
+  expect(getLocationValues(TOWN, query).address).toBe(expectedAddress);
+});
+
+test('does not use pasted coordinates as the address', () => {
+  const { address } = getLocationValues({ ...TOWN, isExact: true }, '28.8 S, 32.05 E');
+
+  expect(address).toBe('Richards Bay, KwaZulu-Natal');
+});
+
+test.each([
+  ['https://maps.app.goo.gl/x1', true],
+  ['goo.gl/maps/x1', true],
+  ['St. Helena Bay', false],
+])('containsLink("%s") is %s', (text, expectedResult) => {
+  expect(containsLink(text)).toBe(expectedResult);
+});
+
+test('converts a site to form values and back without a change', () => {
+  const site = buildSite({ contactPhone: '+27825550142' });
+
+  expect(buildSiteInput(getSiteValues(site), 'ZA')).toEqual(site);
+});
+
+test("reads a national contact phone in the organisation's country", () => {
+  const values = { ...getSiteValues(buildSite()), contactPhone: '082 555 0142' };
+
+  expect(buildSiteInput(values, 'ZA').contactPhone).toBe('+27825550142');
+});
+
+test('keeps the window when another used site is chosen', () => {
+  const values = getSiteValues(buildSite());
+  const foundValues = getSiteValues(buildSite({ name: 'Quarry', windowStart: '2027-01-02T05:00:00.000Z' }));
+
+  expect(mergeFoundValues(values, foundValues)).toMatchObject({
+    name: 'Quarry',
+    windowStart: values.windowStart,
+  });
+});
