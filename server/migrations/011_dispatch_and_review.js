@@ -21,6 +21,7 @@ export async function up(knex) {
     -- The planner needs a fine histogram to choose between the trigram index and a scan in list order.
     alter table jobs alter search_text set statistics 1000;
     create index jobs_search on jobs using gin (search_text gin_trgm_ops);
+    create index jobs_search_newest on jobs (org_id, status_changed_at, id) include (driver_id, ref, search_text);
     create index users_search on users using gin (to_search_key(name) gin_trgm_ops);
 
     -- The latest version of each site on a transporter's jobs.
@@ -51,6 +52,8 @@ export async function up(knex) {
 
   for (const column of STAFF_SCOPE_COLUMNS) {
     await knex.raw(`
+      create index jobs_completed_by_${column} on jobs (${column}, status_changed_at, id)
+        where segment = 'completed';
       create index jobs_rejected_proof_by_${column} on jobs (${column}, status_changed_at, id)
         where has_rejected_proof;
       create index jobs_weight_warning_by_${column} on jobs (${column}, status_changed_at, id)
@@ -65,6 +68,7 @@ export async function down(knex) {
     alter table proofs drop org_id, drop file_sha256, drop original_weight_t, drop weight_edited_by;
     drop table sites;
     drop index users_search, jobs_rejected_proof_by_org_id, jobs_rejected_proof_by_transporter_id;
+    drop index jobs_completed_by_org_id, jobs_completed_by_transporter_id;
     alter table jobs drop has_weight_shortfall, drop has_pending_proof, drop search_text;
     drop function to_search_key;
   `);

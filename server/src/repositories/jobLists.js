@@ -1,6 +1,6 @@
 import { queryVisibleJobs, selectVisibleJobs } from './jobs.js';
 import { buildSearchCondition } from './jobSearch.js';
-import { selectPage } from './pagination.js';
+import { orderRows, selectPage } from './pagination.js';
 import { buildTrackingFields, filterLateJobs, filterNoSignalJobs, joinTracking } from './trackingFields.js';
 
 const PICKUP_SORT = { table: 'jobs', field: 'pickupAt', direction: 'asc' };
@@ -23,18 +23,38 @@ function filterJobs(query, { segment, driverId, filter }, currentTime) {
   if (filter) query.modify(JOB_FILTERS[filter], currentTime);
 }
 
+function getSort(segment) {
+  return OPEN_SEGMENTS.includes(segment) ? PICKUP_SORT : NEWEST_FIRST_SORT;
+}
+
 /** Selects the items of the contract's `JobPage`. */
 export function selectJobListItems(db, user, currentTime) {
   return selectVisibleJobs(db, user).modify(joinTracking).select(buildTrackingFields(db, currentTime));
 }
 
-export async function selectJobPage(db, user, criteria, currentTime) {
+/** Pages over the IDs first: without the other columns, a long scan for matches reads only an index. */
+async function selectSearchPage(db, user, criteria, currentTime) {
+  const sort = getSort(criteria.segment);
   const isOpenSegment = OPEN_SEGMENTS.includes(criteria.segment);
+  const matches = queryVisibleJobs(db, user)
+    .modify(joinTracking)
+    .modify(filterJobs, criteria, currentTime)
+    .where(await buildSearchCondition(db, user, criteria.query, { isOpenSegment }))
+    .select('jobs.id', `jobs.${sort.field}`);
+  const { items, nextCursor } = await selectPage(matches, sort, criteria);
+
+  const jobIds = items.map(({ id }) => id);
+  const jobs = await selectJobListItems(db, user, currentTime)
+    .whereIn('jobs.id', jobIds)
+    .modify(orderRows, sort);
+  return { items: jobs, nextCursor };
+}
+
+export function selectJobPage(db, user, criteria, currentTime) {
+  if (criteria.query?.trim()) return selectSearchPage(db, user, criteria, currentTime);
+
   const query = selectJobListItems(db, user, currentTime).modify(filterJobs, criteria, currentTime);
-  if (criteria.query?.trim()) {
-    query.where(await buildSearchCondition(db, user, criteria.query, { isOpenSegment }));
-  }
-  return selectPage(query, isOpenSegment ? PICKUP_SORT : NEWEST_FIRST_SORT, criteria);
+  return selectPage(query, getSort(criteria.segment), criteria);
 }
 
 /** Completed jobs are not counted: their number is unbounded. */

@@ -19,21 +19,27 @@ function decodeCursor(cursor, sortType = 'instant') {
   throw new ValidationError({ path: 'cursor', message: 'must be a nextCursor of the same list' });
 }
 
+function listSortColumns({ table, field }) {
+  return [`${table}.${field}`, `${table}.id`];
+}
+
+export function orderRows(query, sort) {
+  query.orderBy(listSortColumns(sort).map((column) => ({ column, order: sort.direction })));
+}
+
 /**
  * Runs `query` for one keyset page, ordered by `sort.field` and then by ID.
  * @param {{ table: string, field: string, direction: 'asc' | 'desc', type?: 'instant' | 'integer' | 'text' }} sort
  * @returns {Promise<{ items: object[], nextCursor: string | null }>}
  */
 export async function selectPage(query, sort, { cursor, limit = DEFAULT_PAGE_SIZE }) {
-  const columns = [`${sort.table}.${sort.field}`, `${sort.table}.id`];
   if (cursor) {
+    const columns = listSortColumns(sort);
     const operator = sort.direction === 'asc' ? '>' : '<';
     query.whereRaw(`(??, ??) ${operator} (?, ?)`, [...columns, ...decodeCursor(cursor, sort.type)]);
   }
 
-  const rows = await query
-    .orderBy(columns.map((column) => ({ column, order: sort.direction })))
-    .limit(limit + 1);
+  const rows = await query.modify(orderRows, sort).limit(limit + 1);
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? encodeCursor(items.at(-1), sort.field) : null };
 }
