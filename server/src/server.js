@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createMediaStorage } from './adapters/mediaStorage.js';
+import { createRecordRenderer } from './adapters/recordRenderer.js';
 import { createValhallaRouteProvider } from './adapters/routeProvider.js';
 import { createApp } from './app.js';
 import { connectToDatabase } from './database.js';
@@ -24,6 +25,7 @@ export async function startServer(adapters) {
     batchedQueries: createBatchedQueries(db),
     eventPublisher: createEventPublisher(socketServer.io, positionBroadcaster),
     mediaStorage: await createMediaStorage(config.mediaDirectory),
+    recordRenderer: createRecordRenderer(),
     routeProvider: config.routeProviderUrl ? createValhallaRouteProvider(config.routeProviderUrl) : null,
     ...adapters,
   };
@@ -37,6 +39,7 @@ export async function startServer(adapters) {
   async function stopServer() {
     await positionBroadcaster.stop();
     await socketServer.close();
+    await dependencies.recordRenderer.close();
     await db.destroy();
   }
 

@@ -6,11 +6,14 @@ import { drawHeader, drawParties, drawSites, drawWarnings, drawWeights } from '.
 import { formatInstant } from './recordText.js';
 
 /**
- * @param {{ job: object, measures: object, organisationName: string, timeZone: string, createdAt: Date }} record
- *   `job` is the contract's `JobDetail`, as the reader may see it.
+ * Runs in a worker thread, so `record` holds only data. It also has `measures`, `organisationName`, `timeZone`
+ * and `createdAt`.
+ * @param {object} record
+ * @param {object} record.job The contract's `JobDetail`, as the reader may see it.
+ * @param {{ filePath: string, image: Uint8Array | null }[]} record.proofFiles One for each of `job.proofs`.
  * @returns {Promise<Buffer>} A PDF.
  */
-export async function renderDeliveryRecord(record, mediaStorage) {
+export async function renderDeliveryRecord(record) {
   const { job, timeZone, createdAt } = record;
   const document = createPdfDocument(`Delivery record ${job.ref}`);
 
@@ -21,7 +24,7 @@ export async function renderDeliveryRecord(record, mediaStorage) {
   drawSites(document, record);
   drawTimeline(document, record);
   drawIssues(document, record);
-  await drawProofs(document, record, mediaStorage);
+  drawProofs(document, record);
   drawFooters(
     document,
     `${job.ref} · Created ${formatInstant(createdAt, timeZone)} · Times are in ${timeZone}`,

@@ -1,4 +1,3 @@
-import { IMAGE_TYPES } from '../domain/media.js';
 import {
   COLORS,
   CONTENT_WIDTH,
@@ -13,7 +12,6 @@ import {
 } from './pdfLayout.js';
 import { formatCoordinates, formatEnumValue, formatInstant, formatTonnes } from './recordText.js';
 
-const IMAGE_SIDE_PX = 1400;
 const FRAME_WIDTH = 335;
 const FRAME_HEIGHT = 325;
 const DETAILS_WIDTH = CONTENT_WIDTH - FRAME_WIDTH;
@@ -41,12 +39,6 @@ function describeProof(proof, timeZone) {
     { text: describeReview(proof), variant: 'strong', color: REVIEW_COLORS[proof.review] },
     { text: proof.rejectReason, variant: 'caption', color: COLORS.error },
   ];
-}
-
-/** Returns null for a PDF, and for an image that cannot be decoded. Those are attached unchanged. */
-async function readImage(mediaStorage, { mime, objectKey }) {
-  if (!IMAGE_TYPES.includes(mime)) return null;
-  return mediaStorage.resizeImage(objectKey, IMAGE_SIDE_PX).catch(() => null);
 }
 
 function drawImageProof(document, details, image) {
@@ -83,18 +75,18 @@ function drawAttachedProof(document, details, { filePath, name, type }) {
   );
 }
 
-export async function drawProofs(document, { job, timeZone }, mediaStorage) {
+export function drawProofs(document, { job, proofFiles, timeZone }) {
   if (job.proofs.length === 0) return;
   drawHeading(document, 'Proof', FRAME_HEIGHT + GAP);
 
   for (const [index, proof] of job.proofs.entries()) {
     const details = describeProof(proof, timeZone);
-    const image = await readImage(mediaStorage, proof);
+    const { image, filePath } = proofFiles[index];
     if (image) {
-      drawImageProof(document, details, image);
+      drawImageProof(document, details, Buffer.from(image));
     } else {
       drawAttachedProof(document, details, {
-        filePath: mediaStorage.getFilePath(proof.objectKey),
+        filePath,
         name: `${job.ref}-proof-${index + 1}.${proof.mime.split('/')[1]}`,
         type: proof.mime,
       });

@@ -68,7 +68,6 @@ function selectExportRows(db, timeZone, jobsQuery) {
   return db
     .from(jobsQuery.as('jobs'))
     .orderBy(EXPORT_ORDER)
-    .join('users as drivers', 'drivers.id', 'jobs.driverId')
     .join('transporters', 'transporters.id', 'jobs.transporterId')
     .modify(joinDeliveryMeasures)
     .select(...EXPORT_ORDER, 'jobs.ref', 'jobs.cargo', 'jobs.vehicleReg', 'jobs.trailerReg')
@@ -76,7 +75,8 @@ function selectExportRows(db, timeZone, jobsQuery) {
     .select('jobs.hasPendingProof', 'jobs.hasRejectedProof', 'measures.*')
     .select({
       transporterName: 'transporters.name',
-      driverName: 'drivers.name',
+      // A join would hash every user again for each page.
+      driverName: db('users').where('users.id', db.ref('jobs.driverId')).select('users.name'),
       loadingName: db.raw("jobs.loading ->> 'name'"),
       loadingTown: db.raw("jobs.loading ->> 'town'"),
       offloadingName: db.raw("jobs.offloading ->> 'name'"),

@@ -1,11 +1,14 @@
+import { Readable } from 'node:stream';
+import { IMAGE_TYPES } from '../domain/media.js';
 import { assertValidPeriod, listPeriodDates } from '../domain/reportPeriod.js';
 import { assertRole, STAFF_ROLES } from '../domain/roles.js';
 import { renderDeliveriesCsv } from '../exports/deliveriesCsv.js';
-import { renderDeliveryRecord } from '../exports/deliveryRecord.js';
 import { getDeliveryMeasures, iterateExportPages, selectDeliveryPage } from '../repositories/deliveries.js';
 import { selectDeliveryTotals } from '../repositories/deliveryTotals.js';
 import { findProfile } from '../repositories/users.js';
 import { getJobDetail } from './jobs.js';
+
+const RECORD_IMAGE_SIDE_PX = 1400;
 
 function assertReportAllowed(user, period) {
   assertRole(user, STAFF_ROLES);
@@ -39,24 +42,36 @@ export function listDeliveries({ db, clock }, user, criteria) {
 /** @returns {{ fileName: string, content: AsyncIterable<string> }} */
 export function exportDeliveries({ db }, user, period) {
   assertReportAllowed(user, period);
+  // The stream reads one page ahead, so that PostgreSQL works while the previous page is rendered.
+  const pages = Readable.from(iterateExportPages(db, user, period), { highWaterMark: 1 });
   return {
     fileName: `deliveries-${period.startDate}-to-${period.endDate}.csv`,
-    content: renderDeliveriesCsv(iterateExportPages(db, user, period)),
+    content: renderDeliveriesCsv(pages),
   };
+}
+
+/** `image` is null for a PDF, and for an image that cannot be decoded. Those are attached unchanged. */
+async function readProofFile(mediaStorage, { mime, objectKey }) {
+  const image = IMAGE_TYPES.includes(mime)
+    ? await mediaStorage.resizeImage(objectKey, RECORD_IMAGE_SIDE_PX).catch(() => null)
+    : null;
+  return { image, filePath: mediaStorage.getFilePath(objectKey) };
 }
 
 /** @returns {Promise<{ fileName: string, content: Buffer }>} */
 export async function exportDeliveryRecord(dependencies, user, jobId) {
-  const { db, clock, mediaStorage } = dependencies;
+  const { db, clock, mediaStorage, recordRenderer } = dependencies;
   const job = await getJobDetail(dependencies, user, jobId);
   const [measures, { organisationName, timeZone }] = await Promise.all([
     getDeliveryMeasures(db, jobId),
     findProfile(db, user.id),
   ]);
+  const proofFiles = [];
+  for (const proof of job.proofs) proofFiles.push(await readProofFile(mediaStorage, proof));
 
-  const record = { job, measures, organisationName, timeZone, createdAt: clock.getCurrentTime() };
+  const record = { job, measures, proofFiles, organisationName, timeZone, createdAt: clock.getCurrentTime() };
   return {
     fileName: `delivery-record-${job.ref}.pdf`,
-    content: await renderDeliveryRecord(record, mediaStorage),
+    content: await recordRenderer.renderRecord(record),
   };
 }

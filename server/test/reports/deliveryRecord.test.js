@@ -1,6 +1,7 @@
 import PdfDocument from 'pdfkit';
 import { afterEach, expect, test, vi } from 'vitest';
 import { renderSamplePdf } from '../../dev/sampleFiles.js';
+import { renderDeliveryRecord } from '../../src/exports/deliveryRecord.js';
 import { createCompanyFixture, createOrganisationFixture } from '../support/accountFixtures.js';
 import { addDelivery } from '../support/deliveryFixtures.js';
 import { createJobFixture, postProof, TICKET_JPEG } from '../support/jobFixtures.js';
@@ -14,8 +15,9 @@ function getRecord(user, job) {
   return user.client.get(`/jobs/${job.id}/delivery-record.pdf`);
 }
 
-/** Embedded fonts store glyph IDs, so the text is read on its way into pdfkit. */
+/** Embedded fonts store glyph IDs, so the text is read on its way into pdfkit, which must run in this thread. */
 async function fetchRecordTexts(user, job) {
+  vi.spyOn(server.dependencies.recordRenderer, 'renderRecord').mockImplementation(renderDeliveryRecord);
   const textSpy = vi.spyOn(PdfDocument.prototype, 'text');
   await getRecord(user, job).expect(200).expect('Content-Type', 'application/pdf');
   return textSpy.mock.calls.map(([text]) => text);
