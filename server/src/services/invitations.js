@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ConflictError, NotFoundError, ValidationError } from '../domain/errors.js';
-import { normalizePhone } from '../domain/phoneNumbers.js';
+import { normalizeMobilePhone } from '../domain/phoneNumbers.js';
 import { assertRole, STAFF_ROLES } from '../domain/roles.js';
 import { normalizeLine } from '../domain/text.js';
 import {
@@ -49,7 +49,7 @@ async function resolveTransporterId(transaction, user, input) {
 
 export async function createInvitation({ db, clock }, user, { id = randomUUID(), ...input }) {
   assertRole(user, input.role === 'driver' ? STAFF_ROLES : ['admin']);
-  const phone = normalizePhone(input.phone, user.country);
+  const phone = normalizeMobilePhone(input.phone, user.country);
 
   return db.transaction(async (transaction) => {
     await acquireAdvisoryLock(transaction, id);

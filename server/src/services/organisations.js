@@ -1,6 +1,6 @@
 import { isSupportedCountry } from 'libphonenumber-js';
 import { ValidationError } from '../domain/errors.js';
-import { normalizePhone } from '../domain/phoneNumbers.js';
+import { normalizeMobilePhone } from '../domain/phoneNumbers.js';
 import { normalizeLine } from '../domain/text.js';
 import { insertOrganisation } from '../repositories/organisations.js';
 import { insertUser } from '../repositories/users.js';
@@ -29,7 +29,7 @@ function normalizeTimeZone(text) {
 export async function createOrganisation({ db, clock }, input) {
   const country = normalizeCountry(input.country);
   const timeZone = normalizeTimeZone(input.timeZone);
-  const phone = normalizePhone(input.adminPhone, country);
+  const phone = normalizeMobilePhone(input.adminPhone, country);
   const createdAt = clock.getCurrentTime();
 
   return db.transaction(async (transaction) => {
