@@ -12,8 +12,8 @@ export function createKannelSmsGateway(gatewayUrl, { timeoutMs = DEFAULT_TIMEOUT
     url.searchParams.set('to', to);
     url.searchParams.set('text', text);
     url.searchParams.set('charset', 'UTF-8');
-    // The default coding is the 7-bit GSM alphabet, which lacks most other letters.
-    if (/\P{ASCII}/u.test(text)) url.searchParams.set('coding', UCS2_CODING);
+    // The default coding is the 7-bit GSM alphabet, which lacks the backtick and most letters outside ASCII.
+    if (/[`\P{ASCII}]/u.test(text)) url.searchParams.set('coding', UCS2_CODING);
 
     const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) }).catch((error) => {
       throw new UnavailableError('sms_unavailable', 'The SMS gateway did not respond', error);

@@ -28,12 +28,12 @@ test('adds the number and text to the configured query', async () => {
   expect(queries).toEqual([{ username: 'haulnote', password: 'secret', charset: 'UTF-8', ...SMS }]);
 });
 
-test('requests UCS-2 for text outside ASCII', async () => {
+test.each(['Łódź to पुणे', 'King William`s Town'])('requests UCS-2 for "%s"', async (text) => {
   const { gateway, queries } = await startKannelStub(ACCEPTED_REPLY);
 
-  await gateway.sendSms({ ...SMS, text: 'Łódź to पुणे' });
+  await gateway.sendSms({ ...SMS, text });
 
-  expect(queries).toMatchObject([{ text: 'Łódź to पुणे', coding: '2' }]);
+  expect(queries).toMatchObject([{ text, coding: '2' }]);
 });
 
 test('resolves when the gateway queues the message', async () => {
