@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { systemClock } from '../src/adapters/systemClock.js';
-import { readDatabaseUrl } from '../src/config.js';
+import { loadEnvironmentFile, readDatabaseUrl } from '../src/config.js';
 import { useDatabase } from '../src/database.js';
 import { ValidationError } from '../src/domain/errors.js';
 import { runCommand } from '../src/runCommand.js';
@@ -25,6 +25,7 @@ function parseOptions() {
 }
 
 await runCommand(async () => {
+  loadEnvironmentFile();
   const input = parseOptions();
   const { organisation, admin } = await useDatabase(readDatabaseUrl(process.env), (db) =>
     createOrganisation({ db, clock: systemClock }, input),

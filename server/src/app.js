@@ -4,9 +4,10 @@ import express from 'express';
 import { authenticateRequests } from './middleware/authentication.js';
 import { validateContract } from './middleware/contractValidation.js';
 import { rejectUnknownRoute, sendErrorResponse } from './middleware/errorResponses.js';
+import { limitRequestRate } from './middleware/rateLimiting.js';
 import { logRequests } from './middleware/requestLogging.js';
 import { setSecurityHeaders } from './middleware/securityHeaders.js';
-import { removeTemporaryUploads } from './middleware/temporaryUploads.js';
+import { parseUploads } from './middleware/uploadParsing.js';
 import { createRouters } from './routes/index.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
@@ -22,14 +23,15 @@ export function createApp(dependencies) {
   app.use(setSecurityHeaders());
   if (config.corsOrigins.length > 0) {
     // The app reads `Date` to measure its clock offset.
-    app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Date', 'Retry-After'] }));
+    app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Date', 'Retry-After', 'X-Request-Id'] }));
   }
   app.use(compression());
 
   // Authentication precedes body parsing, so an anonymous request cannot write an upload to disk.
   app.use(authenticateRequests(dependencies));
+  app.use(limitRequestRate(dependencies));
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
-  app.use(removeTemporaryUploads(dependencies));
+  app.use(parseUploads(dependencies));
   app.use(validateContract(dependencies));
 
   app.use(createRouters(dependencies));

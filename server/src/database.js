@@ -2,9 +2,12 @@ import path from 'node:path';
 import { Logger, runMigrations } from 'graphile-worker';
 import knex from 'knex';
 import pg from 'pg';
+import { StartupError } from './startupError.js';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
+// A connection that only waits for data would otherwise never detect that its peer is gone.
+const TCP_KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 // By default pg returns `date` as a local-time Date, and `numeric` and `bigint` as strings.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
@@ -48,6 +51,7 @@ export function getKnexConfig(databaseUrl) {
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       // JIT compilation takes longer than any of our queries runs.
       options: '-c jit=off',
+      ...TCP_KEEP_ALIVE,
     },
     pool: { min: 0, max: POOL_SIZE },
     acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
@@ -59,13 +63,10 @@ export function getKnexConfig(databaseUrl) {
   };
 }
 
-export class DatabaseConnectionError extends Error {
-  constructor(databaseUrl, cause) {
-    const { host, pathname } = new URL(databaseUrl);
-    super(
-      `Cannot connect to PostgreSQL at ${host}${pathname} (DATABASE_URL): ${cause.message || cause.code}`,
-    );
-  }
+/** Leaves out the credentials. */
+function describeDatabase(databaseUrl) {
+  const { host, pathname } = new URL(databaseUrl);
+  return `${host}${pathname} (DATABASE_URL)`;
 }
 
 export async function connectToDatabase(databaseUrl, logger) {
@@ -74,7 +75,9 @@ export async function connectToDatabase(databaseUrl, logger) {
     await db.raw('select 1');
   } catch (error) {
     await db.destroy();
-    throw new DatabaseConnectionError(databaseUrl, error);
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${describeDatabase(databaseUrl)}: ${error.message || error.code}`,
+    );
   }
   return db;
 }
@@ -91,7 +94,7 @@ export async function useDatabase(databaseUrl, callback) {
 
 /** A pg pool for libraries that cannot use knex. */
 export function createPool(databaseUrl, maxSize, logger) {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: maxSize });
+  const pool = new pg.Pool({ connectionString: databaseUrl, max: maxSize, ...TCP_KEEP_ALIVE });
   const logError = (error) => logger.warn({ err: error }, 'Database connection lost');
   // Without an `error` listener on the pool and on each client, a dropped connection ends the process.
   pool.on('error', logError);
@@ -102,4 +105,19 @@ export function createPool(databaseUrl, maxSize, logger) {
 export async function migrateSchema(databaseUrl) {
   await useDatabase(databaseUrl, (db) => db.migrate.latest());
   await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
+}
+
+async function hasPendingMigrations(db) {
+  if (!(await db.schema.hasTable('knex_migrations'))) return true;
+  // During a rolling upgrade, the database has migrations that an older process lacks.
+  const [, pendingMigrations] = await db.migrate.list({ disableMigrationsListValidation: true });
+  return pendingMigrations.length > 0;
+}
+
+export async function assertSchemaMigrated(databaseUrl) {
+  if (await useDatabase(databaseUrl, hasPendingMigrations)) {
+    throw new StartupError(
+      `The database at ${describeDatabase(databaseUrl)} has pending migrations: run "npm run migrate"`,
+    );
+  }
 }

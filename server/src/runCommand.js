@@ -1,9 +1,9 @@
-import { DatabaseConnectionError } from './database.js';
 import { ApiError } from './domain/errors.js';
+import { StartupError } from './startupError.js';
 
 function isUsageError(error) {
   return (
-    error instanceof DatabaseConnectionError ||
+    error instanceof StartupError ||
     error instanceof ApiError ||
     String(error.code).startsWith('ERR_PARSE_ARGS')
   );

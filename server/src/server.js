@@ -1,10 +1,10 @@
-import { once } from 'node:events';
 import { createMediaStorage } from './adapters/mediaStorage.js';
 import { createRecordRenderer } from './adapters/recordRenderer.js';
 import { createValhallaRouteProvider } from './adapters/routeProvider.js';
 import { createApp } from './app.js';
 import { connectToDatabase } from './database.js';
 import { createHttpServer } from './httpServer.js';
+import { disableKeepAlive, startListening } from './httpLifecycle.js';
 import { createEventPublisher } from './realtime/eventPublisher.js';
 import { startPositionBroadcaster } from './realtime/positionBroadcaster.js';
 import { registerSocketHandlers } from './realtime/socketHandlers.js';
@@ -33,10 +33,10 @@ export async function startServer(adapters) {
   const httpServer = createHttpServer(createApp(dependencies));
   socketServer.io.attach(httpServer);
   registerSocketHandlers(socketServer.io, dependencies);
-  httpServer.listen(config.port, config.host);
-  await once(httpServer, 'listening');
+  await startListening(httpServer, config);
 
   async function stopServer() {
+    disableKeepAlive(httpServer);
     await positionBroadcaster.stop();
     await socketServer.close();
     await dependencies.recordRenderer.close();

@@ -63,3 +63,10 @@ export class UnavailableError extends ApiError {
     super(503, code, message, cause);
   }
 }
+
+export class OverloadError extends UnavailableError {
+  constructor(message, retryAfterSeconds) {
+    super('overloaded', message);
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}

@@ -1,10 +1,8 @@
 import path from 'node:path';
 import OpenApiValidator from 'express-openapi-validator';
-import { MAX_FILE_SIZE_BYTES } from '../domain/media.js';
 import { assertStorableText } from '../domain/text.js';
 
 export const CONTRACT_PATH = path.join(import.meta.dirname, '../../openapi.yaml');
-const MULTIPART_LIMITS = { fileSize: MAX_FILE_SIZE_BYTES, files: 1, fields: 20, fieldSize: 16 * 1024 };
 
 function rejectUnstorableText(request, response, next) {
   assertStorableText(request.query);
@@ -20,13 +18,14 @@ function serializeBeforeValidation(request, response, next) {
 }
 
 /** Validates requests against openapi.yaml, and responses too when `config.shouldValidateResponses`. */
-export function validateContract({ config, mediaStorage }) {
+export function validateContract({ config }) {
   const validators = OpenApiValidator.middleware({
     apiSpec: CONTRACT_PATH,
     ajvFormats: { mode: 'full' },
     validateSecurity: false,
     validateResponses: Boolean(config.shouldValidateResponses),
-    fileUploader: { dest: mediaStorage.uploadDirectory, limits: MULTIPART_LIMITS },
+    // The validator's own uploader drops the `code` and `field` of an error, so `parseUploads` replaces it.
+    fileUploader: false,
   });
   const responseMiddleware = config.shouldValidateResponses ? [serializeBeforeValidation] : [];
   return [...validators, rejectUnstorableText, ...responseMiddleware];

@@ -1,13 +1,9 @@
 import { ApiError, NotFoundError, ValidationError } from '../domain/errors.js';
-import { MAX_FILE_SIZE_BYTES } from '../domain/media.js';
 import { toApiError } from '../domain/systemErrors.js';
-
-// The validator gives these errors of the multipart parser status 500, and keeps only their message.
-const MALFORMED_FORM_PATTERN = /^(Unexpected end of form|Malformed part header|Request aborted)$/;
 
 function isRequestError(error) {
   if (error instanceof ApiError) return false;
-  return (error.status >= 400 && error.status < 500) || MALFORMED_FORM_PATTERN.test(error.message);
+  return error.status >= 400 && error.status < 500;
 }
 
 /** Converts the validator's `/body/loading/name` to `loading.name`. */
@@ -23,9 +19,6 @@ function convertRequestError(error, request) {
   if (error.type === 'entity.too.large') {
     return new ApiError(413, 'body_too_large', `The request body exceeds ${error.limit} bytes`);
   }
-  if (error.message === 'File too large') {
-    return new ApiError(413, 'file_too_large', `file exceeds ${MAX_FILE_SIZE_BYTES} bytes`);
-  }
   const fieldErrors = error.errors ?? [{ path: '', message: error.message }];
   return new ValidationError(...fieldErrors.map(toFieldError));
 }
@@ -40,5 +33,6 @@ export function sendErrorResponse(error, request, response, next) {
   const apiError = isRequestError(error) ? convertRequestError(error, request) : toApiError(error);
   if (apiError.status >= 500) request.log.error({ err: error }, 'Request failed');
   if (apiError.retryAfterSeconds) response.set('Retry-After', String(apiError.retryAfterSeconds));
+  response.set('X-Request-Id', request.id);
   response.status(apiError.status).type('json').json(apiError.toJSON());
 }

@@ -1,5 +1,6 @@
 import { UnauthorizedError } from '../domain/errors.js';
 import { toApiError } from '../domain/systemErrors.js';
+import { createUserLimit } from '../services/requestLimits.js';
 import { authenticateToken } from '../services/sessions.js';
 import { dispatchClientEvent } from './clientEvents.js';
 import { listInitialRooms } from './rooms.js';
@@ -40,16 +41,23 @@ async function processEvent(dependencies, socket, event, acknowledge) {
 }
 
 /** A socket's events run one at a time, so that messages keep their order and a leave follows its join. */
-function listenForEvents(dependencies, socket) {
+function listenForEvents(dependencies, socket, userLimit) {
   let eventQueue = Promise.resolve();
-  socket.onAny((name, ...eventArguments) => {
+  socket.onAny(async (name, ...eventArguments) => {
     const acknowledge = typeof eventArguments.at(-1) === 'function' ? eventArguments.pop() : undefined;
     const event = { name, payload: eventArguments[0] };
-    eventQueue = eventQueue.then(() => processEvent(dependencies, socket, event, acknowledge));
+    try {
+      await userLimit.countRequest(socket.data.user.id, { isWrite: true });
+      eventQueue = eventQueue.then(() => processEvent(dependencies, socket, event, acknowledge));
+    } catch (error) {
+      acknowledge?.({ error: reportSocketError(dependencies, error) });
+    }
   });
 }
 
 export function registerSocketHandlers(io, dependencies) {
+  const userLimit = createUserLimit(dependencies.config);
+
   io.use(async (socket, next) => {
     try {
       socket.data.user = await authenticateSocket(dependencies, socket);
@@ -62,7 +70,7 @@ export function registerSocketHandlers(io, dependencies) {
   });
 
   io.on('connection', (socket) => {
-    listenForEvents(dependencies, socket);
+    listenForEvents(dependencies, socket, userLimit);
     joinInitialRooms(dependencies, socket);
   });
 }

@@ -1,26 +1,45 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { createPool } from '../database.js';
+import { createRelayPool } from './relayPool.js';
 
-// One connection listens and one publishes. A second publishing connection would reorder events.
-const ADAPTER_POOL_SIZE = 2;
 const MAX_EVENT_SIZE_BYTES = 64 * 1024;
+// The adapter tries to listen again every 1 to 3 s.
+const LISTENER_TIMEOUT_MS = 5000;
 
+/**
+ * A process that is not listening misses the other processes' events, including those that end a socket's access.
+ * It therefore holds no sockets in that state. Closing the transport makes a client reconnect and refetch.
+ */
 export function createSocketServer({ config, logger }) {
-  const pool = createPool(config.databaseUrl, ADAPTER_POOL_SIZE, logger);
+  const relayPool = createRelayPool({ config, logger }, closeLocalSockets);
   const io = new Server({
-    adapter: createAdapter(pool, {
-      errorHandler: (error) => logger.warn({ err: error }, 'Cannot relay a socket event'),
-    }),
+    adapter: createAdapter(relayPool, { errorHandler: handleRelayError }),
+    allowRequest: async (request, callback) => {
+      callback(null, await relayPool.waitUntilListening(LISTENER_TIMEOUT_MS));
+    },
     cors: { origin: config.corsOrigins },
     maxHttpBufferSize: MAX_EVENT_SIZE_BYTES,
     serveClient: false,
   });
 
+  io.on('connection', (socket) => {
+    if (!relayPool.isListening()) socket.conn.close();
+  });
+
+  function closeLocalSockets() {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  }
+
+  // A large event is read from a table, so a failed query can also mean a missed event.
+  function handleRelayError(error) {
+    logger.warn({ err: error }, 'Cannot relay a socket event');
+    closeLocalSockets();
+  }
+
   /** Also closes the attached HTTP server, after its requests in flight have finished. */
   async function closeSocketServer() {
     await io.close();
-    await pool.end();
+    await relayPool.end();
   }
 
   return { io, close: closeSocketServer };

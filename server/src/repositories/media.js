@@ -7,6 +7,10 @@ export async function insertMedia(db, media) {
   await db('media').insert(media);
 }
 
+export async function hasMedia(db, objectKey) {
+  return Boolean(await db('media').where({ objectKey }).first('objectKey'));
+}
+
 /** A file has the visibility of the record that it was uploaded for. */
 export async function getVisibleMedia(db, user, objectKey) {
   const visibleJob = queryVisibleJobs(db, user).where('jobs.id', db.ref('media.jobId'));

@@ -1,8 +1,7 @@
 import { ValidationError } from '../domain/errors.js';
 
 /** The temporary path of the request's `file` part. */
-export function getUploadPath(request) {
-  const file = request.files?.find(({ fieldname }) => fieldname === 'file');
+export function getUploadPath({ file }) {
   if (!file) throw new ValidationError({ path: 'file', message: 'must be a file part with a filename' });
   return file.path;
 }

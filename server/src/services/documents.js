@@ -18,7 +18,7 @@ import { acquireAdvisoryLock, runAfterCommit } from '../repositories/transaction
 import { findVisibleTransporter } from '../repositories/transporters.js';
 import { getVisibleUser, listCompanyUserIds, lockUser } from '../repositories/users.js';
 import { removePendingFiles } from './fileRemovals.js';
-import { prepareUpload, storeUpload } from './media.js';
+import { confirmUpload, prepareUpload, storeUpload } from './media.js';
 
 export async function listDocuments({ db, clock }, user, criteria) {
   const { items, nextCursor } = await selectDocumentPage(db, user, criteria);
@@ -84,7 +84,9 @@ export async function addDocument(dependencies, user, { id = randomUUID(), ...in
     runAfterCommit(transaction, () => eventPublisher.publishDocumentsUpdated(viewers));
   });
 
-  return getDocument(dependencies, user, id);
+  const document = await getDocument(dependencies, user, id);
+  await confirmUpload(dependencies, document.objectKey);
+  return document;
 }
 
 export async function deleteDocument(dependencies, user, documentId) {

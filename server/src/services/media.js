@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '../domain/errors.js';
 import { assertFileAllowed, IMAGE_TYPES } from '../domain/media.js';
 import { getVisibleMedia, insertMedia } from '../repositories/media.js';
+import { acquireAdvisoryLock } from '../repositories/transactions.js';
 
 const THUMBNAIL_SIDE_PX = 480;
 
@@ -14,12 +15,18 @@ export async function prepareUpload({ mediaStorage }, uploadPath, allowedTypes) 
 
 /**
  * Stores a prepared upload. Call it last in the transaction: an earlier failure then leaves no file, and the
- * commit follows a durable file.
+ * commit follows a durable file. Call `confirmUpload` after the commit.
  * @param {{ jobId?: string, uploadedBy: string }} owner
  */
 export async function storeUpload({ clock, mediaStorage }, transaction, { uploadPath, ...file }, owner) {
+  await acquireAdvisoryLock(transaction, file.objectKey);
   await insertMedia(transaction, { ...file, ...owner, createdAt: clock.getCurrentTime() });
   await mediaStorage.storeUpload(uploadPath, file.objectKey);
+}
+
+/** Exempts a file from `removeAbandonedUploads`. It precedes every acknowledgement, that of a replay too. */
+export async function confirmUpload({ mediaStorage }, objectKey) {
+  await mediaStorage.removeUnconfirmedMarker(objectKey);
 }
 
 export async function getMediaFile({ db, mediaStorage }, user, objectKey) {

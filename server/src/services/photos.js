@@ -6,7 +6,7 @@ import { findIssueRow, updateIssue } from '../repositories/issues.js';
 import { lockVisibleJob } from '../repositories/jobs.js';
 import { hasJobPhoto } from '../repositories/media.js';
 import { runAfterCommit } from '../repositories/transactions.js';
-import { prepareUpload, storeUpload } from './media.js';
+import { confirmUpload, prepareUpload, storeUpload } from './media.js';
 
 async function attachPhotoToIssue({ eventPublisher }, transaction, user, job, { issueId, objectKey }) {
   const issue = await findIssueRow(transaction, job.id, issueId);
@@ -30,5 +30,6 @@ export async function addJobPhoto(dependencies, user, { id = randomUUID(), jobId
     if (issueId) await attachPhotoToIssue(dependencies, transaction, user, job, { issueId, objectKey });
     await storeUpload(dependencies, transaction, { ...upload, objectKey }, { jobId, uploadedBy: user.id });
   });
+  await confirmUpload(dependencies, objectKey);
   return { objectKey };
 }

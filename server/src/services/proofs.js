@@ -7,7 +7,7 @@ import { normalizeOptionalText } from '../domain/text.js';
 import { hasWeightShortfall, hasWeightVariance } from '../domain/weights.js';
 import { lockVisibleJob, updateJob } from '../repositories/jobs.js';
 import { getVisibleProof, hasProof, insertProof, listProofs } from '../repositories/proofs.js';
-import { prepareUpload, storeUpload } from './media.js';
+import { confirmUpload, prepareUpload, storeUpload } from './media.js';
 
 /** Recomputes the fields of a locked job that derive from its proofs. */
 export async function refreshProofSummary(transaction, job, updatedAt) {
@@ -51,5 +51,7 @@ export async function addProof(dependencies, user, input, uploadPath) {
   });
 
   eventPublisher.publishJobUpdated(job);
-  return getVisibleProof(db, user, id);
+  const proof = await getVisibleProof(db, user, id);
+  await confirmUpload(dependencies, proof.objectKey);
+  return proof;
 }

@@ -1,3 +1,4 @@
+import { removeAbandonedUploads } from '../services/abandonedUploads.js';
 import { deleteDueUsers } from '../services/deletion.js';
 import { sendExpiryNotices } from '../services/expiryNotices.js';
 import { removePendingFiles } from '../services/fileRemovals.js';
@@ -12,6 +13,7 @@ import { sendFallbackSms } from '../services/smsFallback.js';
 export const TASKS = [
   { name: 'sendExpiryNotices', runTask: sendExpiryNotices, schedule: '7 * * * *' },
   { name: 'deleteDueUsers', runTask: deleteDueUsers, schedule: '27 * * * *' },
+  { name: 'removeAbandonedUploads', runTask: removeAbandonedUploads, schedule: '47 * * * *' },
   { name: 'removePendingFiles', runTask: removePendingFiles, schedule: '57 * * * *' },
   { name: 'purgeExpiredCredentials', runTask: purgeExpiredCredentials, schedule: '17 * * * *' },
   { name: 'sendFallbackSms', runTask: sendFallbackSms },

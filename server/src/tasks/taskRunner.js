@@ -3,8 +3,18 @@ import { createPool } from '../database.js';
 import { TASKS } from './taskList.js';
 
 const CONCURRENCY = 4;
+// Only the batched writes of a task's result are retried when the database is unavailable.
+const RESULT_BATCHING = { completeJobBatchDelay: 0, failJobBatchDelay: 0 };
 
-/** Runs deferred and scheduled tasks. With several processes, each task runs in one of them. */
+async function runLoggedTask(dependencies, { name, runTask }, payload) {
+  await runTask(dependencies, payload);
+  dependencies.logger.info({ task: name, scheduledAt: payload._cron?.ts }, 'Task completed');
+}
+
+/**
+ * Runs deferred and scheduled tasks. With several processes, each task runs in one of them. `completion` resolves
+ * after `stop`, and also when the runner gives up on recording a result during a long database outage.
+ */
 export async function startTaskRunner(dependencies) {
   const { config, logger } = dependencies;
   const pgPool = createPool(config.databaseUrl, CONCURRENCY, logger);
@@ -14,19 +24,25 @@ export async function startTaskRunner(dependencies) {
     pgPool,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
+    preset: { worker: RESULT_BATCHING },
     logger: new Logger(() => (level, message) => logger[level === 'error' ? 'error' : 'debug'](message)),
     taskList: Object.fromEntries(
-      TASKS.map(({ name, runTask }) => [name, (payload) => runTask(dependencies, payload)]),
+      TASKS.map((task) => [task.name, (payload) => runLoggedTask(dependencies, task, payload)]),
     ),
     parsedCronItems: parseCronItems(
       scheduledTasks.map(({ name, schedule }) => ({ task: name, match: schedule })),
     ),
   });
 
+  let isRunning = true;
+  runner.events.once('stop', () => {
+    isRunning = false;
+  });
+
   async function stopTaskRunner() {
-    await runner.stop();
+    if (isRunning) await runner.stop();
     await pgPool.end();
   }
 
-  return { stop: stopTaskRunner };
+  return { completion: runner.promise, stop: stopTaskRunner };
 }
