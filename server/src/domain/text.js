@@ -1,5 +1,8 @@
 import { ValidationError } from './errors.js';
 
+// Far above any request of the contract, and far below a stack overflow.
+const MAX_NESTING_DEPTH = 20;
+
 /** Trims a single-line value and collapses its runs of white space. */
 export function normalizeLine(text) {
   return text.trim().replace(/\s+/g, ' ');
@@ -11,12 +14,18 @@ export function normalizeOptionalText(text) {
 }
 
 /** Rejects the strings in `value` that PostgreSQL cannot store, naming the field. */
-export function assertStorableText(value, path = '') {
+export function assertStorableText(value, path = '', depth = 0) {
+  if (depth > MAX_NESTING_DEPTH) {
+    throw new ValidationError({
+      path,
+      message: `must not be nested more than ${MAX_NESTING_DEPTH} levels deep`,
+    });
+  }
   if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
     throw new ValidationError({ path, message: 'must not contain NUL characters or unpaired surrogates' });
   }
   if (value === null || typeof value !== 'object') return;
   for (const [key, childValue] of Object.entries(value)) {
-    assertStorableText(childValue, path ? `${path}.${key}` : key);
+    assertStorableText(childValue, path ? `${path}.${key}` : key, depth + 1);
   }
 }

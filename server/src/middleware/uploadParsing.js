@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 import { Router } from 'express';
 import multer from 'multer';
 import { ApiError, ValidationError } from '../domain/errors.js';
@@ -21,25 +23,34 @@ function convertParserError(error) {
   return new ValidationError({ path: error.field ?? 'body', message: error.message });
 }
 
-/** Streams a form's `file` part to a temporary file, which is removed after the response unless it was stored. */
-export function parseUploads({ logger, mediaStorage }) {
-  const parseForm = multer({ dest: mediaStorage.uploadDirectory, limits: MULTIPART_LIMITS }).single('file');
-
-  function removeTemporaryFile(file) {
-    mediaStorage
-      .removeUpload(file.path)
-      .catch((error) => logger.warn({ err: error }, 'Cannot remove a temporary upload'));
+/** multer keeps a partly written file after a write error, so the removal is arranged before the file exists. */
+function createTemporaryStorage({ logger, mediaStorage }) {
+  function assignFileName(request, file, callback) {
+    const fileName = randomUUID();
+    request.res.once('close', () => {
+      mediaStorage
+        .removeUpload(path.join(mediaStorage.uploadDirectory, fileName))
+        .catch((error) => logger.warn({ err: error }, 'Cannot remove a temporary upload'));
+    });
+    callback(null, fileName);
   }
+
+  return multer.diskStorage({ destination: mediaStorage.uploadDirectory, filename: assignFileName });
+}
+
+/** Streams a form's `file` part to a temporary file, which is removed after the response unless it was stored. */
+export function parseUploads(dependencies) {
+  const parseForm = multer({
+    storage: createTemporaryStorage(dependencies),
+    limits: MULTIPART_LIMITS,
+  }).single('file');
 
   return Router().post(UPLOAD_PATHS, (request, response, next) => {
     parseForm(request, response, (error) => {
       if (error) return next(convertParserError(error));
 
-      if (request.file) {
-        response.once('close', () => removeTemporaryFile(request.file));
-        // The contract declares the part as a required string.
-        request.body.file = '';
-      }
+      // The contract declares the part as a required string.
+      if (request.file) request.body.file = '';
       next();
     });
   });

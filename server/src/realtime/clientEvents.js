@@ -14,7 +14,7 @@ async function leaveJobRoom(dependencies, user, { jobId }, socket) {
 }
 
 /** The events that a client may send. `schemaName` is the payload's schema in openapi.yaml. */
-const CLIENT_EVENTS = [
+export const CLIENT_EVENTS = [
   { name: 'job:join', schemaName: 'JobRoomEvent', handleEvent: joinJobRoom },
   { name: 'job:leave', schemaName: 'JobRoomEvent', handleEvent: leaveJobRoom },
   { name: 'message:send', schemaName: 'MessageSendEvent', handleEvent: sendMessage },

@@ -149,3 +149,14 @@ describe('revoking', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'invitation_accepted' } });
   });
 });
+
+test.each(['082 123 456', '072 123 456', '082 123 45678', '+91 98765 4321'])(
+  'refuses %s, which has a digit too few or too many',
+  async (phone) => {
+    const admin = await createAdminFixture(server);
+
+    const response = await admin.client.post('/invitations').send({ phone, name: 'Thabo', role: 'admin' });
+
+    expect(response).toMatchObject(buildFieldError('phone'));
+  },
+);
