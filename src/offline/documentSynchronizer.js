@@ -1,3 +1,4 @@
+import { DOCUMENT_SCOPES } from '../constants/documents';
 import { documentKeys, getOfflineDocumentsQuery } from '../services/documentQueries';
 import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
@@ -18,18 +19,22 @@ export function createDocumentSynchronizer({
     await cachePersistence.saveCache().catch(logUnexpectedError);
   });
 
-  socket.on('documents:updated', () => {
-    queryClient.invalidateQueries({ queryKey: documentKeys.all });
-    prefetchOfflineDocuments();
-  });
-  // A driver gains and loses a job's documents together with the job.
-  socket.on('job:updated', prefetchOfflineDocuments);
-
   /** Resolves after the downloads too, because a background task is suspended once its promise settles. */
   async function synchronizeDocuments() {
     await prefetchOfflineDocuments();
     await mediaSynchronizer.synchronize();
   }
+
+  socket.on('documents:updated', () => {
+    // A list that no screen shows is not refetched, and would keep a deleted document's file on the phone.
+    for (const scope of DOCUMENT_SCOPES) {
+      queryClient.removeQueries({ queryKey: documentKeys.list({ scope }), type: 'inactive' });
+    }
+    queryClient.invalidateQueries({ queryKey: documentKeys.all });
+    synchronizeDocuments();
+  });
+  // A driver gains and loses a job's documents together with the job.
+  socket.on('job:updated', prefetchOfflineDocuments);
 
   return { synchronize: synchronizeDocuments };
 }

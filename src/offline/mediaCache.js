@@ -83,20 +83,21 @@ export function createMediaCache({ apiUrl, fileStore, session }) {
     await refreshSavedKeys();
   }
 
-  /** `getRetention()` returns the `requiredKeys` and `referencedKeys` of selectFilesToEvict. */
+  /** Resolves with the evicted keys. `getRetention()` returns `{ requiredKeys, referencedKeys }`. */
   async function evictFiles(getRetention) {
     const savedFiles = await listSavedFiles();
-    if (savedFiles.length === 0) return;
+    if (savedFiles.length === 0) return [];
 
     const retention = getRetention();
     if (retention.referencedKeys.has(unreferencedUploadKey)) unreferencedUploadKey = null;
     const evictedFiles = selectFilesToEvict(savedFiles, { ...retention, currentTimeMs: Date.now() }).filter(
       (file) => file.objectKey !== unreferencedUploadKey,
     );
-    if (evictedFiles.length === 0) return;
+    if (evictedFiles.length === 0) return [];
 
     await Promise.all(evictedFiles.map((file) => fileStore.removeFile(file.relativePath)));
     await refreshSavedKeys();
+    return evictedFiles.map((file) => file.objectKey);
   }
 
   return {

@@ -6,6 +6,7 @@ import { isJobOpen } from '../utils/jobStatus';
 import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
 
+const FILE_RECORD_SCOPES = ['job', 'documents'];
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 /** The files that a driver needs with no signal, in download order: the driver's own documents first. */
@@ -21,15 +22,20 @@ function listRequiredFiles(queryClient) {
   ];
 }
 
-/** Every UUID in the cached server data. That includes each object key, whichever field holds it. */
+/** Every UUID in cached jobs and documents, which includes their object keys, and the keys of files on screen. */
 function collectReferencedKeys(queryClient) {
-  const entries = queryClient.getQueriesData({ predicate: ({ queryKey }) => queryKey[0] !== 'media' });
-  return new Set(JSON.stringify(entries.map(([, data]) => data)).match(UUID_PATTERN));
+  const records = queryClient
+    .getQueriesData({ predicate: ({ queryKey }) => FILE_RECORD_SCOPES.includes(queryKey[0]) })
+    .map(([, data]) => data);
+  const openFiles = queryClient
+    .getQueriesData({ queryKey: ['media', 'file'], type: 'active' })
+    .map(([queryKey]) => queryKey);
+  return new Set(JSON.stringify([records, openFiles]).match(UUID_PATTERN));
 }
 
-/** True for a query cache event that stores or clears a job's detail or documents. */
+/** True when a job's detail or documents were fetched or cleared. Manual updates include every live position. */
 function isFileRecordChange({ query: { queryKey }, action }) {
-  const isDataChange = action?.type === 'success' || action?.type === 'setState';
+  const isDataChange = (action?.type === 'success' && !action.manual) || action?.type === 'setState';
   return isDataChange && (isJobDetailKey(queryKey) || queryKey[0] === 'documents');
 }
 
@@ -71,10 +77,17 @@ export function createMediaSynchronizer({ mediaCache, queryClient, sessionStore 
     };
   }
 
+  function resetCachedUris(evictedKeys) {
+    queryClient.resetQueries({
+      queryKey: ['media'],
+      predicate: ({ queryKey }) => evictedKeys.includes(queryKey.at(-1)),
+    });
+  }
+
   const evictFiles = serializeRuns(async () => {
     // Until the session has started, the query cache may not be restored yet.
     if (sessionStore.getState().status !== 'signedIn') return;
-    await mediaCache.evictFiles(getRetention).catch(logUnexpectedError);
+    await mediaCache.evictFiles(getRetention).then(resetCachedUris, logUnexpectedError);
   });
 
   function synchronizeFiles() {

@@ -1,8 +1,10 @@
+import { QueryObserver } from '@tanstack/query-core';
 import { waitFor } from '@testing-library/react-native';
 import { buildJob, buildProof, buildUser, PHOTO_FILE } from '../../../test/builders';
 import { createTestRuntime, serveJobs, signInUser } from '../../../test/createTestRuntime';
 import { buildDocument, serveDocuments } from '../../../test/documentBuilders';
 import { buildPage } from '../../../test/fakeServer';
+import { getDocumentListQuery } from '../../services/documentQueries';
 import { AppError } from '../../utils/errors';
 
 const DOWNLOAD_ERROR = new AppError('download_failed', 'Test download failure');
@@ -18,6 +20,11 @@ async function startSession({
   await signInUser(runtime, user);
   await runtime.session.synchronizeServices();
   return runtime;
+}
+
+/** The query of `useFileUri`. */
+function getFileQuery({ mediaCache }, file) {
+  return { queryKey: ['media', 'file', file.objectKey], queryFn: () => mediaCache.loadFile(file) };
 }
 
 async function isFileSaved({ mediaCache }, file) {
@@ -122,6 +129,45 @@ describe('eviction', () => {
     runtime.socket.receiveEvent('documents:updated');
 
     await waitForRemoval(runtime, document);
+  });
+
+  test('removes the file of a deleted document that staff had opened', async () => {
+    const document = buildDocument();
+    const runtime = await startSession({ user: buildUser({ role: 'admin' }), documents: [document] });
+    await runtime.queryClient.prefetchInfiniteQuery(getDocumentListQuery(runtime.api, { scope: 'driver' }));
+    await runtime.mediaCache.loadFile(document);
+    await runtime.mediaSynchronizer.synchronize();
+    await waitForDownload(runtime, document);
+    serveDocuments(runtime.server, []);
+
+    runtime.socket.receiveEvent('documents:updated');
+
+    await waitForRemoval(runtime, document);
+  });
+
+  test('keeps a file that is on screen without a cached record', async () => {
+    const runtime = await startSession({ user: buildUser({ role: 'admin' }) });
+    const proof = buildProof();
+    const observer = new QueryObserver(runtime.queryClient, getFileQuery(runtime, proof));
+    const unsubscribe = observer.subscribe(() => {});
+
+    await observer.refetch();
+    await runtime.mediaSynchronizer.synchronize();
+
+    expect(await isFileSaved(runtime, proof)).toBe(true);
+    unsubscribe();
+  });
+
+  test('clears the cached URI of an evicted file', async () => {
+    const runtime = await startSession({ user: buildUser({ role: 'admin' }) });
+    const proof = buildProof();
+    const { queryKey } = getFileQuery(runtime, proof);
+    await runtime.fileStore.saveFile(PHOTO_FILE.uri, `media/${proof.objectKey}.jpg`);
+    await runtime.queryClient.prefetchQuery(getFileQuery(runtime, proof));
+
+    await runtime.mediaSynchronizer.synchronize();
+
+    expect(runtime.queryClient.getQueryData(queryKey)).toBeUndefined();
   });
 
   test('removes the proofs of a reassigned job', async () => {
