@@ -2,8 +2,8 @@ export const DOCUMENT_SCOPES = ['job', 'company', 'driver'];
 
 /** The types that the upload form offers. The API takes any text as a type. */
 export const DOCUMENT_TYPE_ICONS = {
-  Licence: 'card-outline',
   Permit: 'id-card-outline',
+  Licence: 'card-outline',
   Medical: 'medkit-outline',
   Insurance: 'shield-checkmark-outline',
   Certificate: 'ribbon-outline',

@@ -5,7 +5,7 @@ import FormDateField from '../../components/forms/FormDateField';
 import FormTextField from '../../components/forms/FormTextField';
 import OnlineFormScreen from '../../components/forms/OnlineFormScreen';
 import FileInput from '../../components/media/FileInput';
-import { GroupTitle, ProgressBar } from '../../components/ui';
+import { Chip, ChipRow, GroupTitle, ProgressBar } from '../../components/ui';
 import { DOCUMENT_SCOPES, OFFERED_DOCUMENT_TYPES } from '../../constants/documents';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useAddDocument } from '../../hooks/useDocuments';
@@ -18,7 +18,7 @@ const OWNER_FIELD_BY_SCOPE = { job: 'jobId', company: 'transporterId', driver: '
 
 function getDefaultValues({ draft, capturedFile } = {}) {
   const file = capturedFile ?? draft?.file ?? null;
-  return { scope: 'company', owner: null, title: '', type: 'Other', expiresOn: null, ...draft, file };
+  return { scope: 'company', owner: null, title: '', type: 'Permit', expiresOn: null, ...draft, file };
 }
 
 /** Params: optionally `draft`, with initial values such as `scope` and `owner`, and `capturedFile`. */
@@ -74,6 +74,16 @@ export default function AddDocumentScreen({ route }) {
       />
       {isOwnerRequired && <DocumentOwnerField control={control} scope={scope} />}
       <GroupTitle>{t('documents.document')}</GroupTitle>
+      <ChipRow label={t('documents.form.type')}>
+        {OFFERED_DOCUMENT_TYPES.map((option) => (
+          <Chip
+            key={option}
+            label={t(`documents.type.${option}`)}
+            isSelected={option === type}
+            onPress={() => form.setValue('type', option)}
+          />
+        ))}
+      </ChipRow>
       <FileInput
         file={file}
         picker={picker}
@@ -90,14 +100,6 @@ export default function AddDocumentScreen({ route }) {
         maxLength={MAX_NAME_LENGTH}
       />
       <FormDateField control={control} name="expiresOn" mode="date" label={t('documents.form.expiresOn')} />
-      <GroupTitle>{t('documents.form.type')}</GroupTitle>
-      <ChoiceChips
-        label={t('documents.form.type')}
-        values={OFFERED_DOCUMENT_TYPES}
-        getLabel={(option) => t(`documents.type.${option}`)}
-        value={type}
-        onChange={(newType) => form.setValue('type', newType)}
-      />
     </OnlineFormScreen>
   );
 }
