@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { getThreadQuery } from '../messaging/threadCache';
 import { addQueuedMessages, isUnreadBy } from '../utils/messages';
@@ -35,17 +35,26 @@ export function useThreadSubscription(jobId) {
   useFocusEffect(useCallback(() => chatService.subscribeToThread(jobId), [chatService, jobId]));
 }
 
-/** Sends a receipt for the newest unread of `visibleMessages`, while the user can see the screen. */
-export function useReadReceipts(visibleMessages) {
+/**
+ * Sends a receipt for the newest unread message in the viewport, while the user can see the screen. Returns the
+ * list's `onViewableItemsChanged`.
+ */
+export function useReadReceipts() {
   const { chatService } = useRuntime();
-  const user = useCurrentUser();
+  const userId = useCurrentUser().id;
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const { id, jobId, sequenceNumber } = visibleMessages.find((message) => isUnreadBy(message, user.id)) ?? {};
+  // Scrolling through read messages leaves this undefined, and so renders nothing again.
+  const [unreadMessage, setUnreadMessage] = useState();
 
   useEffect(() => {
-    if (id && isFocused && isForeground) chatService.markThreadRead({ id, jobId, sequenceNumber });
-  }, [chatService, id, jobId, sequenceNumber, isFocused, isForeground]);
+    if (unreadMessage && isFocused && isForeground) chatService.markThreadRead(unreadMessage);
+  }, [chatService, unreadMessage, isFocused, isForeground]);
+
+  return useCallback(
+    ({ viewableItems }) => setUnreadMessage(viewableItems.find(({ item }) => isUnreadBy(item, userId))?.item),
+    [userId],
+  );
 }
 
 /** Like `useState`, for typed text that outlives the screen and a restart. */

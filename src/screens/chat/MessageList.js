@@ -1,6 +1,6 @@
 import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReadReceipts } from '../../hooks/useChat';
 import { useCurrentUser } from '../../hooks/useSession';
@@ -31,7 +31,7 @@ export default function MessageList({ thread }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const { colors } = useTheme();
-  const [visibleIds, setVisibleIds] = useState([]);
+  const reportViewableItems = useReadReceipts();
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const [mountCount, setMountCount] = useState(0);
 
@@ -40,11 +40,6 @@ export default function MessageList({ thread }) {
     () => ({ ...defaultTheme, colors: { ...defaultTheme.colors, background: colors.background } }),
     [colors],
   );
-  const recordVisibleIds = useCallback(
-    ({ viewableItems }) => setVisibleIds(viewableItems.map(({ key }) => key)),
-    [],
-  );
-  useReadReceipts(messages.filter(({ id }) => visibleIds.includes(id)));
 
   function openMessage(message) {
     const { id, jobId, type } = message;
@@ -84,7 +79,7 @@ export default function MessageList({ thread }) {
           ListFooterComponent: <ThreadStart thread={thread} />,
           maintainVisibleContentPosition: SCROLL_ANCHOR,
           viewabilityConfig: VIEWABILITY_CONFIG,
-          onViewableItemsChanged: recordVisibleIds,
+          onViewableItemsChanged: reportViewableItems,
           onScroll: ({ nativeEvent }) =>
             setIsScrolledBack(nativeEvent.contentOffset.y > SCROLLED_BACK_OFFSET),
         }}
