@@ -41,7 +41,7 @@ async function hasPermission() {
 }
 
 /** Requests permission. Resolves with a token of the app's own, never a vendor's, or with null after a refusal. */
-async function register() {
+async function registerDevice() {
   // Android 13 shows its permission prompt only once a channel exists.
   if (Platform.OS === 'android') await createAndroidChannels();
   const { granted } = await Notifications.requestPermissionsAsync();
@@ -86,7 +86,7 @@ export function createPushGateway(socket) {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
   return {
-    register,
+    register: registerDevice,
     hasPermission,
     onNotification: (handler) => socket.on('notification:new', handler),
     onNotificationPress,
