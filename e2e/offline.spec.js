@@ -79,7 +79,7 @@ test('a whole trip done offline, with a restart, arrives in order with its devic
   await pressButton(page, 'Delivered');
   await attachReceiptPdf(page);
   await confirmSheet(page);
-  await expect(getVisibleText(page, /9 saved on this phone/)).toBeVisible();
+  await expect(getVisibleText(page, /9 items are saved on this phone/)).toBeVisible();
   const reconnectedAt = new Date().toISOString();
   await page.context().setOffline(false);
 

@@ -39,6 +39,7 @@ test('acceptance check 4: "Delivered" is blocked until a receipt is uploaded', a
   await confirmSheet(page);
 
   await expect.poll(() => fetchJob(driver, job)).toMatchObject({ status: 'delivered' });
+  await pressButton(page, 'Back to jobs');
   await openTab(page, 'Completed');
   await expect(getVisibleText(page, job.ref)).toBeVisible();
 });

@@ -12,6 +12,7 @@ import JobDetailScreen from '../screens/jobs/detail/JobDetailScreen';
 import ReassignJobScreen from '../screens/jobs/drivers/ReassignJobScreen';
 import JobFormScreen from '../screens/jobs/form/JobFormScreen';
 import JobSearchScreen from '../screens/jobs/list/JobSearchScreen';
+import DeliveryCompleteScreen from '../screens/jobs/steps/DeliveryCompleteScreen';
 import JobRouteScreen from '../screens/map/JobRouteScreen';
 import EditPersonScreen from '../screens/people/EditPersonScreen';
 import InviteScreen from '../screens/people/InviteScreen';
@@ -46,6 +47,7 @@ export default function MainStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={RoleTabs} />
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+        <Stack.Screen name="DeliveryComplete" component={DeliveryCompleteScreen} />
         <Stack.Screen name="JobSearch" component={JobSearchScreen} />
         <Stack.Screen name="JobRoute" component={JobRouteScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmSheet, Divider, IconTile, ItemRow } from '../ui';
@@ -26,6 +27,7 @@ function describePosition(position, job) {
 
 export default function StepConfirmationSheet({ job, step, onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const currentTime = useCurrentTime(1000);
   const { position, submitWrite, isSaving, error } = useLocatedWrite();
@@ -35,6 +37,7 @@ export default function StepConfirmationSheet({ job, step, onClose }) {
     submitWrite({ kind: 'status', job, payload: { to: step.status } }, () => {
       showSuccess(t(`steps.${step.status}.saved`));
       onClose();
+      if (step.status === 'delivered') navigation.navigate('DeliveryComplete', { jobId: job.id });
     });
   }
 

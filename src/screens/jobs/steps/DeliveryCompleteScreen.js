@@ -1,0 +1,94 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import HeaderSurface from '../../../components/HeaderSurface';
+import JobLoader from '../../../components/jobs/JobLoader';
+import Screen from '../../../components/Screen';
+import { Button, Column, GradientPanel, IconTile, Notice, Text } from '../../../components/ui';
+import { useQueueItems } from '../../../hooks/useQueue';
+import { spacing } from '../../../theme/tokens';
+import { formatJobSubtitle } from '../../../utils/jobText';
+import DeliverySummary from './DeliverySummary';
+
+/** Says that the office has the proof only when that is true. */
+function SendStatus({ job }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useQueueItems().filter((item) => item.jobId === job.id).length;
+  if (count === 0) return <Notice tone="success" icon="cloud-done-outline" text={t('delivery.sent')} />;
+
+  const action = { label: t('common.view'), onPress: () => navigation.navigate('UnsentItems') };
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-upload-outline"
+      text={t('delivery.unsent', { count })}
+      action={action}
+    />
+  );
+}
+
+function DeliveryComplete({ job }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const footer = (
+    <Button
+      icon="cube"
+      label={t('jobs.backToJobs')}
+      onPress={() => navigation.popTo('Tabs', { screen: 'Jobs' })}
+    />
+  );
+
+  return (
+    <Screen header={<HeaderSurface isFilled />} banners={null} footer={footer}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <GradientPanel style={styles.hero}>
+          <IconTile icon="checkmark-done" tone="inverse" size={80} />
+          <Column gap="xs">
+            <Text role="heading" variant="title" color="onFill" align="center">
+              {t('delivery.title')}
+            </Text>
+            <Text color="onFillMuted" align="center">
+              {formatJobSubtitle(job)}
+            </Text>
+          </Column>
+        </GradientPanel>
+        <Column gap="md" style={styles.sections}>
+          <SendStatus job={job} />
+          <DeliverySummary job={job} />
+        </Column>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+function RedirectToDetail({ jobId }) {
+  const navigation = useNavigation();
+  useFocusEffect(useCallback(() => navigation.popTo('JobDetail', { jobId }), [navigation, jobId]));
+  return null;
+}
+
+/** Params: `jobId`. A queued delivery can still be dropped by a cancellation, or discarded. */
+export default function DeliveryCompleteScreen({ route }) {
+  const { t } = useTranslation();
+  return (
+    <JobLoader jobId={route.params.jobId} title={t('jobs.detailTitle')}>
+      {(job) =>
+        job.status === 'delivered' ? <DeliveryComplete job={job} /> : <RedirectToDetail jobId={job.id} />
+      }
+    </JobLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xxl,
+  },
+  sections: { padding: spacing.lg },
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, RowGroup, ValueRow } from '../../../components/ui';
+import { formatDuration, formatTimestamp } from '../../../utils/dates';
+import { formatWeight } from '../../../utils/weights';
+
+const WEIGHT_FIELDS = ['loadedWeightT', 'deliveredWeightT'];
+
+/** Undefined when the phone has only the job's list row, which has no history. */
+function findStepTime(job, status) {
+  return job.events.find((event) => event.to === status)?.at;
+}
+
+export default function DeliverySummary({ job }) {
+  const { t } = useTranslation();
+  const departedAt = findStepTime(job, 'en_route_to_load');
+  const arrivedAt = findStepTime(job, 'at_offloading');
+  const isOnTime = Date.parse(arrivedAt) <= Date.parse(job.offloading.windowEnd);
+
+  return (
+    <RowGroup
+      title={t('delivery.summary')}
+      action={isOnTime && <Badge tone="success" label={t('map.onTime')} />}
+    >
+      <ValueRow label={t('jobs.details.cargo')} value={job.cargo} valueVariant="bodyStrong" />
+      {WEIGHT_FIELDS.filter((field) => job[field]).map((field) => (
+        <ValueRow key={field} label={t(`jobs.details.${field}`)} value={formatWeight(job[field])} />
+      ))}
+      {arrivedAt && <ValueRow label={t('delivery.arrival')} value={formatTimestamp(arrivedAt)} />}
+      {departedAt && (
+        <ValueRow
+          label={t('delivery.duration')}
+          value={formatDuration(Date.parse(job.statusChangedAt) - Date.parse(departedAt))}
+        />
+      )}
+    </RowGroup>
+  );
+}
