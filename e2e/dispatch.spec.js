@@ -19,6 +19,14 @@ async function openCompletedJobs(server, openApp, jobFields) {
   return { ...fixture, page };
 }
 
+async function openEditJob(server, openApp) {
+  const fixture = await createJobFixture(server);
+  const page = await openApp(fixture.transporter);
+  await openJob(page, fixture.job);
+  await pressButton(page, 'Edit job');
+  return { ...fixture, page };
+}
+
 async function repeatJob(page, job) {
   await openJob(page, job);
   await pressButton(page, 'Repeat job');
@@ -53,11 +61,8 @@ test('creates a job from an address and pasted coordinates', async ({ server, op
 });
 
 test('edits the cargo of a job', async ({ server, openApp }) => {
-  const { transporter, job } = await createJobFixture(server);
-  const page = await openApp(transporter);
-  await openJob(page, job);
+  const { page } = await openEditJob(server, openApp);
 
-  await pressButton(page, 'Edit job');
   await fillField(page, 'Cargo', 'Chrome ore');
   await pressButton(page, 'Save changes');
 
@@ -65,10 +70,7 @@ test('edits the cargo of a job', async ({ server, openApp }) => {
 });
 
 test("moves a site to a map link's location, keeping its other details", async ({ server, openApp }) => {
-  const { transporter, job } = await createJobFixture(server);
-  const page = await openApp(transporter);
-  await openJob(page, job);
-  await pressButton(page, 'Edit job');
+  const { page, transporter, job } = await openEditJob(server, openApp);
 
   await pressRow(page, job.loading.name);
   await pressButton(page, 'Change');
@@ -81,6 +83,20 @@ test("moves a site to a map link's location, keeping its other details", async (
   await expect
     .poll(() => fetchJob(transporter, job))
     .toMatchObject({ loading: { ...job.loading, ...expectedLocation } });
+});
+
+test('saves a pin that was moved west on the map', async ({ server, openApp }) => {
+  const { page, transporter, job } = await openEditJob(server, openApp);
+  await pressRow(page, job.loading.name);
+
+  await pressButton(page, 'Adjust pin');
+  const pinEditor = page.getByRole('dialog');
+  await pinEditor.dragTo(pinEditor, { targetPosition: { x: 300, y: 400 }, steps: 10 });
+  await pressButton(page, 'Use this spot');
+  await pressButton(page, 'Use this site');
+  await pressButton(page, 'Save changes');
+
+  await expect.poll(async () => (await fetchJob(transporter, job)).loading.lng).toBeLessThan(job.loading.lng);
 });
 
 test('repeats a job in 3 taps', async ({ server, openApp }) => {
