@@ -46,7 +46,12 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
 
     const map = page.getByTestId('vector-map');
     await pressButton(page, 'Zoom in');
-    await map.dragTo(map, { sourcePosition: { x: 280, y: 100 }, targetPosition: { x: 160, y: 140 }, steps: 10, force: true });
+    await map.dragTo(map, {
+      sourcePosition: { x: 280, y: 100 },
+      targetPosition: { x: 160, y: 140 },
+      steps: 10,
+      force: true,
+    });
     await captureScreen(page, `map-staff-zoomed${suffix}`, page.getByTestId('basemap-tile'));
 
     await page.getByRole('radio', { name: /No signal/ }).click();

@@ -17,5 +17,8 @@ export function getNoSignalWarning({ noSignalSince }) {
 /** Badge props, or null while the job has no open issue. */
 export function getIssueWarning({ openIssue }) {
   if (!openIssue) return null;
-  return { ...SEVERITY_APPEARANCES[openIssue.severity], label: i18n.t(`issues.category.${openIssue.category}`) };
+  return {
+    ...SEVERITY_APPEARANCES[openIssue.severity],
+    label: i18n.t(`issues.category.${openIssue.category}`),
+  };
 }

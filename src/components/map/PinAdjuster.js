@@ -4,12 +4,25 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useMapCamera } from '../../hooks/useMapCamera';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
+import { formatCoordinates } from '../../utils/geography';
 import { Badge, Touchable } from '../ui';
 import CenterPin from './CenterPin';
 import MapFrame from './MapFrame';
 import PinEditor from './PinEditor';
 
 const PREVIEW_HEIGHT = 156;
+
+function PreviewMap({ position }) {
+  const mapCamera = useMapCamera({ positions: [position] });
+
+  return (
+    <View aria-hidden style={styles.map}>
+      <MapFrame mapCamera={mapCamera} hasControls={false}>
+        <CenterPin />
+      </MapFrame>
+    </View>
+  );
+}
 
 /**
  * A map preview of `position`, which opens a full-size map where the pin is moved. Both `position` and the argument
@@ -20,7 +33,6 @@ const PREVIEW_HEIGHT = 156;
 export default function PinAdjuster({ position, onChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const mapCamera = useMapCamera({ positions: [position] });
   const [isEditing, setIsEditing] = useState(false);
 
   function openEditor() {
@@ -40,11 +52,8 @@ export default function PinAdjuster({ position, onChange }) {
         onPress={openEditor}
         style={[styles.preview, { borderColor: colors.track }]}
       >
-        <View aria-hidden style={styles.map}>
-          <MapFrame mapCamera={mapCamera} hasControls={false}>
-            <CenterPin />
-          </MapFrame>
-        </View>
+        {/* The key resets the camera, which would otherwise ignore a small move. */}
+        <PreviewMap key={formatCoordinates(position)} position={position} />
         <View style={styles.action}>
           <Badge tone="primary" icon="move" label={t('map.pin.adjust')} />
         </View>

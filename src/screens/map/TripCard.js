@@ -14,7 +14,11 @@ export default function TripCard({ job, layers, isCompact }) {
   const { t } = useTranslation();
   const { openMaps } = useExternalApps();
   const site = job[getCurrentSiteField(job)];
-  const mapsAction = { icon: 'navigate-outline', label: t('jobs.site.openInMaps'), onPress: () => openMaps(site) };
+  const mapsAction = {
+    icon: 'navigate-outline',
+    label: t('jobs.site.openInMaps'),
+    onPress: () => openMaps(site),
+  };
 
   return (
     <MapCard>
@@ -25,13 +29,13 @@ export default function TripCard({ job, layers, isCompact }) {
             : t('map.route.toTown', { town: site.town })}
         </Text>
         <PunctualityBadge job={job} />
-{isCompact && <IconButton tone="info" style={{ marginVertical: -spacing.sm }} {...mapsAction} />}
+        {isCompact && <IconButton tone="info" style={{ marginVertical: -spacing.sm }} {...mapsAction} />}
       </Row>
       <TripFigures job={job}>
         <WindowEndFigure job={job} />
       </TripFigures>
       <RouteNotes job={job} layers={layers} />
-{!isCompact && <Button variant="secondary" {...mapsAction} />}
+      {!isCompact && <Button variant="secondary" {...mapsAction} />}
     </MapCard>
   );
 }

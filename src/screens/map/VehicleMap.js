@@ -71,14 +71,16 @@ export default function VehicleMap({ vehicles }) {
 
   const header = (
     <MapHeader>
-{!(selectedVehicle && mapCamera.isCompact) && <VehicleFilters
-        filter={filter}
-        allCount={vehicles.length}
-        problemCount={vehicles.filter(CONDITION_PREDICATES.problem).length}
-        lateCount={vehicles.filter(CONDITION_PREDICATES.late).length}
-        noSignalCount={vehicles.filter(CONDITION_PREDICATES.noSignal).length}
-        onChange={changeFilter}
-      />}
+      {!(selectedVehicle && mapCamera.isCompact) && (
+        <VehicleFilters
+          filter={filter}
+          allCount={vehicles.length}
+          problemCount={vehicles.filter(CONDITION_PREDICATES.problem).length}
+          lateCount={vehicles.filter(CONDITION_PREDICATES.late).length}
+          noSignalCount={vehicles.filter(CONDITION_PREDICATES.noSignal).length}
+          onChange={changeFilter}
+        />
+      )}
     </MapHeader>
   );
   const footer = selectedVehicle ? (

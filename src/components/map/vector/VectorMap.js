@@ -48,7 +48,8 @@ export default function VectorMap({ camera, viewport, lines, markers, onCameraCh
             lines={lines}
           />
           <TownLabels
-            projection={projection} viewport={viewport}
+            projection={projection}
+            viewport={viewport}
             bounds={bounds}
             tiles={tiles}
             markers={visibleMarkers}

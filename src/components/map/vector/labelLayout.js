@@ -43,7 +43,12 @@ function listObstacleBoxes({ width, height, top, bottom }) {
     { left: 0, right: width, top: 0, bottom: top },
     { left: 0, right: width, top: footerTop, bottom: height },
     { left: 0, right: LEGEND_SIZE_PX.width, top: footerTop - LEGEND_SIZE_PX.height, bottom: footerTop },
-    { left: width - CONTROLS_SIZE_PX.width, right: width, top: footerTop - CONTROLS_SIZE_PX.height, bottom: footerTop },
+    {
+      left: width - CONTROLS_SIZE_PX.width,
+      right: width,
+      top: footerTop - CONTROLS_SIZE_PX.height,
+      bottom: footerTop,
+    },
   ];
 }
 
