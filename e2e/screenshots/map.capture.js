@@ -36,7 +36,7 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
     await page.context().setOffline(true);
     await page.reload();
     await openTab(page, 'Map');
-    await captureScreen(page, `map-driver-offline${suffix}`, 'Open in maps');
+    await captureScreen(page, `map-driver-offline${suffix}`, getButton(page, 'Open in maps'));
   });
 
   test(`staff map${suffix}`, async ({ seededUsers, openApp }) => {
@@ -47,8 +47,8 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
     const map = page.getByTestId('vector-map');
     await pressButton(page, 'Zoom in');
     await map.dragTo(map, {
-      sourcePosition: { x: 280, y: 100 },
-      targetPosition: { x: 160, y: 140 },
+      sourcePosition: { x: 220, y: 150 },
+      targetPosition: { x: 190, y: 170 },
       steps: 10,
       force: true,
     });
@@ -58,6 +58,7 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
     await pressButton(page, /^JC80PW NW/);
     await captureScreen(page, `map-staff-no-signal${suffix}`, page.getByTestId('dot-marker'));
 
+    await pressButton(page, 'Close');
     await page.getByRole('radio', { name: /Late/ }).click();
     await pressButton(page, /^HB17LM MP/);
     await captureScreen(page, `map-staff-selected${suffix}`, page.getByTestId('dot-marker'));

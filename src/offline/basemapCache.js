@@ -5,7 +5,7 @@ import { isJobOpen } from '../utils/jobStatus';
 import { logUnexpectedError } from '../utils/logging';
 
 const STORAGE_KEY_PREFIX = 'basemap/';
-// A tile takes about 8 KB of the 6 MB that AsyncStorage has on Android.
+// A tile takes about 10 KB of the 6 MB that AsyncStorage has on Android.
 export const MAX_TILE_COUNT = 80;
 
 /**
