@@ -2,8 +2,8 @@
 const CHARACTER_WIDTH_PX = 7.4;
 const DOT_WIDTH_PX = 14;
 const LABEL_SPACING_PX = { horizontal: 16, vertical: 22 };
-// The half width and half height that each kind of marker keeps clear.
-const MARKER_CLEARANCES_PX = { dot: [4, 4], cluster: [24, 24], site: [44, 40], vehicle: [40, 40] };
+// The half width and half height that each kind of marker keeps clear. A dot hides no label.
+const MARKER_CLEARANCES_PX = { cluster: [24, 24], site: [44, 40], vehicle: [40, 40] };
 const LEGEND_SIZE_PX = { width: 150, height: 36 };
 const CONTROLS_SIZE_PX = { width: 64, height: 168 };
 
@@ -65,6 +65,6 @@ export function selectLabelledTowns(towns, viewport) {
 }
 
 export function omitCoveredTowns(towns, markers) {
-  const markerBoxes = markers.map(getMarkerBox);
+  const markerBoxes = markers.filter(({ kind }) => MARKER_CLEARANCES_PX[kind]).map(getMarkerBox);
   return towns.filter((town) => !hasOverlap(getLabelBox(town), markerBoxes));
 }
