@@ -1,0 +1,15 @@
+import { failRequests, getLoadingIndicator, restartWithoutCache, stallRequests } from './apiStates.js';
+import { captureScreen } from './captureScreen.js';
+
+/** Captures `<name>-loading` and `<name>-error` of the screen that `openScreen()` leads to after a restart. */
+export async function captureRequestStates(page, name, urlPattern, openScreen) {
+  await stallRequests(page, urlPattern);
+  await restartWithoutCache(page);
+  await openScreen();
+  await captureScreen(page, `${name}-loading`, getLoadingIndicator(page));
+
+  await failRequests(page, urlPattern);
+  await restartWithoutCache(page);
+  await openScreen();
+  await captureScreen(page, `${name}-error`, 'Could not load this');
+}
