@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import { getVisibleText } from '../../support/actions.js';
+import { listAccessibilityViolations } from './accessibility.js';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../../screenshots');
 
@@ -23,10 +24,11 @@ function waitForStableLayout(page) {
   });
 }
 
-/** Writes screenshots/<name>.png once `expectedContent`, a text or a locator, is visible. */
+/** Writes screenshots/<name>.png once `expectedContent`, a text or a locator, is visible, and checks accessibility. */
 export async function captureScreen(page, name, expectedContent) {
   const isText = typeof expectedContent === 'string' || expectedContent instanceof RegExp;
   await expect((isText ? getVisibleText(page, expectedContent) : expectedContent).first()).toBeVisible();
   await waitForStableLayout(page);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+  expect.soft(await listAccessibilityViolations(page), `Accessibility of ${name}`).toEqual([]);
 }

@@ -1,0 +1,80 @@
+import { createJobFixture, postProof, postStatus } from '../../server/test/support/jobFixtures.js';
+import {
+  attachReceiptPdf,
+  completeStep,
+  confirmSheet,
+  fillField,
+  getButton,
+  openJob,
+  PDF_FILE,
+  pickFile,
+  pressButton,
+} from '../support/actions.js';
+import { captureScreen } from './support/captureScreen.js';
+import { PHONES, test } from './support/test.js';
+
+for (const [suffix, phone] of Object.entries(PHONES)) {
+  test(`delivery complete${suffix}`, async ({ server, openApp }) => {
+    const { driver } = await createJobFixture(server, { status: 'at_offloading' });
+    const page = await openApp(driver, phone);
+    await pressButton(page, 'Delivered');
+    await attachReceiptPdf(page);
+
+    await page.context().setOffline(true);
+    await confirmSheet(page);
+    await captureScreen(page, `delivery-complete-offline${suffix}`, /saved on this phone/);
+
+    await page.context().setOffline(false);
+    await captureScreen(page, `delivery-complete${suffix}`, /The office has all/);
+  });
+}
+
+test('a rejected proof and a replacement that the server refuses', async ({ server, openApp }) => {
+  const { admin, driver, job } = await createJobFixture(server, { status: 'at_loading' });
+  const { body: proof } = await postProof(driver, job);
+  await admin.client
+    .post(`/proofs/${proof.id}/review`)
+    .send({ review: 'rejected', rejectReason: 'The net weight is cut off.' });
+  const page = await openApp(driver);
+  await openJob(page, job);
+  await getButton(page, /Retake/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'job-detail-rejected-proof', 'Rejected');
+
+  await pressButton(page, /Retake/);
+  await fillField(page, 'Net weight', '34180');
+  await pressButton(page, 'Save bill');
+  await captureScreen(page, 'proof-form-errors', 'Add a photo or a PDF first.');
+
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'proof-form-discard', 'Discard your changes?');
+  await pressButton(page, 'Keep editing');
+
+  await pressButton(page, 'Use 34.18 t');
+  await pickFile(page, 'Choose file', { ...PDF_FILE, buffer: Buffer.from('Not a PDF') });
+  await captureScreen(page, 'proof-form-pdf', 'PDF attached');
+
+  await pressButton(page, 'Save bill');
+  await pressButton(page, /could not be sent/);
+  await captureScreen(page, 'queue-failed', 'Share');
+
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'queue-discard', 'Discard this item?');
+
+  await pressButton(page, 'Discard for good');
+  await captureScreen(page, 'queue-empty', 'Everything is sent');
+});
+
+test('a cancellation that meets a queued step', async ({ server, openApp }) => {
+  const { transporter, driver, job } = await createJobFixture(server, { status: 'accepted' });
+  const page = await openApp(driver);
+  await openJob(page, job);
+  await page.context().setOffline(true);
+  await completeStep(page, 'Drive to loading');
+  await postStatus(transporter, job, 'cancelled', { note: 'The mine is closed for blasting.' });
+
+  await page.context().setOffline(false);
+  await captureScreen(page, 'queue-job-cancelled', 'Got it');
+
+  await pressButton(page, 'Got it');
+  await captureScreen(page, 'job-detail-cancelled', /closed for blasting/);
+});
