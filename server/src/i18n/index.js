@@ -11,5 +11,6 @@ await translator.init({
 });
 
 export function translateText(language, key, parameters) {
-  return translator.t(key, { lng: language, replace: parameters });
+  // A nested `$t()` takes its options, the language included, from `replace`.
+  return translator.t(key, { lng: language, replace: { ...parameters, lng: language } });
 }

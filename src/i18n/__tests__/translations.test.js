@@ -5,7 +5,7 @@ import appHindi from '../hi.json';
 
 /** The same tree with each text replaced by its sorted placeholders. */
 function extractPlaceholders(node) {
-  if (typeof node === 'string') return (node.match(/{{\w+}}/g) ?? []).sort();
+  if (typeof node === 'string') return (node.match(/{{.+?}}/g) ?? []).sort();
   return Object.fromEntries(Object.entries(node).map(([key, child]) => [key, extractPlaceholders(child)]));
 }
 
