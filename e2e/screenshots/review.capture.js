@@ -1,0 +1,71 @@
+import { renderTicketImage } from '../../server/dev/sampleFiles.js';
+import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
+import { addJob, createJobFixture, postProof } from '../../server/test/support/jobFixtures.js';
+import { postReview, REJECTION } from '../../server/test/support/reviewFixtures.js';
+import { getButton, openJob, openTab, pressButton } from '../support/actions.js';
+import {
+  failRequests,
+  getLoadingIndicator,
+  restartWithoutCache,
+  stallRequests,
+} from './support/apiStates.js';
+import { captureScreen } from './support/captureScreen.js';
+import { PHONES, test } from './support/test.js';
+
+const SUSPECT_RECEIPT = { type: 'offloading_receipt', weightT: 33.42, lat: -28.6, lng: 32.04 };
+
+for (const [suffix, phone] of Object.entries(PHONES)) {
+  test(`proof review${suffix}`, async ({ server, openApp }) => {
+    const users = await createJobFixture(server, { status: 'at_loading' });
+    const { admin, driver, job } = users;
+    const file = await renderTicketImage({ siteName: 'Highveld Colliery' });
+    await postProof(driver, job, { weightT: 34.18, lat: -25.87, lng: 29.23, file }).expect(201);
+    const { body: receipt } = await postProof(driver, job, SUSPECT_RECEIPT).expect(201);
+    await addJob(users, { status: 'loaded' });
+    const page = await openApp(admin, phone);
+    const enabledAcceptButton = page.getByRole('button', { name: 'Accept', disabled: false });
+
+    await openTab(page, 'Review');
+    await captureScreen(page, `review${suffix}`, enabledAcceptButton);
+    await pressButton(page, /^Correct the weight/);
+    await captureScreen(page, `review-weight${suffix}`, 'Save weight');
+    await pressButton(page, 'Not now');
+    await pressButton(page, 'Accept');
+    await captureScreen(page, `review-warnings${suffix}`, enabledAcceptButton);
+    await pressButton(page, 'Reject');
+    await captureScreen(page, `review-reject${suffix}`, 'Why is it rejected?');
+    await failRequests(page, /\/review$/);
+    await pressButton(page, 'It is not readable.');
+    await captureScreen(page, `review-failed${suffix}`, /^Your review was not saved/);
+
+    await openJob(page, job);
+    await captureScreen(page, `job-detail-warnings${suffix}`, /^A proof on this job/);
+    await pressButton(page, /^Weighbridge bill/);
+    await captureScreen(page, `proof-admin${suffix}`, getButton(page, 'Reject'));
+    await pressButton(page, 'Back');
+    await captureScreen(page, `job-detail-record${suffix}`, 'Delivery record');
+    await pressButton(page, 'Back');
+
+    await postReview(admin, receipt, REJECTION).expect(200);
+    await captureScreen(page, `review-already-reviewed${suffix}`, 'Next proof');
+  });
+}
+
+test('proof review states', async ({ server, openApp }) => {
+  const { admin } = await createOrganisationFixture(server);
+  const page = await openApp(admin);
+  await openTab(page, 'Review');
+  await captureScreen(page, 'review-empty', 'All proof is reviewed');
+  await openTab(page, 'Problems');
+  await captureScreen(page, 'issues-empty', 'No open problems');
+
+  await stallRequests(page, /\/proofs/);
+  await restartWithoutCache(page);
+  await openTab(page, 'Review');
+  await captureScreen(page, 'review-loading', getLoadingIndicator(page));
+
+  await failRequests(page, /\/proofs/);
+  await restartWithoutCache(page);
+  await openTab(page, 'Review');
+  await captureScreen(page, 'review-error', 'Could not load this');
+});
