@@ -1,9 +1,7 @@
 import { createJobFixture } from '../../server/test/support/jobFixtures.js';
 import { getVisibleText, openJob, pressButton } from '../support/actions.js';
 import { captureScreen } from './support/captureScreen.js';
-import { DARK_PHONE, SMALL_PHONE, test } from './support/test.js';
-
-const PHONES = { '': {}, '-dark': DARK_PHONE, '-small': SMALL_PHONE };
+import { PHONES, test } from './support/test.js';
 
 for (const [suffix, phone] of Object.entries(PHONES)) {
   test(`location denied${suffix}`, async ({ server, openApp }) => {

@@ -4,15 +4,7 @@ import { buildPosition, postPositions } from '../../server/test/support/tracking
 import { getButton, getVisibleText, openJob, openTab, pressButton } from '../support/actions.js';
 import { failRequests, getLoadingIndicator, stallRequests } from './support/apiStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { DARK_PHONE, SMALL_PHONE, test } from './support/test.js';
-
-const PHONES = { '': {}, '-dark': DARK_PHONE, '-small': SMALL_PHONE };
-
-async function getSeededGeolocation({ admin, driver }) {
-  const { body } = await admin.client.get('/vehicles').expect(200);
-  const { lat, lng } = body.items.find((vehicle) => vehicle.driverId === driver.id).lastPosition;
-  return { latitude: lat, longitude: lng };
-}
+import { PHONES, test } from './support/test.js';
 
 async function addTruck(server, { transporter }, name, jobFields) {
   const driver = await createUserFixture(server, transporter, { name });
@@ -21,10 +13,7 @@ async function addTruck(server, { transporter }, name, jobFields) {
 
 for (const [suffix, phone] of Object.entries(PHONES)) {
   test(`driver map${suffix}`, async ({ seededUsers, openApp }) => {
-    const page = await openApp(seededUsers.driver, {
-      ...phone,
-      geolocation: await getSeededGeolocation(seededUsers),
-    });
+    const page = await openApp(seededUsers.driver, phone);
     await captureScreen(page, `map-current-job${suffix}`, 'To go');
 
     await openTab(page, 'Map');

@@ -7,11 +7,11 @@ const PHONE_OPTIONS = {
   viewport: { width: 390, height: 844 },
   locale: 'en-ZA',
   timezoneId: 'Africa/Johannesburg',
-  // The loading site of the server's job fixtures.
-  geolocation: { latitude: -25.87, longitude: 29.23 },
 };
+// The loading site of the server's job fixtures.
+const DEFAULT_GEOLOCATION = { latitude: -25.87, longitude: 29.23 };
 
-function getStoredSession({ token, client, ...user }) {
+function getStoredSession({ token, client, geolocation, ...user }) {
   const localStorage = [
     { name: 'sessionToken', value: token },
     { name: 'session/user', value: JSON.stringify(user) },
@@ -19,7 +19,7 @@ function getStoredSession({ token, client, ...user }) {
   return { cookies: [], origins: [{ origin: PREVIEW_ORIGIN, localStorage }] };
 }
 
-/** A browser context that stands for one phone, signed in as `user` when one is given. */
+/** A browser context that stands for one phone, signed in as `user` and at `user.geolocation` when given. */
 export async function createPhoneContext(
   browser,
   apiUrl,
@@ -28,6 +28,7 @@ export async function createPhoneContext(
 ) {
   const context = await browser.newContext({
     ...PHONE_OPTIONS,
+    geolocation: user?.geolocation ?? DEFAULT_GEOLOCATION,
     permissions: [...permissions, 'local-network-access'],
     storageState: user ? getStoredSession(user) : undefined,
     ...options,

@@ -3,6 +3,12 @@ import { TEST_LOGINS } from '../../../server/dev/seed/people.js';
 import { signInUser } from '../../../server/test/support/accountFixtures.js';
 import { test as flowTest } from '../../support/test.js';
 
+async function fetchLastGeolocation(driver) {
+  const { body } = await driver.client.get('/jobs').query({ segment: 'in_progress' }).expect(200);
+  const { lat, lng } = body.items.find((job) => job.lastPosition).lastPosition;
+  return { latitude: lat, longitude: lng };
+}
+
 export const test = flowTest.extend({
   /** `{ admin, transporter, driver }` of the development seed. A capture that changes data uses its own fixtures. */
   seededUsers: [
@@ -10,6 +16,7 @@ export const test = flowTest.extend({
       await seedDatabase(server.dependencies);
       const users = {};
       for (const { role, phone } of TEST_LOGINS) users[role] = await signInUser(server, phone);
+      users.driver.geolocation = await fetchLastGeolocation(users.driver);
       await provide(users);
     },
     { scope: 'worker', timeout: 240_000 },
