@@ -25,11 +25,17 @@ export function createDocumentSynchronizer({
     await mediaSynchronizer.synchronize();
   }
 
-  socket.on('documents:updated', () => {
-    // A list that no screen shows is not refetched, and would keep a deleted document's file on the phone.
+  // A list that no screen shows is not refetched, and would keep a deleted document's file on the phone.
+  function removeInactiveLists() {
     for (const scope of DOCUMENT_SCOPES) {
       queryClient.removeQueries({ queryKey: documentKeys.list({ scope }), type: 'inactive' });
     }
+  }
+
+  // The server does not replay the events that a disconnected socket has missed.
+  socket.on('connect', removeInactiveLists);
+  socket.on('documents:updated', () => {
+    removeInactiveLists();
     queryClient.invalidateQueries({ queryKey: documentKeys.all });
     synchronizeDocuments();
   });

@@ -19,7 +19,6 @@ const USER_FIELDS = [
   'deletionRequestedAt',
 ];
 
-/** Selects the rows that `toUser` takes. */
 function buildDriverPickerFields(db) {
   const queryDriverJobs = () => db('jobs').where('jobs.driverId', db.ref('users.id'));
   const selectFromLastJob = (column) =>
@@ -31,6 +30,7 @@ function buildDriverPickerFields(db) {
   };
 }
 
+/** Selects the rows that `toUser` takes. */
 function selectUsers(db) {
   const openJobCount = db('jobs')
     .where('jobs.driverId', db.ref('users.id'))

@@ -69,6 +69,13 @@ async function requestReassignment(dependencies, transaction, job) {
   runAfterCommit(transaction, () => dependencies.eventPublisher.publishJobUpdated(job));
 }
 
+function publishDeletion({ eventPublisher }, user) {
+  const { id, orgId, transporterId } = user;
+  eventPublisher.disconnectUser(id);
+  // Staff phones then evict their copies of the driver's documents.
+  if (!isStaff(user)) eventPublisher.publishDocumentsUpdated({ orgId, transporterId, driverIds: [] });
+}
+
 function deleteUser(dependencies, userId, currentTime) {
   return dependencies.db.transaction(async (transaction) => {
     // Jobs are locked before the user, as in every other write, which prevents a deadlock.
@@ -78,7 +85,7 @@ function deleteUser(dependencies, userId, currentTime) {
 
     await deletePersonalData(transaction, user, currentTime);
     for (const job of openJobs) await requestReassignment(dependencies, transaction, job);
-    runAfterCommit(transaction, () => dependencies.eventPublisher.disconnectUser(userId));
+    runAfterCommit(transaction, () => publishDeletion(dependencies, user));
   });
 }
 

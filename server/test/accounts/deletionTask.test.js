@@ -75,6 +75,15 @@ describe('the task', () => {
     expect(socket.connected).toBe(false);
   });
 
+  test.each(['admin', 'transporter'])("publishes documents:updated to the driver's %s", async (role) => {
+    const users = await createOrganisationFixture(server);
+    const eventPromise = waitForEvent(await connectSocket(server, users[role]), 'documents:updated');
+
+    await deleteAccount(server, users.driver);
+
+    await expect(eventPromise).resolves.toBeUndefined();
+  });
+
   test('leaves the files to the next run when it fails after the commit', async () => {
     const company = await createOrganisationFixture(server);
     const { objectKey } = await createDocumentFixture(company, 'driver');

@@ -131,7 +131,7 @@ describe('eviction', () => {
     await waitForRemoval(runtime, document);
   });
 
-  test('removes the file of a deleted document that staff had opened', async () => {
+  test.each(['documents:updated', 'connect'])('removes a deleted file from staff on "%s"', async (event) => {
     const document = buildDocument();
     const runtime = await startSession({ user: buildUser({ role: 'admin' }), documents: [document] });
     await runtime.queryClient.prefetchInfiniteQuery(getDocumentListQuery(runtime.api, { scope: 'driver' }));
@@ -140,7 +140,7 @@ describe('eviction', () => {
     await waitForDownload(runtime, document);
     serveDocuments(runtime.server, []);
 
-    runtime.socket.receiveEvent('documents:updated');
+    runtime.socket.receiveEvent(event);
 
     await waitForRemoval(runtime, document);
   });
