@@ -1077,12 +1077,13 @@ components:
       allOf:
         - $ref: '#/components/schemas/User'
         - type: object
-          required: [pushToken, organisationName, country, timeZone]
+          required: [pushToken, organisationName, country, timeZone, utcOffsetMinutes]
           properties:
             pushToken: { type: string, nullable: true }
             organisationName: { type: string }
             country: { $ref: '#/components/schemas/Country' }
             timeZone: { type: string }
+            utcOffsetMinutes: { type: integer, description: The current offset of `timeZone`. }
     ProfileChanges:
       type: object
       additionalProperties: false

@@ -8,10 +8,9 @@ export function formatWithPattern(time, pattern) {
   return dayjs(time).locale(i18n.language).format(pattern);
 }
 
-/** The date ("YYYY-MM-DD") that `timeZone` has at `timeMs`. */
-export function getDateInTimeZone(timeMs, timeZone) {
-  // The Swedish date format is ISO 8601.
-  return new Date(timeMs).toLocaleDateString('sv-SE', { timeZone });
+/** The date ("YYYY-MM-DD") at `timeMs` in a time zone that is `utcOffsetMinutes` ahead of UTC. */
+export function getDateAtOffset(timeMs, utcOffsetMinutes) {
+  return new Date(timeMs + utcOffsetMinutes * 60_000).toISOString().split('T')[0];
 }
 
 /** "08:00" */

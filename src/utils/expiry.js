@@ -1,12 +1,9 @@
-import { getDateInTimeZone } from './dates';
-
 const DAY_MS = 24 * 60 * 60 * 1000;
 const WARNING_PERIOD_DAYS = 30;
 const NO_EXPIRY_SORT_KEY = '9999-12-31';
 
-/** The calendar days from the date that `timeZone` has at `currentTimeMs` to `date` ("YYYY-MM-DD"). */
-export function countDaysUntil(date, currentTimeMs, timeZone) {
-  const currentDate = getDateInTimeZone(currentTimeMs, timeZone);
+/** The calendar days from `currentDate` to `date`, both "YYYY-MM-DD". */
+export function countDaysUntil(date, currentDate) {
   return (Date.parse(date) - Date.parse(currentDate)) / DAY_MS;
 }
 

@@ -1,3 +1,10 @@
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /**
@@ -7,6 +14,10 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 export function getLocalDate(time, timeZone) {
   // The Swedish date format is ISO 8601.
   return time.toLocaleDateString('sv-SE', { timeZone });
+}
+
+export function getUtcOffsetMinutes(time, timeZone) {
+  return dayjs(time).tz(timeZone).utcOffset();
 }
 
 export function addDays(date, dayCount) {

@@ -1,10 +1,14 @@
-import { getLocalDate } from '../domain/expiry.js';
+import { getLocalDate, getUtcOffsetMinutes } from '../domain/expiry.js';
 import { toUser } from '../domain/users.js';
 import { findProfile, updateUser } from '../repositories/users.js';
 
 export async function getProfile({ db, clock }, user) {
   const row = await findProfile(db, user.id);
-  return toUser(row, getLocalDate(clock.getCurrentTime(), row.timeZone));
+  const currentTime = clock.getCurrentTime();
+  return {
+    ...toUser(row, getLocalDate(currentTime, row.timeZone)),
+    utcOffsetMinutes: getUtcOffsetMinutes(currentTime, row.timeZone),
+  };
 }
 
 /** @param {{ language?: string, pushToken?: string | null }} changes */

@@ -24,6 +24,20 @@ test.each([
   expect(await admin.client.patch('/me').send({ language })).toMatchObject(expectedResponse);
 });
 
+test.each([
+  ['Asia/Kolkata', '2027-01-08', 330],
+  ['Europe/London', '2027-01-08', 0],
+  ['America/Chicago', '2027-01-08', -360],
+  ['America/Chicago', '2027-07-08', -300],
+])('gives the UTC offset of %s on %s as %i minutes', async (timeZone, date, expectedOffsetMinutes) => {
+  server.dependencies.clock.setCurrentTime(new Date(date));
+  const admin = await createAdminFixture(server, { timeZone });
+
+  const { body } = await admin.client.get('/me');
+
+  expect(body.utcOffsetMinutes).toBe(expectedOffsetMinutes);
+});
+
 describe('a deletion request', () => {
   test('shows staff a deletion time 14 days after the request', async () => {
     const { transporter, driver } = await createOrganisationFixture(server);

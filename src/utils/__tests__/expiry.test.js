@@ -1,12 +1,15 @@
+import { getDateAtOffset } from '../dates';
 import { countDaysUntil, getExpiryTone, sortByExpiry } from '../expiry';
 
 test.each([
-  ['2027-01-08T21:59:00Z', 'Africa/Johannesburg', 0],
-  ['2027-01-08T22:00:00Z', 'Africa/Johannesburg', -1],
-  ['2027-01-08T18:30:00Z', 'Asia/Kolkata', -1],
-  ['2027-01-08T03:00:00Z', 'America/Chicago', 1],
-])('counts the days from %s in %s to 2027-01-08 as %i', (time, timeZone, expectedDayCount) => {
-  expect(countDaysUntil('2027-01-08', Date.parse(time), timeZone)).toBe(expectedDayCount);
+  ['2027-01-08T21:59:00Z', 120, 0],
+  ['2027-01-08T22:00:00Z', 120, -1],
+  ['2027-01-08T18:30:00Z', 330, -1],
+  ['2027-01-08T03:00:00Z', -360, 1],
+])('counts the days from %s at offset %i to 2027-01-08 as %i', (time, offsetMinutes, expectedDayCount) => {
+  const currentDate = getDateAtOffset(Date.parse(time), offsetMinutes);
+
+  expect(countDaysUntil('2027-01-08', currentDate)).toBe(expectedDayCount);
 });
 
 test.each([
