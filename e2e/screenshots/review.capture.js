@@ -43,6 +43,7 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
     await pressButton(page, /^Weighbridge bill/);
     await captureScreen(page, `proof-admin${suffix}`, getButton(page, 'Reject'));
     await pressButton(page, 'Back');
+    await getButton(page, /^Delivery record/).scrollIntoViewIfNeeded();
     await captureScreen(page, `job-detail-record${suffix}`, 'Delivery record');
     await pressButton(page, 'Back');
 
