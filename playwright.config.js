@@ -32,5 +32,6 @@ module.exports = defineConfig({
   projects: [
     { name: 'flows', testMatch: '*.spec.js' },
     { name: 'screenshots', testMatch: '*.capture.js' },
+    { name: 'benchmarks', testMatch: '*.benchmark.js' },
   ],
 });

@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Profiler } from 'react';
 import App from '../App';
 import { appStateMonitor } from '../src/adapters/appStateMonitor';
 import { deviceInfo } from '../src/adapters/deviceInfo';
@@ -45,5 +46,14 @@ const runtime = createRuntime({
   tokenStore,
 });
 
-registerRootComponent(() => <App runtime={runtime} />);
+// The app benchmarks define `window.reactProfile`.
+function recordCommit(id, phase, durationMs) {
+  window.reactProfile?.commitDurationsMs.push(durationMs);
+}
+
+registerRootComponent(() => (
+  <Profiler id="app" onRender={recordCommit}>
+    <App runtime={runtime} />
+  </Profiler>
+));
 if (previewConfig.toolsUrl) mountDeveloperPanel(runtime);
