@@ -11,6 +11,13 @@ await translator.init({
 });
 
 export function translateText(language, key, parameters) {
-  // A nested `$t()` takes its options, the language included, from `replace`.
-  return translator.t(key, { lng: language, replace: { ...parameters, lng: language } });
+  // Under `replace`, no parameter is read as an i18next option.
+  return translator.t(key, { lng: language, replace: parameters });
+}
+
+/** @param {'title' | 'body' | 'sms'} field */
+export function translateNotification(language, { template, parameters }, field) {
+  // A nested `$t()` in the template would stay untranslated when a user's text contains one too.
+  const categoryName = parameters.category && translateText(language, `issueCategories.${parameters.category}`);
+  return translateText(language, `notifications.${template}.${field}`, { ...parameters, categoryName });
 }

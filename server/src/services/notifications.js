@@ -1,5 +1,5 @@
 import { NotFoundError } from '../domain/errors.js';
-import { translateText } from '../i18n/index.js';
+import { translateNotification } from '../i18n/index.js';
 import {
   countUnreadNotifications,
   insertNotifications,
@@ -15,8 +15,8 @@ const URGENT_KINDS = ['assigned', 'cancelled'];
 /** A row stores a template and its parameters, so that the text follows the user's current language. */
 export function renderNotification(row, language) {
   const { template, parameters, subjectUserId, smsSentAt, ...fields } = row;
-  const title = translateText(language, `notifications.${template}.title`, parameters);
-  const body = translateText(language, `notifications.${template}.body`, parameters);
+  const title = translateNotification(language, row, 'title');
+  const body = translateNotification(language, row, 'body');
   return { ...fields, title, body };
 }
 

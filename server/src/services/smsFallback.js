@@ -1,5 +1,5 @@
 import { isFinalStatus } from '../domain/jobStatus.js';
-import { translateText } from '../i18n/index.js';
+import { translateNotification } from '../i18n/index.js';
 import { findIssueRow } from '../repositories/issues.js';
 import { findVisibleJobRow } from '../repositories/jobs.js';
 import {
@@ -38,11 +38,10 @@ export function sendFallbackSms({ db, clock, smsGateway }, { notificationId }) {
     const recipient = await findActiveRecipient(transaction, notification);
     if (!recipient || (await isObsolete(transaction, recipient, notification))) return;
 
-    const { template, parameters } = notification;
     await setSmsSent(transaction, notificationId, clock.getCurrentTime());
     await smsGateway.sendSms({
       to: recipient.phone,
-      text: translateText(recipient.language, `notifications.${template}.sms`, parameters),
+      text: translateNotification(recipient.language, notification, 'sms'),
     });
   });
 }
