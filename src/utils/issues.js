@@ -1,8 +1,6 @@
 import { i18n } from '../i18n';
+import { getPhotoReference } from './files';
 import { formatCoordinates } from './geography';
-
-// The app converts every photo to JPEG.
-const PHOTO_MIME = 'image/jpeg';
 
 export function hasLocation({ lat }) {
   return typeof lat === 'number';
@@ -11,7 +9,7 @@ export function hasLocation({ lat }) {
 /** File references to an issue's photos: those on the server, then those that are queued. */
 export function listIssuePhotos({ photoKeys, photoItems = [] }) {
   return [
-    ...photoKeys.map((objectKey) => ({ id: objectKey, objectKey, mime: PHOTO_MIME })),
+    ...photoKeys.map((objectKey) => ({ id: objectKey, ...getPhotoReference(objectKey) })),
     ...photoItems.map(({ id, file }) => ({ id, ...file })),
   ];
 }

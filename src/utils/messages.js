@@ -1,7 +1,5 @@
 import dayjs from 'dayjs';
-
-// The app converts every picked image to JPEG.
-const PHOTO_MIME = 'image/jpeg';
+import { getPhotoReference } from './files';
 
 export function isUnreadBy(message, userId) {
   return message.senderId !== userId && !message.readBy.includes(userId);
@@ -10,7 +8,7 @@ export function isUnreadBy(message, userId) {
 /** The file reference of a message's photo, or null. */
 export function getMessagePhoto({ photoKey, queueItem }) {
   if (queueItem) return queueItem.file;
-  return photoKey ? { objectKey: photoKey, mime: PHOTO_MIME } : null;
+  return photoKey ? getPhotoReference(photoKey) : null;
 }
 
 /** @returns {'queued' | 'uploading' | 'failed' | 'sent' | 'read'} */
