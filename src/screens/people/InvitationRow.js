@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import PersonStatusBadge from '../../components/people/PersonStatusBadge';
 import { Avatar, ItemRow } from '../../components/ui';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { joinDetails, preventLineBreaks } from '../../utils/text';
-import PersonStatusBadge from './PersonStatusBadge';
 
 export default function InvitationRow({ invitation, onPress }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import PersonStatusBadge from '../../components/people/PersonStatusBadge';
 import { Avatar, ItemRow } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useSession';
 import { getPersonStatus } from '../../utils/people';
 import { formatPhone } from '../../utils/phoneNumbers';
-import PersonStatusBadge from './PersonStatusBadge';
 
 export default function PersonRow({ person }) {
   const { t } = useTranslation();

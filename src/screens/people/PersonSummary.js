@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import PersonStatusBadge from '../../components/people/PersonStatusBadge';
 import { Avatar, Button, Card, Column, Row, Text } from '../../components/ui';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { spacing } from '../../theme/tokens';
 import { formatRoleAndCompany, getPersonStatus } from '../../utils/people';
-import PersonStatusBadge from './PersonStatusBadge';
 
 export default function PersonSummary({ person, canContact }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import JobCard from '../../components/jobs/JobCard';
+import JobListSkeleton from '../../components/jobs/JobListSkeleton';
 import NavigationBar from '../../components/NavigationBar';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { EmptyState } from '../../components/ui';
 import { useDeliveryGroup } from '../../hooks/useDeliveries';
 import { formatPeriod } from '../../utils/reportPeriods';
-import JobCard from '../jobs/list/JobCard';
-import JobListSkeleton from '../jobs/list/JobListSkeleton';
 
 /** Params: `period` and `group`, a DeliveryGroup. */
 export default function DeliveryGroupScreen({ route }) {

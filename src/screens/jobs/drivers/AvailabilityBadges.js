@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import PersonStatusBadge from '../../../components/people/PersonStatusBadge';
 import { Badge, Row } from '../../../components/ui';
 import { getPersonStatus } from '../../../utils/people';
-import PersonStatusBadge from '../../people/PersonStatusBadge';
 
 /** Whether a driver is free, and whether any of their papers have expired. */
 export default function AvailabilityBadges({ driver }) {

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import JobCardHeader from '../../../components/jobs/JobCardHeader';
 import JobProgress from '../../../components/jobs/JobProgress';
+import JobWarnings from '../../../components/jobs/JobWarnings';
 import RouteTitle from '../../../components/jobs/RouteTitle';
 import TripFigures from '../../../components/map/TripFigures';
 import { Column, Figure, GradientPanel, Text, Touchable } from '../../../components/ui';
@@ -11,8 +13,6 @@ import { formatPickup } from '../../../utils/jobText';
 import { joinDetails } from '../../../utils/text';
 import { formatWeight } from '../../../utils/weights';
 import NextStepButton from '../steps/NextStepButton';
-import JobCardHeader from './JobCardHeader';
-import JobWarnings from './JobWarnings';
 
 /** The job that the driver is working on, with its next step. */
 export default function CurrentJobCard({ job }) {

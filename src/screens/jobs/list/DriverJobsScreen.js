@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import JobCard from '../../../components/jobs/JobCard';
+import JobListSkeleton from '../../../components/jobs/JobListSkeleton';
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import TitleBar from '../../../components/TitleBar';
@@ -9,8 +11,6 @@ import { useJobSegment } from '../../../hooks/useJobLists';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { findLeadingJob } from '../../../utils/jobStatus';
 import CurrentJobCard from './CurrentJobCard';
-import JobCard from './JobCard';
-import JobListSkeleton from './JobListSkeleton';
 import JobSegmentTabs from './JobSegmentTabs';
 
 export default function DriverJobsScreen() {

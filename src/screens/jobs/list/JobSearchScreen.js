@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import JobCard from '../../../components/jobs/JobCard';
+import JobListSkeleton from '../../../components/jobs/JobListSkeleton';
 import ListToolbar from '../../../components/ListToolbar';
 import NavigationBar from '../../../components/NavigationBar';
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import { EmptyState, SearchField } from '../../../components/ui';
 import { useJobSearch } from '../../../hooks/useJobLists';
-import JobCard from './JobCard';
-import JobListSkeleton from './JobListSkeleton';
 
 // A shorter query matches only a driver or a whole job number.
 const MIN_FULL_QUERY_LENGTH = 3;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import JobCard from '../../../components/jobs/JobCard';
+import JobListSkeleton from '../../../components/jobs/JobListSkeleton';
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import TitleBar from '../../../components/TitleBar';
 import { Button, IconButton } from '../../../components/ui';
 import { useJobCounts, useStaffJobs } from '../../../hooks/useJobLists';
-import JobCard from './JobCard';
 import JobFilterRow, { listOfferedFilters } from './JobFilterRow';
-import JobListSkeleton from './JobListSkeleton';
 import JobSegmentTabs from './JobSegmentTabs';
 import StaffEmptyState from './StaffEmptyState';
 

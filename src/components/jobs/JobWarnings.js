@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { getIssueWarning, getLateWarning, getNoSignalWarning } from '../../../components/jobs/warningBadges';
-import { Badge, Row } from '../../../components/ui';
-import { useLiveJob } from '../../../hooks/useLiveJob';
+import { useLiveJob } from '../../hooks/useLiveJob';
+import { Badge, Row } from '../ui';
+import { getIssueWarning, getLateWarning, getNoSignalWarning } from './warningBadges';
 
 /** A badge for each thing about the job that needs attention. */
 export default function JobWarnings({ job }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/ui';
+import { Badge } from '../ui';
 
 const STATUS_TONES = {
   pending: 'warning',

@@ -1,5 +1,5 @@
-import { Card, Row, Skeleton, SkeletonGroup } from '../../../components/ui';
-import { spacing } from '../../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import { Card, Row, Skeleton, SkeletonGroup } from '../ui';
 
 export default function JobListSkeleton() {
   return (

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import JobProgress from '../../../components/jobs/JobProgress';
-import RouteTitle from '../../../components/jobs/RouteTitle';
-import { Card, Text } from '../../../components/ui';
-import { useLanguage } from '../../../hooks/useLanguage';
-import { useIsDriver } from '../../../hooks/useSession';
-import { spacing } from '../../../theme/tokens';
-import { getJobSegment } from '../../../utils/jobStatus';
-import { formatPickup } from '../../../utils/jobText';
-import { joinDetails } from '../../../utils/text';
-import { formatWeight } from '../../../utils/weights';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useIsDriver } from '../../hooks/useSession';
+import { spacing } from '../../theme/tokens';
+import { getJobSegment } from '../../utils/jobStatus';
+import { formatPickup } from '../../utils/jobText';
+import { joinDetails } from '../../utils/text';
+import { formatWeight } from '../../utils/weights';
+import { Card, Text } from '../ui';
 import JobCardHeader from './JobCardHeader';
+import JobProgress from './JobProgress';
 import JobWarnings from './JobWarnings';
+import RouteTitle from './RouteTitle';
 
 function JobCard({ job }) {
   // The formatters below read the language, and `memo` would keep their previous text.

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import JobStatusChip from '../../../components/jobs/JobStatusChip';
-import { Badge, Row, Text } from '../../../components/ui';
+import { Badge, Row, Text } from '../ui';
+import JobStatusChip from './JobStatusChip';
 
 export default function JobCardHeader({ job, isOnFill = false }) {
   const { t } = useTranslation();
