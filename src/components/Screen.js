@@ -16,7 +16,12 @@ export default function Screen({ header, banners = <StatusBanners />, footer, ch
 
   return (
     // Android draws edge to edge and does not resize the window for the keyboard, so both platforms need padding.
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
+    // The offset lets the keyboard cover the footer's gap for the home bar.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={spacing.md - paddingBottom}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
       {header}
       {banners}
       <View style={styles.fill}>{children}</View>

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useBottomMargin } from '../hooks/useBottomInset';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useRuntime } from '../hooks/useRuntime';
 import { useTheme } from '../hooks/useTheme';
 import { radii, shadows, sizes, spacing } from '../theme/tokens';
@@ -17,6 +18,7 @@ export default function ToastHost() {
   const { colors } = useTheme();
   const toast = useStore(toastStore, (state) => state.toast);
   const isAtTop = useStore(toastStore, (state) => state.isAtTop);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const top = useSafeAreaInsets().top + spacing.sm;
   const bottom = useBottomMargin() + sizes.tabBar + sizes.tabBarOverhang + spacing.sm;
 
@@ -39,7 +41,7 @@ export default function ToastHost() {
     <View
       style={[
         styles.toast,
-        isAtTop ? { top } : { bottom },
+        isAtTop || isKeyboardVisible ? { top } : { bottom },
         { backgroundColor: toast.isError ? colors.danger : colors.offlineBanner },
       ]}
     >

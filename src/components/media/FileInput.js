@@ -30,6 +30,7 @@ function PickedPhoto({ file, picker, onRemove }) {
     <View style={[styles.photoFrame, { backgroundColor: colors.viewerBackground }]}>
       <Image
         source={{ uri: file.uri }}
+        accessible
         accessibilityLabel={t('files.photoAttached')}
         contentFit="contain"
         cachePolicy="memory"

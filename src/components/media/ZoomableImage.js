@@ -13,6 +13,7 @@ export default function ZoomableImage({ uri, label, onError }) {
         <Animated.View style={[styles.fill, { transform }]}>
           <Image
             source={{ uri }}
+            accessible
             accessibilityLabel={label}
             contentFit="contain"
             cachePolicy="memory"

@@ -1,7 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useQueueState } from '../../hooks/useQueue';
 import { useRuntime } from '../../hooks/useRuntime';
-import { Button, Sheet } from '../ui';
+import { Button, SheetPanel } from '../ui';
+
+// It can open at any time, and iOS cannot present a Modal over another one, the camera or the share sheet.
+function InlineSheet(props) {
+  useBackButton(props.onClose);
+
+  return (
+    <View role="dialog" aria-modal aria-label={props.title} style={StyleSheet.absoluteFill}>
+      <SheetPanel {...props} />
+    </View>
+  );
+}
 
 /** Tells the driver that queued steps were dropped because the office had cancelled the job. */
 export default function JobCancelledSheet() {
@@ -12,7 +25,7 @@ export default function JobCancelledSheet() {
 
   const dismissSheet = () => queueStore.setState({ cancelledJobRefs: [] });
   return (
-    <Sheet
+    <InlineSheet
       icon="close-circle-outline"
       tone="error"
       title={t('errors.job_cancelled')}
@@ -20,6 +33,6 @@ export default function JobCancelledSheet() {
       onClose={dismissSheet}
     >
       <Button icon="checkmark" label={t('common.understood')} onPress={dismissSheet} />
-    </Sheet>
+    </InlineSheet>
   );
 }

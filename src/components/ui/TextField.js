@@ -25,7 +25,7 @@ export default function TextField({
   ...inputProps
 }) {
   const { colors, isDark } = useTheme();
-  const textStyles = useTextStyles();
+  const { lineHeight, ...fontStyle } = useTextStyles()[textVariant];
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
@@ -58,9 +58,10 @@ export default function TextField({
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[
-          textStyles[textVariant],
+          fontStyle,
           styles.input,
-          inputProps.multiline && styles.multiline,
+          // With a line height, iOS draws a single line too low and clips its descenders.
+          inputProps.multiline ? [styles.multiline, { lineHeight }] : { minHeight: lineHeight },
           { color: colors.text },
         ]}
         {...inputProps}

@@ -18,7 +18,11 @@ export default function AuthLayout({ title, message, footer, children }) {
   const surfaceStyle = { backgroundColor: colors.surface };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, surfaceStyle]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={spacing.md - paddingBottom}
+      style={[styles.screen, surfaceStyle]}
+    >
       <HeaderSurface isFilled />
       <ScrollView
         bounces={false}

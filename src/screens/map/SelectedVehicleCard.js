@@ -1,33 +1,19 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 import { IconButton, ItemRow, Notice } from '../../components/ui';
+import { useBackButton } from '../../hooks/useBackButton';
 import { spacing } from '../../theme/tokens';
 import { getErrorText } from '../../utils/errors';
 import MapCard from './MapCard';
 import MapCardSkeleton from './MapCardSkeleton';
 import VehicleCard from './VehicleCard';
 
-function useCloseOnBackButton(onClose) {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
-}
-
 /** `jobQuery` is the result of useVehicleJob. */
 export default function SelectedVehicleCard({ vehicle, jobQuery, layers, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { job, error, refetch } = jobQuery;
-  useCloseOnBackButton(onClose);
+  useBackButton(onClose, useIsFocused());
 
   if (job) {
     const openJob = () => navigation.navigate('JobDetail', { jobId: job.id });

@@ -13,7 +13,8 @@ export default function NextStepButton({ jobId, variant }) {
   const { t } = useTranslation();
   const { job } = useJob(jobId);
   const isFocused = useIsFocused();
-  // `{ step, isCapturingProof }` from the tap until the step is confirmed or dismissed.
+  // `{ step, isGated }` from the tap until the step is confirmed or dismissed. It fixes which sheet opens, because
+  // iOS cannot replace one with the other when the job's proofs change.
   const [request, setRequest] = useState(null);
   const step = job && getNextStep(job);
   if (!step) return null;
@@ -29,17 +30,19 @@ export default function NextStepButton({ jobId, variant }) {
         variant={variant}
         icon={step.icon}
         label={t(`steps.${step.status}.button`)}
-        onPress={() => setRequest({ step })}
+        onPress={() => setRequest({ step, isGated: isProofMissing })}
       />
-      {isRequested && isProofMissing && !request.isCapturingProof && (
+      {isRequested && isProofMissing && request.isGated && (
         <ProofGateSheet
           job={job}
           step={step}
-          onCapture={() => setRequest({ step, isCapturingProof: true })}
+          onCapture={() => setRequest({ step, isGated: false })}
           onClose={closeSheet}
         />
       )}
-      {isRequested && !isProofMissing && <StepConfirmationSheet job={job} step={step} onClose={closeSheet} />}
+      {isRequested && !isProofMissing && !request.isGated && (
+        <StepConfirmationSheet job={job} step={step} onClose={closeSheet} />
+      )}
     </>
   );
 }
