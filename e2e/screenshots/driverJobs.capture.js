@@ -17,9 +17,7 @@ import {
   stallRequests,
 } from './support/apiStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { DARK_PHONE, SMALL_PHONE, test } from './support/test.js';
-
-const PHONES = { '': {}, '-dark': DARK_PHONE, '-small': SMALL_PHONE };
+import { PHONES, test } from './support/test.js';
 
 for (const [suffix, phone] of Object.entries(PHONES)) {
   test(`jobs list${suffix}`, async ({ seededUsers, openApp }) => {
