@@ -40,7 +40,7 @@ function createCore(adapters) {
     onUnreachable: connectionStore.getState().recordRequestFailure,
     onApiResponse(response) {
       connectionStore.getState().recordApiResponse();
-      serverClock.recordServerDate(response.headers.date);
+      serverClock.recordServerDate(response.headers);
     },
   });
 

@@ -4,8 +4,11 @@ const MEASUREMENT_NOISE_MS = 10 * 1000;
 
 /** The device time, corrected by the last known offset when the phone's clock is wrong. */
 export function createServerClock(settingsStore) {
-  function recordServerDate(dateHeader) {
-    const measuredOffsetMs = Date.parse(dateHeader) - Date.now();
+  function recordServerDate(headers) {
+    // The phone's HTTP cache returns a cacheable response with its original `Date`.
+    if (headers['cache-control']?.includes('max-age')) return;
+
+    const measuredOffsetMs = Date.parse(headers.date) - Date.now();
     if (Number.isNaN(measuredOffsetMs)) return;
 
     const clockOffsetMs = Math.abs(measuredOffsetMs) > MAX_IGNORED_OFFSET_MS ? measuredOffsetMs : 0;

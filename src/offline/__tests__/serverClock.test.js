@@ -27,6 +27,16 @@ test.each([
   expect(listQueueItems(runtime)[0].at).toBe(expectedTime);
 });
 
+test('ignores the date of a response that may come from the HTTP cache', async () => {
+  const { runtime } = await createOfflineFixture();
+  const headers = { date: 'Thu, 07 Jan 2027 20:00:00 GMT', 'cache-control': 'private, max-age=86400' };
+  runtime.server.setHandler('GET /basemap', () => ({ data: {}, headers }));
+
+  await runtime.httpClient.get('/basemap');
+
+  expect(runtime.serverClock.getTimestamp()).toBe(DEVICE_TIME);
+});
+
 test('never rewrites the time of a queued item', async () => {
   const { runtime, job } = await createOfflineFixture();
   await enqueueStep(runtime, job, 'accepted');
