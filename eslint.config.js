@@ -23,6 +23,16 @@ const IMPORT_ZONES = [
   { target: ['./index.js', './App.js', './src'], from: ['./dev', './server', './test', './e2e'] },
 ];
 
+// Jest and the browser have these, so no test would fail.
+const BUILT_INS_MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Map', 'Object'].map((object) => ({ object, property: 'groupBy' })),
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((builtIn) => ({ ...builtIn, message: 'Hermes does not implement it.' }));
+
 module.exports = defineConfig([
   globalIgnores(['server/', 'dist/', 'dev/dist/', '**/.expo/', 'src/services/apiTypes.d.ts']),
   expoConfig,
@@ -38,7 +48,10 @@ module.exports = defineConfig([
   {
     files: ['index.js', 'App.js', 'src/**'],
     ignores: ['**/__tests__/**'],
-    rules: { 'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }] },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      'no-restricted-properties': ['error', ...BUILT_INS_MISSING_IN_HERMES],
+    },
   },
   {
     // A background task runs these with no component mounted.
