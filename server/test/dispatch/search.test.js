@@ -5,6 +5,7 @@ import {
   createUserFixture,
 } from '../support/accountFixtures.js';
 import { addJob, buildSite } from '../support/jobFixtures.js';
+import { fetchAllPages } from '../support/pages.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 const server = useTestServer();
@@ -65,6 +66,12 @@ describe('GET /jobs?query=', () => {
 
   test('matches two characters of a registration in an open segment', async () => {
     expect(await searchRefs(users.admin, 'nc', { segment: 'assigned' })).toEqual(['J-004821']);
+  });
+
+  test.each([1, 2])('lists matches in the order of all jobs, with limit %i', async (limit) => {
+    const expectedJobs = await fetchAllPages(users.admin, '/jobs');
+
+    expect(await fetchAllPages(users.admin, '/jobs', { query: 'J-00', limit })).toEqual(expectedJobs);
   });
 
   test('lists every job for a blank query', async () => {
