@@ -37,13 +37,12 @@ export function useThumbnailSource(file) {
   }, [apiUrl, file.objectKey, localUri, token]);
 }
 
-/** `mutate(file)` opens the phone's share sheet. */
+/** `mutate({ file, title })` opens the phone's share sheet. `title` names the file for its recipient. */
 export function useShareFile() {
-  const { fileStore, mediaCache } = useRuntime();
+  const { mediaCache } = useRuntime();
   const { showError } = useFeedback();
   return useMutation({
-    mutationFn: async (file) =>
-      fileStore.shareFile({ uri: await mediaCache.loadFile(file), mime: file.mime }),
+    mutationFn: ({ file, title }) => mediaCache.shareFile(file, title),
     onError: showError,
   });
 }

@@ -1,12 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../utils/errors';
-import { getFileName } from '../utils/files';
+import { getFileName, getSharedFileName } from '../utils/files';
 import { selectFilesToEvict } from './mediaEviction';
 
 const MEDIA_DIRECTORY = 'media';
+const SHARED_DIRECTORY = 'shared';
 
 function getMediaPath({ objectKey, mime }) {
   return `${MEDIA_DIRECTORY}/${getFileName(objectKey, mime)}`;
+}
+
+function getSharedDirectory({ objectKey, relativePath }) {
+  return `${SHARED_DIRECTORY}/${objectKey ?? relativePath}`;
 }
 
 function parseObjectKey(fileName) {
@@ -42,6 +47,10 @@ export function createMediaCache({ apiUrl, fileStore, session }) {
     mediaStore.setState({ savedKeys: new Set(fileNames.map(parseObjectKey)) });
   }
 
+  function addSavedKey(objectKey) {
+    mediaStore.setState(({ savedKeys }) => ({ savedKeys: new Set(savedKeys).add(objectKey) }));
+  }
+
   /** Resolves with null when the phone has no copy. */
   function findLocalUri(file) {
     return fileStore.findFileUri(file.relativePath ?? getMediaPath(file));
@@ -61,7 +70,7 @@ export function createMediaCache({ apiUrl, fileStore, session }) {
   async function downloadMedia(file) {
     try {
       const uri = await downloadFromApi(`/media/${file.objectKey}`, getMediaPath(file));
-      await refreshSavedKeys();
+      addSavedKey(file.objectKey);
       return uri;
     } finally {
       downloadsByKey.delete(file.objectKey);
@@ -80,7 +89,24 @@ export function createMediaCache({ apiUrl, fileStore, session }) {
   async function keepUploadedFile(sourceUri, file) {
     unreferencedUploadKey = file.objectKey;
     await fileStore.saveFile(sourceUri, getMediaPath(file));
-    await refreshSavedKeys();
+    addSavedKey(file.objectKey);
+  }
+
+  /** Shares a copy that is named after `title`. The copy stays, because the receiving app may read it late. */
+  async function shareFile(file, title) {
+    const relativePath = `${getSharedDirectory(file)}/${getSharedFileName(title, file.mime)}`;
+    await fileStore.saveFile(await loadFile(file), relativePath);
+    await fileStore.shareFile({ uri: await fileStore.findFileUri(relativePath), mime: file.mime });
+  }
+
+  async function removeSavedFile(file) {
+    await fileStore.removeDirectory(getSharedDirectory(file));
+    await fileStore.removeFile(file.relativePath);
+  }
+
+  async function removeAllFiles() {
+    await fileStore.removeDirectory(MEDIA_DIRECTORY);
+    await fileStore.removeDirectory(SHARED_DIRECTORY);
   }
 
   /** Resolves with the evicted keys. `getRetention()` returns `{ requiredKeys, referencedKeys }`. */
@@ -95,7 +121,7 @@ export function createMediaCache({ apiUrl, fileStore, session }) {
     );
     if (evictedFiles.length === 0) return [];
 
-    await Promise.all(evictedFiles.map((file) => fileStore.removeFile(file.relativePath)));
+    await Promise.all(evictedFiles.map(removeSavedFile));
     await refreshSavedKeys();
     return evictedFiles.map((file) => file.objectKey);
   }
@@ -106,8 +132,9 @@ export function createMediaCache({ apiUrl, fileStore, session }) {
     downloadFromApi,
     loadFile,
     keepUploadedFile,
+    shareFile,
     evictFiles,
     start: refreshSavedKeys,
-    stop: () => fileStore.removeDirectory(MEDIA_DIRECTORY),
+    stop: removeAllFiles,
   };
 }

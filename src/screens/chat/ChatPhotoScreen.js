@@ -32,7 +32,7 @@ function ChatPhotoViewer({ job, messageId }) {
     <NavigationBar
       title={message.senderName}
       subtitle={joinDetails(job.ref, formatDayAndTime(message.sentAt))}
-      actions={<ShareFileButton file={photo} />}
+      actions={<ShareFileButton file={photo} title={joinDetails(job.ref, t('chat.photo'))} />}
     />
   );
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import DocumentSummaryRow from '../../components/documents/DocumentSummaryRow';
 import FileViewer from '../../components/media/FileViewer';
+import ShareFileButton from '../../components/media/ShareFileButton';
 import NavigationBar from '../../components/NavigationBar';
 import PendingRecordScreen from '../../components/PendingRecordScreen';
 import Screen from '../../components/Screen';
-import { IconButton, Row } from '../../components/ui';
+import { Row } from '../../components/ui';
 import { useDocument } from '../../hooks/useDocuments';
-import { useShareFile } from '../../hooks/useMedia';
 import { useIsDriver } from '../../hooks/useSession';
 import { getDocumentOwnerName } from '../../utils/documents';
 import DeleteDocumentButton from './DeleteDocumentButton';
@@ -16,7 +16,6 @@ export default function DocumentScreen({ route }) {
   const { t } = useTranslation();
   const isDriver = useIsDriver();
   const { document, error, refetch } = useDocument(route.params.documentId);
-  const { mutate: shareFile } = useShareFile();
 
   if (!document) {
     return (
@@ -33,12 +32,7 @@ export default function DocumentScreen({ route }) {
   const actions = (
     <Row>
       {!isDriver && <DeleteDocumentButton document={document} />}
-      <IconButton
-        icon="share-outline"
-        tone="info"
-        label={t('common.share')}
-        onPress={() => shareFile(document)}
-      />
+      <ShareFileButton file={document} title={document.title} />
     </Row>
   );
 

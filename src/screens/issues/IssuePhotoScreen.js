@@ -7,6 +7,7 @@ import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
 import { listIssuePhotos } from '../../utils/issues';
 import { formatJobSubtitle } from '../../utils/jobText';
+import { joinDetails } from '../../utils/text';
 
 /** Params: `jobId` and `photoId`. */
 export default function IssuePhotoScreen({ route }) {
@@ -16,7 +17,7 @@ export default function IssuePhotoScreen({ route }) {
 
   function renderPhoto(job) {
     const file = job.issues.flatMap(listIssuePhotos).find(({ id }) => id === photoId);
-    const shareButton = file && <ShareFileButton file={file} />;
+    const shareButton = file && <ShareFileButton file={file} title={joinDetails(job.ref, title)} />;
 
     return (
       <Screen

@@ -19,11 +19,12 @@ import { formatWeight } from '../../utils/weights';
 
 function ProofHeader({ job, proof }) {
   const { t } = useTranslation();
+  const title = t(`proofs.type.${proof.type}`);
   return (
     <NavigationBar
-      title={t(`proofs.type.${proof.type}`)}
+      title={title}
       subtitle={formatJobSubtitle(job)}
-      actions={<ShareFileButton file={proof} />}
+      actions={<ShareFileButton file={proof} title={joinDetails(job.ref, title)} />}
     />
   );
 }

@@ -43,7 +43,7 @@ export default function UnsentItemCard({ item, onDiscard }) {
                   variant="secondary"
                   icon="share-outline"
                   label={t('common.share')}
-                  onPress={() => shareFile(item.file)}
+                  onPress={() => shareFile({ file: item.file, title: joinDetails(item.jobRef, title) })}
                 />
               )}
               <Button

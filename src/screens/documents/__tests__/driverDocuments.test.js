@@ -81,15 +81,14 @@ test('opens the saved PDF while the API is unreachable', async () => {
   );
 });
 
-test('shares the saved file', async () => {
-  const document = buildDocument();
-  const { fileStore } = await renderOwnDocuments([document]);
+test('shares the saved file under its title', async () => {
+  const { fileStore } = await renderOwnDocuments([buildDocument()]);
   await pressButton(/Driving permit/);
 
   await pressButton('Share');
 
   expect(fileStore.shareFile).toHaveBeenCalledWith({
-    uri: expect.stringContaining(document.objectKey),
+    uri: expect.stringMatching(/\/Driving permit\.pdf$/),
     mime: 'application/pdf',
   });
 });
