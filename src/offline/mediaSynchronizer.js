@@ -97,8 +97,10 @@ export function createMediaSynchronizer({ mediaCache, queryClient, sessionStore 
   queryClient.getQueryCache().subscribe((event) => {
     if (isFileRecordChange(event)) synchronizeFiles();
   });
-  // Each new file may take the cache over its size limit.
-  mediaCache.mediaStore.subscribe(evictFiles);
+  // Each new file may take the cache over its size limit, which does not count the files that are downloaded ahead.
+  mediaCache.mediaStore.subscribe(() => {
+    if (!downloadStore.getState().isDownloading) evictFiles();
+  });
 
   return { downloadStore, synchronize: synchronizeFiles };
 }
