@@ -1,5 +1,6 @@
 import { create } from 'axios';
 import { AppError } from '../utils/errors';
+import { translateAnonymousNames } from './anonymousNames';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -38,6 +39,7 @@ export function createHttpClient({ apiUrl, getToken, onApiResponse, onUnreachabl
     (response) => {
       if (response.status !== 204 && !isJsonObject(response.data)) throw createInvalidResponseError(response);
       onApiResponse(response);
+      translateAnonymousNames(response.data);
       return response;
     },
     (requestError) => {

@@ -1,5 +1,4 @@
 import { i18n } from '../i18n';
-import { invalidateNotifications } from '../messaging/notificationCache';
 import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
 
@@ -15,7 +14,8 @@ export function createProfileSynchronizer({ api, queryClient, session, sessionSt
     const { language } = settingsStore.getState();
     if (profile.language === language) return;
     await session.updateUser(await api.profile.editProfile({ language }));
-    await invalidateNotifications(queryClient);
+    // Cached notifications and deleted users' names are in the previous language.
+    await queryClient.invalidateQueries();
   });
 
   i18n.changeLanguage(settingsStore.getState().language);
