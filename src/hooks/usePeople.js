@@ -69,13 +69,14 @@ export function useRevokeInvitation() {
 }
 
 /** `sendRequest(api, variables)` resolves with the changed user. */
-function useUserMutation(sendRequest) {
+function useUserMutation(sendRequest, onStored) {
   const { api, queryClient, session } = useRuntime();
   const currentUser = useCurrentUser();
 
   async function storeUser(user) {
     queryClient.setQueryData(peopleKeys.user(user.id), user);
     if (user.id === currentUser.id) await session.updateUser({ ...currentUser, ...user });
+    onStored?.();
   }
 
   return usePeopleMutation((variables) => sendRequest(api, variables), storeUser);
@@ -89,6 +90,6 @@ export function useDeactivateUser(userId) {
   return useUserMutation((api) => api.people.deactivateUser(userId));
 }
 
-export function useReactivateUser(userId) {
-  return useUserMutation((api) => api.people.reactivateUser(userId));
+export function useReactivateUser(userId, onReactivated) {
+  return useUserMutation((api) => api.people.reactivateUser(userId), onReactivated);
 }

@@ -1,5 +1,6 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import ChoiceChips from '../../components/forms/ChoiceChips';
 import FormTextField from '../../components/forms/FormTextField';
 import OnlineFormScreen from '../../components/forms/OnlineFormScreen';
@@ -7,7 +8,7 @@ import { GroupTitle, Text } from '../../components/ui';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useCreateInvitation, useTransporters } from '../../hooks/usePeople';
 import { useCurrentUser } from '../../hooks/useSession';
-import { getErrorText } from '../../utils/errors';
+import { spacing } from '../../theme/tokens';
 import { formatPhone, parsePhone } from '../../utils/phoneNumbers';
 import CompanyFields from './CompanyFields';
 import NameField from './NameField';
@@ -35,8 +36,10 @@ function buildCompanyInput({ company, transporterName, registrationNo }, company
   return companyMode === 'newCompany' ? { transporterName, registrationNo } : { transporterId: company.id };
 }
 
-function isPhoneError(error) {
-  return error?.code === 'phone_in_use';
+/** The text key for an API error about the phone, otherwise null. The API's check is stricter than `parsePhone`. */
+function getPhoneErrorKey(error) {
+  if (error?.code === 'phone_in_use') return 'errors.phone_in_use';
+  return error?.fieldErrors?.some(({ path }) => path === 'phone') ? 'forms.phone.invalid' : null;
 }
 
 /** Params: optionally `role`, which only an admin can change. */
@@ -67,9 +70,8 @@ export default function InviteScreen({ route }) {
         closeForm();
       },
       onError(requestError) {
-        if (isPhoneError(requestError)) {
-          form.setError('phone', { message: getErrorText(requestError) }, { shouldFocus: true });
-        }
+        const errorKey = getPhoneErrorKey(requestError);
+        if (errorKey) form.setError('phone', { message: t(errorKey) }, { shouldFocus: true });
       },
     });
   }
@@ -81,7 +83,7 @@ export default function InviteScreen({ route }) {
       form={form}
       hasUnsavedInput={Boolean(name || values.phone || values.transporterName || values.registrationNo)}
       submitButton={{ icon: 'person-add', label: t(`people.invite.submit.${role}`), isLoading: isPending }}
-      error={isPhoneError(error) ? null : error}
+      error={getPhoneErrorKey(error) ? null : error}
       onSubmit={submitInvitation}
     >
       {isAdmin && (
@@ -94,7 +96,7 @@ export default function InviteScreen({ route }) {
             value={role}
             onChange={(newRole) => form.setValue('role', newRole)}
           />
-          <Text variant="small" color="textMuted">
+          <Text variant="small" color="textMuted" style={styles.roleHint}>
             {t(`people.invite.roleHint.${role}`)}
           </Text>
           <GroupTitle>{t('people.invite.person')}</GroupTitle>
@@ -117,3 +119,7 @@ export default function InviteScreen({ route }) {
     </OnlineFormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  roleHint: { marginBottom: spacing.sm },
+});

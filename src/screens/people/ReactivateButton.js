@@ -6,24 +6,18 @@ import { useReactivateUser } from '../../hooks/usePeople';
 export default function ReactivateButton({ person }) {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
-  const { mutateAsync, isPending, error } = useReactivateUser(person.id);
-
-  function reactivateUser() {
-    // Success unmounts this button, which would drop a `mutate` callback. A failure is reported through `error`.
-    mutateAsync().then(
-      () => showSuccess(t('people.reactivate.saved', { name: person.name })),
-      () => {},
-    );
-  }
+  const reactivation = useReactivateUser(person.id, () =>
+    showSuccess(t('people.reactivate.saved', { name: person.name })),
+  );
 
   return (
     <>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={reactivation.error} />
       <Button
         icon="person-add"
         label={t('people.reactivate.action')}
-        isLoading={isPending}
-        onPress={reactivateUser}
+        isLoading={reactivation.isPending}
+        onPress={() => reactivation.mutate()}
       />
     </>
   );

@@ -55,6 +55,15 @@ test('shows a field error for "phone_in_use"', async () => {
   expect(await screen.findByText('This number already has an account or an invitation.')).toBeOnTheScreen();
 });
 
+test('shows a field error for a phone that only the API refuses', async () => {
+  const { server } = await renderInvite();
+  server.setError('POST /invitations', 400, 'validation_failed', { errors: [{ path: 'phone' }] });
+
+  await submitInvitation('082 123 456');
+
+  expect(await screen.findByText('Check the number and its country code.')).toBeOnTheScreen();
+});
+
 test('ignores the role param for a transporter', async () => {
   const runtime = await renderInvite({ role: 'admin' });
 
