@@ -70,6 +70,8 @@ test('job documents', async ({ server, openApp }) => {
   await openRow(page, title);
   await fixture.admin.client.delete(`/documents/${id}`);
   await captureScreen(page, 'document-missing', 'Document not found');
+
+  await captureRequestStates(page, 'library', /\/documents\?/, () => openFromMore(page, 'Documents'));
 });
 
 test('document library', async ({ seededUsers, openApp }) => {

@@ -1,7 +1,7 @@
 import { createAdminFixture, createUserFixture } from '../../server/test/support/accountFixtures.js';
 import { createJobFixture } from '../../server/test/support/jobFixtures.js';
 import { getRelativeDate, openFromMore, openRow } from '../support/accountActions.js';
-import { completeStep, openTab, pressButton, pressSheetButton } from '../support/actions.js';
+import { completeStep, getVisibleText, openTab, pressButton, pressSheetButton } from '../support/actions.js';
 import { captureScreen } from './support/captureScreen.js';
 import { PHONES, SMALL_PHONE, test } from './support/test.js';
 
@@ -13,6 +13,9 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
 
     await openRow(page, 'Your data');
     await captureScreen(page, `profile-privacy${suffix}`, 'Your location');
+
+    await getVisibleText(page, /route planner/).scrollIntoViewIfNeeded();
+    await captureScreen(page, `profile-privacy-scrolled${suffix}`, 'Other companies');
 
     await pressButton(page, 'Back');
     await pressButton(page, 'Request data deletion');
@@ -61,6 +64,10 @@ test('staff profile', async ({ seededUsers, openApp }) => {
   await openFromMore(page, 'Profile');
   await captureScreen(page, 'profile-staff', 'Sign out');
 
+  await openRow(page, 'Your data');
+  await captureScreen(page, 'profile-privacy-staff', 'Your details');
+
+  await pressButton(page, 'Back');
   await pressButton(page, 'Request data deletion');
   await captureScreen(page, 'profile-deletion-staff', 'What goes');
 

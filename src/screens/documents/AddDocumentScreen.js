@@ -5,7 +5,7 @@ import FormDateField from '../../components/forms/FormDateField';
 import FormTextField from '../../components/forms/FormTextField';
 import OnlineFormScreen from '../../components/forms/OnlineFormScreen';
 import FileInput from '../../components/media/FileInput';
-import { Chip, ChipRow, GroupTitle, ProgressBar } from '../../components/ui';
+import { GroupTitle, ProgressBar } from '../../components/ui';
 import { DOCUMENT_SCOPES, OFFERED_DOCUMENT_TYPES } from '../../constants/documents';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useAddDocument } from '../../hooks/useDocuments';
@@ -74,16 +74,13 @@ export default function AddDocumentScreen({ route }) {
       />
       {isOwnerRequired && <DocumentOwnerField control={control} scope={scope} />}
       <GroupTitle>{t('documents.document')}</GroupTitle>
-      <ChipRow label={t('documents.form.type')}>
-        {OFFERED_DOCUMENT_TYPES.map((option) => (
-          <Chip
-            key={option}
-            label={t(`documents.type.${option}`)}
-            isSelected={option === type}
-            onPress={() => form.setValue('type', option)}
-          />
-        ))}
-      </ChipRow>
+      <ChoiceChips
+        label={t('documents.form.type')}
+        values={OFFERED_DOCUMENT_TYPES}
+        getLabel={(option) => t(`documents.type.${option}`)}
+        value={type}
+        onChange={(newType) => form.setValue('type', newType)}
+      />
       <FileInput
         file={file}
         picker={picker}

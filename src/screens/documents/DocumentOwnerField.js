@@ -8,7 +8,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useJobSearch } from '../../hooks/useJobLists';
 import { useUsers } from '../../hooks/usePeople';
 import { formatJobSubtitle, formatRoute } from '../../utils/jobText';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, normalizeDigits } from '../../utils/text';
 
 function JobOptions({ onSelect }) {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ function JobOptions({ onSelect }) {
 function DriverOptions({ onSelect }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const list = useUsers({ role: 'driver', query: useDebouncedValue(query.trim()) });
+  const list = useUsers({ role: 'driver', query: useDebouncedValue(normalizeDigits(query).trim()) });
 
   function renderDriver({ id, name, transporterName }) {
     return (
