@@ -7,7 +7,7 @@ const INTERFACE_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'conte
   (name) => `./src/${name}`,
 );
 const STATE_LAYERS = ['./src/stores', './src/offline', './src/messaging', './src/tracking'];
-const LOGIC_LAYERS = ['./src/createRuntime.js', ...STATE_LAYERS, './src/services'];
+const LOGIC_LAYERS = ['./src/createRuntime.js', './src/runtime', ...STATE_LAYERS, './src/services'];
 const BASE_LAYERS = ['./src/theme', './src/i18n', './src/constants', './src/utils'];
 
 const IMPORT_ZONES = [
@@ -55,7 +55,7 @@ module.exports = defineConfig([
   },
   {
     // A background task runs these with no component mounted.
-    files: ['src/createRuntime.js', 'src/{stores,offline,messaging,tracking,services}/**'],
+    files: ['src/createRuntime.js', 'src/{runtime,stores,offline,messaging,tracking,services}/**'],
     rules: {
       'no-restricted-imports': ['error', 'react', 'react-native', '@tanstack/react-query', 'zustand'],
     },

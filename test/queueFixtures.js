@@ -1,4 +1,5 @@
 import { getUploadState } from '../src/offline/retryPolicy';
+import { getJobDetailQuery } from '../src/services/jobQueries';
 import { buildJob, buildUser, PHOTO_FILE } from './builders';
 import { createTestRuntime, signInUser } from './createTestRuntime';
 import { serveJobWrites } from './fakeJobServer';
@@ -25,6 +26,12 @@ export async function reconnectRuntime(runtime, jobs, interceptWrite) {
   serveJobWrites(runtime.server, jobs, interceptWrite);
   runtime.connectionStore.getState().recordNetworkState(true);
   await runtime.offlineQueue.flushQueue();
+}
+
+/** Fetches the job, and waits for the retries that its data causes. It needs fake timers. */
+export async function refetchJob({ api, queryClient }, job) {
+  await queryClient.fetchQuery(getJobDetailQuery(api, job.id));
+  await jest.advanceTimersByTimeAsync(0);
 }
 
 export function enqueueStep({ offlineQueue }, job, to) {

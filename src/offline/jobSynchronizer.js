@@ -9,7 +9,7 @@ const MAX_OPEN_PAGE_COUNT = 10;
 const LIST_REFRESH_INTERVAL_MS = 1000;
 
 /** A session service that keeps cached jobs current, and downloads a driver's open jobs ahead. */
-export function createJobSynchronizer({ api, queryClient, sessionStore, socket }) {
+export function createJobSynchronizer({ api, cachePersistence, queryClient, sessionStore, socket }) {
   let listRefreshTimeoutId = null;
 
   // Cached details count too: the 404 for a job that left the lists is what removes it from the phone.
@@ -32,6 +32,8 @@ export function createJobSynchronizer({ api, queryClient, sessionStore, socket }
     if (sessionStore.getState().user?.role !== 'driver') return;
     await Promise.all(JOB_SEGMENTS.map(prefetchSegment));
     await Promise.all(listOpenJobIds().map(prefetchJob));
+    // A background task ends before the cache's own delayed write.
+    await cachePersistence.saveCache();
   });
 
   function refreshLists() {

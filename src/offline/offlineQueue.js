@@ -1,4 +1,5 @@
 import { isJobDetailKey } from '../services/jobQueries';
+import { serializeRuns } from '../utils/promises';
 import { createQueueSender } from './queueSender';
 import { createQueueStorage } from './queueStorage';
 import { createQueueStore } from './queueStore';
@@ -11,12 +12,19 @@ export function createOfflineQueue(context) {
   const { flushQueue, interruptSending } = createQueueSender({ ...context, queueStore });
   const { loadItems, unloadItems, addItem, updateItems, removeItems } = queueStore.getState();
 
+  // Each write and each synchronisation repeats a load that failed at start.
+  const loadQueue = serializeRuns(async () => {
+    const { user } = context.sessionStore.getState();
+    if (user && !queueStore.getState().isLoaded) await loadItems(user.id);
+  });
+
   /**
    * Resolves with the item's ID once it is stored, without waiting for the network.
    * @param {{ kind: string, job: object, payload: object, sourceFile?: { uri: string, mime: string },
    *   at?: string, isUrgent?: boolean, dependsOnId?: string }} write
    */
   async function enqueueWrite({ job, sourceFile, at = context.serverClock.getTimestamp(), ...fields }) {
+    if (!queueStore.getState().isLoaded) await loadQueue();
     const id = context.generateId();
     await addItem({ id, jobId: job.id, jobRef: job.ref, at, ...fields }, sourceFile);
     if (fields.isUrgent) interruptSending();
@@ -31,8 +39,23 @@ export function createOfflineQueue(context) {
 
   /** Also discards the items that have no meaning without it. */
   async function discardItem(item) {
+    const { items, activeItemId } = queueStore.getState();
+    // A retry may have delivered it while the user was confirming.
+    if (!items.some(({ id }) => id === item.id)) return;
+
+    if (item.id === activeItemId) interruptSending();
     await removeItems((other) => other.id === item.id || isContinuationOf(other, item));
     flushQueue();
+  }
+
+  function startQueue() {
+    unloadItems();
+    return loadQueue();
+  }
+
+  async function synchronizeQueue() {
+    await loadQueue();
+    await flushQueue();
   }
 
   function stopQueue() {
@@ -40,7 +63,7 @@ export function createOfflineQueue(context) {
     interruptSending();
   }
 
-  // Staff can add the missing proof too. Only a fetched job counts, because the cached one may predate a rejection.
+  // Only a fetched job counts, because the cached one may predate a rejection.
   context.queryClient.getQueryCache().subscribe(({ query, action }) => {
     if (action?.type !== 'success' || action.manual || !isJobDetailKey(query.queryKey)) return;
     queueStore
@@ -55,9 +78,9 @@ export function createOfflineQueue(context) {
     retryItem,
     discardItem,
     flushQueue,
-    start: (user) => loadItems(user.id),
-    synchronize: flushQueue,
-    poll: flushQueue,
+    start: startQueue,
+    synchronize: synchronizeQueue,
+    poll: synchronizeQueue,
     stop: stopQueue,
   };
 }

@@ -1,9 +1,9 @@
 import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
 import { ITEM_KINDS } from './kinds';
-import { handleRejection, isFinalRejection } from './rejections';
+import { handleRejection, isFinalRejection, isReleasedBy } from './rejections';
 import { getRetryDelayMs, hasFailedRepeatedly } from './retryPolicy';
-import { isStepGatedBy, selectNextItem } from './sendOrder';
+import { selectNextItem } from './sendOrder';
 
 /** Sends the queue one item at a time. `context` is also what each kind's `sendItem` receives. */
 export function createQueueSender(context) {
@@ -16,9 +16,7 @@ export function createQueueSender(context) {
   async function completeItem(item) {
     // The response is on disk before the item leaves it, so that a restart shows one of the two.
     await cachePersistence.saveCache();
-    await updateItems((other) => other.rejectionCode === 'proof_required' && isStepGatedBy(other, item), {
-      rejectionCode: null,
-    });
+    await updateItems((other) => isReleasedBy(other, item), { rejectionCode: null });
     await removeItems(({ id }) => id === item.id);
   }
 

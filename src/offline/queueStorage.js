@@ -1,8 +1,9 @@
 import { AppError } from '../utils/errors';
-import { getFileName } from '../utils/files';
+import { getFileMime, getFileName } from '../utils/files';
 import { logUnexpectedError } from '../utils/logging';
 
 const QUEUE_FORMAT_VERSION = 1;
+const QUEUE_DIRECTORY = 'queue';
 
 /**
  * @typedef {object} QueueItem
@@ -10,7 +11,7 @@ const QUEUE_FORMAT_VERSION = 1;
  * @property {string} id Also the ID of the record that it creates, which makes a repeated request harmless.
  * @property {string} userId
  * @property {number} sequenceNumber
- * @property {string} kind A key of ITEM_KINDS.
+ * @property {string} kind A key of ITEM_KINDS, or 'unreadable'.
  * @property {string} jobId
  * @property {string} jobRef
  * @property {string} at The capture time. It is never rewritten.
@@ -32,11 +33,42 @@ function getStorageKey(item) {
   return getKeyPrefix(item.userId) + item.id;
 }
 
+function getCancellationsKey(userId) {
+  return `cancellations/${userId}`;
+}
+
 export function createQueueStorage({ keyValueStore, fileStore }) {
+  /** Stands for an entry that cannot be read, so that the user can share its file. It is never sent or stored. */
+  async function buildUnreadableItem(userId, id) {
+    const fileName = (await fileStore.listFileNames(QUEUE_DIRECTORY)).find((name) => name.startsWith(id));
+    const file = fileName
+      ? { relativePath: `${QUEUE_DIRECTORY}/${fileName}`, mime: getFileMime(fileName) }
+      : null;
+    return {
+      id,
+      userId,
+      sequenceNumber: 0,
+      kind: 'unreadable',
+      payload: {},
+      file,
+      rejectionCode: 'unreadable',
+    };
+  }
+
+  async function loadItem(userId, id) {
+    try {
+      const item = JSON.parse(await keyValueStore.getItem(getStorageKey({ userId, id })));
+      if (item.formatVersion === QUEUE_FORMAT_VERSION) return item;
+    } catch (error) {
+      logUnexpectedError(error);
+    }
+    return buildUnreadableItem(userId, id);
+  }
+
   async function loadItems(userId) {
-    const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(getKeyPrefix(userId)));
-    const items = await Promise.all(keys.map(async (key) => JSON.parse(await keyValueStore.getItem(key))));
-    return items.sort((first, second) => first.sequenceNumber - second.sequenceNumber);
+    const keyPrefix = getKeyPrefix(userId);
+    const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+    return Promise.all(keys.map((key) => loadItem(userId, key.slice(keyPrefix.length))));
   }
 
   function saveItem(item) {
@@ -46,7 +78,10 @@ export function createQueueStorage({ keyValueStore, fileStore }) {
   /** Copies `sourceFile` out of the picker's purgeable cache, then stores the item that refers to the copy. */
   async function insertItem(fields, sourceFile) {
     const file = sourceFile
-      ? { relativePath: `queue/${getFileName(fields.id, sourceFile.mime)}`, mime: sourceFile.mime }
+      ? {
+          relativePath: `${QUEUE_DIRECTORY}/${getFileName(fields.id, sourceFile.mime)}`,
+          mime: sourceFile.mime,
+        }
       : null;
     const item = {
       formatVersion: QUEUE_FORMAT_VERSION,
@@ -70,5 +105,13 @@ export function createQueueStorage({ keyValueStore, fileStore }) {
     if (item.file) await fileStore.removeFile(item.file.relativePath);
   }
 
-  return { loadItems, insertItem, saveItem, deleteItem };
+  async function loadCancelledJobRefs(userId) {
+    return JSON.parse(await keyValueStore.getItem(getCancellationsKey(userId)));
+  }
+
+  function saveCancelledJobRefs(userId, jobRefs) {
+    return keyValueStore.setItem(getCancellationsKey(userId), JSON.stringify(jobRefs));
+  }
+
+  return { loadItems, insertItem, saveItem, deleteItem, loadCancelledJobRefs, saveCancelledJobRefs };
 }

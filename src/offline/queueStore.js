@@ -1,24 +1,40 @@
 import { createStore } from 'zustand/vanilla';
 import { logUnexpectedError } from '../utils/logging';
 
-const EMPTY_STATE = { userId: null, items: [], activeItemId: null, activeProgress: 0, cancelledJobRefs: [] };
+const UNLOADED_STATE = {
+  isLoaded: false,
+  items: [],
+  activeItemId: null,
+  activeProgress: 0,
+  // Jobs whose queued steps were dropped, until the driver has been told.
+  cancelledJobRefs: [],
+};
+
+function compareBySequence(first, second) {
+  return first.sequenceNumber - second.sequenceNumber;
+}
 
 /** The signed-in user's queue, in order. Every change is written through to `queueStorage`. */
 export function createQueueStore(queueStorage) {
   let lastSequenceNumber = 0;
 
   return createStore((set, get) => ({
-    ...EMPTY_STATE,
+    ...UNLOADED_STATE,
+    userId: null,
 
     async loadItems(userId) {
-      const items = await queueStorage.loadItems(userId);
+      const items = (await queueStorage.loadItems(userId)).sort(compareBySequence);
+      const cancelledJobRefs = await queueStorage.loadCancelledJobRefs(userId).catch(logUnexpectedError);
       lastSequenceNumber = items.at(-1)?.sequenceNumber ?? 0;
-      set({ ...EMPTY_STATE, userId, items });
+      set({ isLoaded: true, userId, items, cancelledJobRefs: cancelledJobRefs ?? [] });
     },
 
-    /** The items stay in storage until their user signs in again. */
+    /**
+     * The items stay in storage until their user signs in again. `userId` stays too, because a 401 can end the
+     * session between a tap on Save and `addItem`.
+     */
     unloadItems() {
-      set(EMPTY_STATE);
+      set(UNLOADED_STATE);
     },
 
     /** An item appears only once it is stored. */
@@ -29,10 +45,8 @@ export function createQueueStore(queueStorage) {
         { ...fields, userId, sequenceNumber: lastSequenceNumber },
         sourceFile,
       );
-      if (get().userId !== userId) return;
-      set({
-        items: [...get().items, item].sort((first, second) => first.sequenceNumber - second.sequenceNumber),
-      });
+      if (!get().isLoaded || get().userId !== userId) return;
+      set({ items: [...get().items, item].sort(compareBySequence) });
     },
 
     // When an update or a removal cannot be stored, the item is only sent once more after a restart.
@@ -49,6 +63,11 @@ export function createQueueStore(queueStorage) {
       const removedItems = get().items.filter(isMatch);
       set({ items: get().items.filter((item) => !isMatch(item)) });
       await Promise.all(removedItems.map(queueStorage.deleteItem)).catch(logUnexpectedError);
+    },
+
+    async setCancelledJobRefs(cancelledJobRefs) {
+      set({ cancelledJobRefs });
+      await queueStorage.saveCancelledJobRefs(get().userId, cancelledJobRefs).catch(logUnexpectedError);
     },
   }));
 }

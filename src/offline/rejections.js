@@ -1,26 +1,39 @@
 import { isClientError } from '../utils/errors';
-import { findValidProof, getRequiredProofType } from '../utils/proofs';
+import { getNextStep, hasReachedStatus } from '../utils/jobStatus';
+import { isStepProofMissing } from '../utils/proofs';
 import { invalidateJob, removeCachedJob, updateCachedJob } from './jobCache';
+import { isContinuationOf, isStepGatedBy } from './sendOrder';
+
+// The other kinds can also get a 404 for their issue or photo.
+const JOB_ONLY_KINDS = ['status', 'proof', 'issue'];
+const STEP_REJECTION_CODES = ['proof_required', 'invalid_transition'];
 
 /** A 401 is not final: it ends the session, and the item is sent when its user signs in again. */
 export function isFinalRejection(error) {
   return error.code === 'file_missing' || (isClientError(error) && error.status !== 401);
 }
 
+// The status and the notice are on disk before the steps leave it, because a background task can end at any point.
+async function dropCancelledSteps({ cachePersistence, queueStore, queryClient }, { jobId, jobRef }) {
+  const { cancelledJobRefs, setCancelledJobRefs, removeItems } = queueStore.getState();
+  await updateCachedJob(queryClient, jobId, (job) => ({ ...job, status: 'cancelled' }));
+  await cachePersistence.saveCache();
+  await setCancelledJobRefs([...new Set([...cancelledJobRefs, jobRef])]);
+  await removeItems((item) => item.jobId === jobId && item.kind === 'status');
+}
+
 /** Updates the queue and the cache after the API has refused `item`. */
-export async function handleRejection({ queueStore, queryClient }, item, rejectionCode) {
-  const { updateItems, removeItems } = queueStore.getState();
-  const isSameJob = ({ jobId }) => jobId === item.jobId;
+export async function handleRejection(context, item, rejectionCode) {
+  const { queueStore, queryClient } = context;
+  const { updateItems } = queueStore.getState();
 
   if (rejectionCode === 'job_cancelled' && item.kind === 'status') {
-    await updateCachedJob(queryClient, item.jobId, (job) => ({ ...job, status: 'cancelled' }));
-    await removeItems((other) => isSameJob(other) && other.kind === 'status');
-    queueStore.setState((state) => ({ cancelledJobRefs: [...state.cancelledJobRefs, item.jobRef] }));
+    await dropCancelledSteps(context, item);
     return;
   }
 
   if (rejectionCode === 'not_found') {
-    await updateItems(isSameJob, { rejectionCode });
+    await updateItems(({ jobId }) => jobId === item.jobId, { rejectionCode });
     removeCachedJob(queryClient, item.jobId);
   } else {
     await updateItems(({ id }) => id === item.id, { rejectionCode });
@@ -28,10 +41,20 @@ export async function handleRejection({ queueStore, queryClient }, item, rejecti
   invalidateJob(queryClient, item.jobId);
 }
 
-/** True when a step was refused for a missing proof, and `job` has since gained that proof or been cancelled. */
-export function isRejectionOutdated(item, job) {
-  if (item.jobId !== job.id || item.rejectionCode !== 'proof_required') return false;
-  return (
-    job.status === 'cancelled' || Boolean(findValidProof(job.proofs, getRequiredProofType(item.payload.to)))
-  );
+/** True when `item` was refused for lack of the proof or the earlier step that `acknowledgedItem` supplies. */
+export function isReleasedBy(item, acknowledgedItem) {
+  if (item.rejectionCode === 'proof_required') return isStepGatedBy(item, acknowledgedItem);
+  return item.rejectionCode === 'invalid_transition' && isContinuationOf(item, acknowledgedItem);
+}
+
+/** True when the fetched `job` shows that the API would no longer refuse `item` for the same reason. */
+export function isRejectionOutdated({ jobId, kind, payload, rejectionCode }, job) {
+  if (jobId !== job.id) return false;
+  // The job has been assigned back to this driver.
+  if (rejectionCode === 'not_found') return JOB_ONLY_KINDS.includes(kind);
+  if (!STEP_REJECTION_CODES.includes(rejectionCode)) return false;
+  if (job.status === 'cancelled' || hasReachedStatus(job, payload.to)) return true;
+
+  const nextStep = getNextStep(job);
+  return nextStep.status === payload.to && !isStepProofMissing(job, nextStep);
 }

@@ -1,3 +1,4 @@
+import { countCompletedSteps } from '../utils/jobStatus';
 import { getRequiredProofType } from '../utils/proofs';
 
 /** True when `item` has no meaning without `earlierItem`: a later step of a job, or an issue's photo. */
@@ -6,7 +7,7 @@ export function isContinuationOf(item, earlierItem) {
     item.kind === 'status' &&
     earlierItem.kind === 'status' &&
     item.jobId === earlierItem.jobId &&
-    item.sequenceNumber > earlierItem.sequenceNumber;
+    countCompletedSteps(item.payload.to) > countCompletedSteps(earlierItem.payload.to);
   return isLaterStep || item.dependsOnId === earlierItem.id;
 }
 

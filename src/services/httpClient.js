@@ -32,6 +32,7 @@ export function createHttpClient({ apiUrl, getToken, onApiResponse, onUnreachabl
   httpClient.interceptors.request.use(async (config) => {
     config.token ??= await getToken();
     if (config.token) config.headers.Authorization = `Bearer ${config.token}`;
+    config.requestedAtMs = Date.now();
     return config;
   });
 

@@ -1,6 +1,13 @@
 import { logUnexpectedError } from '../utils/logging';
 
-const USER_STORAGE_KEY = 'session/user';
+/** A failure is logged, so that one service prevents neither the others nor the first screen. */
+async function callService(service, methodName, ...methodArguments) {
+  try {
+    await service[methodName]?.(...methodArguments);
+  } catch (error) {
+    logUnexpectedError(error);
+  }
+}
 
 /**
  * Begins and ends sessions, and runs the session services. A session service has any of these methods:
@@ -9,72 +16,83 @@ const USER_STORAGE_KEY = 'session/user';
  * - `poll()` does the little that cannot wait while the app is in the background. The location task calls it.
  * - `stop()` releases whatever belongs to the user.
  */
-export function createSessionController({ sessionStore, keyValueStore, tokenStore }) {
+export function createSessionController({ sessionStore, sessionStorage, settingsStore }) {
   const services = [];
-  let restoration;
-  let teardown;
+  let restoration = null;
+  let teardown = null;
+
+  function isCurrentUser(user) {
+    return user.id === sessionStore.getState().user?.id;
+  }
 
   /** Throws while the phone is locked and the token unreadable, so that no request goes out without it. */
   async function getToken() {
     const { user, token } = sessionStore.getState();
-    if (user && !token) sessionStore.setState({ token: await tokenStore.getToken() });
-    return sessionStore.getState().token;
+    if (!user || token) return token;
+
+    const storedToken = await sessionStorage.loadToken();
+    if (!isCurrentUser(user)) return null;
+    sessionStore.setState({ token: storedToken });
+    return storedToken;
   }
 
-  async function runOnServices(callService) {
-    if (sessionStore.getState().status !== 'signedIn') return;
+  async function callRunningServices(methodName) {
     await getToken().catch(logUnexpectedError);
-    const results = await Promise.allSettled(services.map(async (service) => callService(service)));
-    for (const { reason } of results) if (reason) logUnexpectedError(reason);
-  }
-
-  function synchronizeServices() {
-    return runOnServices((service) => service.synchronize?.());
-  }
-
-  function pollServices() {
-    return runOnServices((service) => service.poll?.());
+    if (sessionStore.getState().status !== 'signedIn') return;
+    await Promise.all(services.map((service) => callService(service, methodName)));
   }
 
   async function startServices(user, token) {
     sessionStore.setState({ user, token, hasExpired: false });
-    for (const service of services) await service.start?.(user);
+    for (const service of services) {
+      await callService(service, 'start', user);
+      if (!isCurrentUser(user)) return;
+    }
     sessionStore.setState({ status: 'signedIn' });
-    synchronizeServices();
+    callRunningServices('synchronize');
   }
 
   async function loadStoredSession() {
-    const user = JSON.parse(await keyValueStore.getItem(USER_STORAGE_KEY));
+    // Services read the language and the clock offset, and would store their defaults over them.
+    await settingsStore.persist.rehydrate();
+    const user = await sessionStorage.loadUser();
     if (user) await startServices(user, null);
     else sessionStore.setState({ status: 'signedOut' });
   }
 
-  /** Safe to call from every entry point: the stored session is loaded once. */
+  /**
+   * Safe to call from every entry point: the stored session is loaded once. After a read error the next call
+   * tries again, because iOS can launch the app before the first unlock, when no storage is readable.
+   */
   function restoreSession() {
-    restoration ??= loadStoredSession();
+    restoration ??= loadStoredSession().catch((error) => {
+      logUnexpectedError(error);
+      restoration = null;
+      sessionStore.setState({ status: 'signedOut' });
+    });
     return restoration;
   }
 
   async function beginSession({ user, token }) {
+    restoration = Promise.resolve();
     await teardown;
-    await tokenStore.setToken(token);
-    await keyValueStore.setItem(USER_STORAGE_KEY, JSON.stringify(user));
+    // A full phone still signs in, because sending its queue is what frees space.
+    await sessionStorage.saveSession({ user, token }).catch(logUnexpectedError);
     await startServices(user, token);
   }
 
   async function updateUser(user) {
-    if (user.id !== sessionStore.getState().user?.id) return;
+    if (!isCurrentUser(user)) return;
     sessionStore.setState({ user });
-    await keyValueStore.setItem(USER_STORAGE_KEY, JSON.stringify(user));
+    await sessionStorage.saveUser(user).catch(logUnexpectedError);
   }
 
   function endSession({ hasExpired = false } = {}) {
     sessionStore.setState({ status: 'signedOut', user: null, token: null, hasExpired });
     teardown = Promise.all([
-      keyValueStore.removeItem(USER_STORAGE_KEY),
-      tokenStore.removeToken(),
-      ...services.map(async (service) => service.stop?.()),
-    ]).catch(logUnexpectedError);
+      sessionStorage.removeSession().catch(logUnexpectedError),
+      ...services.map((service) => callService(service, 'stop')),
+    ]);
     return teardown;
   }
 
@@ -90,8 +108,8 @@ export function createSessionController({ sessionStore, keyValueStore, tokenStor
     restoreSession,
     beginSession,
     updateUser,
-    synchronizeServices,
-    pollServices,
+    synchronizeServices: () => callRunningServices('synchronize'),
+    pollServices: () => callRunningServices('poll'),
     endSession,
     expireToken,
   };

@@ -10,6 +10,8 @@ export function createSettingsStore({ keyValueStore, deviceInfo }) {
     persist(() => ({ appearance: 'system', language, clockOffsetMs: 0 }), {
       name: 'settings',
       version: 1,
+      // The session controller loads them, and waits for the result.
+      skipHydration: true,
       storage: createJSONStorage(() => keyValueStore),
     }),
   );

@@ -12,6 +12,10 @@ export function getFileName(baseName, mime) {
   return `${baseName}.${EXTENSIONS[mime]}`;
 }
 
+export function getFileMime(fileName) {
+  return Object.keys(EXTENSIONS).find((mime) => fileName.endsWith(`.${EXTENSIONS[mime]}`));
+}
+
 /** The file reference of a chat or issue photo on the server. The app converts each to JPEG before it is sent. */
 export function getPhotoReference(objectKey) {
   return { objectKey, mime: 'image/jpeg' };

@@ -5,6 +5,10 @@ export function countCompletedSteps(status) {
   return JOB_STEPS.findIndex((step) => step.status === status) + 1;
 }
 
+export function hasReachedStatus(job, status) {
+  return countCompletedSteps(job.status) >= countCompletedSteps(status);
+}
+
 export function isJobOpen(job) {
   return job.status !== 'delivered' && job.status !== 'cancelled';
 }

@@ -13,3 +13,7 @@ export function isProofValid(proof) {
 export function findValidProof(proofs, type) {
   return proofs.findLast((proof) => proof.type === type && isProofValid(proof));
 }
+
+export function isStepProofMissing(job, { requiredProofType }) {
+  return Boolean(requiredProofType) && !findValidProof(job.proofs, requiredProofType);
+}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useQueueState } from '../../hooks/useQueue';
-import { useRuntime } from '../../hooks/useRuntime';
 import { Button, SheetPanel } from '../ui';
 
 // It can open at any time, and iOS cannot present a Modal over another one, the camera or the share sheet.
@@ -19,11 +18,11 @@ function InlineSheet(props) {
 /** Tells the driver that queued steps were dropped because the office had cancelled the job. */
 export default function JobCancelledSheet() {
   const { t } = useTranslation();
-  const { queueStore } = useRuntime().offlineQueue;
   const jobRefs = useQueueState((queue) => queue.cancelledJobRefs);
+  const setCancelledJobRefs = useQueueState((queue) => queue.setCancelledJobRefs);
   if (jobRefs.length === 0) return null;
 
-  const dismissSheet = () => queueStore.setState({ cancelledJobRefs: [] });
+  const dismissSheet = () => setCancelledJobRefs([]);
   return (
     <InlineSheet
       icon="close-circle-outline"

@@ -30,6 +30,17 @@ test('restores the detail of a job that the driver never opened', async () => {
   expect(getCachedJob(await restartRuntime(runtime), job)).toEqual(job);
 });
 
+test('saves a new job without waiting for a timer, as a background task requires', async () => {
+  const { runtime } = await createSynchronizedFixture();
+  const newJob = buildJob();
+  serveJobs(runtime.server, [newJob]);
+
+  runtime.session.synchronizeServices();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getCachedJob(await restartRuntime(runtime), newJob)).toEqual(newJob);
+});
+
 test('keeps a job whose refetch failed for lack of signal', async () => {
   const { runtime, job } = await createSynchronizedFixture();
   const offlineRuntime = await restartRuntime(runtime);

@@ -1,3 +1,4 @@
+import { createTestRuntime } from '../../../test/createTestRuntime';
 import {
   createOfflineFixture,
   enqueueProof,
@@ -10,7 +11,10 @@ import {
 
 const ANDROID_MAX_ENTRY_LENGTH = 2_000_000;
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
 
 test('stores a format version with each item', async () => {
   const { runtime, user, job } = await createOfflineFixture();
@@ -90,4 +94,55 @@ describe.each([
 
     expect([...listQueueItems(runtime), ...listQueuedFiles(runtime)]).toEqual([]);
   });
+});
+
+describe.each([
+  ['is corrupt', '{"id":'],
+  ['has an unknown format version', '{"formatVersion":2}'],
+])('when a stored proof %s', (description, storedValue) => {
+  async function restartWithUnreadableProof() {
+    const { runtime, user, job } = await createOfflineFixture();
+    const proofId = await enqueueProof(runtime, job);
+    await enqueueStep(runtime, job, 'accepted');
+    const storageKey = `queue/${user.id}/${proofId}`;
+    runtime.device.storedValues.set(storageKey, storedValue);
+    return { runtime: await restartRuntime(runtime), job, proofId, storageKey };
+  }
+
+  test('sends the other items', async () => {
+    const { runtime, job } = await restartWithUnreadableProof();
+
+    await reconnectRuntime(runtime, [job]);
+
+    expect(job.status).toBe('accepted');
+  });
+
+  test('lists it with its file', async () => {
+    const { runtime, proofId } = await restartWithUnreadableProof();
+
+    expect(listQueueItems(runtime)[0]).toMatchObject({
+      kind: 'unreadable',
+      file: { relativePath: `queue/${proofId}.jpg`, mime: 'image/jpeg' },
+    });
+  });
+
+  test('leaves its entry unchanged', async () => {
+    const { runtime, job, storageKey } = await restartWithUnreadableProof();
+
+    await reconnectRuntime(runtime, [job]);
+
+    expect(runtime.device.storedValues.get(storageKey)).toBe(storedValue);
+  });
+});
+
+test('loads the queue at the first synchronisation when listing its keys failed at start', async () => {
+  const { runtime, job } = await createOfflineFixture();
+  await enqueueProof(runtime, job);
+  const restartedRuntime = createTestRuntime({ device: runtime.device });
+  jest.spyOn(restartedRuntime.keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+
+  await restartedRuntime.session.restoreSession();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listQueueItems(restartedRuntime)).toHaveLength(1);
 });

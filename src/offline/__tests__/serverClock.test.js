@@ -54,3 +54,17 @@ test('keeps the offset across a restart', async () => {
 
   expect(restartedRuntime.serverClock.getTimestamp()).toBe('2027-01-08T11:00:00.000Z');
 });
+
+test('ignores the Date header of a response that waited while the app was suspended', async () => {
+  const { runtime } = await createOfflineFixture();
+  const resumeTime = '2027-01-08T08:20:00.000Z';
+  await jest.advanceTimersByTimeAsync(0);
+  runtime.server.setHandler('GET /me', () => {
+    jest.setSystemTime(new Date(resumeTime));
+    return { data: {}, headers: { date: new Date(DEVICE_TIME).toUTCString() } };
+  });
+
+  await runtime.api.profile.getProfile();
+
+  expect(runtime.serverClock.getTimestamp()).toBe(resumeTime);
+});

@@ -1,12 +1,24 @@
-import { getNextStep } from '../../utils/jobStatus';
+import { getNextStep, hasReachedStatus } from '../../utils/jobStatus';
 import { storeJob } from '../jobCache';
 import { assertAcknowledged } from './acknowledgement';
 
+/** Resolves with the job. A step that it has already passed, from another phone or a stale cache, counts as sent. */
+async function sendStep(api, { id, jobId, at, payload }, signal) {
+  try {
+    return await api.jobs.changeJobStatus(jobId, { id, at, ...payload }, { signal });
+  } catch (error) {
+    if (error.code !== 'invalid_transition') throw error;
+    const job = await api.jobs.getJob(jobId);
+    if (!hasReachedStatus(job, payload.to)) throw error;
+    return job;
+  }
+}
+
 /** Payload: `{ to, lat, lng }`. */
 export const statusKind = {
-  async sendItem({ api, queryClient }, { id, jobId, at, payload }, { signal }) {
-    const job = await api.jobs.changeJobStatus(jobId, { id, at, ...payload }, { signal });
-    assertAcknowledged(job.id, jobId);
+  async sendItem({ api, queryClient }, item, { signal }) {
+    const job = await sendStep(api, item, signal);
+    assertAcknowledged(job.id, item.jobId);
     await storeJob(queryClient, job);
   },
 

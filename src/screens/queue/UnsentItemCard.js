@@ -11,49 +11,58 @@ import { formatTimestamp } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { describeQueueItem } from './describeQueueItem';
 
-export default function UnsentItemCard({ item, onDiscard }) {
+function FailedItemActions({ item, title, onDiscard }) {
   const { t } = useTranslation();
   const { offlineQueue } = useRuntime();
   const { mutate: shareFile } = useShareFile();
-  const { icon, title } = describeQueueItem(item);
   const buttonProps = { size: 'medium', style: styles.button };
+
+  return (
+    <Row canWrap>
+      {item.kind !== 'unreadable' && (
+        <Button
+          {...buttonProps}
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={() => offlineQueue.retryItem(item)}
+        />
+      )}
+      {item.file && (
+        <Button
+          {...buttonProps}
+          variant="secondary"
+          icon="share-outline"
+          label={t('common.share')}
+          onPress={() => shareFile({ file: item.file, title: joinDetails(item.jobRef, title) })}
+        />
+      )}
+      <Button
+        {...buttonProps}
+        variant="dangerSecondary"
+        icon="trash-outline"
+        label={t('common.discard')}
+        onPress={onDiscard}
+      />
+    </Row>
+  );
+}
+
+export default function UnsentItemCard({ item, onDiscard }) {
+  const { icon, title } = describeQueueItem(item);
 
   return (
     <Card style={styles.card}>
       <ItemRow
         leading={item.file ? <Thumbnail file={item.file} /> : <IconTile icon={icon} />}
         title={title}
-        subtitle={joinDetails(item.jobRef, formatTimestamp(item.at))}
+        subtitle={item.at && joinDetails(item.jobRef, formatTimestamp(item.at))}
         trailing={<UploadStateBadge uploadState={item.uploadState} />}
       />
       {item.uploadState !== 'queued' && (
         <Column gap="sm" style={styles.status}>
           <QueueItemStatus item={item} />
           {item.uploadState === 'failed' && (
-            <Row canWrap>
-              <Button
-                {...buttonProps}
-                icon="refresh"
-                label={t('common.retry')}
-                onPress={() => offlineQueue.retryItem(item)}
-              />
-              {item.file && (
-                <Button
-                  {...buttonProps}
-                  variant="secondary"
-                  icon="share-outline"
-                  label={t('common.share')}
-                  onPress={() => shareFile({ file: item.file, title: joinDetails(item.jobRef, title) })}
-                />
-              )}
-              <Button
-                {...buttonProps}
-                variant="dangerSecondary"
-                icon="trash-outline"
-                label={t('common.discard')}
-                onPress={onDiscard}
-              />
-            </Row>
+            <FailedItemActions item={item} title={title} onDiscard={onDiscard} />
           )}
         </Column>
       )}

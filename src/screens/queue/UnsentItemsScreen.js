@@ -14,11 +14,12 @@ export default function UnsentItemsScreen() {
   const { offlineQueue } = useRuntime();
   const items = useQueueItems();
   const isOnline = useIsOnline();
-  const [itemToDiscard, setItemToDiscard] = useState(null);
+  const [discardItemId, setDiscardItemId] = useState(null);
+  const itemToDiscard = items.find(({ id }) => id === discardItemId);
 
   function discardItem() {
     offlineQueue.discardItem(itemToDiscard);
-    setItemToDiscard(null);
+    setDiscardItemId(null);
   }
 
   return (
@@ -34,7 +35,7 @@ export default function UnsentItemsScreen() {
             />
           ) : null
         }
-        renderItem={({ item }) => <UnsentItemCard item={item} onDiscard={() => setItemToDiscard(item)} />}
+        renderItem={({ item }) => <UnsentItemCard item={item} onDiscard={() => setDiscardItemId(item.id)} />}
         emptyState={
           <EmptyState
             icon="cloud-done-outline"
@@ -55,7 +56,7 @@ export default function UnsentItemsScreen() {
             onPress: discardItem,
           }}
           cancelLabel={t('queue.discard.keep')}
-          onClose={() => setItemToDiscard(null)}
+          onClose={() => setDiscardItemId(null)}
         />
       )}
     </Screen>

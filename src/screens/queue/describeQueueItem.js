@@ -8,6 +8,7 @@ const DESCRIBERS = {
   message: ({ text }) => ({ icon: 'chatbubble-outline', title: text || i18n.t('chat.photo') }),
   proof: ({ type }) => ({ icon: PROOF_ICONS[type], title: i18n.t(`proofs.type.${type}`) }),
   status: ({ to }) => ({ icon: 'flag-outline', title: i18n.t(`steps.${to}.button`) }),
+  unreadable: () => ({ icon: 'help-circle-outline', title: i18n.t('queue.unreadableTitle') }),
 };
 
 /** @returns {{ icon: string, title: string }} */

@@ -1,20 +1,44 @@
 import { act } from '@testing-library/react-native';
 import { buildJob } from '../../../../test/builders';
+import { listQueueItems } from '../../../../test/queueFixtures';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 
 const GPS_TIMEOUT_MS = 5000;
 
 beforeEach(() => jest.useFakeTimers());
 
-test('saves a step with a null location when the GPS request never settles', async () => {
+async function openConfirmation(positionPromise) {
   const job = buildJob({ status: 'en_route_to_load' });
-  const { locationProvider, server } = await renderApp({ jobs: [job] });
-  locationProvider.getCurrentPosition.mockReturnValue(new Promise(() => {}));
+  const runtime = await renderApp({ jobs: [job] });
+  runtime.locationProvider.getCurrentPosition.mockReturnValue(positionPromise);
   await pressButton('Arrived at loading');
+  return runtime;
+}
+
+test('saves a step with a null location when the GPS request never settles', async () => {
+  const runtime = await openConfirmation(new Promise(() => {}));
   await pressButton('Confirm');
 
   await act(() => jest.advanceTimersByTimeAsync(GPS_TIMEOUT_MS));
 
-  const [request] = server.listRequests(`POST /jobs/${job.id}/status`);
-  expect(request.body).toMatchObject({ to: 'at_loading', lat: null, lng: null });
+  expect(listQueueItems(runtime)).toMatchObject([{ payload: { to: 'at_loading', lat: null, lng: null } }]);
+});
+
+test('saves a step at once when the app enters the background before the GPS fix', async () => {
+  const runtime = await openConfirmation(new Promise(() => {}));
+  await pressButton('Confirm');
+
+  await act(async () => runtime.appStateMonitor.emitChange(false));
+
+  expect(listQueueItems(runtime)).toHaveLength(1);
+});
+
+test('requests a new fix for a confirmation that has been open for 10 minutes', async () => {
+  const runtime = await openConfirmation(Promise.resolve({ lat: -26.2, lng: 28.04 }));
+  jest.setSystemTime(Date.now() + 10 * 60_000);
+  runtime.locationProvider.getCurrentPosition.mockResolvedValue({ lat: -25.87, lng: 29.23 });
+
+  await pressButton('Confirm');
+
+  expect(listQueueItems(runtime)).toMatchObject([{ payload: { lat: -25.87, lng: 29.23 } }]);
 });
