@@ -19,6 +19,10 @@ export async function renderApp({ runtime = createTestRuntime(), user = buildUse
   return runtime;
 }
 
+export function renderJobDetail(job, options) {
+  return renderApp({ jobs: [job], route: { name: 'JobDetail', params: { jobId: job.id } }, ...options });
+}
+
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));

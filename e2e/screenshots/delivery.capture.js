@@ -78,3 +78,13 @@ test('a cancellation that meets a queued step', async ({ server, openApp }) => {
   await pressButton(page, 'Got it');
   await captureScreen(page, 'job-detail-cancelled', /closed for blasting/);
 });
+
+test('a queue item that cannot be read', async ({ server, openApp }) => {
+  const { driver } = await createJobFixture(server);
+  const page = await openApp(driver);
+  await page.evaluate((userId) => localStorage.setItem(`queue/${userId}/corrupt`, '{"id":'), driver.id);
+  await page.reload();
+
+  await pressButton(page, /could not be sent/);
+  await captureScreen(page, 'queue-unreadable', 'Damaged item');
+});

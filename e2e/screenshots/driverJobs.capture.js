@@ -9,6 +9,7 @@ import {
   PHOTO_FILE,
   pickFile,
   pressButton,
+  pressSheetButton,
 } from '../support/actions.js';
 import {
   failRequests,
@@ -41,6 +42,10 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
     await pickFile(page, 'Take photo', PHOTO_FILE);
     await fillField(page, 'Net weight', '34.18');
     await captureScreen(page, `proof-form${suffix}`, 'Retake');
+
+    await pressButton(page, 'Enlarge photo');
+    await captureScreen(page, `proof-form-photo${suffix}`, 'Attached photo');
+    await pressSheetButton(page, 'Close');
 
     await pressButton(page, 'Save bill');
     await captureScreen(page, `step-confirmation${suffix}`, 'Mark as Loaded?');

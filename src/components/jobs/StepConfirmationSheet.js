@@ -6,6 +6,7 @@ import { PROOF_ICONS } from '../../constants/proofs';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLocatedWrite } from '../../hooks/useLocatedWrite';
+import { useRuntime } from '../../hooks/useRuntime';
 import { i18n } from '../../i18n';
 import { formatTime } from '../../utils/dates';
 import { getDistanceM, SITE_RADIUS_M } from '../../utils/geography';
@@ -28,17 +29,25 @@ function describePosition(position, job) {
 export default function StepConfirmationSheet({ job, step, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { haptics } = useRuntime();
   const { showSuccess } = useFeedback();
   const currentTime = useCurrentTime(1000);
   const { position, submitWrite, isSaving, error } = useLocatedWrite();
   const proof = findValidProof(job.proofs, step.requiredProofType);
 
-  function confirmStep() {
-    submitWrite({ kind: 'status', job, payload: { to: step.status } }, () => {
+  function reportSavedStep() {
+    onClose();
+    if (step.status === 'delivered') {
+      haptics.signalSuccess();
+      navigation.navigate('DeliveryComplete', { jobId: job.id });
+    } else {
       showSuccess(t(`steps.${step.status}.saved`));
-      onClose();
-      if (step.status === 'delivered') navigation.navigate('DeliveryComplete', { jobId: job.id });
-    });
+    }
+  }
+
+  // A confirmed step is saved once the GPS request settles, so "Not yet" must not appear to undo it.
+  function closeUnlessSaving() {
+    if (!isSaving) onClose();
   }
 
   return (
@@ -48,11 +57,11 @@ export default function StepConfirmationSheet({ job, step, onClose }) {
         icon: 'checkmark',
         label: t('common.confirm'),
         isLoading: isSaving,
-        onPress: confirmStep,
+        onPress: () => submitWrite({ kind: 'status', job, payload: { to: step.status } }, reportSavedStep),
       }}
       cancelLabel={t('steps.notYet')}
       error={error}
-      onClose={onClose}
+      onClose={closeUnlessSaving}
     >
       <View>
         {proof && (

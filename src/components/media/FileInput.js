@@ -1,11 +1,10 @@
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../hooks/useTheme';
-import { radii, spacing } from '../../theme/tokens';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/tokens';
 import { PDF_MIME } from '../../utils/files';
-import { Button, Card, Column, ErrorNotice, IconButton, IconTile, ItemRow, RowGroup, Text } from '../ui';
+import { Card, Column, ErrorNotice, IconButton, IconTile, ItemRow, RowGroup, Text } from '../ui';
 import FileSourceButtons from './FileSourceButtons';
+import PickedPhoto from './PickedPhoto';
 
 function PickedPdf({ file, onRemove }) {
   const { t } = useTranslation();
@@ -20,32 +19,6 @@ function PickedPdf({ file, onRemove }) {
         }
       />
     </RowGroup>
-  );
-}
-
-function PickedPhoto({ file, picker, onRemove }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <View style={[styles.photoFrame, { backgroundColor: colors.viewerBackground }]}>
-      <Image
-        source={{ uri: file.uri }}
-        accessible
-        accessibilityLabel={t('files.photoAttached')}
-        contentFit="contain"
-        cachePolicy="memory"
-        style={StyleSheet.absoluteFill}
-      />
-      <IconButton icon="trash-outline" tone="plain" label={t('files.remove')} onPress={onRemove} />
-      <Button
-        variant="outline"
-        size="pill"
-        icon="camera-outline"
-        label={t('files.retake')}
-        isLoading={picker.isPicking}
-        onPress={() => picker.pickFile('camera')}
-      />
-    </View>
   );
 }
 
@@ -72,14 +45,4 @@ export default function FileInput({ file, picker, prompt, errorText, onRemove })
 
 const styles = StyleSheet.create({
   sourceCard: { gap: spacing.md },
-  photoFrame: {
-    height: 250,
-    flexDirection: 'row',
-    // The buttons stay at the top, because the net weight is printed at the bottom of a ticket.
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    padding: spacing.md,
-    overflow: 'hidden',
-    borderRadius: radii.card,
-  },
 });

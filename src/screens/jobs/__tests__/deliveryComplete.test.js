@@ -1,16 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { buildJob, buildProof } from '../../../../test/builders';
 import { serveJobWrites } from '../../../../test/fakeJobServer';
-import { pressButton, renderApp } from '../../../../test/renderApp';
+import { pressButton, renderJobDetail } from '../../../../test/renderApp';
 
 async function renderArrivedJob() {
   const job = buildJob({ status: 'at_offloading', proofs: [buildProof({ type: 'offloading_receipt' })] });
-  const { server } = await renderApp({
-    jobs: [job],
-    route: { name: 'JobDetail', params: { jobId: job.id } },
-  });
+  const runtime = await renderJobDetail(job);
   await pressButton(/^Delivered$/);
-  return { server, serverJob: { ...job, events: [] } };
+  return { ...runtime, serverJob: { ...job, events: [] } };
 }
 
 test('says that the office has everything once the delivery is acknowledged', async () => {
@@ -38,4 +35,14 @@ test("returns to the job's detail when it turns out to be cancelled", async () =
   await pressButton('Got it');
 
   expect(await screen.findByTestId('job-status')).toHaveTextContent('Cancelled');
+});
+
+test('gives a haptic with no toast over the screen', async () => {
+  const { haptics, toastStore } = await renderArrivedJob();
+
+  await pressButton('Confirm');
+  await screen.findByText('Delivery complete');
+
+  expect(haptics.signalSuccess).toHaveBeenCalledTimes(1);
+  expect(toastStore.getState().toast).toBeNull();
 });

@@ -1,10 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildJob, buildProof } from '../../../../test/builders';
-import { pressButton, renderApp } from '../../../../test/renderApp';
-
-function renderJobDetail(job, options) {
-  return renderApp({ jobs: [job], route: { name: 'JobDetail', params: { jobId: job.id } }, ...options });
-}
+import { pressButton, renderJobDetail } from '../../../../test/renderApp';
 
 function listStatusRequests({ server }, job) {
   return server.listRequests(`POST /jobs/${job.id}/status`).map((request) => request.body);

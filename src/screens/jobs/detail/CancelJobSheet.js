@@ -6,11 +6,13 @@ import { MAX_NOTE_LENGTH } from '../../../constants/limits';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useCancelJob } from '../../../hooks/useJob';
 
-export default function CancelJobSheet({ job, onClose }) {
+/** It stays mounted while it is closed, so that a stray tap on the scrim keeps the typed reason. */
+export default function CancelJobSheet({ job, isOpen, onClose }) {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
   const { mutate: cancelJob, isPending, error } = useCancelJob(job.id);
+  if (!isOpen) return null;
 
   const submitForm = handleSubmit(({ reason }) =>
     cancelJob(reason, {

@@ -3,30 +3,40 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Button, IconTile, ItemRow, RowGroup } from '../../../components/ui';
 import { JOB_STEPS } from '../../../constants/jobs';
 import { PROOF_ICONS } from '../../../constants/proofs';
-import { countCompletedSteps } from '../../../utils/jobStatus';
-import { findValidProof } from '../../../utils/proofs';
+import { getNextStep, hasReachedStatus } from '../../../utils/jobStatus';
+import { isStepProofMissing } from '../../../utils/proofs';
 import ProofRow from './ProofRow';
 
-function listStepsWithoutProof(job) {
-  if (job.status === 'cancelled') return [];
-  return JOB_STEPS.filter(
-    (step) => step.requiredProofType && !findValidProof(job.proofs, step.requiredProofType),
-  );
+/** True when a later proof of the same type has reached the server, or is still going to. */
+function isProofReplaced(proof, proofs) {
+  return proofs
+    .slice(proofs.indexOf(proof) + 1)
+    .some((laterProof) => laterProof.type === proof.type && !laterProof.queueItem?.rejectionCode);
+}
+
+function needsMissingProofRow(job, step) {
+  if (job.status === 'cancelled' || !isStepProofMissing(job, step)) return false;
+
+  const invalidProofs = job.proofs.filter((proof) => proof.type === step.requiredProofType);
+  // A completed step lacks its proof only while the phone has just the job's list row.
+  if (invalidProofs.length === 0) return !hasReachedStatus(job, step.status);
+  // The row of a rejected proof offers Retake.
+  return !invalidProofs.some((proof) => proof.review === 'rejected');
 }
 
 function MissingProofRow({ job, step, onPress }) {
   const { t } = useTranslation();
-  const remainingStepCount = countCompletedSteps(step.status) - countCompletedSteps(job.status);
-  const isDue = remainingStepCount <= 1;
+  const isStepCompleted = hasReachedStatus(job, step.status);
+  const isDue = isStepCompleted || step === getNextStep(job);
 
   return (
     <ItemRow
       leading={<IconTile icon={PROOF_ICONS[step.requiredProofType]} tone={isDue ? 'warning' : 'neutral'} />}
       title={t(`proofs.type.${step.requiredProofType}`)}
       subtitle={
-        remainingStepCount > 0
-          ? t('proofs.neededBefore', { status: t(`jobs.status.${step.status}`) })
-          : t('proofs.replacementNeeded')
+        isStepCompleted
+          ? t('proofs.replacementNeeded')
+          : t('proofs.neededBefore', { status: t(`jobs.status.${step.status}`) })
       }
       trailing={isDue && <Badge tone="warning" label={t('proofs.needed')} />}
       onPress={onPress}
@@ -55,17 +65,21 @@ export default function ProofChecklist({ job }) {
         />
       }
     >
-      {job.proofs.map((proof, index) => {
-        const isReplaced = Boolean(findValidProof(job.proofs.slice(index + 1), proof.type));
-        return (
-          <ProofRow
-            key={proof.id}
-            proof={proof}
-            onRetake={isReplaced ? undefined : () => addProof(proof.type)}
-          />
-        );
-      })}
-      {listStepsWithoutProof(job).map((step) => (
+      {job.status === 'cancelled' && job.proofs.length === 0 && (
+        <ItemRow
+          leading={<IconTile icon="receipt-outline" tone="neutral" />}
+          title={t('proofs.emptyTitle')}
+          subtitle={t('proofs.emptyMessage')}
+        />
+      )}
+      {job.proofs.map((proof) => (
+        <ProofRow
+          key={proof.id}
+          proof={proof}
+          onRetake={isProofReplaced(proof, job.proofs) ? undefined : () => addProof(proof.type)}
+        />
+      ))}
+      {JOB_STEPS.filter((step) => needsMissingProofRow(job, step)).map((step) => (
         <MissingProofRow
           key={step.status}
           job={job}

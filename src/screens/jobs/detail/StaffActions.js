@@ -44,7 +44,7 @@ export default function StaffActions({ job }) {
       ) : (
         <Button {...repeatAction} />
       )}
-      {isCancelling && <CancelJobSheet job={job} onClose={() => setIsCancelling(false)} />}
+      <CancelJobSheet job={job} isOpen={isCancelling} onClose={() => setIsCancelling(false)} />
     </>
   );
 }

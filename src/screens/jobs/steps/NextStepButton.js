@@ -5,7 +5,7 @@ import StepConfirmationSheet from '../../../components/jobs/StepConfirmationShee
 import { Button } from '../../../components/ui';
 import { useJob } from '../../../hooks/useJob';
 import { getNextStep } from '../../../utils/jobStatus';
-import { findValidProof } from '../../../utils/proofs';
+import { isStepProofMissing } from '../../../utils/proofs';
 import ProofGateSheet from './ProofGateSheet';
 
 /** Opens the next step's confirmation, by way of capturing its proof when that is missing. */
@@ -20,8 +20,7 @@ export default function NextStepButton({ jobId, variant }) {
   if (!step) return null;
 
   const isRequested = isFocused && request?.step === step;
-  const isProofMissing =
-    Boolean(step.requiredProofType) && !findValidProof(job.proofs, step.requiredProofType);
+  const isProofMissing = isStepProofMissing(job, step);
   const closeSheet = () => setRequest(null);
 
   return (

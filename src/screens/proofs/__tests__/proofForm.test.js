@@ -90,6 +90,14 @@ test('says that nothing was saved on a full phone', async () => {
   expect(await screen.findByText(/Not saved: this phone is out of space/)).toBeOnTheScreen();
 });
 
+test('enlarges the photo on a tap', async () => {
+  await renderForm({ capturedFile: PHOTO_FILE });
+
+  await pressButton('Enlarge photo');
+
+  expect(await screen.findByRole('heading', { name: 'Attached photo' })).toBeOnTheScreen();
+});
+
 test('asks before discarding a photo', async () => {
   await renderForm({ capturedFile: PHOTO_FILE });
 
