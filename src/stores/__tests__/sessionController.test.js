@@ -16,6 +16,7 @@ function getSessionStatus({ sessionStore }) {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'error').mockImplementation(() => {});
 });
 
 test('starts signed out when the stored user is corrupt', async () => {
