@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildJob, buildProof, buildUser } from '../../../../test/builders';
+import { buildJob, buildUser } from '../../../../test/builders';
 import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { listQueueItems } from '../../../../test/queueFixtures';
 import { fillField, pressButton, renderJobDetail } from '../../../../test/renderApp';
