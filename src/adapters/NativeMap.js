@@ -5,7 +5,7 @@ import { LINE_STYLES } from '../components/map/lineStyles';
 import { getMarkerZIndex } from '../components/map/markers/markerKinds';
 import MarkerSymbol from '../components/map/markers/MarkerSymbol';
 import { useTheme } from '../hooks/useTheme';
-import { getDegreesPerPixel, getZoomForSpan } from '../utils/mapCamera';
+import { getDegreesPerPixel, getZoomForSpan } from '../utils/map/camera';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const CAMERA_ANIMATION_MS = 350;

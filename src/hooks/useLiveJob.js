@@ -9,7 +9,7 @@ import {
   applySignalTimeout,
   applyWindowEnd,
   discardOutdatedEstimate,
-} from '../utils/trackingState';
+} from '../tracking/liveFields';
 import { useCurrentTime } from './useCurrentTime';
 import { useIsOnline } from './useIsOnline';
 import { useRuntime } from './useRuntime';

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { fitCamera, getCameraTransform, TOWN_ZOOM } from '../utils/mapCamera';
+import { fitCamera, getCameraTransform, TOWN_ZOOM } from '../utils/map/camera';
 
 const MAX_COMPACT_HEIGHT_PX = 680;
 const MAX_IGNORED_OFFSET_PX = 12;

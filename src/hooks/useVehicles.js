@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { getJobDetailQuery } from '../services/jobQueries';
 import { getVehiclesQuery } from '../services/mapQueries';
-import { applyPositionUpdate, applySignalTimeout } from '../utils/trackingState';
+import { applyPositionUpdate, applySignalTimeout } from '../tracking/liveFields';
 import { useCurrentTime } from './useCurrentTime';
 import { useIsOnline } from './useIsOnline';
 import { useLiveJob } from './useLiveJob';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { isJobDetailKey } from '../services/jobQueries';
-import { listJobTiles } from '../utils/basemapTiles';
+import { listJobTiles } from '../utils/map/basemapTiles';
 import { isJobOpen } from '../utils/jobStatus';
 import { logUnexpectedError } from '../utils/logging';
 

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { isOnTime } from '../../utils/trackingState';
-import { Badge } from '../ui';
+import { getCurrentSiteField } from '../../utils/jobStatus';
 import { getLateWarning } from '../jobs/warningBadges';
+import { Badge } from '../ui';
+
+/** False with no ETA, and during a rest stop that moves the ETA past the window without making the job late. */
+function isOnTime(job) {
+  return !job.isLate && Date.parse(job.etaAt) <= Date.parse(job[getCurrentSiteField(job)].windowEnd);
+}
 
 /** "Late", "On time", or nothing when the live job's ETA is too uncertain to say. */
 export default function PunctualityBadge({ job }) {

@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { buildJob, buildUser } from '../../../test/builders';
 import { createTestRuntime, serveJobs, signInUser } from '../../../test/createTestRuntime';
 import { buildBasemap } from '../../../test/mapFixtures';
-import { listJobTiles } from '../../utils/basemapTiles';
+import { listJobTiles } from '../../utils/map/basemapTiles';
 import { MAX_TILE_COUNT } from '../basemapCache';
 
 const [TILE] = listJobTiles(buildJob());

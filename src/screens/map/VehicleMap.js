@@ -4,7 +4,7 @@ import MapFrame from '../../components/map/MapFrame';
 import { EmptyState } from '../../components/ui';
 import { useMapCamera } from '../../hooks/useMapCamera';
 import { useVehicleJob } from '../../hooks/useVehicles';
-import { fitCamera, TOWN_ZOOM } from '../../utils/mapCamera';
+import { fitCamera, TOWN_ZOOM } from '../../utils/map/camera';
 import FleetFooter from './FleetFooter';
 import MapHeader from './MapHeader';
 import SelectedVehicleCard from './SelectedVehicleCard';

@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 import { i18n } from '../../i18n';
-import { getVisibleBounds } from '../../utils/mapCamera';
+import { getVisibleBounds } from '../../utils/map/camera';
 import { joinDetails } from '../../utils/text';
 
 // About the width of a registration label.

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../hooks/useTheme';
 import { spacing } from '../../../theme/tokens';
 import { formatDistance } from '../../../utils/geography';
-import { getMetresPerPixel } from '../../../utils/mapCamera';
+import { getMetresPerPixel } from '../../../utils/map/camera';
 import { Row, Text } from '../../ui';
 
 const MAX_SCALE_BAR_WIDTH_PX = 88;

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../../hooks/useTheme';
-import { getDegreesPerPixel } from '../../../utils/mapCamera';
+import { getDegreesPerPixel } from '../../../utils/map/camera';
 import { LINE_STYLES } from '../lineStyles';
 import { OVERSCAN_PX } from './createMapGesture';
 

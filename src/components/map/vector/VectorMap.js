@@ -2,7 +2,7 @@ import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useBasemapTiles } from '../../../hooks/useBasemapTiles';
-import { createProjection, getViewportCenter, getVisibleBounds } from '../../../utils/mapCamera';
+import { createProjection, getViewportCenter, getVisibleBounds } from '../../../utils/map/camera';
 import { createMapGesture, OVERSCAN_PX } from './createMapGesture';
 import MapLegend from './MapLegend';
 import MapShapes from './MapShapes';

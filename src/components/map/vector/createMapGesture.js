@@ -1,6 +1,6 @@
 import { Animated } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { getCameraTransform, panCamera, zoomCameraAround } from '../../../utils/mapCamera';
+import { getCameraTransform, panCamera, zoomCameraAround } from '../../../utils/map/camera';
 
 /** How far the map is drawn beyond each edge of the viewport. */
 export const OVERSCAN_PX = 160;

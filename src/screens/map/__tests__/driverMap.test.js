@@ -55,6 +55,12 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('does not say "On time" for a parked truck whose ETA is past the window', async () => {
+  await renderDriverMap(buildTripJob({ isLate: false, etaAt: getTimestamp(400) }));
+
+  expect(screen.queryByText('On time')).toBeNull();
+});
+
 test('updates the distance to go from a position event', async () => {
   const job = buildTripJob();
   const runtime = await renderDriverMap(job);

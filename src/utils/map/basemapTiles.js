@@ -1,5 +1,5 @@
-import { getDegreesPerPixel, getPositionBounds } from './mapCamera';
-import { clampValue } from './numbers';
+import { getDegreesPerPixel, getPositionBounds } from './camera';
+import { clampValue } from '../numbers';
 
 // A tile is a square of 360 / 2^level degrees. Fixed squares can be cached, unlike the bounds of a viewport.
 

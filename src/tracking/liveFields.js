@@ -1,5 +1,11 @@
-import { getDistanceM } from './geography';
-import { countCompletedSteps, getCurrentSiteField, getJobSegment, isAtSite, isJobOpen } from './jobStatus';
+import { getDistanceM } from '../utils/geography';
+import {
+  countCompletedSteps,
+  getCurrentSiteField,
+  getJobSegment,
+  isAtSite,
+  isJobOpen,
+} from '../utils/jobStatus';
 
 // These functions keep the API's tracking fields of a job or a vehicle current between two requests.
 
@@ -68,9 +74,4 @@ export function applyOwnPosition(job, position) {
     remainingKm: (getDistanceM(position, job[getCurrentSiteField(job)]) * DETOUR_FACTOR) / 1000,
     etaOutdatedSince: job.etaAt ? job.lastPosition.at : null,
   };
-}
-
-/** False with no ETA, and during a rest stop that moves the ETA past the window without making the job late. */
-export function isOnTime(job) {
-  return !job.isLate && Date.parse(job.etaAt) <= Date.parse(job[getCurrentSiteField(job)].windowEnd);
 }

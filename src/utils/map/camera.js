@@ -1,5 +1,5 @@
 import { geoMercator } from 'd3-geo';
-import { clampValue } from './numbers';
+import { clampValue } from '../numbers';
 
 // A camera is `{ lat, lng, zoom }`. A viewport is `{ width, height, top, bottom }`, where `top` and `bottom` are the
 // heights that overlays cover. The camera's position is at the centre of the uncovered part.
