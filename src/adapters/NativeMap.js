@@ -83,8 +83,11 @@ function ThemedMap({ colorScheme, camera, viewport, lines, markers, onCameraChan
     onCameraChange(reportedCameraRef.current);
   }
 
-  function recordTouch() {
+  // Reporting the current camera stops it from following the truck, whose next position would interrupt the gesture.
+  function reportTouch() {
     isTouchedRef.current = true;
+    reportedCameraRef.current = camera;
+    onCameraChange(camera);
   }
 
   return (
@@ -100,7 +103,7 @@ function ThemedMap({ colorScheme, camera, viewport, lines, markers, onCameraChan
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onTouchStart={recordTouch}
+      onTouchStart={reportTouch}
       onRegionChangeComplete={reportUserMove}
     >
       {lines.map(({ id, kind, positions }, index) => (

@@ -128,7 +128,15 @@ describe('NativeMap', () => {
     fireEvent(screen.getByTestId('native-map'), 'touchStart');
     completeMove({});
 
-    expect(onCameraChange).toHaveBeenCalledTimes(1);
+    expect(onCameraChange).toHaveBeenCalledTimes(2);
+  });
+
+  test('reports the current camera at the start of a touch', async () => {
+    const { onCameraChange } = await renderReadyMap();
+
+    fireEvent(screen.getByTestId('native-map'), 'touchStart');
+
+    expect(onCameraChange).toHaveBeenCalledWith(CAMERA);
   });
 
   test('does not report its own animation', async () => {
