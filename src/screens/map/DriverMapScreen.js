@@ -52,6 +52,7 @@ export default function DriverMapScreen({ navigation }) {
 
   const job = findLeadingJob(inProgress.items) ?? assigned.items?.[0];
   if (job) return <DriverJobMap listedJob={job} />;
+  if (!assigned.items) return <MapPlaceholder error={assigned.error} onRetry={assigned.refetch} />;
 
   const emptyState = (
     <EmptyState
