@@ -26,6 +26,11 @@ export function useOwnPosition() {
   return useTrackingState((state) => state.position);
 }
 
+/** The `{ jobId, lat, lng, at }` samples that this phone holds, oldest first within a job. Empty for staff. */
+export function useOwnTrack() {
+  return useTrackingState((state) => state.track);
+}
+
 /** A LocationAccess, or null until it has been read. */
 export function useLocationAccess() {
   return useTrackingState((state) => state.access);

@@ -81,6 +81,7 @@ export function createTracker(core) {
   function stopTracking() {
     recorder?.stopSending();
     recorder = null;
+    trackingStore.setState({ track: [] });
     refreshActiveJobs();
   }
 

@@ -8,10 +8,11 @@ export const FIX_TIMEOUT_MS = 90_000;
  * - `access` is a LocationAccess, or null until it has been read.
  * - `activeJobs` are the driver's jobs in progress, as of their last change of status or site.
  * - `position` is the latest fix, sampled or not.
+ * - `track` holds the last 12 hours of samples, each with its `jobId`, for the map with no signal.
  * - `uploadResult` is 'sent' or 'deferred', or null before the first attempt.
  */
 export function createTrackingStore() {
-  return createStore(() => ({ access: null, activeJobs: [], position: null, uploadResult: null }));
+  return createStore(() => ({ access: null, activeJobs: [], position: null, track: [], uploadResult: null }));
 }
 
 /** @returns {'idle' | 'paused' | 'approximate' | 'searching' | 'buffering' | 'sharing'} */

@@ -1,3 +1,4 @@
+import { decode } from '@mapbox/polyline';
 import { distance } from '@turf/distance';
 import { i18n } from '../i18n';
 
@@ -7,6 +8,10 @@ export const SITE_RADIUS_M = 500;
 /** The great-circle distance between two `{ lat, lng }` objects. */
 export function getDistanceM(origin, destination) {
   return distance([origin.lng, origin.lat], [destination.lng, destination.lat], { units: 'meters' });
+}
+
+export function decodePolyline(polyline) {
+  return decode(polyline).map(([lat, lng]) => ({ lat, lng }));
 }
 
 /** "450 m", "3.4 km" or "312 km" */

@@ -1,14 +1,11 @@
-import { decode } from '@mapbox/polyline';
 import { useMemo } from 'react';
 import { useJobRoute } from '../../hooks/useLiveJob';
+import { decodePolyline } from '../../utils/geography';
 import { getCurrentSiteField, getJobSegment, isAtSite } from '../../utils/jobStatus';
+import { useBreadcrumb } from './useBreadcrumb';
 
 const SITE_FIELDS = ['loading', 'offloading'];
 const EMPTY_LAYERS = { lines: [], markers: [], positions: [] };
-
-function useDecodedPolyline(polyline = '') {
-  return useMemo(() => decode(polyline).map(([lat, lng]) => ({ lat, lng })), [polyline]);
-}
 
 function buildSiteMarker(job, siteField) {
   const { lat, lng, town } = job[siteField];
@@ -24,11 +21,10 @@ function listDirectPositions(job, truckPosition, breadcrumb) {
 }
 
 // Memoised, so that another truck's position does not redraw them.
-function useRouteLines(job, route, truckPosition) {
+function useRouteLines(job, route, breadcrumb, truckPosition) {
   // A job's detail has the route line too, and a driver has that with no signal.
-  const { routePolyline, isRouteEstimated = true } = route ?? job ?? {};
-  const routePositions = useDecodedPolyline(routePolyline);
-  const breadcrumb = useDecodedPolyline(route?.breadcrumbPolyline);
+  const { routePolyline = '', isRouteEstimated = true } = route ?? job ?? {};
+  const routePositions = useMemo(() => decodePolyline(routePolyline), [routePolyline]);
   const { status, loading, offloading } = job ?? {};
 
   return useMemo(() => {
@@ -50,10 +46,11 @@ function useRouteLines(job, route, truckPosition) {
 export function useRouteLayers(job) {
   const { route, error, refetch } = useJobRoute(job?.id);
   const truckPosition = job && getJobSegment(job) === 'in_progress' ? job.lastPosition : null;
-  const lines = useRouteLines(job, route, truckPosition);
+  const { breadcrumb, recentPositions } = useBreadcrumb(job?.id, route);
+  const lines = useRouteLines(job, route, breadcrumb, truckPosition);
   if (!job) return EMPTY_LAYERS;
 
-  const dots = (route?.recentPositions ?? []).map(({ at, lat, lng }) => ({ id: at, kind: 'dot', lat, lng }));
+  const dots = recentPositions.map(({ at, lat, lng }) => ({ id: at, kind: 'dot', lat, lng }));
   const linePositions = lines.flatMap((line) => line.positions);
   return {
     lines,
