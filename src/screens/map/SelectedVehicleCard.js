@@ -9,7 +9,7 @@ import MapCardSkeleton from './MapCardSkeleton';
 import VehicleCard from './VehicleCard';
 
 /** `jobQuery` is the result of useVehicleJob. */
-export default function SelectedVehicleCard({ vehicle, jobQuery, layers, onClose }) {
+export default function SelectedVehicleCard({ vehicle, jobQuery, layers, isCompact, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { job, error, refetch } = jobQuery;
@@ -17,7 +17,9 @@ export default function SelectedVehicleCard({ vehicle, jobQuery, layers, onClose
 
   if (job) {
     const openJob = () => navigation.navigate('JobDetail', { jobId: job.id });
-    return <VehicleCard job={job} layers={layers} onClose={onClose} onOpenJob={openJob} />;
+    return (
+      <VehicleCard job={job} layers={layers} isCompact={isCompact} onClose={onClose} onOpenJob={openJob} />
+    );
   }
   if (!error) return <MapCardSkeleton />;
 

@@ -1,101 +1,56 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getIssueWarning, getLateWarning, getNoSignalWarning } from '../../components/jobs/warningBadges';
 import PunctualityBadge from '../../components/map/PunctualityBadge';
-import { getIssueWarning, getNoSignalWarning } from '../../components/jobs/warningBadges';
-import TripFigures from '../../components/map/TripFigures';
-import WindowEndFigure from '../../components/map/WindowEndFigure';
-import { Avatar, Badge, Button, Column, Figure, IconButton, Row, Text } from '../../components/ui';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { Avatar, Button, Icon, IconButton, Row, Touchable } from '../../components/ui';
 import { useExternalApps } from '../../hooks/useExternalApps';
-import { spacing } from '../../theme/tokens';
-import { formatDuration } from '../../utils/dates';
-import { isAtSite } from '../../utils/jobStatus';
+import { sizes, spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
+import DriverSummary from './DriverSummary';
 import MapCard from './MapCard';
-import RouteNotes from './RouteNotes';
+import VehicleStatus from './VehicleStatus';
 
-const MINUTE_MS = 60_000;
-
-function usePositionAgeText(position) {
+function useCallAction({ driverPhone }) {
   const { t } = useTranslation();
-  const currentTimeMs = useCurrentTime();
-  if (!position) return t('map.noPosition');
-
-  const ageMs = currentTimeMs - Date.parse(position.at);
-  return ageMs < MINUTE_MS ? t('map.justNow') : t('map.timeAgo', { duration: formatDuration(ageMs) });
-}
-
-function DriverSummary({ job, onClose }) {
-  const { t } = useTranslation();
-  const positionAgeText = usePositionAgeText(job.lastPosition);
-
-  return (
-    <Row gap="md">
-      <Avatar name={job.driverName} />
-      <Column flex={1}>
-        <Row>
-          <Text role="heading" variant="bodyStrong" numberOfLines={1} style={styles.name}>
-            {job.driverName}
-          </Text>
-          <PunctualityBadge job={job} />
-        </Row>
-        <Text variant="small" color="textMuted" numberOfLines={2}>
-          {joinDetails(t(`jobs.status.${job.status}`), positionAgeText)}
-        </Text>
-      </Column>
-      {onClose && (
-        <IconButton
-          icon="close"
-          color="textMuted"
-          label={t('common.close')}
-          onPress={onClose}
-          style={styles.close}
-        />
-      )}
-    </Row>
-  );
+  const { callPhone } = useExternalApps();
+  return { icon: 'call-outline', label: t('map.vehicles.call'), onPress: () => callPhone(driverPhone) };
 }
 
 function ActionButton(props) {
   return <Button variant="secondary" size="medium" style={styles.action} {...props} />;
 }
 
-/** The staff's card for a live job in progress. The Map tab passes `onClose` and `onOpenJob`. */
-export default function VehicleCard({ job, layers, onClose, onOpenJob }) {
+function CloseButton({ onPress }) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="close"
+      color="textMuted"
+      label={t('common.close')}
+      onPress={onPress}
+      style={styles.close}
+    />
+  );
+}
+
+function RegularCard({ job, layers, onClose, onOpenJob }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { callPhone } = useExternalApps();
-  const speedKmh = job.lastPosition?.speedKmh;
-  const hasCurrentSpeed = Number.isFinite(speedKmh) && !job.noSignalSince && !isAtSite(job);
-  const warnings = [getIssueWarning(job), getNoSignalWarning(job)].filter(Boolean);
+  const callAction = useCallAction(job);
 
   return (
     <MapCard>
-      <DriverSummary job={job} onClose={onClose} />
-      {warnings.length > 0 && (
-        <Row canWrap>
-          {warnings.map((warning) => (
-            <Badge key={warning.label} {...warning} />
-          ))}
-        </Row>
-      )}
-      <TripFigures job={job}>
-        {hasCurrentSpeed ? (
-          <Figure label={t('map.figure.speed')} value={t('map.speed', { value: Math.round(speedKmh) })} />
-        ) : (
-          <WindowEndFigure job={job} />
-        )}
-      </TripFigures>
-      <RouteNotes job={job} layers={layers} />
+      <Row gap="md">
+        <Avatar name={job.driverName} />
+        <DriverSummary job={job}>
+          <PunctualityBadge job={job} />
+        </DriverSummary>
+        {onClose && <CloseButton onPress={onClose} />}
+      </Row>
+      <VehicleStatus job={job} layers={layers} warnings={[getIssueWarning(job), getNoSignalWarning(job)]} />
       <Row canWrap>
-        {job.driverPhone && (
-          <ActionButton
-            icon="call-outline"
-            label={t('map.vehicles.call')}
-            onPress={() => callPhone(job.driverPhone)}
-          />
-        )}
+        {job.driverPhone && <ActionButton {...callAction} />}
         <ActionButton
           icon="chatbubble-outline"
           label={t('map.vehicles.chat')}
@@ -109,8 +64,44 @@ export default function VehicleCard({ job, layers, onClose, onOpenJob }) {
   );
 }
 
+/** Has no row of buttons: the summary opens the job, which has the chat. */
+function CompactCard({ job, layers, onClose, onOpenJob }) {
+  const { t } = useTranslation();
+  const callAction = useCallAction(job);
+  const warnings = [getIssueWarning(job), getNoSignalWarning(job), getLateWarning(job)];
+
+  return (
+    <MapCard style={styles.compactCard}>
+      <Row gap="md">
+        {onOpenJob ? (
+          <Touchable
+            aria-label={joinDetails(t('map.vehicles.openJob'), job.driverName)}
+            onPress={onOpenJob}
+            style={styles.summaryButton}
+          >
+            <DriverSummary job={job}>
+              <Icon name="chevron-forward" size={18} color="textMuted" />
+            </DriverSummary>
+          </Touchable>
+        ) : (
+          <DriverSummary job={job} />
+        )}
+        {job.driverPhone && <IconButton tone="info" {...callAction} />}
+        {onClose && <CloseButton onPress={onClose} />}
+      </Row>
+      <VehicleStatus job={job} layers={layers} warnings={warnings} />
+    </MapCard>
+  );
+}
+
+/** The staff's card for a live job in progress. The Map tab passes `onClose` and `onOpenJob`. */
+export default function VehicleCard({ isCompact, ...props }) {
+  return isCompact ? <CompactCard {...props} /> : <RegularCard {...props} />;
+}
+
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  compactCard: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  summaryButton: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
   close: { marginHorizontal: -spacing.md },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -88,6 +88,7 @@ export default function VehicleMap({ vehicles }) {
       vehicle={selectedVehicle}
       jobQuery={jobQuery}
       layers={layers}
+      isCompact={mapCamera.isCompact}
       onClose={clearSelection}
     />
   ) : (

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../hooks/useTheme';
 import { spacing } from '../../../theme/tokens';
 import { formatDistance } from '../../../utils/geography';
-import { getMetresPerPixel } from '../../../utils/map/camera';
+import { getMetresPerPixel, getUncoveredHeight } from '../../../utils/map/camera';
 import { Row, Text } from '../../ui';
 
 const MAX_SCALE_BAR_WIDTH_PX = 88;
+// In a lower map, the scale bar would cover the markers.
+const MIN_HEIGHT_FOR_SCALE_BAR_PX = 240;
 
 /** The largest of 1, 2 or 5 times a power of ten that does not exceed `maxDistanceM`. */
 function getRoundDistanceM(maxDistanceM) {
@@ -15,23 +17,31 @@ function getRoundDistanceM(maxDistanceM) {
   return ([5, 2].find((factor) => factor * powerOfTen <= maxDistanceM) ?? 1) * powerOfTen;
 }
 
-/** The scale bar, and the credit that the map data's licence requires. */
-function MapLegend({ camera, bottom }) {
-  const { t } = useTranslation();
+function ScaleBar({ camera }) {
   const { colors } = useTheme();
   const metresPerPixel = getMetresPerPixel(camera);
   const distanceM = getRoundDistanceM(MAX_SCALE_BAR_WIDTH_PX * metresPerPixel);
 
   return (
-    <View style={[styles.legend, { bottom: bottom + spacing.xs, backgroundColor: colors.mapLegend }]}>
-      <Row gap="xs">
-        <View
-          style={[styles.scaleBar, { width: distanceM / metresPerPixel, borderColor: colors.textMuted }]}
-        />
-        <Text variant="mapCredit" color="textMuted" maxFontSizeMultiplier={1}>
-          {formatDistance(distanceM)}
-        </Text>
-      </Row>
+    <Row gap="xs">
+      <View style={[styles.scaleBar, { width: distanceM / metresPerPixel, borderColor: colors.textMuted }]} />
+      <Text variant="mapCredit" color="textMuted" maxFontSizeMultiplier={1}>
+        {formatDistance(distanceM)}
+      </Text>
+    </Row>
+  );
+}
+
+/** The scale bar, and the credit that the map data's licence requires. */
+function MapLegend({ camera, viewport }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <View
+      style={[styles.legend, { bottom: viewport.bottom + spacing.xs, backgroundColor: colors.mapLegend }]}
+    >
+      {getUncoveredHeight(viewport) >= MIN_HEIGHT_FOR_SCALE_BAR_PX && <ScaleBar camera={camera} />}
       <Text variant="mapCredit" color="textMuted" maxFontSizeMultiplier={1}>
         {t('map.credit')}
       </Text>

@@ -59,7 +59,7 @@ export default function VectorMap({ camera, viewport, lines, markers, onCameraCh
             <VectorMarker key={marker.id} {...marker} inverseScale={inverseScale} onPress={onMarkerPress} />
           ))}
         </Animated.View>
-        <MapLegend camera={camera} bottom={viewport.bottom} />
+        <MapLegend camera={camera} viewport={viewport} />
       </View>
     </GestureDetector>
   );
