@@ -2,6 +2,8 @@ const UPDATE_INTERVAL_MS = 5000;
 const ACCESS_BY_PERMISSION_STATE = { granted: 'granted', prompt: 'undetermined', denied: 'blocked' };
 
 async function getAccess() {
+  // Tests set the values that they cannot produce in a browser, such as 'approximate'.
+  if (window.locationAccess) return window.locationAccess;
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
   return ACCESS_BY_PERMISSION_STATE[state];
 }

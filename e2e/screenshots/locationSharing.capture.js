@@ -1,7 +1,14 @@
+import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
 import { createJobFixture } from '../../server/test/support/jobFixtures.js';
-import { getVisibleText, openJob, pressButton } from '../support/actions.js';
+import { getVisibleText, openJob, openTab, pressButton } from '../support/actions.js';
 import { captureScreen } from './support/captureScreen.js';
 import { PHONES, test } from './support/test.js';
+
+// Playwright can only grant or deny a permission.
+async function restartWithAccess(page, access) {
+  await page.addInitScript((locationAccess) => Object.assign(window, { locationAccess }), access);
+  await page.reload();
+}
 
 for (const [suffix, phone] of Object.entries(PHONES)) {
   test(`location denied${suffix}`, async ({ server, openApp }) => {
@@ -12,11 +19,7 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
     await getVisibleText(page, 'Turn on').click();
     await captureScreen(page, `location-settings-steps${suffix}`, 'Open settings');
 
-    // Playwright can grant or deny a permission, but cannot leave it undetermined.
-    await page.addInitScript(() => {
-      navigator.permissions.query = async () => ({ state: 'prompt' });
-    });
-    await page.reload();
+    await restartWithAccess(page, 'undetermined');
     await captureScreen(page, `location-explanation${suffix}`, 'Continue');
   });
 
@@ -53,4 +56,28 @@ test('location with no GPS fix', async ({ server, openApp }) => {
 
   await pressButton(page, 'Location: Finding GPS');
   await captureScreen(page, 'location-searching', 'Looking for your position');
+});
+
+test('location that needs a change in the settings', async ({ server, openApp }) => {
+  const { driver } = await createJobFixture(server, { status: 'en_route_to_offload' });
+  const page = await openApp(driver);
+  const indicator = page.getByRole('button', { name: /^Location: / });
+
+  await restartWithAccess(page, 'approximate');
+  await captureScreen(page, 'location-approximate-jobs', indicator);
+  await indicator.click();
+  await captureScreen(page, 'location-approximate', 'Open settings');
+
+  await restartWithAccess(page, 'servicesOff');
+  await getVisibleText(page, 'Turn on').click();
+  await captureScreen(page, 'location-services-off', 'Open settings');
+});
+
+test('location with no active job', async ({ server, openApp }) => {
+  const { driver } = await createOrganisationFixture(server);
+  const page = await openApp(driver);
+  await openTab(page, 'Profile');
+
+  await pressButton(page, /^Location sharing/);
+  await captureScreen(page, 'location-idle', 'Not sharing right now');
 });

@@ -2,9 +2,16 @@ import { createOrganisationFixture, createUserFixture } from '../../server/test/
 import { addJob, buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
 import { buildPosition, postPositions } from '../../server/test/support/trackingFixtures.js';
 import { getButton, getVisibleText, openJob, openTab, pressButton } from '../support/actions.js';
+import { expect } from '../support/test.js';
 import { failRequests, getLoadingIndicator, stallRequests } from './support/apiStates.js';
 import { captureScreen } from './support/captureScreen.js';
 import { PHONES, test } from './support/test.js';
+
+const DETOUR_COORDINATES = [
+  [-25.8, 29.9],
+  [-26.5, 30],
+  [-26.6, 30.7],
+];
 
 async function addTruck(server, { transporter }, name, jobFields) {
   const driver = await createUserFixture(server, transporter, { name });
@@ -52,7 +59,7 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
     await pressButton(page, /^HB17LM MP/);
     await captureScreen(page, `map-staff-selected${suffix}`, page.getByTestId('dot-marker'));
 
-    await pressButton(page, 'Open job');
+    await pressButton(page, /^Open job/);
     await getButton(page, /View route/).scrollIntoViewIfNeeded();
     await captureScreen(page, `map-job-detail${suffix}`, 'View route');
 
@@ -69,6 +76,22 @@ test('driver map states', async ({ server, openApp }) => {
 
   await addJob(users);
   await captureScreen(page, 'map-driver-assigned', page.getByTestId('basemap-tile'));
+});
+
+test('breadcrumb with no signal', async ({ server, openApp }) => {
+  const { driver } = await createJobFixture(server, { status: 'en_route_to_offload' });
+  const page = await openApp(driver);
+  const dots = page.getByTestId('dot-marker');
+  await openTab(page, 'Map');
+  await expect(page.getByTestId('basemap-tile').first()).toBeVisible();
+  await page.context().setOffline(true);
+
+  for (const [latitude, longitude] of DETOUR_COORDINATES) {
+    const dotCount = await dots.count();
+    await page.context().setGeolocation({ latitude, longitude });
+    await expect.poll(() => dots.count()).toBeGreaterThan(dotCount);
+  }
+  await captureScreen(page, 'map-driver-offline-breadcrumb', 'Recording');
 });
 
 test('driver map at a site with location off', async ({ server, openApp }) => {
