@@ -1,6 +1,15 @@
-const NEAREST_CANDIDATE_COUNT = 20;
+// Enough to reach a city's centre past its suburbs.
+const NEAREST_CANDIDATE_COUNT = 100;
+const KM_PER_DEGREE = 111.2;
+const PEOPLE_PER_SQUARE_KM = 2000;
 
-/** Resolves with undefined only when the gazetteer is empty. */
+const DISTANCE_KM_SQL = `${KM_PER_DEGREE} * sqrt((lat - :lat) ^ 2 + ((lng - :lng) * cosd(:lat)) ^ 2)`;
+const TOWN_RADIUS_KM_SQL = `sqrt(population / pi() / ${PEOPLE_PER_SQUARE_KM})`;
+
+/**
+ * Inside the estimated radius of several towns, the distance counts relative to each radius, so that a city ranks
+ * before its suburbs. Resolves with undefined only when the gazetteer is empty.
+ */
 export function findNearestTown(db, { lat, lng }) {
   // The index orders by degrees. A degree of longitude shrinks with latitude, so its result is sorted again.
   const candidates = db('towns')
@@ -8,7 +17,7 @@ export function findNearestTown(db, { lat, lng }) {
     .limit(NEAREST_CANDIDATE_COUNT);
   return db
     .from(candidates.as('candidates'))
-    .orderByRaw('(lat - :lat) ^ 2 + ((lng - :lng) * cosd(:lat)) ^ 2', { lat, lng })
+    .orderByRaw(`least(${DISTANCE_KM_SQL} / ${TOWN_RADIUS_KM_SQL}, 1), ${DISTANCE_KM_SQL}`, { lat, lng })
     .first('name', 'region', 'country');
 }
 

@@ -61,6 +61,13 @@ test('names exact coordinates after the nearest town', async () => {
   ]);
 });
 
+test.each([
+  ['in a suburb after the city', '-33.93, 18.54', 'Cape Town'],
+  ['outside every town after the nearest one, however small', '-26.09, 28.97', 'Ogies'],
+])('names coordinates %s', async (description, query, expectedTown) => {
+  expect(await fetchResults(query)).toMatchObject([{ town: expectedTown }]);
+});
+
 test('reads a link of 3,000 characters', async () => {
   const link = `https://www.google.com/maps/place/Port/data=!3d-28.8!4d32.05?g_ep=${'x'.repeat(3000)}`;
 
