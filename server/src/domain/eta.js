@@ -1,4 +1,4 @@
-import { getDistanceKm } from './geometry.js';
+import { deriveSpeedKmh, MAX_TRUCK_SPEED_KMH } from './movement.js';
 import { getRemainingDistanceKm, NEXT_SITE_BY_STATUS, ROUTE_REFRESH_INTERVAL_MS } from './routes.js';
 
 export const SPEED_WINDOW_MS = 15 * 60 * 1000;
@@ -13,16 +13,15 @@ function sumValues(values) {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-/** The duration and speed between consecutive positions. An unknown speed is derived from the distance. */
+/** The duration and speed between consecutive positions, except where no truck could have that speed. */
 function listIntervals(positions) {
-  return positions.slice(1).flatMap((position, index) => {
-    const previousPosition = positions[index];
-    const durationMs = position.at - previousPosition.at;
-    if (durationMs === 0) return [];
-
-    const speedKmh = position.speedKmh ?? getDistanceKm(previousPosition, position) / (durationMs / HOUR_MS);
-    return { durationMs, speedKmh };
-  });
+  return positions
+    .slice(1)
+    .map((position, index) => ({
+      durationMs: position.at - positions[index].at,
+      speedKmh: position.speedKmh ?? deriveSpeedKmh(positions[index], position),
+    }))
+    .filter(({ durationMs, speedKmh }) => durationMs > 0 && speedKmh <= MAX_TRUCK_SPEED_KMH);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { isPlausibleDeviceTime } from './deviceTime.js';
 import { isFinalStatus } from './jobStatus.js';
+import { MAX_TRUCK_SPEED_KMH } from './movement.js';
 
-const MAX_SPEED_KMH = 250;
 const MAX_HEADING_DEGREES = 360;
 const MAX_ACCURACY_M = 100_000;
 
@@ -49,7 +49,7 @@ function normalizePosition(input) {
     lat: input.lat,
     lng: input.lng,
     at: new Date(input.at),
-    speedKmh: normalizeMeasurement(input.speedKmh, MAX_SPEED_KMH),
+    speedKmh: normalizeMeasurement(input.speedKmh, MAX_TRUCK_SPEED_KMH),
     heading: normalizeMeasurement(input.heading, MAX_HEADING_DEGREES),
     accuracyM: normalizeMeasurement(input.accuracyM, MAX_ACCURACY_M),
   };

@@ -1,4 +1,5 @@
 import { isFinalStatus } from '../domain/jobStatus.js';
+import { omitOutliers } from '../domain/movement.js';
 import { assertRole, STAFF_ROLES } from '../domain/roles.js';
 import { getRouteLine } from '../domain/routes.js';
 import { encodeSimplifiedPolyline } from '../domain/simplifiedPolyline.js';
@@ -28,7 +29,7 @@ export async function getJobRoute(dependencies, user, jobId) {
 
   return {
     ...(await getTrackingDetail(dependencies, job)),
-    breadcrumbPolyline: encodeSimplifiedPolyline(positions),
+    breadcrumbPolyline: encodeSimplifiedPolyline(omitOutliers(positions)),
     recentPositions: positions.slice(-RECENT_POSITION_COUNT),
     positionCount: positions.length,
   };

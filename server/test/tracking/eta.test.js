@@ -45,6 +45,16 @@ describe('the ETA', () => {
       [{ minutesAgo: 10, distanceKm: 115, speedKmh: -1 }, { speedKmh: -1 }],
       80,
     ],
+    [
+      'no speed from a position that jumps 200 km',
+      [
+        { minutesAgo: 10, distanceKm: 110, speedKmh: -1 },
+        { minutesAgo: 2, distanceKm: 102, speedKmh: -1 },
+        { minutesAgo: 1, distanceKm: 300, speedKmh: -1 },
+        { speedKmh: -1 },
+      ],
+      120,
+    ],
   ])('uses %s', async (description, positionFields, expectedMinutes) => {
     const { driver, job } = await createTrackedJobFixture(server, positionFields);
 

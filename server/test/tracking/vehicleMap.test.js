@@ -52,12 +52,24 @@ describe('GET /jobs/:id/route', () => {
   });
 
   test('keeps the turning point of a trip that returns to its start', async () => {
-    const positionFields = [0, 5, 10, 5, 0].map((distanceKm, minutesAgo) => ({ distanceKm, minutesAgo }));
+    const positionFields = [0, 5, 10, 5, 0].map((distanceKm, index) => ({
+      distanceKm,
+      minutesAgo: index * 5,
+    }));
     const { driver, job } = await createTrackedJobFixture(server, positionFields);
 
     const { breadcrumbPolyline } = await fetchRoute(driver, job);
 
     expect(decodePolyline(breadcrumbPolyline).map(({ lat }) => lat)).toEqual([-25.87, -25.78007, -25.87]);
+  });
+
+  test('omits a position that jumps 200 km from the breadcrumb', async () => {
+    const positionFields = [0, 200, 2].map((distanceKm, minutesAgo) => ({ distanceKm, minutesAgo }));
+    const { driver, job } = await createTrackedJobFixture(server, positionFields);
+
+    const { breadcrumbPolyline } = await fetchRoute(driver, job);
+
+    expect(decodePolyline(breadcrumbPolyline).map(({ lat }) => lat)).toEqual([-25.85201, -25.87]);
   });
 
   test('stays under 20 KB for 12 hours on a winding road', async () => {
