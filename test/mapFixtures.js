@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 export const VIEWPORT = { width: 390, height: 844, top: 72, bottom: 300 };
 
@@ -59,6 +61,18 @@ export async function measureMap() {
       nativeEvent: { layout: { y: top, width, height: height - top - bottom } },
     });
   });
+}
+
+/** Drags the map of the open pin editor. */
+export async function movePinEast(distancePx) {
+  await measureMap();
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('map-pan'), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: 0 },
+      { translationX: -distancePx },
+    ]),
+  );
 }
 
 export function receivePositions({ socket }, items) {

@@ -1,9 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { measureMap } from '../../../../test/mapFixtures';
+import { movePinEast } from '../../../../test/mapFixtures';
 import { pressButton } from '../../../../test/renderApp';
 import { renderMap } from '../../../../test/renderMap';
 import PinAdjuster from '../PinAdjuster';
@@ -22,22 +19,15 @@ function FormScreen({ onChange }) {
   );
 }
 
-async function movePinEast() {
+async function renderWithMovedPin() {
   const { onChange } = await renderMap(FormScreen, { onChange: jest.fn() });
   await pressButton('Adjust pin');
-  await measureMap();
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId('map-pan'), [
-      { state: State.BEGAN, translationX: 0 },
-      { state: State.ACTIVE, translationX: 0 },
-      { translationX: -100 },
-    ]),
-  );
+  await movePinEast(100);
   return onChange;
 }
 
 test('reports the position under the pin', async () => {
-  const onChange = await movePinEast();
+  const onChange = await renderWithMovedPin();
 
   await pressButton('Use this spot');
 
@@ -46,7 +36,7 @@ test('reports the position under the pin', async () => {
 });
 
 test('closing the editor keeps the position', async () => {
-  const onChange = await movePinEast();
+  const onChange = await renderWithMovedPin();
 
   await pressButton('Close');
 

@@ -1,30 +1,42 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../../components/forms/FormTextField';
 import PinAdjuster from '../../../components/map/PinAdjuster';
 import { Button, IconTile, ItemRow, RowGroup } from '../../../components/ui';
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../../../constants/limits';
-import { formatCoordinates } from '../../../utils/geography';
+import { useTownLookup } from '../../../hooks/useTownLookup';
+import { formatCoordinates, getDistanceM } from '../../../utils/geography';
 import FormSection from '../form/FormSection';
+
+const MAX_MOVE_WITHIN_TOWN_M = 10_000;
 
 export default function LocationSection({ control, onSearch }) {
   const { t } = useTranslation();
-  const town = useWatch({ control, name: 'town' });
+  const { mutate: lookUpTown } = useTownLookup();
+  const { value: town, onChange: changeTown } = useController({ control, name: 'town' }).field;
   const { value: position, onChange: changePosition } = useController({ control, name: 'position' }).field;
+
+  function movePin(newPosition) {
+    changePosition(newPosition);
+    if (getDistanceM(position, newPosition) <= MAX_MOVE_WITHIN_TOWN_M) return;
+    // If the lookup fails, the API fills in the blank town when the job is saved.
+    changeTown('');
+    lookUpTown(newPosition, { onSuccess: (nearestTown) => changeTown(nearestTown) });
+  }
 
   return (
     <FormSection title={t('dispatch.site.location')}>
       <RowGroup>
         <ItemRow
           leading={<IconTile icon="location-outline" />}
-          title={town}
-          subtitle={formatCoordinates(position)}
+          title={town || formatCoordinates(position)}
+          subtitle={town ? formatCoordinates(position) : undefined}
           trailing={
             <Button variant="link" size="inline" label={t('dispatch.site.change')} onPress={onSearch} />
           }
         />
       </RowGroup>
-      <PinAdjuster position={position} onChange={changePosition} />
+      <PinAdjuster position={position} onChange={movePin} />
       <FormTextField
         control={control}
         name="name"
