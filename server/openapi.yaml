@@ -1396,7 +1396,7 @@ components:
         lat: { type: number, nullable: true }
         lng: { type: number, nullable: true }
         at: { type: string, description: ISO 8601. }
-        speedKmh: { type: number, nullable: true, description: Stored as null outside 0 to 250. }
+        speedKmh: { type: number, nullable: true, description: Stored as null outside 0 to 160. }
         heading: { type: number, nullable: true, description: Stored as null outside 0 to 360. }
         accuracyM: { type: number, nullable: true, description: Stored as null outside 0 to 100000. }
     PositionBatch:
