@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
@@ -13,7 +14,7 @@ import { FONT_FILES } from './src/theme/typography';
 
 /** `onReady` is called when the first screen has rendered. */
 export default function App({ runtime, onReady }) {
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
 
   useEffect(() => {
     runtime.session.restoreSession();

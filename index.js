@@ -4,6 +4,7 @@ import App from './App';
 import { getApiUrl } from './src/adapters/apiUrl';
 import { appStateMonitor } from './src/adapters/appStateMonitor';
 import { schedulePeriodicTask } from './src/adapters/backgroundTask';
+import { excludeFilesFromBackup } from './src/adapters/backupExclusion';
 import DateTimeInput from './src/adapters/DateTimeInput';
 import { deviceInfo } from './src/adapters/deviceInfo';
 import { fileStore } from './src/adapters/fileStore';
@@ -17,6 +18,7 @@ import { mediaPicker } from './src/adapters/mediaPicker';
 import { createNetworkMonitor } from './src/adapters/networkMonitor';
 import PdfView from './src/adapters/PdfView';
 import { createPushGateway } from './src/adapters/pushGateway';
+import { applyAppearanceSetting } from './src/adapters/systemAppearance';
 import { tokenStore } from './src/adapters/tokenStore';
 import { createRuntime } from './src/createRuntime';
 import { logUnexpectedError } from './src/utils/logging';
@@ -46,6 +48,8 @@ schedulePeriodicTask(async () => {
   await runtime.session.restoreSession();
   await runtime.session.synchronizeServices();
 }).catch(logUnexpectedError);
+excludeFilesFromBackup().catch(logUnexpectedError);
+applyAppearanceSetting(runtime.settingsStore);
 
 preventAutoHideAsync();
 registerRootComponent(() => <App runtime={runtime} onReady={hideAsync} />);

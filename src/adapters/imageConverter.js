@@ -4,14 +4,19 @@ import { AppError } from '../utils/errors';
 
 const JPEG_QUALITY = 0.8;
 
-async function renderJpeg(context) {
+async function limitImageSize(context) {
   // The decoder applies the EXIF orientation, so these are the upright dimensions.
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > MAX_IMAGE_SIDE_PX) {
-    const size = image.width >= image.height ? { width: MAX_IMAGE_SIDE_PX } : { height: MAX_IMAGE_SIDE_PX };
-    image = await context.resize(size).renderAsync();
-  }
+  const image = await context.renderAsync();
+  const { width, height } = image;
+  image.release();
+  if (Math.max(width, height) <= MAX_IMAGE_SIDE_PX) return;
+  context.resize(width >= height ? { width: MAX_IMAGE_SIDE_PX } : { height: MAX_IMAGE_SIDE_PX });
+}
+
+async function saveJpeg(context) {
+  const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  image.release();
   return uri;
 }
 
@@ -22,7 +27,8 @@ async function renderJpeg(context) {
 export async function convertToJpeg(sourceUri) {
   const context = ImageManipulator.manipulate(sourceUri);
   try {
-    return await renderJpeg(context);
+    await limitImageSize(context);
+    return await saveJpeg(context);
   } catch (error) {
     throw new AppError('unsupported_file', 'The picked file cannot be converted to JPEG', { cause: error });
   } finally {
