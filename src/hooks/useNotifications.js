@@ -5,20 +5,20 @@ import { usePagedQuery } from './usePagedQuery';
 import { useRuntime } from './useRuntime';
 
 export function useNotificationList() {
-  return usePagedQuery(getNotificationsQuery(useRuntime().api));
+  return usePagedQuery(getNotificationsQuery(useRuntime().notificationInbox));
 }
 
 export function useUnreadNotificationCount() {
-  const { api } = useRuntime();
+  const { notificationInbox } = useRuntime();
   const query = useInfiniteQuery({
-    ...getNotificationsQuery(api),
+    ...getNotificationsQuery(notificationInbox),
     select: (data) => data.pages[0].unreadCount,
   });
   return query.data ?? 0;
 }
 
 export function useMarkAllNotificationsRead(options) {
-  return useMutation({ mutationFn: useRuntime().notificationService.markAllRead, ...options });
+  return useMutation({ mutationFn: useRuntime().notificationInbox.markAllRead, ...options });
 }
 
 /** Like every query, it is checked again when the app returns to the foreground, as from the phone's settings. */

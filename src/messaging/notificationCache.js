@@ -2,8 +2,8 @@ import { getPagedQuery } from '../services/pagedQueries';
 
 const NOTIFICATIONS_KEY = ['notifications'];
 
-export function getNotificationsQuery(api) {
-  return getPagedQuery(NOTIFICATIONS_KEY, (cursor) => api.notifications.listNotifications({ cursor }));
+export function getNotificationsQuery(notificationInbox) {
+  return getPagedQuery(NOTIFICATIONS_KEY, (cursor) => notificationInbox.listNotifications({ cursor }));
 }
 
 export function invalidateNotifications(queryClient) {

@@ -1,5 +1,5 @@
 import { logUnexpectedError } from '../utils/logging';
-import { invalidateNotifications, setCachedNotificationRead } from './notificationCache';
+import { invalidateNotifications } from './notificationCache';
 
 const PRESENTED_IDS_STORAGE_KEY = 'session/presentedNotificationIds';
 const MAX_PRESENTED_ID_COUNT = 200;
@@ -56,19 +56,6 @@ export function createNotificationService(context) {
     await deliverNotifications(items.filter(isMissed).reverse());
   }
 
-  async function markRead(notification) {
-    setCachedNotificationRead(queryClient, notification.id);
-    await pushGateway.dismissNotification(notification);
-    await api.notifications.markNotificationRead(notification.id);
-    await invalidateNotifications(queryClient);
-  }
-
-  async function markAllRead() {
-    await api.notifications.markAllNotificationsRead();
-    await pushGateway.dismissAllNotifications();
-    await invalidateNotifications(queryClient);
-  }
-
   async function loadPresentedIds() {
     presentedIds = JSON.parse(await keyValueStore.getItem(PRESENTED_IDS_STORAGE_KEY)) ?? [];
   }
@@ -85,8 +72,6 @@ export function createNotificationService(context) {
   });
 
   return {
-    markRead,
-    markAllRead,
     poll: deliverMissedNotifications,
     start: loadPresentedIds,
     synchronize: deliverMissedNotifications,

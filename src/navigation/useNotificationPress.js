@@ -18,16 +18,16 @@ function openRoute({ name, params }) {
 
 /** Opens the target of a system notification that the user taps, also when the tap launches the app. */
 export function useNotificationPress() {
-  const { notificationService, pushGateway } = useRuntime();
+  const { notificationInbox, pushGateway } = useRuntime();
   const user = useCurrentUser();
 
   useEffect(
     () =>
       pushGateway.onNotificationPress((notification) => {
         if (notification.userId !== user.id) return;
-        notificationService.markRead(notification).catch(logUnexpectedError);
+        notificationInbox.markRead(notification).catch(logUnexpectedError);
         openRoute(getNotificationRoute(notification, user));
       }),
-    [notificationService, pushGateway, user],
+    [notificationInbox, pushGateway, user],
   );
 }

@@ -29,12 +29,12 @@ function getAppearance({ kind, isUrgent }, user) {
 export default function NotificationRow({ notification }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { notificationService } = useRuntime();
+  const { notificationInbox } = useRuntime();
   const { colors } = useTheme();
   const user = useCurrentUser();
 
   function openTarget() {
-    if (!notification.read) notificationService.markRead(notification).catch(logUnexpectedError);
+    if (!notification.read) notificationInbox.markRead(notification).catch(logUnexpectedError);
     const { name, params } = getNotificationRoute(notification, user);
     navigation.navigate(name, params);
   }

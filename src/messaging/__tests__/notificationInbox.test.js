@@ -1,0 +1,65 @@
+import { buildNotification, buildUser } from '../../../test/builders';
+import { createTestRuntime, signInUser } from '../../../test/createTestRuntime';
+import { buildPage } from '../../../test/fakeServer';
+
+const NOTIFICATION = buildNotification({ id: 'notification-1' });
+const READ_ROUTE = 'POST /notifications/notification-1/read';
+
+async function markReadWithNoSignal() {
+  const runtime = createTestRuntime();
+  await signInUser(runtime, buildUser({ id: NOTIFICATION.userId }));
+  await expect(runtime.notificationInbox.markRead(NOTIFICATION)).rejects.toThrow();
+  return runtime;
+}
+
+/** Returns the server's copy of the notification. */
+function serveNotification(server) {
+  const notification = { ...NOTIFICATION };
+  server.setHandler('GET /notifications', () => ({ data: buildPage([{ ...notification }]) }));
+  server.setHandler(READ_ROUTE, () => {
+    notification.read = true;
+    return { status: 204 };
+  });
+  return notification;
+}
+
+describe('a notification that was read with no signal', () => {
+  test('is read in the next list from the server', async () => {
+    const { notificationInbox, server } = await markReadWithNoSignal();
+    serveNotification(server);
+
+    const { items } = await notificationInbox.listNotifications();
+
+    expect(items).toMatchObject([{ read: true }]);
+  });
+
+  test('is marked as read on the server after a restart', async () => {
+    const { device } = await markReadWithNoSignal();
+    const { server, session } = createTestRuntime({ device });
+    const notification = serveNotification(server);
+
+    await session.restoreSession();
+    await session.synchronizeServices();
+
+    expect(notification.read).toBe(true);
+  });
+
+  test('does not block the list when the server has deleted it', async () => {
+    const { notificationInbox, server } = await markReadWithNoSignal();
+    server.setError(READ_ROUTE, 404, 'not_found');
+    server.setData('GET /notifications', buildPage([]));
+
+    await expect(notificationInbox.listNotifications()).resolves.toMatchObject({ items: [] });
+  });
+
+  test("is not sent in the next user's session", async () => {
+    const runtime = await markReadWithNoSignal();
+    await runtime.session.endSession();
+    const notification = serveNotification(runtime.server);
+
+    await signInUser(runtime, buildUser());
+    await runtime.session.synchronizeServices();
+
+    expect(notification.read).toBe(false);
+  });
+});
