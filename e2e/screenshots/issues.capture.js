@@ -11,9 +11,16 @@ import {
   pressButton,
 } from '../support/actions.js';
 import { selectSeverity } from '../support/issueActions.js';
+import {
+  failRequests,
+  getLoadingIndicator,
+  restartWithoutCache,
+  stallRequests,
+} from './support/apiStates.js';
 import { captureScreen } from './support/captureScreen.js';
 import { PHONES, test } from './support/test.js';
 
+const ISSUES_URL = /\/issues/;
 const BREAKDOWN_TEXT = 'Air line burst on the trailer. Parked on the shoulder.';
 const BREAKDOWN_JPEG = await renderBreakdownImage();
 
@@ -76,4 +83,32 @@ test('issue form errors', async ({ server, openApp }) => {
   });
   await pressButton(page, 'Send report');
   await captureScreen(page, 'issue-form-storage-full', 'Send SMS');
+});
+
+test('issue photo with no space on the phone', async ({ server, openApp }) => {
+  const { driver, job } = await createJobFixture(server);
+  const page = await openApp(driver);
+  await openJob(page, job);
+  await pressButton(page, 'Problem');
+  await pickFile(page, 'Camera', { ...PHOTO_FILE, buffer: BREAKDOWN_JPEG });
+  await getButton(page, 'Remove photo 1').waitFor();
+  await page.evaluate(() => {
+    Cache.prototype.put = () => Promise.reject(new Error('Quota exceeded'));
+  });
+  await pressButton(page, 'Send report');
+  await captureScreen(page, 'issue-form-unsaved-photo', 'No space for 1 photo');
+});
+
+test('issues while loading', async ({ server, openApp }) => {
+  const { transporter } = await createJobFixture(server);
+  const page = await openApp(transporter);
+  await stallRequests(page, ISSUES_URL);
+  await restartWithoutCache(page);
+  await openTab(page, 'Review');
+  await captureScreen(page, 'issues-loading', getLoadingIndicator(page));
+
+  await failRequests(page, ISSUES_URL);
+  await restartWithoutCache(page);
+  await openTab(page, 'Review');
+  await captureScreen(page, 'issues-error', 'Could not load this');
 });

@@ -1,7 +1,7 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { getThreadQuery } from '../messaging/threadCache';
+import { getThreadQuery, removeEarlierPages } from '../messaging/threadCache';
 import { addQueuedMessages, isUnreadBy } from '../utils/messages';
 import { useIsForeground } from './useIsForeground';
 import { usePagedQuery } from './usePagedQuery';
@@ -31,8 +31,9 @@ export function useThread(jobId) {
 
 /** Receives the thread's live events while the screen has focus. */
 export function useThreadSubscription(jobId) {
-  const { chatService } = useRuntime();
+  const { chatService, queryClient } = useRuntime();
   useFocusEffect(useCallback(() => chatService.subscribeToThread(jobId), [chatService, jobId]));
+  useEffect(() => () => removeEarlierPages(queryClient, jobId), [queryClient, jobId]);
 }
 
 /**

@@ -1,11 +1,16 @@
-import { updateCachedJob } from '../offline/jobCache';
 import { emitSocketEvent } from '../services/emitSocketEvent';
-import { jobKeys } from '../services/jobQueries';
 import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
 import { createChatStore } from './chatStore';
 import { invalidateNotifications } from './notificationCache';
-import { getThreadQuery, refreshThread, storeMessage, storeReadReceipt } from './threadCache';
+import {
+  getThreadQuery,
+  hasCachedMessage,
+  refreshThread,
+  storeMessage,
+  storeReadReceipt,
+} from './threadCache';
+import { updateUnreadCount } from './unreadCounts';
 
 /** A session service that keeps the open thread live and sends read receipts. The offline queue sends messages. */
 export function createChatService(context) {
@@ -44,22 +49,26 @@ export function createChatService(context) {
   });
 
   /** Marks `message` and the earlier ones as read. With no connection the receipt is sent on reconnect. */
-  async function markThreadRead({ id, jobId, sequenceNumber }) {
+  function markThreadRead({ id, jobId, sequenceNumber }) {
     const userId = sessionStore.getState().user.id;
     const newlyReadCount = storeReadReceipt(queryClient, { jobId, sequenceNumber, userId });
+    updateUnreadCount(queryClient, jobId, (count) => Math.max(0, count - newlyReadCount));
     saveUnsentReceipt(jobId, id);
     pushGateway.dismissNotification({ target: { type: 'chat', id: jobId } }).catch(logUnexpectedError);
-
-    if (socket.connected) return sendReadReceipts();
-    return updateCachedJob(queryClient, jobId, (job) => ({
-      ...job,
-      unreadMessageCount: Math.max(0, job.unreadMessageCount - newlyReadCount),
-    }));
+    return sendReadReceipts();
   }
 
-  function refreshUnreadCounts(jobId) {
-    queryClient.invalidateQueries({ queryKey: jobKeys.detail(jobId) });
-    queryClient.invalidateQueries({ queryKey: jobKeys.lists });
+  function handleThreadUpdate({ jobId, messageId, senderId }) {
+    if (senderId !== sessionStore.getState().user?.id)
+      updateUnreadCount(queryClient, jobId, (count) => count + 1);
+    // `message:new` precedes this event, but reaches only the sockets in the job's room.
+    if (!hasCachedMessage(queryClient, jobId, messageId)) refreshThread(queryClient, jobId);
+  }
+
+  function handleReadReceipt(receipt) {
+    storeReadReceipt(queryClient, receipt);
+    if (receipt.userId !== sessionStore.getState().user?.id) return;
+    updateUnreadCount(queryClient, receipt.jobId, () => receipt.unreadMessageCount);
     invalidateNotifications(queryClient);
   }
 
@@ -68,10 +77,8 @@ export function createChatService(context) {
     sendReadReceipts();
   });
   socket.on('message:new', (message) => storeMessage(queryClient, message));
-  socket.on('message:read', (receipt) => {
-    storeReadReceipt(queryClient, receipt);
-    if (receipt.userId === sessionStore.getState().user?.id) refreshUnreadCounts(receipt.jobId);
-  });
+  socket.on('thread:updated', handleThreadUpdate);
+  socket.on('message:read', handleReadReceipt);
 
   return {
     chatStore,

@@ -12,7 +12,22 @@ export function getThreadQuery(api, jobId) {
   return getPagedQuery(getThreadKey(jobId), (cursor) => api.messages.listMessages(jobId, { cursor }));
 }
 
-/** Refetches an open thread with a request that starts after this call. */
+function listCachedMessages(queryClient, jobId) {
+  return flattenPages(queryClient.getQueryData(getThreadKey(jobId))) ?? [];
+}
+
+export function hasCachedMessage(queryClient, jobId, messageId) {
+  return listCachedMessages(queryClient, jobId).some(({ id }) => id === messageId);
+}
+
+/** A refetch downloads every cached page again, so a closed thread keeps only its newest. */
+export function removeEarlierPages(queryClient, jobId) {
+  queryClient.setQueryData(getThreadKey(jobId), (thread) =>
+    thread?.pages.length > 1 ? { pages: thread.pages.slice(0, 1), pageParams: [null] } : undefined,
+  );
+}
+
+/** Refetches an open thread with a request that starts after this call. A closed thread is only marked stale. */
 export async function refreshThread(queryClient, jobId) {
   const queryKey = getThreadKey(jobId);
   // Invalidation restarts a refetch, but only joins a first load.
@@ -32,9 +47,8 @@ function updateThreadPages(queryClient, jobId, updatePages) {
 
 /** Idempotent: a sender receives its message both as the acknowledgement and as `message:new`. */
 export function storeMessage(queryClient, message) {
-  updateThreadPages(queryClient, message.jobId, (pages) => {
-    if (flattenPages({ pages }).some(({ id }) => id === message.id)) return pages;
-    const [newestPage, ...olderPages] = pages;
+  if (hasCachedMessage(queryClient, message.jobId, message.id)) return;
+  updateThreadPages(queryClient, message.jobId, ([newestPage, ...olderPages]) => {
     const items = [message, ...newestPage.items].sort(
       (first, second) => second.sequenceNumber - first.sequenceNumber,
     );
@@ -48,8 +62,7 @@ export function storeReadReceipt(queryClient, { jobId, sequenceNumber, userId })
   const addReader = (message) =>
     isNewlyRead(message) ? { ...message, readBy: [...message.readBy, userId] } : message;
 
-  const messages = flattenPages(queryClient.getQueryData(getThreadKey(jobId))) ?? [];
-  const newlyReadCount = messages.filter(isNewlyRead).length;
+  const newlyReadCount = listCachedMessages(queryClient, jobId).filter(isNewlyRead).length;
   if (newlyReadCount > 0) {
     updateThreadPages(queryClient, jobId, (pages) =>
       pages.map((page) => ({ ...page, items: page.items.map(addReader) })),

@@ -11,8 +11,11 @@ export function createEventPublisher(io, positionBroadcaster) {
       positionBroadcaster.queueJob(jobId);
     },
 
-    publishMessage(message) {
-      io.to(getJobRoom(message.jobId)).emit('message:new', message);
+    /** `thread:updated` keeps the unread counts current on devices that have not joined the job's room. */
+    publishMessage(job, message) {
+      const update = { jobId: job.id, messageId: message.id, senderId: message.senderId };
+      io.to(getJobRoom(job.id)).emit('message:new', message);
+      io.to(listViewerRooms(job)).emit('thread:updated', update);
     },
 
     /** Also reaches the reader's other devices, whose unread counts have changed. */

@@ -43,8 +43,9 @@ export function queryUnreadMessages(db, userId, jobId) {
     .whereRaw('messages.sender_id is distinct from ?', [userId]);
 }
 
-export async function hasUnreadMessages(db, userId, jobId) {
-  return Boolean(await queryUnreadMessages(db, userId, jobId).first('messages.sequenceNumber'));
+export async function countUnreadMessages(db, userId, jobId) {
+  const { count } = await queryUnreadMessages(db, userId, jobId).count().first();
+  return count;
 }
 
 /** Moves the user's read cursor to `message`, never backwards. Returns whether it moved. */

@@ -7,8 +7,8 @@ import { findVisibleJobRow, lockVisibleJob } from '../repositories/jobs.js';
 import { hasJobPhoto } from '../repositories/media.js';
 import {
   advanceReadCursor,
+  countUnreadMessages,
   findMessage,
-  hasUnreadMessages,
   insertMessage,
   selectMessagePage,
 } from '../repositories/messages.js';
@@ -77,10 +77,7 @@ export function sendMessage(dependencies, user, { id = randomUUID(), jobId, phot
       receivedAt,
     });
     const message = await findMessage(transaction, jobId, id);
-    runAfterCommit(transaction, () => {
-      eventPublisher.publishMessage(message);
-      eventPublisher.publishJobUpdated(job);
-    });
+    runAfterCommit(transaction, () => eventPublisher.publishMessage(job, message));
     await notifyOfMessage(dependencies, transaction, job, message);
     return message;
   });
@@ -93,12 +90,16 @@ export function markThreadRead({ db, eventPublisher }, user, { jobId, messageId 
     const message = await findMessage(transaction, jobId, messageId);
     if (!message) throw new NotFoundError('messageId', messageId);
 
-    const { sequenceNumber } = message;
-    const receipt = { jobId: message.jobId, messageId: message.id, sequenceNumber, userId: user.id };
-    if (await advanceReadCursor(transaction, user.id, message)) {
-      runAfterCommit(transaction, () => eventPublisher.publishReadReceipt(receipt));
-    }
-    if (!(await hasUnreadMessages(transaction, user.id, jobId))) {
+    const hasCursorMoved = await advanceReadCursor(transaction, user.id, message);
+    const receipt = {
+      jobId: message.jobId,
+      messageId: message.id,
+      sequenceNumber: message.sequenceNumber,
+      userId: user.id,
+      unreadMessageCount: await countUnreadMessages(transaction, user.id, jobId),
+    };
+    if (hasCursorMoved) runAfterCommit(transaction, () => eventPublisher.publishReadReceipt(receipt));
+    if (receipt.unreadMessageCount === 0) {
       await setNotificationsRead(transaction, user.id, { jobId, kind: 'message', read: false });
     }
     return receipt;

@@ -25,6 +25,15 @@ describe('sending', () => {
     });
   });
 
+  test('publishes thread:updated to a viewer who has not joined the room', async () => {
+    const { admin, driver, job } = await createJobFixture(server);
+    const update = waitForEvent(await connectSocket(server, admin), 'thread:updated');
+
+    const message = await addMessage(driver, job);
+
+    expect(await update).toEqual({ jobId: job.id, messageId: message.id, senderId: driver.id });
+  });
+
   test('stores one message when the socket and HTTP send the same ID concurrently', async () => {
     const { driver, job } = await createJobFixture(server);
     const socket = await connectSocket(server, driver);

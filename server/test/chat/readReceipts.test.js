@@ -17,6 +17,16 @@ test('sends the read receipt to the sender', async () => {
   expect(await receipt).toMatchObject({ jobId: job.id, messageId: message.id, userId: transporter.id });
 });
 
+test("includes the reader's remaining unread count in the receipt", async () => {
+  const { transporter, driver, job } = await createJobFixture(server);
+  const firstMessage = await addMessage(driver, job);
+  await addMessage(driver, job);
+
+  const acknowledgement = await readMessage(server, transporter, firstMessage);
+
+  expect(acknowledgement.data.unreadMessageCount).toBe(1);
+});
+
 test('lists a reader on every message up to the one that they read', async () => {
   const { transporter, driver, job } = await createJobFixture(server);
   await addMessage(driver, job);

@@ -88,6 +88,22 @@ describe('received events', () => {
   });
 });
 
+describe('unread count', () => {
+  test.each([
+    ["another user's message", 'thread:updated', { senderId: 'manager-1' }, 4],
+    ["the user's own message", 'thread:updated', { senderId: 'driver-1' }, 3],
+    ["the user's own receipt", 'message:read', { userId: 'driver-1', unreadMessageCount: 1 }, 1],
+    ["another user's receipt", 'message:read', { userId: 'manager-1', unreadMessageCount: 1 }, 3],
+  ])('follows %s', async (description, eventName, payload, expectedCount) => {
+    const { queryClient, socket } = await createSignedInRuntime();
+    queryClient.setQueryData(jobKeys.detail(JOB_ID), buildJob({ id: JOB_ID, unreadMessageCount: 3 }));
+
+    socket.receiveEvent(eventName, { jobId: JOB_ID, ...payload });
+
+    expect(queryClient.getQueryData(jobKeys.detail(JOB_ID)).unreadMessageCount).toBe(expectedCount);
+  });
+});
+
 describe('reading while disconnected', () => {
   test('sends the receipt on the first connection after a restart', async () => {
     const runtime = await createSignedInRuntime();

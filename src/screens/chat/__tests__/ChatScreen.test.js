@@ -64,6 +64,16 @@ describe('thread', () => {
     expect(await screen.findByText('Good morning')).toBeOnTheScreen();
   });
 
+  test("loads a message that did not arrive through the job's room", async () => {
+    const { server, socket } = await renderChat();
+    const { id, senderId, text } = buildMessage();
+    server.setData(THREAD_ROUTE, buildPage([buildMessage({ id })]));
+
+    await act(async () => socket.receiveEvent('thread:updated', { jobId: JOB.id, messageId: id, senderId }));
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
   test('removes the messages when the driver is reassigned', async () => {
     const message = buildMessage();
     const { server, socket } = await renderChat({ messages: [message] });
