@@ -1816,12 +1816,21 @@ components:
     ReadReceipt:
       type: object
       description: The payload of the socket event `message:read` from the server.
-      required: [jobId, messageId, sequenceNumber, userId]
+      required: [jobId, messageId, sequenceNumber, userId, unreadMessageCount]
       properties:
         jobId: { $ref: '#/components/schemas/Id' }
         messageId: { $ref: '#/components/schemas/Id' }
         sequenceNumber: { type: integer }
         userId: { $ref: '#/components/schemas/Id' }
+        unreadMessageCount: { type: integer, description: The messages that the reader has still to read. }
+    ThreadUpdate:
+      type: object
+      description: The payload of the socket event `thread:updated`, which follows each new message.
+      required: [jobId, messageId, senderId]
+      properties:
+        jobId: { $ref: '#/components/schemas/Id' }
+        messageId: { $ref: '#/components/schemas/Id' }
+        senderId: { $ref: '#/components/schemas/Id' }
 
     # Notifications
     NotificationKind:
