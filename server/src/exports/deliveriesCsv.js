@@ -24,12 +24,18 @@ const COLUMNS = {
   hasRejectedProof: 'Rejected proof',
 };
 
+// Where the list separator is ";", Excel starts a cell after each ";" or line break, even inside these quotes.
+const INNER_FORMULA_PATTERN = /[;\r\n](?="*[=+\-@])/g;
+
 const CSV_OPTIONS = {
   columns: COLUMNS,
   record_delimiter: 'windows',
   escape_formulas: true,
   quoted_match: /[\r\n\t;]/,
-  cast: { boolean: (value) => (value ? 'Yes' : 'No') },
+  cast: {
+    boolean: (value) => (value ? 'Yes' : 'No'),
+    string: (value) => value.replace(INNER_FORMULA_PATTERN, (separator) => `${separator}'`),
+  },
 };
 
 /** Yields one chunk a page, because compressing a chunk for each row is slow. An unknown value is an empty cell. */

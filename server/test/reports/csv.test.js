@@ -59,6 +59,12 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('escapes the formula %s', async (car
   expect((await fetchDataRows(admin))[0]).toContain(`,'${cargo},`);
 });
 
+test('escapes a formula that follows a semicolon', async () => {
+  const { admin } = await createDeliveryFixture({ cargo: 'Coal;=1+1' });
+
+  expect((await fetchDataRows(admin))[0]).toContain(`,"Coal;'=1+1",`);
+});
+
 test('starts an empty export with a byte order mark before the header', async () => {
   const admin = await createAdminFixture(server);
 
