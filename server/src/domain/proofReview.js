@@ -22,6 +22,13 @@ export function assertExpectedReview(proof, user, { review, expectedReview = pro
   }
 }
 
+/** An unchanged decision, as in a weight correction, keeps its reviewer and time. */
+export function getDecisionChanges(proof, user, { review, rejectReason }, currentTime) {
+  if (review === proof.review && rejectReason === proof.rejectReason) return { review };
+  if (review === 'pending') return { review, rejectReason, reviewedBy: null, reviewedAt: null };
+  return { review, rejectReason, reviewedBy: user.id, reviewedAt: currentTime };
+}
+
 /** The uploader's weight survives every correction, and restoring it removes the correction. */
 export function getWeightChanges(proof, user, weightT = proof.weightT) {
   if (weightT === proof.weightT) return {};

@@ -1,7 +1,7 @@
 import { distance } from '@turf/distance';
 import { hasWeightShortfall, hasWeightVariance } from './weights.js';
 
-const SITE_RADIUS_M = 1000;
+const MAX_SITE_DISTANCE_M = 1000;
 const SITE_FIELD_BY_PROOF_TYPE = { weighbridge_bill: 'loading', offloading_receipt: 'offloading' };
 
 /** A proof type that belongs to neither site is measured from the nearer one. */
@@ -15,7 +15,7 @@ function measureSiteDistance(proof, sites) {
       siteDistanceM: Math.round(distance([proof.lng, proof.lat], [site.lng, site.lat], { units: 'meters' })),
     }))
     .sort((first, second) => first.siteDistanceM - second.siteDistanceM);
-  return { ...nearest, isFarFromSite: nearest.siteDistanceM > SITE_RADIUS_M };
+  return { ...nearest, isFarFromSite: nearest.siteDistanceM > MAX_SITE_DISTANCE_M };
 }
 
 /**

@@ -43,6 +43,16 @@ describe('weight corrections', () => {
     expect(body).toMatchObject({ weightT: 34, originalWeightT: null, weightEditedBy: null });
   });
 
+  test('keeps the reviewer of an accepted proof that another admin corrects', async () => {
+    const { admin, proof } = await createReviewFixture(server);
+    const otherAdmin = await createUserFixture(server, admin, { role: 'admin', name: 'Pieter Smit' });
+    await postReview(admin, proof);
+
+    const { body } = await postReview(otherAdmin, proof, { weightT: 34.18 });
+
+    expect(body).toMatchObject({ reviewedByName: admin.name, weightEditedByName: 'Pieter Smit' });
+  });
+
   test.each([null, 0, 34_180])('returns 400 for weightT %s on a weighbridge bill', async (weightT) => {
     const { admin, proof } = await createReviewFixture(server);
 
