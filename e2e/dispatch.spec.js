@@ -33,6 +33,12 @@ async function repeatJob(page, job) {
   await assignJobs(page);
 }
 
+async function submitWithLostResponse(page, buttonLabel) {
+  await page.route('**/job-batches', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await pressButton(page, buttonLabel);
+  await expect(getVisibleText(page, /^No answer from Haulnote/)).toBeVisible();
+}
+
 test('creates a job from an address and pasted coordinates', async ({ server, openApp }) => {
   const { transporter, driver } = await createOrganisationFixture(server);
   const page = await openApp(transporter);
@@ -155,12 +161,28 @@ test('creates one job with the latest input when a lost response is retried', as
   const { page, transporter, job } = await openCompletedJobs(server, openApp);
   await openJob(page, job);
   await pressButton(page, 'Repeat job');
-  await page.route('**/job-batches', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await pressButton(page, 'Assign job');
-  await expect(getVisibleText(page, /^Cannot reach Haulnote/)).toBeVisible();
+  await submitWithLostResponse(page, 'Assign job');
 
   await fillField(page, 'Cargo', 'Chrome ore');
   await assignJobs(page);
 
   expect(await fetchAssignedJobs(transporter)).toMatchObject([{ cargo: 'Chrome ore' }]);
+});
+
+test('cancels the job of a driver who is removed after a lost response', async ({ server, openApp }) => {
+  const { page, transporter, driver, job } = await openCompletedJobs(server, openApp);
+  const otherDriver = await createUserFixture(server, transporter, { name: 'Anele Dube' });
+  await openJob(page, job);
+  await pressButton(page, 'Repeat job');
+  await pressButton(page, 'Add more drivers');
+  await page.getByRole('checkbox', { name: otherDriver.name }).click();
+  await pressButton(page, 'Done');
+  await page.getByLabel('Vehicle').last().fill('JC80PW NW');
+  await submitWithLostResponse(page, 'Assign 2 jobs');
+
+  await pressButton(page, 'Remove Anele Dube');
+  await assignJobs(page);
+
+  await expect(getVisibleText(page, 'J-000002 assigned · J-000003 cancelled')).toBeVisible();
+  expect(await fetchAssignedJobs(transporter)).toMatchObject([{ driverId: driver.id }]);
 });

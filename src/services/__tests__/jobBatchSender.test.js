@@ -42,3 +42,32 @@ test('sends an edit for input that changed before the retry', async () => {
 
   expect(server.listRequests(`PATCH /jobs/${jobId}`)).toMatchObject([{ body: { cargo: 'Chrome ore' } }]);
 });
+
+describe('a driver who is removed before the retry', () => {
+  const OTHER_DRIVER_BATCH = { ...BATCH, assignments: [{ ...ASSIGNMENT, driverId: 'driver-2' }] };
+
+  test('has their stored job cancelled', async () => {
+    const { server, sendJobBatch, jobId } = await sendUnansweredBatch();
+    server.setHandler(`POST /jobs/${jobId}/status`, ({ body }) => ({ data: { id: jobId, status: body.to } }));
+
+    const { cancelledJobs } = await sendJobBatch(OTHER_DRIVER_BATCH);
+
+    expect(cancelledJobs).toEqual([{ id: jobId, status: 'cancelled' }]);
+  });
+
+  test('causes no error when their job was never stored', async () => {
+    const { server, sendJobBatch, jobId } = await sendUnansweredBatch();
+    server.setError(`POST /jobs/${jobId}/status`, 404, 'not_found');
+
+    await expect(sendJobBatch(OTHER_DRIVER_BATCH)).resolves.toMatchObject({ cancelledJobs: [] });
+  });
+
+  test('gets a new job ID when added again after an unanswered cancellation', async () => {
+    const { server, sendJobBatch, jobId } = await sendUnansweredBatch();
+    await expect(sendJobBatch(OTHER_DRIVER_BATCH)).rejects.toMatchObject({ code: 'unreachable' });
+
+    await expect(sendJobBatch(BATCH)).rejects.toMatchObject({ code: 'unreachable' });
+
+    expect(server.listRequests(BATCH_ROUTE)[2].body.assignments[0].id).not.toBe(jobId);
+  });
+});

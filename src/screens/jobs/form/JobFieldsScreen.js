@@ -11,11 +11,14 @@ import RecentRoutesSection from './RecentRoutesSection';
 import RouteSection from './RouteSection';
 
 /** Why the form cannot be saved. It is in the footer because the field at fault may be scrolled out of view. */
-function SubmitNotice({ error }) {
+function SubmitNotice({ error, isEditing }) {
   const { t } = useTranslation();
   const { errors } = useFormContext().formState;
 
   if (Object.keys(errors).length > 0) return <Notice tone="error" text={t('dispatch.form.hasErrors')} />;
+  if (error?.code === 'unreachable' && !isEditing) {
+    return <Notice tone="error" text={t('dispatch.form.unconfirmed')} />;
+  }
   return error ? <ErrorNotice error={error} /> : <OfflineNotice />;
 }
 
@@ -27,7 +30,7 @@ export default function JobFieldsScreen({ mode, subtitle, mutation, onSubmit }) 
 
   const footer = (
     <>
-      <SubmitNotice error={mutation.error} />
+      <SubmitNotice error={mutation.error} isEditing={isEditing} />
       <Button
         icon={isEditing ? 'checkmark' : 'paper-plane'}
         label={isEditing ? t('dispatch.form.save') : t('dispatch.form.assign', { count: jobCount })}

@@ -5,6 +5,7 @@ import JobLoader from '../../../components/jobs/JobLoader';
 import { useCreateJobs, useEditJob } from '../../../hooks/useDispatch';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { formatJobSubtitle } from '../../../utils/jobText';
+import { joinDetails } from '../../../utils/text';
 import JobFormStack from './JobFormStack';
 import {
   buildJobBatch,
@@ -25,8 +26,17 @@ function NewJobForm({ repeatedJob }) {
       : EMPTY_JOB_VALUES,
   );
 
-  function showAssignedJobs(jobs) {
-    showSuccess(t('dispatch.form.assigned', { count: jobs.length, ref: jobs[0].ref }));
+  function describeJobs(textKey, jobs) {
+    return jobs.length > 0 && t(textKey, { count: jobs.length, ref: jobs[0].ref });
+  }
+
+  function showAssignedJobs({ assignedJobs, cancelledJobs }) {
+    showSuccess(
+      joinDetails(
+        describeJobs('dispatch.form.assigned', assignedJobs),
+        describeJobs('dispatch.form.cancelled', cancelledJobs),
+      ),
+    );
     navigation.popTo('Tabs', { screen: 'Jobs', params: { segment: 'assigned' } });
   }
 
