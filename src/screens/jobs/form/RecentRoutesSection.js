@@ -4,25 +4,36 @@ import { Chip, ChipRow } from '../../../components/ui';
 import { useRecentRoutes } from '../../../hooks/useDispatch';
 import { formatRoute } from '../../../utils/jobText';
 import { joinDetails } from '../../../utils/text';
+import { formatWeight } from '../../../utils/weights';
 import FormSection from './FormSection';
 import { getRepeatedLoadValues, setFormValues } from './jobValues';
 
-function getRouteKey({ cargo, loading, offloading }) {
-  return JSON.stringify([cargo, loading?.name, loading?.town, offloading?.name, offloading?.town]);
+function getRouteKey({ cargo, plannedWeightT, loading, offloading }) {
+  const siteKeys = [loading, offloading].map((site) => [site?.name, site?.town]);
+  return JSON.stringify([cargo, String(plannedWeightT), siteKeys]);
 }
 
-/** Adds the cargo when another route joins the same towns. */
+function listRouteDetails({ cargo, plannedWeightT, loading, offloading }) {
+  return [cargo, formatWeight(plannedWeightT), loading.name, offloading.name];
+}
+
+/** Names the towns, and the details that differ from another route between the same towns. */
 function formatRouteLabel(route, routes) {
-  const hasSameTowns = routes.some((other) => other !== route && formatRoute(other) === formatRoute(route));
-  return joinDetails(formatRoute(route), hasSameTowns && route.cargo);
+  const similarRoutes = routes.filter((other) => formatRoute(other) === formatRoute(route));
+  const distinctDetails = listRouteDetails(route).filter((detail, index) =>
+    similarRoutes.some((other) => listRouteDetails(other)[index] !== detail),
+  );
+  return joinDetails(formatRoute(route), ...distinctDetails);
 }
 
 export default function RecentRoutesSection() {
   const { t } = useTranslation();
   const form = useFormContext();
   const routes = useRecentRoutes();
-  const [cargo, loading, offloading] = useWatch({ name: ['cargo', 'loading', 'offloading'] });
-  const selectedKey = getRouteKey({ cargo, loading, offloading });
+  const [cargo, plannedWeightT, loading, offloading] = useWatch({
+    name: ['cargo', 'plannedWeightT', 'loading', 'offloading'],
+  });
+  const selectedKey = getRouteKey({ cargo, plannedWeightT, loading, offloading });
   if (routes.length === 0) return null;
 
   return (
