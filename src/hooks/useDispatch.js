@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { MAX_QUERY_LENGTH } from '../constants/limits';
@@ -67,6 +68,7 @@ export function useNextSetupStep() {
   const { api } = useRuntime();
   const drivers = usePagedQuery({
     ...getUsersQuery(api, { ...ACTIVE_DRIVER_FILTERS, limit: 1 }),
+    enabled: useIsFocused(),
     staleTime: 0,
     refetchInterval: ({ state }) => state.data?.pages[0].items.length === 0 && FIRST_DRIVER_POLL_INTERVAL_MS,
   }).items;
@@ -77,7 +79,7 @@ export function useNextSetupStep() {
   return transporters.length > 0 ? 'inviteDriver' : 'inviteTransporter';
 }
 
-/** Resolves with `{ id, ref, driverId }` for each new job. Use one instance a form. */
+/** Resolves with `{ assignedJobs, cancelledJobs }`. Use one instance a form. */
 export function useCreateJobs() {
   const runtime = useRuntime();
   const [sendJobBatch] = useState(() => createJobBatchSender(runtime));

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { findListedJob } from '../offline/jobCache';
@@ -29,11 +30,16 @@ export function useJobSegment(segment) {
   return { ...list, items };
 }
 
+/** Query options that poll while the screen is focused, and send no request while it is not. */
+function usePollingOptions() {
+  return { enabled: useIsFocused(), refetchInterval: STAFF_REFETCH_INTERVAL_MS };
+}
+
 /** One segment's jobs, narrowed by `filter` (one of JOB_FILTERS) when it is given. */
 export function useStaffJobs(segment, filter) {
   const { api } = useRuntime();
   const query = filter ? getMatchingJobsQuery(api, { segment, filter }) : getJobSegmentQuery(api, segment);
-  return usePagedQuery({ ...query, refetchInterval: STAFF_REFETCH_INTERVAL_MS });
+  return usePagedQuery({ ...query, ...usePollingOptions() });
 }
 
 /** The jobs of all segments that match `searchText`, most recently changed first. */
@@ -54,6 +60,6 @@ export function useJobCounts(segment) {
     queryKey: jobKeys.counts(segment),
     queryFn: () => api.jobs.getJobCounts({ segment }),
     placeholderData: omitFilterCounts,
-    refetchInterval: STAFF_REFETCH_INTERVAL_MS,
+    ...usePollingOptions(),
   }).data;
 }
