@@ -55,7 +55,8 @@ export default function DeliveryBreakdown({ report: { breakdown, breakdownBy } }
         <Button
           variant="link"
           size="medium"
-          label={t('reports.breakdown.showMore')}
+          icon="chevron-down"
+          label={t('common.showMore')}
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}
         />
       )}
