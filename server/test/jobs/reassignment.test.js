@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { createCompanyFixture, createUserFixture } from '../support/accountFixtures.js';
 import { createJobFixture, fetchJob, postProof, postStatus } from '../support/jobFixtures.js';
+import { fetchNotifications } from '../support/notificationFixtures.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { useTestServer } from '../support/useTestServer.js';
 
@@ -33,6 +34,17 @@ test('changes the vehicle when one is given', async () => {
   const { body } = await postReassignment(await createReassignmentFixture(), { vehicleReg: 'hb17lm mp' });
 
   expect(body.vehicleReg).toBe('HB17LM MP');
+});
+
+test.each([
+  ['HB17LM MP', 1],
+  ['kx42rt mp', 0],
+])('for the same driver and vehicleReg "%s" sends %i notifications', async (vehicleReg, expectedCount) => {
+  const { admin, driver, job } = await createJobFixture(server);
+
+  await postReassignment({ admin, job, newDriver: driver }, { vehicleReg }).expect(200);
+
+  expect(await fetchNotifications(driver, 'job_changed')).toHaveLength(expectedCount);
 });
 
 test('adds one timeline event for a repeated request', async () => {
