@@ -9,9 +9,17 @@ function shouldDehydrateQuery(query) {
   return query.state.data !== undefined && !query.meta?.isTransient;
 }
 
-// The library's own subscription also rewrites the cache for a transient query, such as one that the map polls.
-function isPersistedChange({ type, query }) {
-  return ['added', 'removed', 'updated'].includes(type) && !query.meta?.isTransient;
+/**
+ * Calls `listener` when persisted data changes, and returns the unsubscribe function. The library's own subscription
+ * also rewrites the cache for a transient query, and for a refetch that returns equal data.
+ */
+function subscribeToDataChanges(queryClient, listener) {
+  const previousDataByQuery = new WeakMap();
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    const hasChanged = type === 'removed' || previousDataByQuery.get(query) !== query.state.data;
+    previousDataByQuery.set(query, query.state.data);
+    if (hasChanged && !query.meta?.isTransient) listener();
+  });
 }
 
 /** A session service that keeps the user's server data on the phone, so that the app opens with no signal. */
@@ -39,9 +47,9 @@ export function createCachePersistence({ queryClient, keyValueStore }) {
     subscription = {
       userId: user.id,
       persister,
-      unsubscribe: queryClient.getQueryCache().subscribe((event) => {
-        if (isPersistedChange(event)) persistQueryClientSave({ ...options, persister });
-      }),
+      unsubscribe: subscribeToDataChanges(queryClient, () =>
+        persistQueryClientSave({ ...options, persister }),
+      ),
     };
   }
 

@@ -70,6 +70,16 @@ test('removes a job that was reassigned while the phone was offline', async () =
   expect(listStoredCaches(runtime)).toEqual([expect.not.stringContaining(job.id)]);
 });
 
+test('does not rewrite the cache for a refetch that returns equal data', async () => {
+  const { runtime } = await createSynchronizedFixture();
+  const setItem = jest.spyOn(runtime.keyValueStore, 'setItem');
+
+  await runtime.queryClient.refetchQueries({ queryKey: jobKeys.lists });
+  await jest.advanceTimersByTimeAsync(SAVE_DELAY_MS);
+
+  expect(setItem).not.toHaveBeenCalled();
+});
+
 describe('with more data than fits', () => {
   async function createOverflowFixture() {
     const fixture = await createSynchronizedFixture();
