@@ -3,9 +3,9 @@ import { useRef, useState } from 'react';
 
 /**
  * Intercepts leaving a form that has unsaved input. Pass the result to DiscardSheet, and call `allowExit()`
- * before navigating away after a save.
+ * before navigating away after a save. `onExit` is called after a save or a discard.
  */
-export function useDiscardGuard(hasUnsavedInput) {
+export function useDiscardGuard(hasUnsavedInput, onExit) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const isExitAllowed = useRef(false);
@@ -20,10 +20,12 @@ export function useDiscardGuard(hasUnsavedInput) {
     cancelExit: () => setBlockedAction(null),
     confirmExit() {
       setBlockedAction(null);
+      onExit?.();
       navigation.dispatch(blockedAction);
     },
     allowExit() {
       isExitAllowed.current = true;
+      onExit?.();
     },
   };
 }

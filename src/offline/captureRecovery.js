@@ -1,3 +1,5 @@
+import { logUnexpectedError } from '../utils/logging';
+
 const DRAFT_STORAGE_KEY = 'session/captureDraft';
 
 /**
@@ -5,8 +7,13 @@ const DRAFT_STORAGE_KEY = 'session/captureDraft';
  * resumes the form is stored first.
  */
 export function createCaptureRecovery({ keyValueStore, mediaPicker }) {
+  // The draft is a precaution, so a storage error must not prevent the capture.
+  function saveDraft(resumeRoute) {
+    return keyValueStore.setItem(DRAFT_STORAGE_KEY, JSON.stringify(resumeRoute)).catch(logUnexpectedError);
+  }
+
   function clearDraft() {
-    return keyValueStore.removeItem(DRAFT_STORAGE_KEY);
+    return keyValueStore.removeItem(DRAFT_STORAGE_KEY).catch(logUnexpectedError);
   }
 
   /**
@@ -14,7 +21,7 @@ export function createCaptureRecovery({ keyValueStore, mediaPicker }) {
    * @param {{ name: string, params: object }} resumeRoute
    */
   async function pickFile(source, resumeRoute) {
-    await keyValueStore.setItem(DRAFT_STORAGE_KEY, JSON.stringify(resumeRoute));
+    await saveDraft(resumeRoute);
     try {
       return await mediaPicker.pickFile(source);
     } finally {
@@ -31,5 +38,5 @@ export function createCaptureRecovery({ keyValueStore, mediaPicker }) {
     return { ...route, params: { ...route.params, capturedFile: await mediaPicker.recoverPhoto() } };
   }
 
-  return { pickFile, recoverRoute, stop: clearDraft };
+  return { pickFile, saveDraft, clearDraft, recoverRoute, stop: clearDraft };
 }

@@ -12,13 +12,13 @@ import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { WEIGHED_PROOF_TYPES } from '../../constants/proofs';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useFilePicker } from '../../hooks/useFilePicker';
 import { useLocatedWrite } from '../../hooks/useLocatedWrite';
 import { formatJobSubtitle } from '../../utils/jobText';
 import { findValidProof } from '../../utils/proofs';
 import { parseWeight } from '../../utils/weights';
 import ProofTypeChips from './ProofTypeChips';
 import ProofWeightField from './ProofWeightField';
+import { useProofCapture } from './useProofCapture';
 
 function getDefaultValues(job, draft) {
   const missingType = WEIGHED_PROOF_TYPES.find((type) => !findValidProof(job.proofs, type));
@@ -39,12 +39,12 @@ export default function ProofForm({ job, draft }) {
   const { control } = form;
   const { type, file, weight, note } = useWatch({ control });
   const fileInput = useController({ control, name: 'file', rules: { required: t('files.required') } });
-  const discardGuard = useDiscardGuard(Boolean(file || weight || note));
-
-  const picker = useFilePicker({
-    getResumeRoute: () => ({ name: 'AddProof', params: { jobId: job.id, draft: form.getValues() } }),
-    onPicked: fileInput.field.onChange,
-  });
+  const { picker, closeDraft } = useProofCapture(
+    job.id,
+    { type, file, weight, note },
+    fileInput.field.onChange,
+  );
+  const discardGuard = useDiscardGuard(Boolean(file || weight || note), closeDraft);
 
   const submitForm = form.handleSubmit((values) => {
     submitWrite({ kind: 'proof', job, payload: buildPayload(values), sourceFile: values.file }, () => {

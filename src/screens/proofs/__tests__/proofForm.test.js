@@ -120,3 +120,32 @@ test('restores the draft with its photo after Android killed the app behind the 
 
   await expectQueuedWeight(runtime, 33.9);
 });
+
+test('restores a form with its photo after a kill before Save', async () => {
+  const { device } = await renderForm({ capturedFile: PHOTO_FILE });
+  await fillField('Net weight', '33,9');
+  screen.unmount();
+
+  const runtime = await renderApp({ runtime: createTestRuntime({ device }), user: null, jobs: [job] });
+  await pressButton('Save bill');
+
+  await expectQueuedWeight(runtime, 33.9);
+});
+
+test('does not restore a saved form', async () => {
+  const { captureRecovery } = await renderForm({ capturedFile: PHOTO_FILE });
+
+  await saveBill('34');
+  await screen.findByText('Proof saved');
+
+  expect(await captureRecovery.recoverRoute()).toBeNull();
+});
+
+test('does not restore a discarded form', async () => {
+  const { captureRecovery } = await renderForm({ capturedFile: PHOTO_FILE });
+  await pressButton('Close');
+
+  await pressButton('Discard');
+
+  expect(await captureRecovery.recoverRoute()).toBeNull();
+});
