@@ -13,6 +13,11 @@ export function useFeedback() {
         haptics.signalSuccess();
         toastStore.setState({ toast: { text, action } });
       },
+      /** For an action whose next screen is its confirmation. */
+      signalSuccess() {
+        haptics.signalSuccess();
+        toastStore.setState({ toast: null });
+      },
       showError(error) {
         logUnexpectedError(error);
         haptics.signalError();

@@ -14,8 +14,11 @@ export function isFinalRejection(error) {
 }
 
 // The status and the notice are on disk before the steps leave it, because a background task can end at any point.
-async function dropCancelledSteps({ cachePersistence, queueStore, queryClient }, { jobId, jobRef }) {
+async function dropCancelledSteps(context, { jobId, jobRef }) {
+  const { cachePersistence, queueStore, queryClient, toastStore } = context;
   const { cancelledJobRefs, setCancelledJobRefs, removeItems } = queueStore.getState();
+  // A toast may still be confirming the dropped step.
+  toastStore.setState({ toast: null });
   await updateCachedJob(queryClient, jobId, (job) => ({ ...job, status: 'cancelled' }));
   await cachePersistence.saveCache();
   await setCancelledJobRefs([...new Set([...cancelledJobRefs, jobRef])]);

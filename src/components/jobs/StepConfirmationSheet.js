@@ -6,7 +6,6 @@ import { PROOF_ICONS } from '../../constants/proofs';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLocatedWrite } from '../../hooks/useLocatedWrite';
-import { useRuntime } from '../../hooks/useRuntime';
 import { i18n } from '../../i18n';
 import { formatTime } from '../../utils/dates';
 import { getDistanceM, SITE_RADIUS_M } from '../../utils/geography';
@@ -29,8 +28,7 @@ function describePosition(position, job) {
 export default function StepConfirmationSheet({ job, step, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { haptics } = useRuntime();
-  const { showSuccess } = useFeedback();
+  const { showSuccess, signalSuccess } = useFeedback();
   const currentTime = useCurrentTime(1000);
   const { position, submitWrite, isSaving, error } = useLocatedWrite();
   const proof = findValidProof(job.proofs, step.requiredProofType);
@@ -38,7 +36,7 @@ export default function StepConfirmationSheet({ job, step, onClose }) {
   function reportSavedStep() {
     onClose();
     if (step.status === 'delivered') {
-      haptics.signalSuccess();
+      signalSuccess();
       navigation.navigate('DeliveryComplete', { jobId: job.id });
     } else {
       showSuccess(t(`steps.${step.status}.saved`));
