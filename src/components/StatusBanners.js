@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import ConnectionBanner from './ConnectionBanner';
 import CriticalIssueBanner from './issues/CriticalIssueBanner';
@@ -5,7 +6,7 @@ import ArrivalBanner from './tracking/ArrivalBanner';
 import LocationBanner from './tracking/LocationBanner';
 
 /** The conditions that every signed-in screen reports under its header. */
-export default function StatusBanners() {
+function StatusBanners() {
   return (
     <View>
       <CriticalIssueBanner />
@@ -15,3 +16,5 @@ export default function StatusBanners() {
     </View>
   );
 }
+
+export default memo(StatusBanners);

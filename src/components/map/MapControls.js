@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
@@ -12,10 +13,9 @@ function ZoomButton({ isDisabled, ...props }) {
   return <IconButton color={isDisabled ? 'track' : 'text'} disabled={isDisabled} {...props} />;
 }
 
-export default function MapControls({ mapCamera }) {
+function MapControls({ camera, viewport, isFollowing, onCameraChange, onRecentre, onShowOverview }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { camera, viewport, isFollowing, moveCamera, recentreCamera, showOverview } = mapCamera;
   const surfaceStyle = [styles.surface, { backgroundColor: colors.surface, borderColor: colors.border }];
 
   return (
@@ -26,14 +26,14 @@ export default function MapControls({ mapCamera }) {
             icon="add"
             label={t('map.zoomIn')}
             isDisabled={camera.zoom >= MAX_ZOOM}
-            onPress={() => moveCamera(zoomCamera(camera, 1))}
+            onPress={() => onCameraChange(zoomCamera(camera, 1))}
           />
           <Divider />
           <ZoomButton
             icon="remove"
             label={t('map.zoomOut')}
             isDisabled={camera.zoom <= MIN_ZOOM}
-            onPress={() => moveCamera(zoomCamera(camera, -1))}
+            onPress={() => onCameraChange(zoomCamera(camera, -1))}
           />
         </View>
       )}
@@ -43,15 +43,17 @@ export default function MapControls({ mapCamera }) {
             icon="scan-outline"
             color="info"
             label={t('map.showWholeRoute')}
-            onPress={showOverview}
+            onPress={onShowOverview}
           />
         ) : (
-          <IconButton icon="locate" label={t('map.recentre')} onPress={recentreCamera} />
+          <IconButton icon="locate" label={t('map.recentre')} onPress={onRecentre} />
         )}
       </View>
     </View>
   );
 }
+
+export default memo(MapControls);
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', right: spacing.lg, bottom: spacing.md, gap: spacing.sm },

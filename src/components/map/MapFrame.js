@@ -27,6 +27,8 @@ export default function MapFrame({
   const { camera, viewport, moveCamera, onFrameLayout, onUncoveredAreaLayout } = mapCamera;
   const handleCameraChange = useStableCallback(moveCamera);
   const handleMarkerPress = useStableCallback(onMarkerPress);
+  const handleRecentre = useStableCallback(mapCamera.recentreCamera);
+  const handleShowOverview = useStableCallback(mapCamera.showOverview);
 
   return (
     <View
@@ -47,7 +49,16 @@ export default function MapFrame({
       {header}
       <View testID="map-uncovered-area" onLayout={onUncoveredAreaLayout} style={styles.uncoveredArea}>
         {children}
-        {camera && hasControls && <MapControls mapCamera={mapCamera} />}
+        {camera && hasControls && (
+          <MapControls
+            camera={camera}
+            viewport={viewport}
+            isFollowing={mapCamera.isFollowing}
+            onCameraChange={handleCameraChange}
+            onRecentre={handleRecentre}
+            onShowOverview={handleShowOverview}
+          />
+        )}
       </View>
       {footer}
     </View>
