@@ -1,8 +1,6 @@
-import { createRequire } from 'node:module';
 import PdfDocument from 'pdfkit';
 import { normalizeLine } from '../domain/text.js';
-
-const require = createRequire(import.meta.url);
+import { registerFonts, selectFontName, transliterateMissingGlyphs } from './pdfFonts.js';
 
 export const COLORS = {
   text: '#171C30',
@@ -32,13 +30,6 @@ const ROW_PADDING = 4;
 const PARAGRAPH_GAP = 2;
 const HEADING_HEIGHT = 36;
 
-const FONT_FILES = {
-  'latin-regular': '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
-  'latin-bold': '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
-  'devanagari-regular': '@expo-google-fonts/hind/400Regular/Hind_400Regular.ttf',
-  'devanagari-bold': '@expo-google-fonts/hind/600SemiBold/Hind_600SemiBold.ttf',
-};
-
 const TEXT_VARIANTS = {
   title: { size: 24, weight: 'bold', color: COLORS.text },
   figure: { size: 15, weight: 'bold', color: COLORS.text },
@@ -60,23 +51,22 @@ export function createPdfDocument(title) {
     // pdfkit compresses synchronously, and the images and attachments are compressed already.
     compress: false,
   });
-  for (const [name, file] of Object.entries(FONT_FILES)) document.registerFont(name, require.resolve(file));
+  registerFonts(document);
   return document;
 }
 
-// Hind has Latin letters too, so one font serves a paragraph that mixes both scripts.
-function applyTextStyle(document, { text, variant = 'body', color }) {
+/** Sets the paragraph's font and colour on `document`, and returns its text as that font can print it. */
+function prepareParagraph(document, { text, variant = 'body', color }) {
   const style = TEXT_VARIANTS[variant];
-  const script = /\p{Script=Devanagari}/u.test(text) ? 'devanagari' : 'latin';
-  return document.font(`${script}-${style.weight}`, style.size).fillColor(color ?? style.color);
+  const fontName = selectFontName(text, style.weight);
+  document.font(fontName, style.size).fillColor(color ?? style.color);
+  return transliterateMissingGlyphs(normalizeLine(text), fontName);
 }
 
 export function measureParagraphs(document, paragraphs, width) {
   return paragraphs
     .filter((paragraph) => paragraph.text)
-    .map((paragraph) =>
-      applyTextStyle(document, paragraph).heightOfString(normalizeLine(paragraph.text), { width }),
-    )
+    .map((paragraph) => document.heightOfString(prepareParagraph(document, paragraph), { width }))
     .reduce((total, height) => total + height + PARAGRAPH_GAP, -PARAGRAPH_GAP);
 }
 
@@ -87,7 +77,7 @@ export function measureParagraphs(document, paragraphs, width) {
 export function drawParagraphs(document, paragraphs, { x, y, ...textOptions }) {
   document.y = y;
   for (const paragraph of paragraphs.filter(({ text }) => text)) {
-    applyTextStyle(document, paragraph).text(normalizeLine(paragraph.text), x, document.y, textOptions);
+    document.text(prepareParagraph(document, paragraph), x, document.y, textOptions);
     document.y += PARAGRAPH_GAP;
   }
 }
@@ -99,7 +89,7 @@ export function reserveSpace(document, height) {
 }
 
 /** `contentHeight` is the space that must follow the heading on its page. */
-export function drawHeading(document, text, contentHeight = 60) {
+export function drawHeading(document, text, contentHeight) {
   const top = reserveSpace(document, HEADING_HEIGHT + contentHeight);
   drawParagraphs(document, [{ text, variant: 'heading' }], { x: MARGIN, y: top + HEADING_HEIGHT / 2 });
   document.y = top + HEADING_HEIGHT;
@@ -121,12 +111,16 @@ export function drawCards(document, cards, fillColor = COLORS.background) {
   document.y = top + height + GAP;
 }
 
-/** Draws one table row with a rule under it. @param {Paragraph[][]} cells */
-export function drawRow(document, columnWidths, cells) {
+export function measureRow(document, columnWidths, cells) {
   const cellHeights = cells.map((cell, index) =>
     measureParagraphs(document, cell, columnWidths[index] - GAP),
   );
-  const height = Math.max(...cellHeights) + 2 * ROW_PADDING;
+  return Math.max(...cellHeights) + 2 * ROW_PADDING;
+}
+
+/** Draws one table row with a rule under it. @param {Paragraph[][]} cells */
+export function drawRow(document, columnWidths, cells) {
+  const height = measureRow(document, columnWidths, cells);
   const top = reserveSpace(document, height);
 
   let left = MARGIN;

@@ -1,15 +1,20 @@
-import { COLORS, CONTENT_WIDTH, drawHeading, drawRow } from './pdfLayout.js';
+import { COLORS, CONTENT_WIDTH, drawHeading, drawRow, measureRow } from './pdfLayout.js';
 import { formatCoordinates, formatEnumValue, formatInstant, STATUS_TEXTS } from './recordText.js';
 
 const COLUMN_WIDTHS = [175, 105, 120, 115];
 
 function drawTable(document, { heading, columnLabels, rows, emptyText }) {
-  drawHeading(document, heading);
   if (rows.length === 0) {
-    drawRow(document, [CONTENT_WIDTH], [[{ text: emptyText, color: COLORS.textMuted }]]);
+    const emptyRow = [[{ text: emptyText, color: COLORS.textMuted }]];
+    drawHeading(document, heading, measureRow(document, [CONTENT_WIDTH], emptyRow));
+    drawRow(document, [CONTENT_WIDTH], emptyRow);
     return;
   }
   const labelRow = columnLabels.map((text) => [{ text, variant: 'label' }]);
+  // Labels at the foot of a page, with their first row on the next page, would read as an empty table.
+  const minHeight =
+    measureRow(document, COLUMN_WIDTHS, labelRow) + measureRow(document, COLUMN_WIDTHS, rows[0]);
+  drawHeading(document, heading, minHeight);
   for (const row of [labelRow, ...rows]) drawRow(document, COLUMN_WIDTHS, row);
 }
 

@@ -85,6 +85,16 @@ test('embeds a Devanagari font for Hindi text', async () => {
   expect(body.includes('Hind-SemiBold')).toBe(true);
 });
 
+test.each([
+  ['Coal 🚚', 'Coal :truck:'],
+  ['深圳', 'ShenZhen'],
+  ['Carvão, Уголь', 'Carvão, Уголь'],
+])('prints the cargo "%s" as "%s"', async (cargo, expectedText) => {
+  const { admin, job } = await createJobFixture(server, { cargo });
+
+  expect(await fetchRecordTexts(admin, job)).toContain(expectedText);
+});
+
 test("returns 404 for another transporter's job", async () => {
   const { admin, job } = await createJobFixture(server);
   const { transporter } = await createCompanyFixture(server, admin, 'Karoo Bulk');
