@@ -1,4 +1,5 @@
 import { createChatService } from '../messaging/chatService';
+import { createNotificationInbox } from '../messaging/notificationInbox';
 import { createNotificationService } from '../messaging/notificationService';
 import { createPushRegistration } from '../messaging/pushRegistration';
 import { createBasemapCache } from '../offline/basemapCache';
@@ -38,6 +39,7 @@ export function createSessionServices(core) {
     mediaSynchronizer,
     chatService,
     pushRegistration: createPushRegistration(core),
+    notificationInbox: createNotificationInbox(core),
     notificationService: createNotificationService({ ...core, chatService }),
   };
 }
