@@ -49,6 +49,17 @@ export function lockUserDueForDeletion(transaction, userId, deletionThreshold) {
   return queryUsersDueForDeletion(transaction, deletionThreshold).where({ id: userId }).forUpdate().first();
 }
 
+/** A company document has no job, so its notifications are found by their target. */
+async function deleteQuotingNotifications(transaction, rows, identityPattern) {
+  await transaction('notifications')
+    .whereRaw("(job_id = any(:jobIds) or target ->> 'id' = any(:rowIds))", {
+      jobIds: rows.map((row) => row.jobId),
+      rowIds: rows.map((row) => row.id),
+    })
+    .whereRaw('parameters::text ~* ?', [identityPattern])
+    .delete();
+}
+
 /** Replaces the matches of `identityPattern` in the text that the user typed, and deletes notifications that quote it. */
 export async function redactAuthoredText(transaction, userId, identityPattern) {
   for (const { table, column, authorColumn } of AUTHORED_TEXT_COLUMNS) {
@@ -61,12 +72,8 @@ export async function redactAuthoredText(transaction, userId, identityPattern) {
       .where(authorColumn, userId)
       .where(column, '~*', identityPattern)
       .update(column, redactedText)
-      .returning('jobId');
-    const jobIds = rows.map((row) => row.jobId);
-    await transaction('notifications')
-      .whereIn('jobId', jobIds)
-      .whereRaw('parameters::text ~* ?', [identityPattern])
-      .delete();
+      .returning(['id', 'jobId']);
+    if (rows.length > 0) await deleteQuotingNotifications(transaction, rows, identityPattern);
   }
 }
 

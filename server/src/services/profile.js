@@ -1,9 +1,13 @@
+import { UnauthorizedError } from '../domain/errors.js';
 import { getLocalDate, getUtcOffsetMinutes } from '../domain/expiry.js';
 import { toUser } from '../domain/users.js';
 import { findProfile, updateUser } from '../repositories/users.js';
 
 export async function getProfile({ db, clock }, user) {
   const row = await findProfile(db, user.id);
+  // The user may have been deleted or deactivated since the request was authenticated.
+  if (!row.active) throw new UnauthorizedError();
+
   const currentTime = clock.getCurrentTime();
   return {
     ...toUser(row, getLocalDate(currentTime, row.timeZone)),

@@ -1,4 +1,7 @@
+import dayjs from 'dayjs';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { sendExpiryNotices } from '../../src/services/expiryNotices.js';
+import { getProfile } from '../../src/services/profile.js';
 import { createOrganisationFixture, createUserFixture } from '../support/accountFixtures.js';
 import { addMessage, fetchMessages } from '../support/chatFixtures.js';
 import { findColumnsContaining } from '../support/databaseSearch.js';
@@ -8,6 +11,7 @@ import {
   getNationalNumber,
   LICENCE_NO,
 } from '../support/deletionFixtures.js';
+import { createDocumentFixture } from '../support/documentFixtures.js';
 import { addIssue } from '../support/issueFixtures.js';
 import { addJob, buildSite, createJobFixture, fetchJob } from '../support/jobFixtures.js';
 import { listMediaFileNames } from '../support/mediaFiles.js';
@@ -46,6 +50,22 @@ describe('the database', () => {
     await deleteAccount(server, reviewer);
 
     expect(await findColumnsContaining(server, 'Essop')).toEqual([]);
+  });
+
+  test("keeps no expiry notice that quotes a deleted admin's name in a document title", async () => {
+    const { admin, driver } = await createOrganisationFixture(server);
+    const uploader = await createUserFixture(server, admin, { role: 'admin', name: 'Karin Joubert' });
+    await createDocumentFixture({ transporter: uploader, driver }, 'company', {
+      transporterId: driver.transporterId,
+      title: 'Proxy for Karin Joubert',
+      expiresOn: dayjs().add(20, 'day').format('YYYY-MM-DD'),
+    });
+    await sendExpiryNotices(server.dependencies);
+    expect(await findColumnsContaining(server, uploader.name)).toContain('notifications.parameters');
+
+    await deleteAccount(server, uploader);
+
+    expect(await findColumnsContaining(server, uploader.name)).toEqual([]);
   });
 
   test('keeps no deleted staff member as the contact of a site', async () => {
@@ -97,6 +117,10 @@ describe("after a driver's deletion", () => {
 
   test('the transporter is asked to reassign their open job', async () => {
     expect(await fetchNotifications(transporter, 'job_changed')).toMatchObject([{ jobId: job.id }]);
+  });
+
+  test('a profile request that was already authenticated fails with 401', async () => {
+    await expect(getProfile(server.dependencies, driver)).rejects.toMatchObject({ status: 401 });
   });
 
   test('they cannot be reactivated', async () => {
