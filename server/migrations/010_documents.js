@@ -7,6 +7,8 @@ export async function up(knex) {
       job_id uuid references jobs,
       transporter_id uuid,
       driver_id uuid references users,
+      -- The transporter of the job, driver or company, so that one index serves its staff's list.
+      managing_transporter_id uuid not null references transporters,
       title text not null check (title <> ''),
       type text not null check (type <> ''),
       -- Deferred, because the file and its row are stored last in the transaction.
@@ -28,6 +30,8 @@ export async function up(knex) {
     );
     create index documents_newest on documents (org_id, created_at, id);
     create index documents_by_expiry on documents (org_id, scope, expiry_sort_key, id);
+    create index documents_managed_newest on documents (managing_transporter_id, created_at, id);
+    create index documents_managed_by_expiry on documents (managing_transporter_id, scope, expiry_sort_key, id);
     create index documents_by_job on documents (job_id) where job_id is not null;
     create index documents_by_transporter on documents (transporter_id) where transporter_id is not null;
     create index documents_by_driver on documents (driver_id) where driver_id is not null;

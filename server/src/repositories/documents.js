@@ -24,13 +24,13 @@ const NEWEST_FIRST_SORT = { table: 'documents', field: 'createdAt', direction: '
 export function queryVisibleDocuments(db, user) {
   const query = db('documents').where('documents.orgId', user.orgId);
   if (user.role === 'admin') return query;
+  if (user.role === 'transporter') return query.where('documents.managingTransporterId', user.transporterId);
 
-  const driverFilter = user.role === 'driver' ? { id: user.id } : { transporterId: user.transporterId };
   // Within an `or`, PostgreSQL uses an index for `= any(array(...))` but not for `in (...)`.
   return query.where((owners) =>
     owners
       .where('documents.transporterId', user.transporterId)
-      .orWhereRaw('documents.driver_id = any(array ?)', [db('users').where(driverFilter).select('id')])
+      .orWhere('documents.driverId', user.id)
       .orWhereRaw('documents.job_id = any(array ?)', [queryVisibleJobs(db, user).select('jobs.id')]),
   );
 }
@@ -74,6 +74,13 @@ export async function getVisibleDocument(db, user, documentId) {
 
 export async function insertDocument(db, document) {
   await db('documents').insert(document);
+}
+
+/** Call it whenever the job's transporter may have changed. */
+export async function transferJobDocuments(transaction, job) {
+  await transaction('documents')
+    .where({ jobId: job.id })
+    .update({ managingTransporterId: job.transporterId });
 }
 
 /** Returns the `objectKey` of each deleted document. */

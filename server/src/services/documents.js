@@ -72,6 +72,7 @@ export async function addDocument(dependencies, user, { id = randomUUID(), ...in
       ...owner,
       id,
       orgId: user.orgId,
+      managingTransporterId: viewers.transporterId,
       scope: input.scope,
       title: normalizeLine(input.title),
       type: normalizeLine(input.type),

@@ -1,6 +1,7 @@
 import { NotFoundError, ValidationError } from '../domain/errors.js';
 import { assertReassignmentAllowed, normalizeRegistration } from '../domain/jobs.js';
 import { assertRole, STAFF_ROLES } from '../domain/roles.js';
+import { transferJobDocuments } from '../repositories/documents.js';
 import { lockVisibleJob, updateJob } from '../repositories/jobs.js';
 import { deleteMessageNotifications } from '../repositories/notifications.js';
 import { insertStatusEvent } from '../repositories/statusEvents.js';
@@ -40,6 +41,7 @@ export async function changeDriver(dependencies, transaction, user, currentJob, 
     at: currentTime,
     receivedAt: currentTime,
   });
+  await transferJobDocuments(transaction, job);
   await restartTracking(transaction, job.id, currentTime);
   await deleteMessageNotifications(transaction, job.id, [currentJob.driverId]);
   await notifyDriver(dependencies, transaction, currentJob, { kind: 'job_changed', template: 'unassigned' });

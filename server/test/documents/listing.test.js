@@ -53,15 +53,21 @@ describe('visibility', () => {
     });
   });
 
-  test("of a job's documents follows its reassignment", async () => {
-    const { admin, driver, job } = await createScopesFixture();
-    const { driver: newDriver } = await createCompanyFixture(server, admin, 'Karoo Bulk');
+  test.each(['driver', 'transporter'])(
+    "of a reassigned job's documents moves to the new %s",
+    async (role) => {
+      const { admin, job, ...previousCompany } = await createScopesFixture();
+      const newCompany = await createCompanyFixture(server, admin, 'Karoo Bulk');
 
-    await admin.client.post(`/jobs/${job.id}/reassign`).send({ driverId: newDriver.id }).expect(200);
+      await admin.client
+        .post(`/jobs/${job.id}/reassign`)
+        .send({ driverId: newCompany.driver.id })
+        .expect(200);
 
-    expect(await fetchScopes(driver)).toEqual(['company', 'driver']);
-    expect(await fetchScopes(newDriver)).toEqual(['job']);
-  });
+      expect(await fetchScopes(previousCompany[role])).toEqual(['company', 'driver']);
+      expect(await fetchScopes(newCompany[role])).toEqual(['job']);
+    },
+  );
 });
 
 describe('filters', () => {
