@@ -1,4 +1,5 @@
 import { i18n } from '../i18n';
+import { formatDistance } from './geography';
 import { formatWeight } from './weights';
 
 /**
@@ -23,4 +24,34 @@ export function describeShortfall(loadedWeightT, deliveredWeightT) {
     shortfall: formatWeight(loadedWeightT - deliveredWeightT),
     loaded: formatWeight(loadedWeightT),
   });
+}
+
+/** @returns {{ icon: string, text: string }[]} */
+export function listProofWarnings(proof) {
+  return [
+    proof.hasDuplicateFile && {
+      icon: 'copy-outline',
+      text: proof.duplicateJobRef
+        ? i18n.t('review.warning.duplicateOnJob', { ref: proof.duplicateJobRef })
+        : i18n.t('review.warning.duplicate'),
+    },
+    proof.hasWeightShortfall && {
+      icon: 'trending-down',
+      text: describeShortfall(proof.loadedWeightT, proof.weightT),
+    },
+    proof.hasWeightWarning && {
+      icon: 'scale-outline',
+      text: i18n.t('jobs.notice.weightVariance', {
+        loaded: formatWeight(proof.weightT),
+        planned: formatWeight(proof.plannedWeightT),
+      }),
+    },
+    proof.isFarFromSite && {
+      icon: 'location-outline',
+      text: i18n.t('review.warning.farFromSite', {
+        distance: formatDistance(proof.siteDistanceM),
+        siteName: proof.siteName,
+      }),
+    },
+  ].filter(Boolean);
 }

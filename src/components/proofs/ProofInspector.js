@@ -1,17 +1,19 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBottomMargin } from '../../hooks/useBottomInset';
 import { useCanReviewProofs } from '../../hooks/useProofReview';
 import { radii, spacing } from '../../theme/tokens';
+import { listProofWarnings } from '../../utils/proofReview';
 import FileViewer from '../media/FileViewer';
+import { IconButton } from '../ui';
 import CorrectWeightSheet from './CorrectWeightSheet';
 import ProofFacts from './ProofFacts';
 import ProofWarnings from './ProofWarnings';
 import ReviewOutcome from './ReviewOutcome';
 
 /**
- * What staff check a proof by: its warnings, its file and its figures. `proof` is a ProofDetail, `failure` comes
+ * What staff check a proof by: its file, its figures and its warnings. `proof` is a ProofDetail, `failure` comes
  * from useProofDecisions, and `viewerAction` lies over a corner of the file.
  */
 export default function ProofInspector({
@@ -26,21 +28,38 @@ export default function ProofInspector({
   const bottomMargin = useBottomMargin();
   const paddingBottom = hasFooter ? spacing.sm : bottomMargin;
   const [proofToCorrect, setProofToCorrect] = useState(null);
+  const scrollViewRef = useRef(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const warnings = listProofWarnings(proof);
+  const hasClippedWarnings = warnings.length > 0 && contentHeight - paddingBottom > viewportHeight;
 
   return (
     <>
       <ScrollView
         key={proof.id}
+        ref={scrollViewRef}
         alwaysBounceVertical={false}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(width, height) => setContentHeight(height)}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         <ReviewOutcome proof={proof} failure={failure} isInQueue={isInQueue} />
-        <ProofWarnings proof={proof} />
         <View style={styles.viewer}>
           <FileViewer file={proof} label={t(`proofs.type.${proof.type}`)} />
+          {hasClippedWarnings && (
+            <IconButton
+              icon="warning"
+              tone="warning"
+              label={t('review.warning.show')}
+              onPress={() => scrollViewRef.current.scrollToEnd()}
+              style={styles.warningsButton}
+            />
+          )}
           <View style={styles.viewerAction}>{viewerAction}</View>
         </View>
         <ProofFacts proof={proof} onCorrectWeight={canReview ? () => setProofToCorrect(proof) : undefined} />
+        <ProofWarnings warnings={warnings} />
       </ScrollView>
       {proofToCorrect && (
         <CorrectWeightSheet proof={proofToCorrect} onClose={() => setProofToCorrect(null)} />
@@ -52,5 +71,6 @@ export default function ProofInspector({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
   viewer: { flexGrow: 1, minHeight: 124, overflow: 'hidden', borderRadius: radii.card },
+  warningsButton: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   viewerAction: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });
