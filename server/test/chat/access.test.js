@@ -1,10 +1,11 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { lockVisibleJob } from '../../src/repositories/jobs.js';
 import { deleteUserSessions } from '../../src/repositories/sessions.js';
 import { changeDriver } from '../../src/services/jobAssignment.js';
 import { createUserFixture } from '../support/accountFixtures.js';
-import { addMessage, connectToThread } from '../support/chatFixtures.js';
-import { addJob, createJobFixture } from '../support/jobFixtures.js';
+import { addMessage, connectToThread, isReceivingMessages } from '../support/chatFixtures.js';
+import { waitForBlockedQuery } from '../support/databaseFaults.js';
+import { createJobFixture } from '../support/jobFixtures.js';
 import { fetchNotifications } from '../support/notificationFixtures.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -16,26 +17,6 @@ const server = useTestServer();
 async function reassignToNewDriver({ transporter, job }) {
   const { id: driverId } = await createUserFixture(server, transporter);
   await transporter.client.post(`/jobs/${job.id}/reassign`).send({ driverId }).expect(200);
-}
-
-/** Events arrive in order, so a later message in another job shows that none is still on its way. */
-async function isReceivingMessages(driverSocket, fixture) {
-  const otherJob = await addJob(fixture);
-  await driverSocket.emitWithAck('job:join', { jobId: otherJob.id });
-  const firstDelivery = waitForEvent(driverSocket, 'message:new');
-  await addMessage(fixture.transporter, fixture.job);
-  await addMessage(fixture.transporter, otherJob);
-  return (await firstDelivery).jobId === fixture.job.id;
-}
-
-function waitForBlockedQuery({ db }) {
-  return vi.waitUntil(
-    () =>
-      db('pgStatActivity')
-        .where({ datname: db.raw('current_database()'), waitEventType: 'Lock' })
-        .first('pid'),
-    { timeout: 30_000 },
-  );
 }
 
 test('delivers no message after job:leave', async () => {
@@ -67,7 +48,7 @@ describe('after a reassignment', () => {
       const lockedJob = await lockVisibleJob(transaction, transporter, job.id);
       await changeDriver(server.dependencies, transaction, transporter, lockedJob, newDriver.id);
       socket.emit('job:join', { jobId: job.id });
-      await waitForBlockedQuery(server.dependencies);
+      await waitForBlockedQuery(server);
     });
 
     expect(await isReceivingMessages(socket, fixture)).toBe(false);
@@ -136,7 +117,7 @@ describe('sessions', () => {
     const transaction = await server.dependencies.db.transaction();
     await deleteUserSessions(transaction, driver.id);
     const connection = connectSocket(server, driver);
-    await waitForBlockedQuery(server.dependencies);
+    await waitForBlockedQuery(server);
 
     await transaction.commit();
 

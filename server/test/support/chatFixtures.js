@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
-import { connectSocket } from './sockets.js';
+import { addJob } from './jobFixtures.js';
+import { connectSocket, waitForEvent } from './sockets.js';
 
 export function postMessage(user, job, fields) {
   return user.client.post(`/jobs/${job.id}/messages`).send({ text: 'In the queue', ...fields });
@@ -25,4 +26,14 @@ export async function connectToThread(server, user, job) {
 export async function readMessage(server, user, message) {
   const socket = await connectSocket(server, user);
   return socket.emitWithAck('message:read', { jobId: message.jobId, messageId: message.id });
+}
+
+/** Events arrive in order, so a later message in another job shows that none is still on its way. */
+export async function isReceivingMessages(driverSocket, fixture) {
+  const otherJob = await addJob(fixture);
+  await driverSocket.emitWithAck('job:join', { jobId: otherJob.id });
+  const firstDelivery = waitForEvent(driverSocket, 'message:new');
+  await addMessage(fixture.transporter, fixture.job);
+  await addMessage(fixture.transporter, otherJob);
+  return (await firstDelivery).jobId === fixture.job.id;
 }
