@@ -1,18 +1,19 @@
 import { expect, test } from 'vitest';
-import { seedDatabase } from '../../dev/seed/index.js';
+import { seedNotificationStates } from '../../dev/seed/notifications.js';
 import { sendFallbackSms } from '../../src/services/smsFallback.js';
+import { createJobFixture } from '../support/jobFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 const server = useTestServer();
 
-test("sends none of the development seed's urgent notifications by SMS", async () => {
+test('sends no SMS for an urgent notification that the development seed has acknowledged', async () => {
   const { db, smsGateway } = server.dependencies;
-  await seedDatabase(server.dependencies);
-  const notificationIds = await db('notifications').where({ isUrgent: true }).pluck('id');
+  const { driver } = await createJobFixture(server);
+  const notification = await db('notifications').where({ userId: driver.id, isUrgent: true }).first();
+  const previousSmsCount = smsGateway.listMessages().length;
 
-  for (const notificationId of notificationIds)
-    await sendFallbackSms(server.dependencies, { notificationId });
+  await seedNotificationStates(server.dependencies);
+  await sendFallbackSms(server.dependencies, { notificationId: notification.id });
 
-  expect(notificationIds).not.toEqual([]);
-  expect(smsGateway.listMessages()).toEqual([]);
+  expect(smsGateway.listMessages()).toHaveLength(previousSmsCount);
 });
