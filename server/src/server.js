@@ -7,6 +7,7 @@ import { createHttpServer } from './httpServer.js';
 import { disableKeepAlive, startListening } from './httpLifecycle.js';
 import { createEventPublisher } from './realtime/eventPublisher.js';
 import { startPositionBroadcaster } from './realtime/positionBroadcaster.js';
+import { startReauthorisation } from './realtime/reauthorisation.js';
 import { registerSocketHandlers } from './realtime/socketHandlers.js';
 import { createSocketServer } from './realtime/socketServer.js';
 import { createBatchedQueries } from './repositories/batchedQueries.js';
@@ -34,10 +35,12 @@ export async function startServer(adapters) {
   socketServer.io.attach(httpServer);
   registerSocketHandlers(socketServer.io, dependencies);
   await startListening(httpServer, config);
+  const reauthorisation = startReauthorisation(socketServer.io, dependencies);
 
   async function stopServer() {
     disableKeepAlive(httpServer);
     await positionBroadcaster.stop();
+    await reauthorisation.stop();
     await socketServer.close();
     await dependencies.recordRenderer.close();
     await db.destroy();

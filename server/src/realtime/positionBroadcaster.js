@@ -1,4 +1,5 @@
 import { listPositionUpdates } from '../services/vehicleMap.js';
+import { startIntervalTask } from './intervalTask.js';
 import { listViewerRooms } from './rooms.js';
 
 const BROADCAST_INTERVAL_MS = 1000;
@@ -30,7 +31,6 @@ function groupUpdatesByRoom(rows, connectedRooms) {
 export function startPositionBroadcaster(io, dependencies) {
   const jobIdsToRelay = new Set();
   const jobIdsToEmit = new Set();
-  let runningBroadcast = null;
 
   function queueJob(jobId) {
     jobIdsToRelay.add(jobId);
@@ -52,18 +52,11 @@ export function startPositionBroadcaster(io, dependencies) {
 
   io.on(RELAY_EVENT, (jobIds) => jobIds.forEach((jobId) => jobIdsToEmit.add(jobId)));
 
-  const timer = setInterval(() => {
-    runningBroadcast ??= broadcastPositions()
-      .catch((error) => dependencies.logger.warn({ err: error }, 'Cannot broadcast positions'))
-      .finally(() => {
-        runningBroadcast = null;
-      });
-  }, BROADCAST_INTERVAL_MS).unref();
+  const { stop } = startIntervalTask({
+    intervalMs: BROADCAST_INTERVAL_MS,
+    runTask: broadcastPositions,
+    onError: (error) => dependencies.logger.warn({ err: error }, 'Cannot broadcast positions'),
+  });
 
-  async function stopPositionBroadcaster() {
-    clearInterval(timer);
-    await runningBroadcast;
-  }
-
-  return { queueJob, stop: stopPositionBroadcaster };
+  return { queueJob, stop };
 }

@@ -1,5 +1,7 @@
 import { getVisibilityScope, listJobScopes } from '../domain/visibility.js';
 
+const JOB_ROOM_PREFIX = 'job:';
+
 export function getScopeRoom({ field, id }) {
   return `${field}:${id}`;
 }
@@ -14,7 +16,13 @@ export function getSessionRoom(sessionId) {
 
 /** The room that a client joins explicitly to follow a job's chat. */
 export function getJobRoom(jobId) {
-  return `job:${jobId}`;
+  return JOB_ROOM_PREFIX + jobId;
+}
+
+export function listJoinedJobIds(socket) {
+  return [...socket.rooms]
+    .filter((room) => room.startsWith(JOB_ROOM_PREFIX))
+    .map((room) => room.slice(JOB_ROOM_PREFIX.length));
 }
 
 /** The rooms that a socket joins when it connects. */

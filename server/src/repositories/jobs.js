@@ -79,6 +79,11 @@ export function findVisibleJobRow(db, user, jobId) {
   return queryVisibleJobs(db, user).where({ id: jobId }).first();
 }
 
+/** The fields that decide who may see each job. */
+export function selectJobScopes(db, jobIds) {
+  return db('jobs').whereRaw('id = any(?)', [jobIds]).select('id', 'orgId', 'transporterId', 'driverId');
+}
+
 export async function insertJob(db, job) {
   const [row] = await db('jobs').insert(job).returning('*');
   return row;

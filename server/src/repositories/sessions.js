@@ -9,6 +9,15 @@ const FIND_SESSION_USER_SQL = `
   join organisations on organisations.id = users.org_id
   where sessions.token_hash = any(array(select unnest(?::text[]))) and users.active`;
 
+const SELECT_ENDED_SESSION_IDS_SQL = `
+  select candidate_id
+  from unnest(cast(:sessionIds as uuid[])) as candidate_id
+  where not exists (
+    select from sessions
+    join users on users.id = sessions.user_id
+    where sessions.id = candidate_id and sessions.last_used_at > :expiryThreshold and users.active
+  )`;
+
 export async function insertSession(db, session) {
   await db('sessions').insert(session);
 }
@@ -18,6 +27,12 @@ export async function findSessionUserBatch(db, tokenHashes) {
   const { rows } = await db.raw(FIND_SESSION_USER_SQL, [tokenHashes]).options({ name: 'findSessionUser' });
   const usersByTokenHash = new Map(rows.map(({ tokenHash, ...user }) => [tokenHash, user]));
   return tokenHashes.map((tokenHash) => usersByTokenHash.get(tokenHash));
+}
+
+/** Those of `sessionIds` that are deleted, have expired or belong to an inactive user. */
+export async function selectEndedSessionIds(db, sessionIds, expiryThreshold) {
+  const { rows } = await db.raw(SELECT_ENDED_SESSION_IDS_SQL, { sessionIds, expiryThreshold });
+  return rows.map(({ candidateId }) => candidateId);
 }
 
 export async function updateSessionLastUse(db, sessionId, lastUsedAt) {

@@ -1,7 +1,7 @@
 import { assertRole, isStaff, STAFF_ROLES } from '../domain/roles.js';
 import { listJobIssues } from '../repositories/issues.js';
 import { countJobsByFilter, countOpenJobs, selectJobPage } from '../repositories/jobLists.js';
-import { getVisibleJob } from '../repositories/jobs.js';
+import { getVisibleJob, selectJobScopes } from '../repositories/jobs.js';
 import { listProofs } from '../repositories/proofs.js';
 import { listStatusEvents } from '../repositories/statusEvents.js';
 import { getTrackingDetail } from './vehicleMap.js';
@@ -29,4 +29,9 @@ export async function getJobDetail(dependencies, user, jobId) {
     listJobIssues(db, jobId),
   ]);
   return { ...job, ...tracking, events, proofs, issues };
+}
+
+export async function getJobScopesById({ db }, jobIds) {
+  const rows = await selectJobScopes(db, jobIds);
+  return new Map(rows.map((row) => [row.id, row]));
 }

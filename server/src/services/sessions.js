@@ -5,6 +5,7 @@ import {
   deleteExpiredSessions,
   deleteSession,
   insertSession,
+  selectEndedSessionIds,
   updateSessionLastUse,
 } from '../repositories/sessions.js';
 import { deleteExpiredCodes } from '../repositories/signInCodes.js';
@@ -37,6 +38,11 @@ export async function authenticateToken({ db, batchedQueries, clock }, token) {
     await updateSessionLastUse(db, user.sessionId, currentTime);
   }
   return user;
+}
+
+/** Unlike `authenticateToken`, this does not count as a use of the sessions. */
+export function listEndedSessionIds({ db, clock }, sessionIds) {
+  return selectEndedSessionIds(db, sessionIds, getExpiryThreshold(clock.getCurrentTime()));
 }
 
 export async function endSession({ db, eventPublisher }, user) {
