@@ -11,6 +11,8 @@ import { parseUploads } from './middleware/uploadParsing.js';
 import { createRouters } from './routes/index.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
+// For 10,000 vehicles, the default level of 6 takes 70% longer and saves under 4% of the bytes.
+const GZIP_LEVEL = 3;
 
 export function createApp(dependencies) {
   const { config, logger } = dependencies;
@@ -25,7 +27,7 @@ export function createApp(dependencies) {
     // The app reads `Date` to measure its clock offset.
     app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Date', 'Retry-After', 'X-Request-Id'] }));
   }
-  app.use(compression());
+  app.use(compression({ level: GZIP_LEVEL }));
 
   // Authentication precedes body parsing, so an anonymous request cannot write an upload to disk.
   app.use(authenticateRequests(dependencies));

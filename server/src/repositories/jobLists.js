@@ -1,12 +1,19 @@
 import { queryVisibleJobs, selectVisibleJobs } from './jobs.js';
 import { buildSearchCondition } from './jobSearch.js';
 import { orderRows, selectPage } from './pagination.js';
-import { buildTrackingFields, filterLateJobs, filterNoSignalJobs, joinTracking } from './trackingFields.js';
+import {
+  buildAlertCounts,
+  buildTrackingFields,
+  filterLateJobs,
+  filterNoSignalJobs,
+  joinTracking,
+} from './trackingFields.js';
 
 const PICKUP_SORT = { table: 'jobs', field: 'pickupAt', direction: 'asc' };
 export const NEWEST_FIRST_SORT = { table: 'jobs', field: 'statusChangedAt', direction: 'desc' };
 const OPEN_SEGMENTS = ['assigned', 'in_progress'];
 const MAX_FILTER_COUNT = 1000;
+const INDEXED_FILTERS = ['problems', 'rejected_proof', 'weight_warning'];
 
 /** The contract's `JobFilter`. Each function receives `(query, currentTime)` and narrows a query on `jobs`. */
 const JOB_FILTERS = {
@@ -67,12 +74,10 @@ export function countOpenJobs(db, user) {
     });
 }
 
-/** The number of jobs that each filter lists, by filter name, up to MAX_FILTER_COUNT. */
-export async function countJobsByFilter(db, user, segment, currentTime) {
-  const countQueries = Object.keys(JOB_FILTERS).map((filter) => {
+async function countIndexedFilters(db, user, segment) {
+  const countQueries = INDEXED_FILTERS.map((filter) => {
     const matches = queryVisibleJobs(db, user)
-      .modify(joinTracking)
-      .modify(filterJobs, { segment, filter }, currentTime)
+      .modify(filterJobs, { segment, filter })
       .select('jobs.id')
       .limit(MAX_FILTER_COUNT);
     return db
@@ -82,4 +87,26 @@ export async function countJobsByFilter(db, user, segment, currentTime) {
   });
   const rows = await db.unionAll(countQueries);
   return Object.fromEntries(rows.map(({ filter, count }) => [filter, count]));
+}
+
+/** These filters depend on the time, so no index holds their jobs. */
+async function countAlertFilters(db, user, segment, currentTime) {
+  const { lateCount, noSignalCount } = await queryVisibleJobs(db, user)
+    .modify(joinTracking)
+    .modify(filterJobs, { segment })
+    .whereIn('jobs.segment', OPEN_SEGMENTS)
+    .first(buildAlertCounts(db, currentTime));
+  return {
+    late: Math.min(lateCount, MAX_FILTER_COUNT),
+    no_signal: Math.min(noSignalCount, MAX_FILTER_COUNT),
+  };
+}
+
+/** The number of jobs that each filter lists, by filter name, up to MAX_FILTER_COUNT. */
+export async function countJobsByFilter(db, user, segment, currentTime) {
+  const [indexedCounts, alertCounts] = await Promise.all([
+    countIndexedFilters(db, user, segment),
+    countAlertFilters(db, user, segment, currentTime),
+  ]);
+  return { ...indexedCounts, ...alertCounts };
 }

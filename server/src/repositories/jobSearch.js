@@ -22,7 +22,8 @@ export async function buildSearchCondition(db, user, searchText, { isOpenSegment
 
   const ref = parseJobRef(searchKey);
   return (condition) => {
-    condition.whereRaw('jobs.driver_id = any(?)', [driverIds]);
+    condition.where(false);
+    if (driverIds.length > 0) condition.orWhereRaw('jobs.driver_id = any(?)', [driverIds]);
     if (ref) condition.orWhere({ 'jobs.orgId': user.orgId, 'jobs.ref': ref });
     if (isOpenSegment || searchKey.length >= MIN_INDEXED_KEY_LENGTH) {
       condition.orWhereLike('jobs.searchText', `%${searchKey}%`);

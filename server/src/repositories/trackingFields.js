@@ -37,6 +37,14 @@ export function filterNoSignalJobs(query, currentTime) {
   return query.whereRaw(HAS_NO_SIGNAL_SQL, { currentTime });
 }
 
+/** Aggregates that count the jobs of both filters above in one scan. */
+export function buildAlertCounts(db, currentTime) {
+  return {
+    lateCount: db.raw(`count(*) filter (where ${IS_LATE_SQL})`, { currentTime }),
+    noSignalCount: db.raw(`count(*) filter (where ${HAS_NO_SIGNAL_SQL})`, { currentTime }),
+  };
+}
+
 export function buildAlertFields(db, currentTime) {
   return {
     isLate: db.raw(`${IS_LATE_SQL} is true`, { currentTime }),
