@@ -31,10 +31,6 @@ export async function up(knex) {
       check ((eta_at is null) = (remaining_km is null))
     ) with (fillfactor = 50);
 
-    -- Without a sort, PostgreSQL sends an organisation's first vehicles while it reads the rest.
-    create index jobs_vehicles_by_org_id on jobs (org_id, driver_id, status desc, pickup_at, id)
-      where segment = 'in_progress';
-
     -- The route provider's last result. The leg columns describe the part from the vehicle to leg_site.
     create table job_routes (
       job_id uuid primary key references jobs,
@@ -51,6 +47,5 @@ export async function up(knex) {
 }
 
 export async function down(knex) {
-  await knex.raw('drop index jobs_vehicles_by_org_id');
   await knex.raw('drop table job_routes, job_tracking, positions');
 }
