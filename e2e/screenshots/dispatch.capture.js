@@ -3,17 +3,13 @@ import {
   createOrganisationFixture,
   createUserFixture,
 } from '../../server/test/support/accountFixtures.js';
-import { addJob, buildSite } from '../../server/test/support/jobFixtures.js';
-import { fillField, getButton, openJob, openTab, pressButton } from '../support/actions.js';
+import { addJob, buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
+import { fillField, openJob, openTab, pressButton } from '../support/actions.js';
 import { pressRow, searchSite } from '../support/dispatchActions.js';
-import {
-  failRequests,
-  getLoadingIndicator,
-  restartWithoutCache,
-  stallRequests,
-} from './support/apiStates.js';
+import { failRequests } from './support/apiStates.js';
+import { captureRequestStates } from './support/captureRequestStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, test } from './support/test.js';
+import { PHONES, SMALL_PHONE, test } from './support/test.js';
 
 const JOB_REF_PATTERN = /^J-\d{6}$/;
 
@@ -102,15 +98,32 @@ test('a new organisation', async ({ server, openApp }) => {
   await captureScreen(page, 'driver-picker-empty', 'No drivers yet');
 });
 
-test('staff jobs without a response', async ({ seededUsers, openApp }) => {
-  const page = await openApp(seededUsers.admin);
-  await stallRequests(page, /\/job/);
-  await restartWithoutCache(page);
-  await captureScreen(page, 'jobs-staff-loading', getLoadingIndicator(page));
+test('staff jobs without a response', async ({ server, openApp }) => {
+  const page = await openApp(await createAdminFixture(server));
+  await captureRequestStates(page, 'jobs-staff', /\/job/, () => openTab(page, 'Jobs'));
+});
 
-  await failRequests(page, /\/job/);
-  await restartWithoutCache(page);
-  await captureScreen(page, 'jobs-staff-error', getButton(page, 'Retry'));
+for (const [name, urlPattern, rowTitle] of [
+  ['driver-picker', /\/users/, 'Choose drivers'],
+  ['site-search', /\/sites/, 'Loading site'],
+]) {
+  test(`${name} without a response`, async ({ server, openApp }) => {
+    const page = await openApp(await createAdminFixture(server));
+    await captureRequestStates(page, name, urlPattern, async () => {
+      await pressButton(page, 'New job');
+      await pressRow(page, rowTitle);
+    });
+  });
+}
+
+test('a repeated job without a response', async ({ server, openApp }) => {
+  const { transporter, job } = await createJobFixture(server);
+  const page = await openApp(transporter, SMALL_PHONE);
+  await openJob(page, job);
+  await pressButton(page, 'Repeat job');
+  await failRequests(page, /\/job-batches/);
+  await pressButton(page, 'Assign job');
+  await captureScreen(page, 'job-form-failed-small', /^No answer from Haulnote/);
 });
 
 test('an edit with long text and no signal', async ({ server, openApp }) => {

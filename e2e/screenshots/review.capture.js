@@ -3,14 +3,10 @@ import { createOrganisationFixture } from '../../server/test/support/accountFixt
 import { addJob, createJobFixture, postProof } from '../../server/test/support/jobFixtures.js';
 import { postReview, REJECTION } from '../../server/test/support/reviewFixtures.js';
 import { getButton, openJob, openTab, pressButton } from '../support/actions.js';
-import {
-  failRequests,
-  getLoadingIndicator,
-  restartWithoutCache,
-  stallRequests,
-} from './support/apiStates.js';
+import { failRequests } from './support/apiStates.js';
+import { captureRequestStates } from './support/captureRequestStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, test } from './support/test.js';
+import { PHONES, SMALL_PHONE, test } from './support/test.js';
 
 const SUSPECT_RECEIPT = { type: 'offloading_receipt', weightT: 33.42, lat: -28.6, lng: 32.04 };
 
@@ -52,6 +48,15 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
   });
 }
 
+test('proof warnings outside the viewport', async ({ server, openApp }) => {
+  const { admin, driver, job } = await createJobFixture(server, { status: 'at_loading' });
+  await postProof(driver, job, { weightT: 43.18, lat: -25.7, lng: 29.23 }).expect(201);
+  const page = await openApp(admin, SMALL_PHONE);
+  await openTab(page, 'Review');
+  await pressButton(page, 'Show the warnings');
+  await captureScreen(page, 'review-warnings-scrolled-small', /^Captured /);
+});
+
 test('proof review states', async ({ server, openApp }) => {
   const { admin } = await createOrganisationFixture(server);
   const page = await openApp(admin);
@@ -60,13 +65,5 @@ test('proof review states', async ({ server, openApp }) => {
   await openTab(page, 'Problems');
   await captureScreen(page, 'issues-empty', 'No open problems');
 
-  await stallRequests(page, /\/proofs/);
-  await restartWithoutCache(page);
-  await openTab(page, 'Review');
-  await captureScreen(page, 'review-loading', getLoadingIndicator(page));
-
-  await failRequests(page, /\/proofs/);
-  await restartWithoutCache(page);
-  await openTab(page, 'Review');
-  await captureScreen(page, 'review-error', 'Could not load this');
+  await captureRequestStates(page, 'review', /\/proofs/, () => openTab(page, 'Review'));
 });
