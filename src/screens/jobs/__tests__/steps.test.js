@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildJob, buildProof } from '../../../../test/builders';
 import { pressButton, renderJobDetail } from '../../../../test/renderApp';
 
@@ -25,4 +25,16 @@ test('blocks "Loaded" when the only weighbridge bill is rejected', async () => {
   await pressButton(/^Loaded$/);
 
   expect(await screen.findByText('Add the weighbridge bill')).toBeOnTheScreen();
+});
+
+test("withdraws a step's toast when its job turns out to be cancelled", async () => {
+  const job = buildJob({ status: 'accepted' });
+  const { offlineQueue, server, toastStore } = await renderJobDetail(job);
+  await pressButton('Drive to loading');
+  await pressButton('Confirm');
+  server.setError(`POST /jobs/${job.id}/status`, 409, 'job_cancelled');
+
+  await act(() => offlineQueue.flushQueue());
+
+  expect(toastStore.getState().toast).toBeNull();
 });
