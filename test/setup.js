@@ -5,6 +5,14 @@ import { act, configure } from '@testing-library/react-native';
 // TanStack Query notifies components from a timer, which can fire between a test's own `act` calls.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
+// These library components update themselves from private timers, which no test can wrap in `act`.
+const SELF_UPDATING_COMPONENT_NAMES = ['BottomTabView', 'VirtualizedList'];
+const logError = console.error;
+console.error = (format, ...values) => {
+  const isActWarning = String(format).includes('was not wrapped in act');
+  if (!isActWarning || !SELF_UPDATING_COMPONENT_NAMES.includes(values[0])) logError(format, ...values);
+};
+
 configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock(
