@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildJob, buildUser } from '../../../../test/builders';
 import { buildPage } from '../../../../test/fakeServer';
 import { pressButton } from '../../../../test/renderApp';
 import { pressControl, renderStaffApp } from '../../../../test/renderStaffApp';
+import { jobKeys } from '../../../services/jobQueries';
 
 function renderJobsTab(counts, responses) {
   const jobCounts = { assignedCount: 0, inProgressCount: 0, filterCounts: {}, ...counts };
@@ -48,6 +49,32 @@ describe('the Jobs tab', () => {
     await renderStaffApp({});
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+});
+
+describe('the Jobs tab, invalidated while hidden', () => {
+  async function invalidateHiddenJobsTab() {
+    const { server, queryClient } = await renderJobsTab({ inProgressCount: 1 });
+    await screen.findByText('No jobs yet');
+    await pressButton('New job');
+    const listJobs = jest.fn(() => ({
+      data: buildPage([buildJob({ ref: 'J-000777', status: 'accepted' })]),
+    }));
+    server.setHandler('GET /jobs', listJobs);
+    await act(() => queryClient.invalidateQueries({ queryKey: jobKeys.segment('in_progress') }));
+    return listJobs;
+  }
+
+  test('sends no request', async () => {
+    expect(await invalidateHiddenJobsTab()).not.toHaveBeenCalled();
+  });
+
+  test('refetches when it is shown again', async () => {
+    await invalidateHiddenJobsTab();
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('J-000777')).toBeOnTheScreen();
   });
 });
 
