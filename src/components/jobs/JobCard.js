@@ -13,6 +13,8 @@ import JobProgress from './JobProgress';
 import JobWarnings from './JobWarnings';
 import RouteTitle from './RouteTitle';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function JobCard({ job }) {
   // The formatters below read the language, and `memo` would keep their previous text.
   useLanguage();
@@ -20,7 +22,7 @@ function JobCard({ job }) {
   const isDriver = useIsDriver();
   const details = isDriver
     ? [job.cargo, formatWeight(job.loadedWeightT ?? job.plannedWeightT)]
-    : [job.driverName, job.vehicleReg];
+    : [job.driverName, job.vehicleReg.replaceAll(' ', NO_BREAK_SPACE)];
 
   return (
     <Card

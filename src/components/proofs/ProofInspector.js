@@ -37,7 +37,8 @@ export default function ProofInspector({
   return (
     <>
       <ScrollView
-        key={proof.id}
+        // A new key resets the scroll offset, which brings a changed outcome into view.
+        key={`${proof.id}/${proof.review}`}
         ref={scrollViewRef}
         alwaysBounceVertical={false}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}

@@ -5,8 +5,7 @@ import { Badge } from '../ui';
 /** The upload state until the proof has been reviewed, and then the outcome. */
 export default function ProofStateBadge({ proof }) {
   const { t } = useTranslation();
-  if (proof.review === 'accepted')
-    return <Badge tone="success" icon="checkmark-done" label={t('proofs.review.accepted')} />;
+  if (proof.review === 'accepted') return <Badge tone="success" label={t('proofs.review.accepted')} />;
   if (proof.review === 'rejected') return <Badge tone="error" label={t('proofs.review.rejected')} />;
   return <UploadStateBadge uploadState={proof.queueItem?.uploadState ?? proof.uploadState} />;
 }
