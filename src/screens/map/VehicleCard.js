@@ -100,7 +100,7 @@ export default function VehicleCard({ isCompact, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  compactCard: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  compactCard: { gap: 6, paddingTop: spacing.sm, paddingBottom: spacing.md },
   summaryButton: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
   close: { marginHorizontal: -spacing.md },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },

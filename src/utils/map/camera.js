@@ -7,8 +7,8 @@ import { clampValue } from '../numbers';
 const WORLD_WIDTH_AT_ZOOM_0_PX = 256;
 const EQUATOR_LENGTH_M = 40_075_017;
 const MAX_LATITUDE = 80;
-// Room for the labels of markers, and on the right for the map's buttons.
-const FIT_MARGIN_PX = { left: 52, right: 112, vertical: 48 };
+// For the labels of markers, plus the map's buttons on the right and its legend at the bottom.
+const FIT_MARGIN_PX = { left: 64, right: 112, top: 48, bottom: 84 };
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;
@@ -78,12 +78,17 @@ export function fitCamera(positions, viewport, maxZoom = TOWN_ZOOM) {
 
   const uncoveredHeight = getUncoveredHeight(viewport);
   const width = Math.max(viewport.width - FIT_MARGIN_PX.left - FIT_MARGIN_PX.right, viewport.width / 3);
-  const height = Math.max(uncoveredHeight - 2 * FIT_MARGIN_PX.vertical, uncoveredHeight / 2);
+  // The vertical margins take at most half of a low map.
+  const verticalMarginPx = FIT_MARGIN_PX.top + FIT_MARGIN_PX.bottom;
+  const marginScale = Math.min(uncoveredHeight / 2 / verticalMarginPx, 1);
+  const height = uncoveredHeight - verticalMarginPx * marginScale;
   const zoom = Math.log2(Math.min(width / (right - left), height / (bottom - top)));
   if (zoom > maxZoom + 1) return { lat, lng, zoom: maxZoom };
 
   const camera = { lat, lng, zoom: clampValue(zoom, MIN_ZOOM, maxZoom) };
-  return panCamera(camera, (FIT_MARGIN_PX.left - FIT_MARGIN_PX.right) / 2, 0);
+  const offsetX = (FIT_MARGIN_PX.left - FIT_MARGIN_PX.right) / 2;
+  const offsetY = ((FIT_MARGIN_PX.top - FIT_MARGIN_PX.bottom) / 2) * marginScale;
+  return panCamera(camera, offsetX, offsetY);
 }
 
 /** The bounds of the whole viewport, extended by `marginPx` on each side. */

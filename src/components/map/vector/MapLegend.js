@@ -9,7 +9,7 @@ import { Row, Text } from '../../ui';
 
 const MAX_SCALE_BAR_WIDTH_PX = 88;
 // In a lower map, the scale bar would cover the markers.
-const MIN_HEIGHT_FOR_SCALE_BAR_PX = 240;
+const MIN_HEIGHT_FOR_SCALE_BAR_PX = 264;
 
 /** The largest of 1, 2 or 5 times a power of ten that does not exceed `maxDistanceM`. */
 function getRoundDistanceM(maxDistanceM) {
