@@ -19,7 +19,10 @@ function prepareDestination(relativePath) {
 /** Files in the app's document directory, addressed by relative path: an app update can move that directory. */
 export const fileStore = {
   async saveFile(sourceUri, relativePath) {
-    await new File(sourceUri).copy(prepareDestination(relativePath), { overwrite: true });
+    const sourceFile = new File(sourceUri);
+    if (!sourceFile.exists)
+      throw new AppError('file_missing', `The source of "${relativePath}" does not exist`);
+    await sourceFile.copy(prepareDestination(relativePath), { overwrite: true });
   },
 
   /** Resolves with the file's URI. An interrupted download leaves nothing at `relativePath`. */

@@ -1,19 +1,25 @@
 import { logUnexpectedError } from '../utils/logging';
 
-const DRAFT_STORAGE_KEY = 'session/captureDraft';
-
 /**
- * A session service for the camera. Android may kill the app while the camera is open, so the route that
- * resumes the form is stored first.
+ * Keeps the route that resumes an open form, because Android may kill the app while the camera is open. A draft
+ * belongs to its user, and outlives a session that expires with the form open.
  */
-export function createCaptureRecovery({ keyValueStore, mediaPicker }) {
-  // The draft is a precaution, so a storage error must not prevent the capture.
-  function saveDraft(resumeRoute) {
-    return keyValueStore.setItem(DRAFT_STORAGE_KEY, JSON.stringify(resumeRoute)).catch(logUnexpectedError);
+export function createCaptureRecovery({ keyValueStore, mediaPicker, sessionStore }) {
+  function getDraftKey() {
+    const { user } = sessionStore.getState();
+    return user && `captureDraft/${user.id}`;
   }
 
-  function clearDraft() {
-    return keyValueStore.removeItem(DRAFT_STORAGE_KEY).catch(logUnexpectedError);
+  // The draft is a precaution, so a storage error must not prevent the capture.
+  async function saveDraft(resumeRoute) {
+    const draftKey = getDraftKey();
+    if (draftKey)
+      await keyValueStore.setItem(draftKey, JSON.stringify(resumeRoute)).catch(logUnexpectedError);
+  }
+
+  async function clearDraft() {
+    const draftKey = getDraftKey();
+    if (draftKey) await keyValueStore.removeItem(draftKey).catch(logUnexpectedError);
   }
 
   /**
@@ -31,12 +37,12 @@ export function createCaptureRecovery({ keyValueStore, mediaPicker }) {
 
   /** Resolves with the interrupted form's route, with the photo in `params.capturedFile`, or with null. */
   async function recoverRoute() {
-    const route = JSON.parse(await keyValueStore.getItem(DRAFT_STORAGE_KEY));
+    const route = JSON.parse(await keyValueStore.getItem(getDraftKey()));
     if (!route) return null;
 
     await clearDraft();
     return { ...route, params: { ...route.params, capturedFile: await mediaPicker.recoverPhoto() } };
   }
 
-  return { pickFile, saveDraft, clearDraft, recoverRoute, stop: clearDraft };
+  return { pickFile, saveDraft, clearDraft, recoverRoute };
 }

@@ -95,6 +95,7 @@ export function createQueueStorage({ keyValueStore, fileStore }) {
       await saveItem(item);
     } catch (error) {
       if (file) await fileStore.removeFile(file.relativePath).catch(logUnexpectedError);
+      if (error.code === 'file_missing') throw error;
       throw new AppError('storage_full', `Cannot store queue item "${item.id}"`, { cause: error });
     }
     return item;

@@ -32,6 +32,12 @@ test('keeps a saved file after the cache is purged', async () => {
   expect(await fileStore.readText(RELATIVE_PATH)).toBe('content');
 });
 
+test('reports a picked file that the system has purged', async () => {
+  const purgedUri = new File(Paths.cache, 'purged.jpg').uri;
+
+  await expect(fileStore.saveFile(purgedUri, RELATIVE_PATH)).rejects.toMatchObject({ code: 'file_missing' });
+});
+
 test('resolves a relative path in the document directory', async () => {
   await fileStore.appendText(RELATIVE_PATH, 'content');
 

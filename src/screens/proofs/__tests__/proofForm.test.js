@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildJob, PHOTO_FILE } from '../../../../test/builders';
 import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { listQueueItems } from '../../../../test/queueFixtures';
@@ -148,4 +148,17 @@ test('does not restore a discarded form', async () => {
   await pressButton('Discard');
 
   expect(await captureRecovery.recoverRoute()).toBeNull();
+});
+
+test('reopens the form after a session that expired with it open', async () => {
+  const runtime = await renderForm({ capturedFile: PHOTO_FILE });
+  const { user, token } = runtime.sessionStore.getState();
+  await fillField('Net weight', '33,9');
+  await act(async () => runtime.session.expireToken(token));
+  screen.unmount();
+
+  await renderApp({ runtime, user });
+  await pressButton('Save bill');
+
+  await expectQueuedWeight(runtime, 33.9);
 });
