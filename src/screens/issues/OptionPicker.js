@@ -92,5 +92,11 @@ const styles = StyleSheet.create({
   selectedOption: { paddingVertical: spacing.md, paddingHorizontal: 14 },
   wheel: { height: 150 },
   // TalkBack skips a view whose opacity is 0.
-  spinner: { position: 'absolute', width: '100%', height: '100%', opacity: 0.004 },
+  spinner: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.004,
+    backgroundColor: 'transparent',
+  },
 });
