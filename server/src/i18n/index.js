@@ -18,6 +18,7 @@ export function translateText(language, key, parameters) {
 /** @param {'title' | 'body' | 'sms'} field */
 export function translateNotification(language, { template, parameters }, field) {
   // A nested `$t()` in the template would stay untranslated when a user's text contains one too.
-  const categoryName = parameters.category && translateText(language, `issueCategories.${parameters.category}`);
+  const categoryName =
+    parameters.category && translateText(language, `issueCategories.${parameters.category}`);
   return translateText(language, `notifications.${template}.${field}`, { ...parameters, categoryName });
 }

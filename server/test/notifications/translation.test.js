@@ -9,10 +9,13 @@ test('translates an issue category into the language of its template', () => {
   expect(text).toBe('J-000001 · रास्ता बंद');
 });
 
-test.each(['$t(sms.signInCode)', '{{ref}}', '{{categoryName}}', '$& <b>'])('keeps the typed text "%s" as it is', (vehicleReg) => {
-  const parameters = { ref: 'J-000001', vehicleReg, category: 'breakdown' };
+test.each(['$t(sms.signInCode)', '{{ref}}', '{{categoryName}}', '$& <b>'])(
+  'keeps the typed text "%s" as it is',
+  (vehicleReg) => {
+    const parameters = { ref: 'J-000001', vehicleReg, category: 'breakdown' };
 
-  const text = translateNotification('en', { template: 'issueReported.critical', parameters }, 'sms');
+    const text = translateNotification('en', { template: 'issueReported.critical', parameters }, 'sms');
 
-  expect(text).toContain(`job J-000001, truck ${vehicleReg}: Breakdown.`);
-});
+    expect(text).toContain(`job J-000001, truck ${vehicleReg}: Breakdown.`);
+  },
+);
