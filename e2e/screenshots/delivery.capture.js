@@ -88,3 +88,21 @@ test('a queue item that cannot be read', async ({ server, openApp }) => {
   await pressButton(page, /could not be sent/);
   await captureScreen(page, 'queue-unreadable', 'Damaged item');
 });
+
+test('proof viewer', async ({ server, openApp }) => {
+  const { driver, job } = await createJobFixture(server, { status: 'at_offloading' });
+  await postProof(driver, job, {
+    type: 'offloading_receipt',
+    note: 'Signed by the gate controller.',
+    file: PDF_FILE.buffer,
+  });
+  const page = await openApp(driver);
+  await openJob(page, job);
+
+  await pressButton(page, /^Weighbridge bill/);
+  await captureScreen(page, 'proof-photo', page.getByRole('img', { name: 'Weighbridge bill' }));
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Offloading receipt/);
+  await captureScreen(page, 'proof-pdf', page.getByTitle('Offloading receipt'));
+});

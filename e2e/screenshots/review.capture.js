@@ -2,7 +2,7 @@ import { renderTicketImage } from '../../server/dev/sampleFiles.js';
 import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
 import { addJob, createJobFixture, postProof } from '../../server/test/support/jobFixtures.js';
 import { postReview, REJECTION } from '../../server/test/support/reviewFixtures.js';
-import { getButton, openJob, openTab, pressButton } from '../support/actions.js';
+import { getButton, getVisibleText, openJob, openTab, pressButton } from '../support/actions.js';
 import { failRequests } from './support/apiStates.js';
 import { captureRequestStates } from './support/captureRequestStates.js';
 import { captureScreen } from './support/captureScreen.js';
@@ -33,6 +33,7 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
     await failRequests(page, /\/review$/);
     await pressButton(page, 'It is not readable.');
     await captureScreen(page, `review-failed${suffix}`, /^Your review was not saved/);
+    await getVisibleText(page, /^Cannot reach Haulnote/).waitFor({ state: 'hidden' });
 
     await openJob(page, job);
     await captureScreen(page, `job-detail-warnings${suffix}`, /^A proof on this job/);

@@ -7,7 +7,7 @@ dayjs.extend(timezone);
 
 const WEIGHT_FORMAT = new Intl.NumberFormat('en', { minimumFractionDigits: 2, maximumFractionDigits: 3 });
 
-export const UNKNOWN_VALUE = '–';
+const UNKNOWN_VALUE = '–';
 
 export const STATUS_TEXTS = {
   assigned: 'Assigned',

@@ -27,7 +27,7 @@ export function subscribeToThread({ db }, user, jobId, joinRoom) {
   });
 }
 
-function nameDeletedSender(message) {
+function addDeletedSenderName(message) {
   return message.senderId
     ? message
     : { ...message, senderName: getAnonymousName({ role: message.senderRole }) };
@@ -36,7 +36,7 @@ function nameDeletedSender(message) {
 export async function listMessages({ db }, user, jobId, page) {
   if (!(await findVisibleJobRow(db, user, jobId))) throw new NotFoundError('Job', jobId);
   const { items, nextCursor } = await selectMessagePage(db, jobId, page);
-  return { items: items.map(nameDeletedSender), nextCursor };
+  return { items: items.map(addDeletedSenderName), nextCursor };
 }
 
 /** A user has one notification a thread: that of its latest message. */

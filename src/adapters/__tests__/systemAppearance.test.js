@@ -1,4 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 import { createSettingsStore } from '../../stores/settingsStore';
 import { applyAppearanceSetting } from '../systemAppearance';
@@ -11,7 +10,7 @@ async function launchWithAppearance(appearance) {
     keyValueStore: { getItem: async () => JSON.stringify({ state: { appearance } }), setItem: jest.fn() },
   });
   applyAppearanceSetting(settingsStore);
-  await waitFor(() => expect(settingsStore.persist.hasHydrated()).toBe(true));
+  await settingsStore.persist.rehydrate();
   return settingsStore;
 }
 

@@ -4,7 +4,7 @@ import { sizes, spacing } from '../../theme/tokens';
 import { formatWeightDifference, getReferenceWeight } from '../../utils/proofReview';
 import { joinDetails } from '../../utils/text';
 import { formatWeight } from '../../utils/weights';
-import { Figure, Icon, Row, Text, Touchable } from '../ui';
+import { Figure, FigureText, Icon, Row, Text, Touchable } from '../ui';
 
 function EnteredWeight({ weightT, onCorrect }) {
   const { t } = useTranslation();
@@ -25,9 +25,7 @@ function EnteredWeight({ weightT, onCorrect }) {
         </Text>
         <Icon name="create-outline" size={16} color="info" />
       </Row>
-      <Text variant="monoLarge" color="info">
-        {weight ?? t('common.add')}
-      </Text>
+      <FigureText color="info" value={weight ?? t('common.add')} />
     </Touchable>
   );
 }

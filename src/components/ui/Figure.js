@@ -1,4 +1,5 @@
 import Column from './Column';
+import FigureText from './FigureText';
 import Text from './Text';
 
 /**
@@ -14,9 +15,7 @@ export default function Figure({ label, value, note, color = 'text' }) {
       <Text variant="small" color={mutedColor}>
         {label}
       </Text>
-      <Text variant="monoLarge" color={color}>
-        {value}
-      </Text>
+      <FigureText color={color} value={value} />
       {note && (
         <Text variant="small" color={mutedColor}>
           {note}

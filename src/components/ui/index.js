@@ -14,6 +14,7 @@ export { default as ErrorNotice } from './ErrorNotice';
 export { default as ErrorState } from './ErrorState';
 export { default as FieldFrame } from './FieldFrame';
 export { default as Figure } from './Figure';
+export { default as FigureText } from './FigureText';
 export { default as GradientPanel } from './GradientPanel';
 export { default as GroupTitle } from './GroupTitle';
 export { default as GroupedRow } from './GroupedRow';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Figure, GradientPanel, Row, Text } from '../../components/ui';
+import { Card, Column, Figure, FigureText, GradientPanel, Row, Text } from '../../components/ui';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
 import { formatWeight } from '../../utils/weights';
@@ -17,9 +17,7 @@ export default function DeliveryTotals({ report }) {
           <Text variant="label" color="onFillMuted">
             {t('reports.delivered')}
           </Text>
-          <Text variant="monoDisplay" color="onFill">
-            {formatWeight(report.deliveredWeightT)}
-          </Text>
+          <FigureText variant="monoDisplay" color="onFill" value={formatWeight(report.deliveredWeightT)} />
           <Text variant="small" color="onFillMuted">
             {joinDetails(
               t('reports.loads', { count: report.jobCount }),
