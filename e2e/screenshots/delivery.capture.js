@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { createJobFixture, postProof, postStatus } from '../../server/test/support/jobFixtures.js';
 import {
   attachReceiptPdf,
@@ -104,5 +105,7 @@ test('proof viewer', async ({ server, openApp }) => {
 
   await pressButton(page, 'Back');
   await pressButton(page, /^Offloading receipt/);
+  // Chromium draws a PDF in two further frames inside the stand-in's own.
+  await expect.poll(() => page.frames().length).toBe(4);
   await captureScreen(page, 'proof-pdf', page.getByTitle('Offloading receipt'));
 });
