@@ -102,9 +102,13 @@ export function createPool(databaseUrl, maxSize, logger) {
   return pool;
 }
 
+export function migrateTaskSchema(databaseUrl) {
+  return runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
+}
+
 export async function migrateSchema(databaseUrl) {
   await useDatabase(databaseUrl, (db) => db.migrate.latest());
-  await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
+  await migrateTaskSchema(databaseUrl);
 }
 
 async function hasPendingMigrations(db) {
