@@ -10,6 +10,7 @@ export default [
     languageOptions: { ecmaVersion: 'latest', sourceType: 'module', globals: globals.node },
     plugins: { import: importPlugin },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'no-shadow': 'error',
@@ -25,8 +26,12 @@ export default [
             { target: './src', from: ['./dev', './test', './scripts', './benchmarks'] },
             { target: ENTRY_LAYERS, from: ['./src/repositories', './src/adapters'] },
             { target: './src/services', from: [...ENTRY_LAYERS, './src/adapters'] },
-            { target: './src/repositories', from: './src', except: ['./repositories', './domain'] },
-            { target: './src/domain', from: './src', except: ['./domain'] },
+            {
+              target: ['./src/repositories', './src/database'],
+              from: './src',
+              except: ['./repositories', './database', './domain'],
+            },
+            { target: './src/domain', from: './src', except: ['./domain', './i18n'] },
           ],
         },
       ],

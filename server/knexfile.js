@@ -1,5 +1,5 @@
 import { loadEnvironmentFile } from './src/config.js';
-import { getKnexConfig } from './src/database.js';
+import { getKnexConfig } from './src/database/connection.js';
 
 loadEnvironmentFile();
 

@@ -1,10 +1,11 @@
+# Generated from contract/ by "npm run generate:contract".
 openapi: 3.0.3
 info:
   title: Haulnote API
   version: 1.0.0
   description: >-
-    A record that the caller may not see is 404 `not_found`; an action that they may not take is 403 `forbidden`.
-    A create takes an optional client-generated `id`, and repeating an `id` has no second effect.
+    A record that the caller may not see is 404 `not_found`; an action that they may not take is 403 `forbidden`. A
+    create takes an optional client-generated `id`, and repeating an `id` has no second effect.
 security:
   - bearerToken: []
 
@@ -22,7 +23,6 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Health' }
         default: { $ref: '#/components/responses/Error' }
-
   /auth/request-code:
     post:
       operationId: requestCode
@@ -275,7 +275,188 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Error' }
+  /documents:
+    get:
+      operationId: listDocuments
+      summary: List documents, scopes `company` and `driver` by expiry date and otherwise newest first
+      description: The socket event `documents:updated`, with no payload, follows each upload and deletion.
+      parameters:
+        - { name: scope, in: query, schema: { $ref: '#/components/schemas/DocumentScope' } }
+        - { name: jobId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: excludeCompletedJobs, in: query, schema: { type: boolean } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DocumentPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: addDocument
+      summary: Upload a document (staff)
+      description: '413 `file_too_large`; 415 `unsupported_file`.'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/DocumentUpload' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Error' }
 
+  /documents/{id}:
+    get:
+      operationId: getDocument
+      summary: Get a document
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteDocument
+      summary: Delete a document and its file (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Error' }
+  /geocode:
+    get:
+      operationId: geocodeQuery
+      summary: Find the towns that match an address, best first (staff)
+      description: >-
+        Coordinates or a map link give one result: that exact location, named after the nearest town. A shortened link
+        gives none. Town data is from GeoNames (CC BY).
+      parameters:
+        - name: query
+          in: query
+          required: true
+          allowEmptyValue: true
+          allowReserved: true
+          description: An address, a town or the start of its name, coordinates, or a map link.
+          schema: { type: string, maxLength: 4000 }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GeocodeResultPage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /basemap:
+    get:
+      operationId: getBasemap
+      summary: Get the land, borders and largest towns in a box
+      description: >-
+        A box whose `west` exceeds its `east` crosses the antimeridian. Latitudes beyond 85° are left out. Shapes are
+        from Natural Earth, and towns from GeoNames (CC BY).
+      parameters:
+        - { name: west, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+        - { name: south, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+        - { name: east, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+        - { name: north, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Basemap' }
+        default: { $ref: '#/components/responses/Error' }
+  /jobs/{id}/issues:
+    post:
+      operationId: reportIssue
+      summary: Report an issue, whatever the job's status
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/IssueInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Issue' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /issues:
+    get:
+      operationId: listIssues
+      summary: List unresolved issues by `urgencyKey`, or resolved issues newest first (staff)
+      parameters:
+        - { name: status, in: query, schema: { type: string, enum: [ unresolved, resolved ], default: unresolved } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/IssuePage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /issues/{id}:
+    get:
+      operationId: getIssue
+      summary: Get an issue
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Issue' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /issues/{id}/acknowledge:
+    post:
+      operationId: acknowledgeIssue
+      summary: Acknowledge an open issue and notify the driver (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Issue' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /issues/{id}/resolve:
+    post:
+      operationId: resolveIssue
+      summary: Resolve an issue and notify the driver (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/IssueResolution' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Issue' }
+        default: { $ref: '#/components/responses/Error' }
   /jobs:
     get:
       operationId: listJobs
@@ -399,54 +580,6 @@ paths:
               schema: { $ref: '#/components/schemas/JobDetail' }
         default: { $ref: '#/components/responses/Error' }
 
-  /jobs/{id}/positions:
-    post:
-      operationId: recordPositions
-      summary: Record a batch of positions (the job's driver)
-      description: >-
-        A position is dropped, and the rest of its batch kept, when it is a duplicate, out of range or 0,0, more than
-        5 minutes ahead or 30 days behind, captured after the job ended, or sent while the job is `assigned`.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/PositionBatch' }
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/PositionBatchResult' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /jobs/{id}/route:
-    get:
-      operationId: getJobRoute
-      summary: Get a job's route, 12-hour breadcrumb and ETA
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/JobRoute' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /vehicles:
-    get:
-      operationId: listActiveVehicles
-      summary: List every vehicle with a job in progress, in one page (staff)
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/VehiclePage' }
-        default: { $ref: '#/components/responses/Error' }
-
   /job-batches:
     post:
       operationId: createJobBatch
@@ -489,7 +622,197 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/SitePage' }
         default: { $ref: '#/components/responses/Error' }
+  /media:
+    post:
+      operationId: addJobPhoto
+      summary: Upload a photo for a message, or for an issue that the caller reported
+      description: '409 `too_many_photos`; 413 `file_too_large`; 415 `unsupported_file`, for a PDF too.'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/PhotoUpload' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Photo' }
+        default: { $ref: '#/components/responses/Error' }
 
+  /media/{key}:
+    get:
+      operationId: getMedia
+      summary: Download a file, with the visibility of its record
+      parameters:
+        - $ref: '#/components/parameters/ObjectKey'
+      responses:
+        '200':
+          description: OK
+          content:
+            '*/*':
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+
+  /media/{key}/thumbnail:
+    get:
+      operationId: getThumbnail
+      summary: Download an image reduced to 480 px
+      description: '415 `unsupported_file`.'
+      parameters:
+        - $ref: '#/components/parameters/ObjectKey'
+      responses:
+        '200':
+          description: OK
+          content:
+            'image/jpeg':
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+  /jobs/{id}/messages:
+    get:
+      operationId: listMessages
+      summary: List a job's messages, the latest to arrive first
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MessagePage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: sendMessage
+      summary: Send a message, as the socket event `message:send` does
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MessageInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Message' }
+        default: { $ref: '#/components/responses/Error' }
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: List the caller's notifications, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /notifications/acknowledge:
+    post:
+      operationId: acknowledgeNotifications
+      summary: Record that a device has received notifications, which prevents their SMS
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationAcknowledgement' }
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Error' }
+
+  /notifications/read-all:
+    post:
+      operationId: markAllNotificationsRead
+      summary: Mark all the caller's notifications as read
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Error' }
+
+  /notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      summary: Mark a notification as read
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Error' }
+  /proofs:
+    get:
+      operationId: listPendingProofs
+      summary: List the proofs that await review, oldest first (admin)
+      parameters:
+        - { name: review, in: query, schema: { type: string, enum: [ pending ], default: pending } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ProofQueuePage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: addProof
+      summary: Upload a proof
+      description: '413 `file_too_large`; 415 `unsupported_file`.'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/ProofUpload' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Proof' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /proofs/{id}:
+    get:
+      operationId: getProof
+      summary: Get a proof with its job's figures, and for staff its warnings
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ProofDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /proofs/{id}/review:
+    post:
+      operationId: reviewProof
+      summary: Accept or reject a proof, undo that with `pending`, or correct its weight (admin)
+      description: '409 `proof_already_reviewed`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProofReviewInput' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ProofDetail' }
+        default: { $ref: '#/components/responses/Error' }
   /reports/deliveries:
     get:
       operationId: getDeliveryReport
@@ -551,389 +874,52 @@ paths:
             application/pdf:
               schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Error' }
-
-  /proofs:
-    get:
-      operationId: listPendingProofs
-      summary: List the proofs that await review, oldest first (admin)
-      parameters:
-        - { name: review, in: query, schema: { type: string, enum: [pending], default: pending } }
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ProofQueuePage' }
-        default: { $ref: '#/components/responses/Error' }
+  /jobs/{id}/positions:
     post:
-      operationId: addProof
-      summary: Upload a proof
-      description: '413 `file_too_large`; 415 `unsupported_file`.'
-      requestBody:
-        required: true
-        content:
-          multipart/form-data:
-            schema: { $ref: '#/components/schemas/ProofUpload' }
-      responses:
-        '201':
-          description: Created
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Proof' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /proofs/{id}:
-    get:
-      operationId: getProof
-      summary: Get a proof with its job's figures, and for staff its warnings
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ProofDetail' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /proofs/{id}/review:
-    post:
-      operationId: reviewProof
-      summary: Accept or reject a proof, undo that with `pending`, or correct its weight (admin)
-      description: '409 `proof_already_reviewed`.'
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/ProofReviewInput' }
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ProofDetail' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /jobs/{id}/issues:
-    post:
-      operationId: reportIssue
-      summary: Report an issue, whatever the job's status
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/IssueInput' }
-      responses:
-        '201':
-          description: Created
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Issue' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /issues:
-    get:
-      operationId: listIssues
-      summary: List unresolved issues by `urgencyKey`, or resolved issues newest first (staff)
-      parameters:
-        - {
-            name: status,
-            in: query,
-            schema: { type: string, enum: [unresolved, resolved], default: unresolved },
-          }
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/IssuePage' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /issues/{id}:
-    get:
-      operationId: getIssue
-      summary: Get an issue
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Issue' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /issues/{id}/acknowledge:
-    post:
-      operationId: acknowledgeIssue
-      summary: Acknowledge an open issue and notify the driver (staff)
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Issue' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /issues/{id}/resolve:
-    post:
-      operationId: resolveIssue
-      summary: Resolve an issue and notify the driver (staff)
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      requestBody:
-        required: false
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/IssueResolution' }
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Issue' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /jobs/{id}/messages:
-    get:
-      operationId: listMessages
-      summary: List a job's messages, the latest to arrive first
-      parameters:
-        - $ref: '#/components/parameters/Id'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/MessagePage' }
-        default: { $ref: '#/components/responses/Error' }
-    post:
-      operationId: sendMessage
-      summary: Send a message, as the socket event `message:send` does
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/MessageInput' }
-      responses:
-        '201':
-          description: Created
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Message' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /notifications:
-    get:
-      operationId: listNotifications
-      summary: List the caller's notifications, newest first
-      parameters:
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/NotificationPage' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /notifications/acknowledge:
-    post:
-      operationId: acknowledgeNotifications
-      summary: Record that a device has received notifications, which prevents their SMS
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/NotificationAcknowledgement' }
-      responses:
-        '204':
-          description: No content
-        default: { $ref: '#/components/responses/Error' }
-
-  /notifications/read-all:
-    post:
-      operationId: markAllNotificationsRead
-      summary: Mark all the caller's notifications as read
-      responses:
-        '204':
-          description: No content
-        default: { $ref: '#/components/responses/Error' }
-
-  /notifications/{id}/read:
-    post:
-      operationId: markNotificationRead
-      summary: Mark a notification as read
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '204':
-          description: No content
-        default: { $ref: '#/components/responses/Error' }
-
-  /media:
-    post:
-      operationId: addJobPhoto
-      summary: Upload a photo for a message, or for an issue that the caller reported
-      description: '409 `too_many_photos`; 413 `file_too_large`; 415 `unsupported_file`, for a PDF too.'
-      requestBody:
-        required: true
-        content:
-          multipart/form-data:
-            schema: { $ref: '#/components/schemas/PhotoUpload' }
-      responses:
-        '201':
-          description: Created
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Photo' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /media/{key}:
-    get:
-      operationId: getMedia
-      summary: Download a file, with the visibility of its record
-      parameters:
-        - $ref: '#/components/parameters/ObjectKey'
-      responses:
-        '200':
-          description: OK
-          content:
-            '*/*':
-              schema: { type: string, format: binary }
-        default: { $ref: '#/components/responses/Error' }
-
-  /media/{key}/thumbnail:
-    get:
-      operationId: getThumbnail
-      summary: Download an image reduced to 480 px
-      description: '415 `unsupported_file`.'
-      parameters:
-        - $ref: '#/components/parameters/ObjectKey'
-      responses:
-        '200':
-          description: OK
-          content:
-            'image/jpeg':
-              schema: { type: string, format: binary }
-        default: { $ref: '#/components/responses/Error' }
-
-  /documents:
-    get:
-      operationId: listDocuments
-      summary: List documents, scopes `company` and `driver` by expiry date and otherwise newest first
-      description: The socket event `documents:updated`, with no payload, follows each upload and deletion.
-      parameters:
-        - { name: scope, in: query, schema: { $ref: '#/components/schemas/DocumentScope' } }
-        - { name: jobId, in: query, schema: { $ref: '#/components/schemas/Id' } }
-        - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
-        - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
-        - { name: excludeCompletedJobs, in: query, schema: { type: boolean } }
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/DocumentPage' }
-        default: { $ref: '#/components/responses/Error' }
-    post:
-      operationId: addDocument
-      summary: Upload a document (staff)
-      description: '413 `file_too_large`; 415 `unsupported_file`.'
-      requestBody:
-        required: true
-        content:
-          multipart/form-data:
-            schema: { $ref: '#/components/schemas/DocumentUpload' }
-      responses:
-        '201':
-          description: Created
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Document' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /documents/{id}:
-    get:
-      operationId: getDocument
-      summary: Get a document
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Document' }
-        default: { $ref: '#/components/responses/Error' }
-    delete:
-      operationId: deleteDocument
-      summary: Delete a document and its file (staff)
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '204':
-          description: No content
-        default: { $ref: '#/components/responses/Error' }
-
-  /geocode:
-    get:
-      operationId: geocodeQuery
-      summary: Find the towns that match an address, best first (staff)
+      operationId: recordPositions
+      summary: Record a batch of positions (the job's driver)
       description: >-
-        Coordinates or a map link give one result: that exact location, named after the nearest town.
-        A shortened link gives none. Town data is from GeoNames (CC BY).
+        A position is dropped, and the rest of its batch kept, when it is a duplicate, out of range or 0,0, more than 5
+        minutes ahead or 30 days behind, captured after the job ended, or sent while the job is `assigned`.
       parameters:
-        - name: query
-          in: query
-          required: true
-          allowEmptyValue: true
-          allowReserved: true
-          description: An address, a town or the start of its name, coordinates, or a map link.
-          schema: { type: string, maxLength: 4000 }
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PositionBatch' }
       responses:
         '200':
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/GeocodeResultPage' }
+              schema: { $ref: '#/components/schemas/PositionBatchResult' }
         default: { $ref: '#/components/responses/Error' }
 
-  /basemap:
+  /jobs/{id}/route:
     get:
-      operationId: getBasemap
-      summary: Get the land, borders and largest towns in a box
-      description: >-
-        A box whose `west` exceeds its `east` crosses the antimeridian. Latitudes beyond 85° are left out.
-        Shapes are from Natural Earth, and towns from GeoNames (CC BY).
+      operationId: getJobRoute
+      summary: Get a job's route, 12-hour breadcrumb and ETA
       parameters:
-        - { name: west, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
-        - { name: south, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
-        - { name: east, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
-        - { name: north, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+        - $ref: '#/components/parameters/Id'
       responses:
         '200':
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Basemap' }
+              schema: { $ref: '#/components/schemas/JobRoute' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /vehicles:
+    get:
+      operationId: listActiveVehicles
+      summary: List every vehicle with a job in progress, in one page (staff)
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VehiclePage' }
         default: { $ref: '#/components/responses/Error' }
 
 components:
@@ -972,10 +958,8 @@ components:
           schema: { $ref: '#/components/schemas/Error' }
 
   schemas:
-    # Values
     Id: { type: string, pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' }
-    NullableId:
-      { type: string, nullable: true, pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' }
+    NullableId: { type: string, nullable: true, pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' }
     Instant:
       type: string
       format: date-time
@@ -986,7 +970,7 @@ components:
     Name: { type: string, pattern: '\S', maxLength: 120 }
     PhoneInput: { type: string, maxLength: 40, description: As typed or pasted. Stored as E.164. }
     Country: { type: string, pattern: '^[A-Z]{2}$' }
-    Language: { type: string, enum: [en, hi] }
+    Language: { type: string, enum: [ en, hi ] }
     Latitude: { type: number, minimum: -90, maximum: 90 }
     Longitude: { type: number, minimum: -180, maximum: 180 }
     NullableLatitude: { type: number, minimum: -90, maximum: 90, nullable: true }
@@ -1000,7 +984,7 @@ components:
     NextCursor: { type: string, nullable: true }
     Error:
       type: object
-      required: [code, message]
+      required: [ code, message ]
       properties:
         code: { type: string }
         message: { type: string }
@@ -1009,22 +993,20 @@ components:
           description: Present for `validation_failed`. `path` names the field, such as `loading.windowEnd`.
           items:
             type: object
-            required: [path, message]
+            required: [ path, message ]
             properties:
               path: { type: string }
               message: { type: string }
     Health:
       type: object
-      required: [status]
+      required: [ status ]
       properties:
-        status: { type: string, enum: [ok] }
-
-    # Accounts
-    Role: { type: string, enum: [admin, transporter, driver] }
+        status: { type: string, enum: [ ok ] }
+    Role: { type: string, enum: [ admin, transporter, driver ] }
     CodeRequest:
       type: object
       additionalProperties: false
-      required: [phone]
+      required: [ phone ]
       properties:
         phone: { $ref: '#/components/schemas/PhoneInput' }
         country: { $ref: '#/components/schemas/Country' }
@@ -1032,26 +1014,26 @@ components:
     CodeVerification:
       type: object
       additionalProperties: false
-      required: [phone, code]
+      required: [ phone, code ]
       properties:
         phone: { $ref: '#/components/schemas/PhoneInput' }
         country: { $ref: '#/components/schemas/Country' }
         code: { type: string, maxLength: 20 }
     Session:
       type: object
-      required: [token, user]
+      required: [ token, user ]
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/Profile' }
     PushTokenInput:
       type: object
       additionalProperties: false
-      required: [pushToken]
+      required: [ pushToken ]
       properties:
         pushToken: { type: string, maxLength: 500, nullable: true }
     User:
       type: object
-      required: [id, orgId, transporterId, role, name, phone, licenceNo, licenceExpiry, active]
+      required: [ id, orgId, transporterId, role, name, phone, licenceNo, licenceExpiry, active ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         orgId: { $ref: '#/components/schemas/Id' }
@@ -1077,7 +1059,7 @@ components:
       allOf:
         - $ref: '#/components/schemas/User'
         - type: object
-          required: [pushToken, organisationName, country, timeZone, utcOffsetMinutes]
+          required: [ pushToken, organisationName, country, timeZone, utcOffsetMinutes ]
           properties:
             pushToken: { type: string, nullable: true }
             organisationName: { type: string }
@@ -1087,12 +1069,12 @@ components:
     ProfileChanges:
       type: object
       additionalProperties: false
-      required: [language]
+      required: [ language ]
       properties:
         language: { $ref: '#/components/schemas/Language' }
     UserPage:
       type: object
-      required: [items, nextCursor]
+      required: [ items, nextCursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/User' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
@@ -1105,7 +1087,7 @@ components:
         licenceExpiry: { $ref: '#/components/schemas/NullableDate' }
     Transporter:
       type: object
-      required: [id, orgId, name, registrationNo]
+      required: [ id, orgId, name, registrationNo ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         orgId: { $ref: '#/components/schemas/Id' }
@@ -1113,7 +1095,7 @@ components:
         registrationNo: { type: string }
     TransporterPage:
       type: object
-      required: [items, nextCursor]
+      required: [ items, nextCursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Transporter' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
@@ -1121,7 +1103,7 @@ components:
       type: object
       additionalProperties: false
       description: An admin names the company with `transporterId`, or `transporterName` for a new one.
-      required: [phone, name, role]
+      required: [ phone, name, role ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         phone: { $ref: '#/components/schemas/PhoneInput' }
@@ -1132,7 +1114,7 @@ components:
         registrationNo: { type: string, maxLength: 40 }
     Invitation:
       type: object
-      required: [id, phone, name, role, transporterId, invitedBy, status, createdAt]
+      required: [ id, phone, name, role, transporterId, invitedBy, status, createdAt ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         orgId: { $ref: '#/components/schemas/Id' }
@@ -1142,16 +1124,193 @@ components:
         transporterId: { $ref: '#/components/schemas/NullableId' }
         transporterName: { type: string, nullable: true }
         invitedBy: { $ref: '#/components/schemas/Id' }
-        status: { type: string, enum: [pending, accepted, revoked] }
+        status: { type: string, enum: [ pending, accepted, revoked ] }
         createdAt: { $ref: '#/components/schemas/Instant' }
     InvitationPage:
       type: object
-      required: [items, nextCursor]
+      required: [ items, nextCursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Invitation' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
-
-    # Jobs
+    DocumentScope: { type: string, enum: [ job, company, driver ] }
+    DocumentUpload:
+      type: object
+      additionalProperties: false
+      description: >-
+        Takes the one of `jobId`, `transporterId` and `driverId` that matches `scope`. `transporterId` defaults to the
+        caller's company.
+      required: [ scope, title, type, file ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        scope: { $ref: '#/components/schemas/DocumentScope' }
+        jobId: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/Id' }
+        driverId: { $ref: '#/components/schemas/Id' }
+        title: { $ref: '#/components/schemas/Name' }
+        type: { type: string, pattern: '\S', maxLength: 60, description: 'Free text, such as "Permit".' }
+        expiresOn:
+          description: The last valid day. Absent or empty when the document never expires.
+          anyOf:
+            - $ref: '#/components/schemas/Date'
+            - { type: string, maxLength: 0 }
+        file: { $ref: '#/components/schemas/File' }
+    Document:
+      type: object
+      description: Only the ID and the labels of its own scope are set; those of the other scopes are null.
+      required: [ id, scope, jobId, transporterId, driverId, title, type, objectKey, expiresOn, isExpired ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        scope: { $ref: '#/components/schemas/DocumentScope' }
+        jobId: { $ref: '#/components/schemas/NullableId' }
+        jobRef: { type: string, nullable: true }
+        jobStatus: { type: string, nullable: true }
+        transporterId: { $ref: '#/components/schemas/NullableId' }
+        transporterName: { type: string, nullable: true }
+        driverId: { $ref: '#/components/schemas/NullableId' }
+        driverName: { type: string, nullable: true }
+        title: { type: string }
+        type: { type: string }
+        objectKey: { $ref: '#/components/schemas/Id' }
+        mime: { type: string }
+        sizeBytes: { type: integer }
+        expiresOn: { $ref: '#/components/schemas/NullableDate' }
+        isExpired: { type: boolean }
+        daysUntilExpiry:
+          type: integer
+          nullable: true
+          description: In the organisation's time zone. 0 on the last valid day, and negative afterwards.
+        uploadedBy: { $ref: '#/components/schemas/Id' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    DocumentPage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Document' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    GeocodeResult:
+      type: object
+      required: [ isExact, town, region, country, lat, lng ]
+      properties:
+        isExact: { type: boolean, description: '`lat` and `lng` are from the query, not the centre of `town`.' }
+        town: { type: string }
+        region: { type: string, nullable: true }
+        country: { $ref: '#/components/schemas/Country' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+    GeocodeResultPage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/GeocodeResult' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    GeoJsonLine:
+      type: array
+      description: Pairs of longitude and latitude.
+      items: { type: array, minItems: 2, maxItems: 2, items: { type: number } }
+    Basemap:
+      type: object
+      required: [ land, borders, towns ]
+      properties:
+        land:
+          type: object
+          description: GeoJSON with clockwise exterior rings, as d3-geo expects. RFC 7946 has the opposite winding.
+          required: [ type, coordinates ]
+          properties:
+            type: { type: string, enum: [ MultiPolygon ] }
+            coordinates:
+              type: array
+              items: { type: array, items: { $ref: '#/components/schemas/GeoJsonLine' } }
+        borders:
+          type: object
+          required: [ type, coordinates ]
+          properties:
+            type: { type: string, enum: [ MultiLineString ] }
+            coordinates: { type: array, items: { $ref: '#/components/schemas/GeoJsonLine' } }
+        towns:
+          type: array
+          description: At most 60, largest first.
+          items:
+            type: object
+            required: [ id, name, lat, lng, population ]
+            properties:
+              id: { type: integer }
+              name: { type: string }
+              lat: { $ref: '#/components/schemas/Latitude' }
+              lng: { $ref: '#/components/schemas/Longitude' }
+              population: { type: integer, description: 1000 when unknown. }
+    IssueCategory:
+      type: string
+      enum: [ breakdown, accident, delay, load_problem, road_closure, document_problem, other ]
+    IssueSeverity: { type: string, enum: [ low, high, critical ] }
+    IssueInput:
+      type: object
+      additionalProperties: false
+      required: [ category, severity ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        category: { $ref: '#/components/schemas/IssueCategory' }
+        severity: { $ref: '#/components/schemas/IssueSeverity' }
+        text: { $ref: '#/components/schemas/Note' }
+        lat: { $ref: '#/components/schemas/NullableLatitude' }
+        lng: { $ref: '#/components/schemas/NullableLongitude' }
+        at: { $ref: '#/components/schemas/Instant' }
+    IssueResolution:
+      type: object
+      additionalProperties: false
+      properties:
+        note: { $ref: '#/components/schemas/Note' }
+    Issue:
+      type: object
+      description: The driver and vehicle are the job's current ones. After a reassignment the reporter differs.
+      required: [ id, jobId, category, severity, text, photoKeys, lat, lng, status, createdBy, createdAt ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        sequenceNumber: { type: integer, description: The order of arrival at the server. }
+        urgencyKey:
+          type: string
+          description: Sorts descending by severity, open before acknowledged, then newest. Resolved issues sort last.
+        jobId: { $ref: '#/components/schemas/Id' }
+        jobRef: { type: string }
+        loadingTown: { type: string }
+        offloadingTown: { type: string }
+        vehicleReg: { type: string }
+        transporterName: { type: string }
+        driverName: { type: string }
+        driverPhone: { type: string, nullable: true }
+        category: { $ref: '#/components/schemas/IssueCategory' }
+        severity: { $ref: '#/components/schemas/IssueSeverity' }
+        text: { type: string }
+        photoKeys: { type: array, maxItems: 3, items: { $ref: '#/components/schemas/Id' } }
+        lat: { $ref: '#/components/schemas/NullableLatitude' }
+        lng: { $ref: '#/components/schemas/NullableLongitude' }
+        status: { type: string, enum: [ open, acknowledged, resolved ] }
+        createdBy: { $ref: '#/components/schemas/Id' }
+        createdByName: { type: string }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        receivedAt: { $ref: '#/components/schemas/Instant' }
+        acknowledgedBy: { $ref: '#/components/schemas/NullableId' }
+        acknowledgedByName: { type: string, nullable: true }
+        acknowledgedAt: { $ref: '#/components/schemas/NullableInstant' }
+        resolvedBy: { $ref: '#/components/schemas/NullableId' }
+        resolvedByName: { type: string, nullable: true }
+        resolvedAt: { $ref: '#/components/schemas/NullableInstant' }
+        resolutionNote: { $ref: '#/components/schemas/Note' }
+    IssuePage:
+      type: object
+      required: [ items, nextCursor, unresolvedCount, unacknowledgedCriticalCount ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Issue' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        unresolvedCount: { type: integer }
+        unacknowledgedCriticalCount: { type: integer, description: These issues lead the unresolved list. }
+    OpenIssue:
+      type: object
+      nullable: true
+      description: A job's most severe unresolved issue.
+      required: [ category, severity ]
+      properties:
+        category: { $ref: '#/components/schemas/IssueCategory' }
+        severity: { $ref: '#/components/schemas/IssueSeverity' }
     JobStatus:
       type: string
       x-required-proofs: { loaded: weighbridge_bill, delivered: offloading_receipt }
@@ -1165,17 +1324,17 @@ components:
           en_route_to_offload,
           at_offloading,
           delivered,
-          cancelled,
+          cancelled
         ]
-    JobSegment: { type: string, enum: [assigned, in_progress, completed] }
+    JobSegment: { type: string, enum: [ assigned, in_progress, completed ] }
     JobFilter:
       type: string
       description: Staff only.
-      enum: [problems, late, no_signal, rejected_proof, weight_warning]
+      enum: [ problems, late, no_signal, rejected_proof, weight_warning ]
     Site:
       type: object
       additionalProperties: false
-      required: [name, address, lat, lng, windowStart, windowEnd]
+      required: [ name, address, lat, lng, windowStart, windowEnd ]
       properties:
         name: { $ref: '#/components/schemas/Name' }
         address: { type: string, pattern: '\S', maxLength: 300 }
@@ -1190,7 +1349,7 @@ components:
     JobInput:
       type: object
       additionalProperties: false
-      required: [driverId, cargo, plannedWeightT, vehicleReg, loading, offloading]
+      required: [ driverId, cargo, plannedWeightT, vehicleReg, loading, offloading ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         driverId: { $ref: '#/components/schemas/Id' }
@@ -1203,7 +1362,7 @@ components:
     JobBatchInput:
       type: object
       additionalProperties: false
-      required: [cargo, plannedWeightT, loading, offloading, assignments]
+      required: [ cargo, plannedWeightT, loading, offloading, assignments ]
       properties:
         cargo: { $ref: '#/components/schemas/Name' }
         plannedWeightT: { $ref: '#/components/schemas/WeightT' }
@@ -1217,7 +1376,7 @@ components:
             type: object
             description: '`id` is the ID of the new job, so that a repeated request creates nothing.'
             additionalProperties: false
-            required: [id, driverId, vehicleReg]
+            required: [ id, driverId, vehicleReg ]
             properties:
               id: { $ref: '#/components/schemas/Id' }
               driverId: { $ref: '#/components/schemas/Id' }
@@ -1225,14 +1384,14 @@ components:
               trailerReg: { $ref: '#/components/schemas/TrailerReg' }
     JobBatch:
       type: object
-      required: [items]
+      required: [ items ]
       properties:
         items:
           type: array
           description: In the order of `assignments`.
           items:
             type: object
-            required: [id, ref, driverId]
+            required: [ id, ref, driverId ]
             properties:
               id: { $ref: '#/components/schemas/Id' }
               ref: { type: string }
@@ -1240,7 +1399,7 @@ components:
     RecentRoute:
       type: object
       description: The sites carry the windows of the newest job on the route.
-      required: [cargo, plannedWeightT, loading, offloading, lastUsedAt]
+      required: [ cargo, plannedWeightT, loading, offloading, lastUsedAt ]
       properties:
         cargo: { type: string }
         plannedWeightT: { type: number }
@@ -1249,13 +1408,13 @@ components:
         lastUsedAt: { $ref: '#/components/schemas/Instant' }
     RecentRoutePage:
       type: object
-      required: [items, nextCursor]
+      required: [ items, nextCursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/RecentRoute' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
     SitePage:
       type: object
-      required: [items, nextCursor]
+      required: [ items, nextCursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Site' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
@@ -1273,7 +1432,7 @@ components:
     Reassignment:
       type: object
       additionalProperties: false
-      required: [driverId]
+      required: [ driverId ]
       properties:
         driverId: { $ref: '#/components/schemas/Id' }
         vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
@@ -1282,20 +1441,7 @@ components:
       type: object
       allOf:
         - $ref: '#/components/schemas/TrackingState'
-      required:
-        [
-          id,
-          ref,
-          orgId,
-          transporterId,
-          driverId,
-          cargo,
-          plannedWeightT,
-          vehicleReg,
-          loading,
-          offloading,
-          status,
-        ]
+      required: [ id, ref, orgId, transporterId, driverId, cargo, plannedWeightT, vehicleReg, loading, offloading, status ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         ref: { type: string }
@@ -1336,20 +1482,20 @@ components:
         - $ref: '#/components/schemas/Job'
         - $ref: '#/components/schemas/RouteLine'
         - type: object
-          required: [events, proofs, issues]
+          required: [ events, proofs, issues ]
           properties:
             events: { type: array, items: { $ref: '#/components/schemas/StatusEvent' } }
             proofs: { type: array, items: { $ref: '#/components/schemas/Proof' } }
             issues: { type: array, items: { $ref: '#/components/schemas/Issue' } }
     JobPage:
       type: object
-      required: [items, nextCursor]
+      required: [ items, nextCursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Job' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
     JobCounts:
       type: object
-      required: [assignedCount, inProgressCount]
+      required: [ assignedCount, inProgressCount ]
       properties:
         assignedCount: { type: integer }
         inProgressCount: { type: integer }
@@ -1360,7 +1506,7 @@ components:
     StatusChange:
       type: object
       additionalProperties: false
-      required: [to]
+      required: [ to ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         to: { $ref: '#/components/schemas/JobStatus' }
@@ -1371,7 +1517,7 @@ components:
     StatusEvent:
       type: object
       description: An event with `newDriverId` is a reassignment, and its `from` equals its `to`.
-      required: [id, jobId, from, to, byUserId, at, lat, lng, note]
+      required: [ id, jobId, from, to, byUserId, at, lat, lng, note ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         jobId: { $ref: '#/components/schemas/Id' }
@@ -1386,108 +1532,242 @@ components:
         lat: { $ref: '#/components/schemas/NullableLatitude' }
         lng: { $ref: '#/components/schemas/NullableLongitude' }
         note: { $ref: '#/components/schemas/Note' }
-
-    # Tracking
-    PositionInput:
-      type: object
-      description: Declares no ranges, so that one bad value does not reject its batch.
-      required: [lat, lng, at]
-      properties:
-        lat: { type: number, nullable: true }
-        lng: { type: number, nullable: true }
-        at: { type: string, description: ISO 8601. }
-        speedKmh: { type: number, nullable: true, description: Stored as null outside 0 to 160. }
-        heading: { type: number, nullable: true, description: Stored as null outside 0 to 360. }
-        accuracyM: { type: number, nullable: true, description: Stored as null outside 0 to 100000. }
-    PositionBatch:
+    PhotoUpload:
       type: object
       additionalProperties: false
-      required: [positions]
+      description: '`id`, in lower case, becomes the `objectKey`.'
+      required: [ jobId, file ]
       properties:
-        positions:
-          { type: array, minItems: 1, maxItems: 500, items: { $ref: '#/components/schemas/PositionInput' } }
-    PositionBatchResult:
+        id: { $ref: '#/components/schemas/Id' }
+        jobId: { $ref: '#/components/schemas/Id' }
+        issueId: { $ref: '#/components/schemas/Id' }
+        file: { $ref: '#/components/schemas/File' }
+    Photo:
       type: object
-      required: [acceptedCount, jobStatus]
+      required: [ objectKey ]
       properties:
-        acceptedCount: { type: integer }
-        jobStatus: { $ref: '#/components/schemas/JobStatus' }
-    Position:
+        objectKey: { $ref: '#/components/schemas/Id' }
+    MessageText: { type: string, maxLength: 2000, nullable: true, description: Required without `photoKey`. }
+    MessageInput:
       type: object
-      required: [lat, lng, at, speedKmh, heading]
-      properties: &positionProperties
-        lat: { $ref: '#/components/schemas/Latitude' }
-        lng: { $ref: '#/components/schemas/Longitude' }
-        at: { $ref: '#/components/schemas/Instant' }
-        speedKmh: { type: number, nullable: true }
-        heading: { type: number, nullable: true }
-    NullablePosition:
-      type: object
-      nullable: true
-      required: [lat, lng, at, speedKmh, heading]
-      properties: *positionProperties
-    TrackingState:
-      type: object
-      required: [lastPosition, etaAt, remainingKm, isLate, noSignalSince]
+      additionalProperties: false
       properties:
-        lastPosition: { $ref: '#/components/schemas/NullablePosition' }
-        etaAt: { $ref: '#/components/schemas/NullableInstant' }
-        remainingKm: { type: number, nullable: true, description: To the next site. Null at a site. }
-        isLate:
-          type: boolean
-          description: The next window has ended, or the vehicle is moving and its ETA is past that window.
-        noSignalSince: { $ref: '#/components/schemas/NullableInstant' }
-    RouteLine:
+        id: { $ref: '#/components/schemas/Id' }
+        text: { $ref: '#/components/schemas/MessageText' }
+        photoKey: { $ref: '#/components/schemas/NullableId' }
+        sentAt: { $ref: '#/components/schemas/Instant' }
+    Message:
       type: object
-      required: [routePolyline, isRouteEstimated]
+      description: Also the payload of the socket event `message:new`.
+      required: [ id, jobId, sequenceNumber, senderId, senderName, senderRole, text, photoKey, sentAt, readBy ]
       properties:
-        routePolyline: { type: string, description: Precision 5. }
-        isRouteEstimated: { type: boolean, description: The route is only the direct line between the sites. }
-    JobRoute:
-      allOf:
-        - $ref: '#/components/schemas/TrackingState'
-        - $ref: '#/components/schemas/RouteLine'
-        - type: object
-          required: [breadcrumbPolyline, recentPositions, positionCount]
-          properties:
-            breadcrumbPolyline: { type: string, description: Precision 5. Empty without positions. }
-            recentPositions:
-              type: array
-              description: The last 20, oldest first.
-              items: { $ref: '#/components/schemas/Position' }
-            positionCount: { type: integer, description: The number of positions before simplification. }
-    Vehicle:
+        id: { $ref: '#/components/schemas/Id' }
+        jobId: { $ref: '#/components/schemas/Id' }
+        sequenceNumber: { type: integer, description: 'The order of arrival within the job, from 1.' }
+        senderId: { $ref: '#/components/schemas/NullableId' }
+        senderName: { type: string }
+        senderRole: { $ref: '#/components/schemas/Role' }
+        text: { type: string }
+        photoKey: { $ref: '#/components/schemas/NullableId' }
+        sentAt: { $ref: '#/components/schemas/Instant' }
+        receivedAt: { $ref: '#/components/schemas/Instant' }
+        readBy:
+          type: array
+          description: The users who have read it, without its sender.
+          items: { $ref: '#/components/schemas/Id' }
+    MessagePage:
       type: object
-      description: A driver with several jobs in progress is one vehicle, with the job furthest along.
-      required: [jobId, driverId, vehicleReg, status, lastPosition, isLate, noSignalSince, hasOpenIssue]
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Message' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    JobRoomEvent:
+      type: object
+      additionalProperties: false
+      description: The payload of the socket events `job:join` and `job:leave`.
+      required: [ jobId ]
       properties:
         jobId: { $ref: '#/components/schemas/Id' }
-        driverId: { $ref: '#/components/schemas/Id' }
-        vehicleReg: { type: string }
-        status: { $ref: '#/components/schemas/JobStatus' }
-        lastPosition: { $ref: '#/components/schemas/NullablePosition' }
-        isLate: { type: boolean }
-        noSignalSince: { $ref: '#/components/schemas/NullableInstant' }
-        hasOpenIssue: { type: boolean }
-    VehiclePage:
+    MessageSendEvent:
       type: object
-      required: [items, nextCursor]
+      additionalProperties: false
+      description: The payload of the socket event `message:send`, which is acknowledged with the Message.
+      required: [ jobId ]
       properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Vehicle' } }
+        id: { $ref: '#/components/schemas/Id' }
+        jobId: { $ref: '#/components/schemas/Id' }
+        text: { $ref: '#/components/schemas/MessageText' }
+        photoKey: { $ref: '#/components/schemas/NullableId' }
+        sentAt: { $ref: '#/components/schemas/Instant' }
+    MessageReadEvent:
+      type: object
+      additionalProperties: false
+      description: The payload of the socket event `message:read` from a client. It covers earlier messages too.
+      required: [ jobId, messageId ]
+      properties:
+        jobId: { $ref: '#/components/schemas/Id' }
+        messageId: { $ref: '#/components/schemas/Id' }
+    ReadReceipt:
+      type: object
+      description: The payload of the socket event `message:read` from the server.
+      required: [ jobId, messageId, sequenceNumber, userId, unreadMessageCount ]
+      properties:
+        jobId: { $ref: '#/components/schemas/Id' }
+        messageId: { $ref: '#/components/schemas/Id' }
+        sequenceNumber: { type: integer }
+        userId: { $ref: '#/components/schemas/Id' }
+        unreadMessageCount: { type: integer, description: The messages that the reader has still to read. }
+    ThreadUpdate:
+      type: object
+      description: The payload of the socket event `thread:updated`, which follows each new message.
+      required: [ jobId, messageId, senderId ]
+      properties:
+        jobId: { $ref: '#/components/schemas/Id' }
+        messageId: { $ref: '#/components/schemas/Id' }
+        senderId: { $ref: '#/components/schemas/Id' }
+    NotificationKind:
+      type: string
+      enum: [ assigned, job_changed, cancelled, message, issue_update, doc_expiring, proof_rejected ]
+    NotificationTarget:
+      type: object
+      description: What a tap opens. The `id` of a chat is its job's, and that of a licence is its user's.
+      required: [ type, id ]
+      properties:
+        type: { type: string, enum: [ job, chat, issue, document, licence ] }
+        id: { $ref: '#/components/schemas/Id' }
+    Notification:
+      type: object
+      description: >-
+        Also the payload of the socket event `notification:new`. One of kind `message` replaces the previous one of its
+        thread.
+      required: [ id, userId, kind, jobId, target, title, body, isUrgent, read, acknowledgedAt, createdAt ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        jobId: { $ref: '#/components/schemas/NullableId' }
+        target: { $ref: '#/components/schemas/NotificationTarget' }
+        title: { type: string }
+        body: { type: string }
+        isUrgent: { type: boolean, description: Sent by SMS unless a device acknowledges it within 20 s. }
+        read: { type: boolean }
+        acknowledgedAt: { $ref: '#/components/schemas/NullableInstant' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    NotificationPage:
+      type: object
+      required: [ items, nextCursor, unreadCount ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
-    PositionUpdate:
-      description: One of the `items` of the socket event `positions:updated`.
+        unreadCount: { type: integer }
+    NotificationAcknowledgement:
+      type: object
+      additionalProperties: false
+      required: [ ids ]
+      properties:
+        ids: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Id' } }
+    ProofType: { type: string, enum: [ weighbridge_bill, offloading_receipt, delivery_note, seal_photo, other ] }
+    ProofReview: { type: string, enum: [ pending, accepted, rejected ] }
+    File:
+      type: string
+      format: binary
+      description: JPEG, PNG, WebP or PDF, identified by content.
+      x-max-size-bytes: 15728640
+    ProofUpload:
+      type: object
+      additionalProperties: false
+      required: [ jobId, type, file ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        jobId: { $ref: '#/components/schemas/Id' }
+        type: { $ref: '#/components/schemas/ProofType' }
+        weightT:
+          type: string
+          pattern: '^\s*(\d{1,6}([.,]\d{1,3})?\s*)?$'
+          description: Tonnes. Required for a weighbridge bill.
+        note: { $ref: '#/components/schemas/Note' }
+        at: { $ref: '#/components/schemas/Instant' }
+        lat: { $ref: '#/components/schemas/LatitudeText' }
+        lng: { $ref: '#/components/schemas/LongitudeText' }
+        file: { $ref: '#/components/schemas/File' }
+    ProofReviewInput:
+      type: object
+      additionalProperties: false
+      required: [ review ]
+      properties:
+        review: { $ref: '#/components/schemas/ProofReview' }
+        rejectReason: { $ref: '#/components/schemas/Note' }
+        weightT:
+          type: number
+          minimum: 0.001
+          maximum: 200
+          nullable: true
+          description: Omit it to keep the weight. Send `originalWeightT` to remove a correction.
+        expectedReview: { $ref: '#/components/schemas/ProofReview' }
+    ProofDetail:
       allOf:
-        - $ref: '#/components/schemas/TrackingState'
+        - $ref: '#/components/schemas/Proof'
         - type: object
-          required: [jobId, driverId, status]
+          description: Drivers receive only the required fields.
+          required: [ jobRef, driverName, vehicleReg, plannedWeightT, loadedWeightT ]
           properties:
-            jobId: { $ref: '#/components/schemas/Id' }
-            driverId: { $ref: '#/components/schemas/Id' }
-            status: { $ref: '#/components/schemas/JobStatus' }
-
-    # Reports
-    DeliveryGroup: { type: string, enum: [missing_weight, unreviewed_proof, rejected_proof, shortfall] }
+            jobRef: { type: string }
+            driverName: { type: string }
+            vehicleReg: { type: string }
+            plannedWeightT: { type: number }
+            loadedWeightT: { type: number, nullable: true }
+            siteName:
+              type: string
+              nullable: true
+              description: Loading for a weighbridge bill, offloading for a receipt, otherwise the nearer site.
+            siteDistanceM: { type: integer, nullable: true, description: Null for a proof with no location. }
+            isFarFromSite: { type: boolean, description: Captured more than 1000 m from the pin. }
+            hasWeightWarning: { type: boolean, description: This bill is more than 10% off the planned weight. }
+            hasWeightShortfall: { type: boolean, description: This receipt is more than 0.5% below the loaded weight. }
+            hasDuplicateFile: { type: boolean }
+            duplicateJobRef:
+              type: string
+              nullable: true
+              description: Another job that used the same file, if the caller may see one.
+    ProofQueuePage:
+      type: object
+      required: [ items, nextCursor, pendingCount ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ProofDetail' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        pendingCount: { type: integer, maximum: 10000 }
+    Proof:
+      type: object
+      required: [ id, jobId, type, objectKey, mime, sizeBytes, weightT, note, uploadedBy, uploadState, review ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        sequenceNumber: { type: integer, description: The order of arrival at the server. }
+        jobId: { $ref: '#/components/schemas/Id' }
+        type: { $ref: '#/components/schemas/ProofType' }
+        objectKey: { $ref: '#/components/schemas/Id' }
+        mime: { type: string }
+        sizeBytes: { type: integer }
+        weightT: { type: number, nullable: true }
+        note: { $ref: '#/components/schemas/Note' }
+        lat: { $ref: '#/components/schemas/NullableLatitude' }
+        lng: { $ref: '#/components/schemas/NullableLongitude' }
+        uploadedBy: { $ref: '#/components/schemas/Id' }
+        uploadedByName: { type: string }
+        uploadState: { type: string, enum: [ queued, uploading, done, failed ] }
+        review: { $ref: '#/components/schemas/ProofReview' }
+        rejectReason: { $ref: '#/components/schemas/Note' }
+        originalWeightT:
+          type: number
+          nullable: true
+          description: The uploader's weight, when `weightEditedBy` is set.
+        weightEditedBy: { $ref: '#/components/schemas/NullableId' }
+        weightEditedByName: { type: string, nullable: true }
+        reviewedBy: { $ref: '#/components/schemas/NullableId' }
+        reviewedByName: { type: string, nullable: true }
+        reviewedAt: { $ref: '#/components/schemas/NullableInstant' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        receivedAt: { $ref: '#/components/schemas/Instant' }
+    DeliveryGroup: { type: string, enum: [ missing_weight, unreviewed_proof, rejected_proof, shortfall ] }
     DeliveryTotals:
       type: object
       required:
@@ -1502,7 +1782,7 @@ components:
           shortfallCount,
           shortfallT,
           onTimeShare,
-          averageSiteMinutes,
+          averageSiteMinutes
         ]
       properties:
         jobCount: { type: integer }
@@ -1525,10 +1805,11 @@ components:
           nullable: true
           description: Arrival to `loaded` plus arrival to `delivered`, averaged over the jobs.
     DeliveryReport:
+      x-max-period-days: 366
       allOf:
         - $ref: '#/components/schemas/DeliveryTotals'
         - type: object
-          required: [startDate, endDate, timeZone, days, breakdownBy, breakdown]
+          required: [ startDate, endDate, timeZone, days, breakdownBy, breakdown ]
           properties:
             startDate: { $ref: '#/components/schemas/Date' }
             endDate: { $ref: '#/components/schemas/Date' }
@@ -1538,12 +1819,12 @@ components:
               description: Every day of the period.
               items:
                 type: object
-                required: [date, jobCount, deliveredWeightT]
+                required: [ date, jobCount, deliveredWeightT ]
                 properties:
                   date: { $ref: '#/components/schemas/Date' }
                   jobCount: { type: integer }
                   deliveredWeightT: { type: number }
-            breakdownBy: { type: string, enum: [transporter, driver] }
+            breakdownBy: { type: string, enum: [ transporter, driver ] }
             breakdown:
               type: array
               description: Heaviest first.
@@ -1551,437 +1832,112 @@ components:
                 allOf:
                   - $ref: '#/components/schemas/DeliveryTotals'
                   - type: object
-                    required: [id, name]
+                    required: [ id, name ]
                     properties:
                       id: { $ref: '#/components/schemas/Id' }
                       name: { type: string }
-
-    # Proofs
-    ProofType:
-      { type: string, enum: [weighbridge_bill, offloading_receipt, delivery_note, seal_photo, other] }
-    ProofReview: { type: string, enum: [pending, accepted, rejected] }
-    File:
-      type: string
-      format: binary
-      description: JPEG, PNG, WebP or PDF, identified by content.
-      x-max-size-bytes: 15728640
-    ProofUpload:
+    PositionInput:
+      type: object
+      description: Declares no ranges, so that one bad value does not reject its batch.
+      required: [ lat, lng, at ]
+      properties:
+        lat: { type: number, nullable: true }
+        lng: { type: number, nullable: true }
+        at: { type: string, description: ISO 8601. }
+        speedKmh: { type: number, nullable: true, description: Stored as null outside 0 to 160. }
+        heading: { type: number, nullable: true, description: Stored as null outside 0 to 360. }
+        accuracyM: { type: number, nullable: true, description: Stored as null outside 0 to 100000. }
+    PositionBatch:
       type: object
       additionalProperties: false
-      required: [jobId, type, file]
+      required: [ positions ]
       properties:
-        id: { $ref: '#/components/schemas/Id' }
-        jobId: { $ref: '#/components/schemas/Id' }
-        type: { $ref: '#/components/schemas/ProofType' }
-        weightT:
-          type: string
-          pattern: '^\s*(\d{1,6}([.,]\d{1,3})?\s*)?$'
-          description: Tonnes. Required for a weighbridge bill.
-        note: { $ref: '#/components/schemas/Note' }
-        at: { $ref: '#/components/schemas/Instant' }
-        lat: { $ref: '#/components/schemas/LatitudeText' }
-        lng: { $ref: '#/components/schemas/LongitudeText' }
-        file: { $ref: '#/components/schemas/File' }
-    ProofReviewInput:
+        positions: { type: array, minItems: 1, maxItems: 500, items: { $ref: '#/components/schemas/PositionInput' } }
+    PositionBatchResult:
       type: object
-      additionalProperties: false
-      required: [review]
+      required: [ acceptedCount, jobStatus ]
       properties:
-        review: { $ref: '#/components/schemas/ProofReview' }
-        rejectReason: { $ref: '#/components/schemas/Note' }
-        weightT:
-          type: number
-          minimum: 0.001
-          maximum: 200
-          nullable: true
-          description: Omit it to keep the weight. Send `originalWeightT` to remove a correction.
-        expectedReview: { $ref: '#/components/schemas/ProofReview' }
-    ProofDetail:
-      allOf:
-        - $ref: '#/components/schemas/Proof'
-        - type: object
-          description: Drivers receive only the required fields.
-          required: [jobRef, driverName, vehicleReg, plannedWeightT, loadedWeightT]
-          properties:
-            jobRef: { type: string }
-            driverName: { type: string }
-            vehicleReg: { type: string }
-            plannedWeightT: { type: number }
-            loadedWeightT: { type: number, nullable: true }
-            siteName:
-              type: string
-              nullable: true
-              description: Loading for a weighbridge bill, offloading for a receipt, otherwise the nearer site.
-            siteDistanceM: { type: integer, nullable: true, description: Null for a proof with no location. }
-            isFarFromSite: { type: boolean, description: Captured more than 1000 m from the pin. }
-            hasWeightWarning:
-              { type: boolean, description: This bill is more than 10% off the planned weight. }
-            hasWeightShortfall:
-              { type: boolean, description: This receipt is more than 0.5% below the loaded weight. }
-            hasDuplicateFile: { type: boolean }
-            duplicateJobRef:
-              type: string
-              nullable: true
-              description: Another job that used the same file, if the caller may see one.
-    ProofQueuePage:
+        acceptedCount: { type: integer }
+        jobStatus: { $ref: '#/components/schemas/JobStatus' }
+    Position:
       type: object
-      required: [items, nextCursor, pendingCount]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/ProofDetail' } }
-        nextCursor: { $ref: '#/components/schemas/NextCursor' }
-        pendingCount: { type: integer, maximum: 10000 }
-    Proof:
-      type: object
-      required: [id, jobId, type, objectKey, mime, sizeBytes, weightT, note, uploadedBy, uploadState, review]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        sequenceNumber: { type: integer, description: The order of arrival at the server. }
-        jobId: { $ref: '#/components/schemas/Id' }
-        type: { $ref: '#/components/schemas/ProofType' }
-        objectKey: { $ref: '#/components/schemas/Id' }
-        mime: { type: string }
-        sizeBytes: { type: integer }
-        weightT: { type: number, nullable: true }
-        note: { $ref: '#/components/schemas/Note' }
-        lat: { $ref: '#/components/schemas/NullableLatitude' }
-        lng: { $ref: '#/components/schemas/NullableLongitude' }
-        uploadedBy: { $ref: '#/components/schemas/Id' }
-        uploadedByName: { type: string }
-        uploadState: { type: string, enum: [queued, uploading, done, failed] }
-        review: { $ref: '#/components/schemas/ProofReview' }
-        rejectReason: { $ref: '#/components/schemas/Note' }
-        originalWeightT:
-          type: number
-          nullable: true
-          description: The uploader's weight, when `weightEditedBy` is set.
-        weightEditedBy: { $ref: '#/components/schemas/NullableId' }
-        weightEditedByName: { type: string, nullable: true }
-        reviewedBy: { $ref: '#/components/schemas/NullableId' }
-        reviewedByName: { type: string, nullable: true }
-        reviewedAt: { $ref: '#/components/schemas/NullableInstant' }
-        createdAt: { $ref: '#/components/schemas/Instant' }
-        receivedAt: { $ref: '#/components/schemas/Instant' }
-
-    # Issues
-    IssueCategory:
-      type: string
-      enum: [breakdown, accident, delay, load_problem, road_closure, document_problem, other]
-    IssueSeverity: { type: string, enum: [low, high, critical] }
-    IssueInput:
-      type: object
-      additionalProperties: false
-      required: [category, severity]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        category: { $ref: '#/components/schemas/IssueCategory' }
-        severity: { $ref: '#/components/schemas/IssueSeverity' }
-        text: { $ref: '#/components/schemas/Note' }
-        lat: { $ref: '#/components/schemas/NullableLatitude' }
-        lng: { $ref: '#/components/schemas/NullableLongitude' }
-        at: { $ref: '#/components/schemas/Instant' }
-    IssueResolution:
-      type: object
-      additionalProperties: false
-      properties:
-        note: { $ref: '#/components/schemas/Note' }
-    Issue:
-      type: object
-      description: The driver and vehicle are the job's current ones. After a reassignment the reporter differs.
-      required: [id, jobId, category, severity, text, photoKeys, lat, lng, status, createdBy, createdAt]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        sequenceNumber: { type: integer, description: The order of arrival at the server. }
-        urgencyKey:
-          type: string
-          description: Sorts descending by severity, open before acknowledged, then newest. Resolved issues sort last.
-        jobId: { $ref: '#/components/schemas/Id' }
-        jobRef: { type: string }
-        loadingTown: { type: string }
-        offloadingTown: { type: string }
-        vehicleReg: { type: string }
-        transporterName: { type: string }
-        driverName: { type: string }
-        driverPhone: { type: string, nullable: true }
-        category: { $ref: '#/components/schemas/IssueCategory' }
-        severity: { $ref: '#/components/schemas/IssueSeverity' }
-        text: { type: string }
-        photoKeys: { type: array, maxItems: 3, items: { $ref: '#/components/schemas/Id' } }
-        lat: { $ref: '#/components/schemas/NullableLatitude' }
-        lng: { $ref: '#/components/schemas/NullableLongitude' }
-        status: { type: string, enum: [open, acknowledged, resolved] }
-        createdBy: { $ref: '#/components/schemas/Id' }
-        createdByName: { type: string }
-        createdAt: { $ref: '#/components/schemas/Instant' }
-        receivedAt: { $ref: '#/components/schemas/Instant' }
-        acknowledgedBy: { $ref: '#/components/schemas/NullableId' }
-        acknowledgedByName: { type: string, nullable: true }
-        acknowledgedAt: { $ref: '#/components/schemas/NullableInstant' }
-        resolvedBy: { $ref: '#/components/schemas/NullableId' }
-        resolvedByName: { type: string, nullable: true }
-        resolvedAt: { $ref: '#/components/schemas/NullableInstant' }
-        resolutionNote: { $ref: '#/components/schemas/Note' }
-    IssuePage:
-      type: object
-      required: [items, nextCursor, unresolvedCount, unacknowledgedCriticalCount]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Issue' } }
-        nextCursor: { $ref: '#/components/schemas/NextCursor' }
-        unresolvedCount: { type: integer }
-        unacknowledgedCriticalCount: { type: integer, description: These issues lead the unresolved list. }
-    OpenIssue:
-      type: object
-      nullable: true
-      description: A job's most severe unresolved issue.
-      required: [category, severity]
-      properties:
-        category: { $ref: '#/components/schemas/IssueCategory' }
-        severity: { $ref: '#/components/schemas/IssueSeverity' }
-    PhotoUpload:
-      type: object
-      additionalProperties: false
-      description: '`id`, in lower case, becomes the `objectKey`.'
-      required: [jobId, file]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        jobId: { $ref: '#/components/schemas/Id' }
-        issueId: { $ref: '#/components/schemas/Id' }
-        file: { $ref: '#/components/schemas/File' }
-    Photo:
-      type: object
-      required: [objectKey]
-      properties:
-        objectKey: { $ref: '#/components/schemas/Id' }
-
-    # Chat. A socket event's acknowledgement is { data } or { error }.
-    MessageText: { type: string, maxLength: 2000, nullable: true, description: Required without `photoKey`. }
-    MessageInput:
-      type: object
-      additionalProperties: false
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        text: { $ref: '#/components/schemas/MessageText' }
-        photoKey: { $ref: '#/components/schemas/NullableId' }
-        sentAt: { $ref: '#/components/schemas/Instant' }
-    Message:
-      type: object
-      description: Also the payload of the socket event `message:new`.
-      required: [id, jobId, sequenceNumber, senderId, senderName, senderRole, text, photoKey, sentAt, readBy]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        jobId: { $ref: '#/components/schemas/Id' }
-        sequenceNumber: { type: integer, description: 'The order of arrival within the job, from 1.' }
-        senderId: { $ref: '#/components/schemas/NullableId' }
-        senderName: { type: string }
-        senderRole: { $ref: '#/components/schemas/Role' }
-        text: { type: string }
-        photoKey: { $ref: '#/components/schemas/NullableId' }
-        sentAt: { $ref: '#/components/schemas/Instant' }
-        receivedAt: { $ref: '#/components/schemas/Instant' }
-        readBy:
-          type: array
-          description: The users who have read it, without its sender.
-          items: { $ref: '#/components/schemas/Id' }
-    MessagePage:
-      type: object
-      required: [items, nextCursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Message' } }
-        nextCursor: { $ref: '#/components/schemas/NextCursor' }
-    JobRoomEvent:
-      type: object
-      additionalProperties: false
-      description: The payload of the socket events `job:join` and `job:leave`.
-      required: [jobId]
-      properties:
-        jobId: { $ref: '#/components/schemas/Id' }
-    MessageSendEvent:
-      type: object
-      additionalProperties: false
-      description: The payload of the socket event `message:send`, which is acknowledged with the Message.
-      required: [jobId]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        jobId: { $ref: '#/components/schemas/Id' }
-        text: { $ref: '#/components/schemas/MessageText' }
-        photoKey: { $ref: '#/components/schemas/NullableId' }
-        sentAt: { $ref: '#/components/schemas/Instant' }
-    MessageReadEvent:
-      type: object
-      additionalProperties: false
-      description: The payload of the socket event `message:read` from a client. It covers earlier messages too.
-      required: [jobId, messageId]
-      properties:
-        jobId: { $ref: '#/components/schemas/Id' }
-        messageId: { $ref: '#/components/schemas/Id' }
-    ReadReceipt:
-      type: object
-      description: The payload of the socket event `message:read` from the server.
-      required: [jobId, messageId, sequenceNumber, userId, unreadMessageCount]
-      properties:
-        jobId: { $ref: '#/components/schemas/Id' }
-        messageId: { $ref: '#/components/schemas/Id' }
-        sequenceNumber: { type: integer }
-        userId: { $ref: '#/components/schemas/Id' }
-        unreadMessageCount: { type: integer, description: The messages that the reader has still to read. }
-    ThreadUpdate:
-      type: object
-      description: The payload of the socket event `thread:updated`, which follows each new message.
-      required: [jobId, messageId, senderId]
-      properties:
-        jobId: { $ref: '#/components/schemas/Id' }
-        messageId: { $ref: '#/components/schemas/Id' }
-        senderId: { $ref: '#/components/schemas/Id' }
-
-    # Notifications
-    NotificationKind:
-      type: string
-      enum: [assigned, job_changed, cancelled, message, issue_update, doc_expiring, proof_rejected]
-    NotificationTarget:
-      type: object
-      description: What a tap opens. The `id` of a chat is its job's, and that of a licence is its user's.
-      required: [type, id]
-      properties:
-        type: { type: string, enum: [job, chat, issue, document, licence] }
-        id: { $ref: '#/components/schemas/Id' }
-    Notification:
-      type: object
-      description: >-
-        Also the payload of the socket event `notification:new`. One of kind `message` replaces the previous one
-        of its thread.
-      required: [id, userId, kind, jobId, target, title, body, isUrgent, read, acknowledgedAt, createdAt]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        userId: { $ref: '#/components/schemas/Id' }
-        kind: { $ref: '#/components/schemas/NotificationKind' }
-        jobId: { $ref: '#/components/schemas/NullableId' }
-        target: { $ref: '#/components/schemas/NotificationTarget' }
-        title: { type: string }
-        body: { type: string }
-        isUrgent: { type: boolean, description: Sent by SMS unless a device acknowledges it within 20 s. }
-        read: { type: boolean }
-        acknowledgedAt: { $ref: '#/components/schemas/NullableInstant' }
-        createdAt: { $ref: '#/components/schemas/Instant' }
-    NotificationPage:
-      type: object
-      required: [items, nextCursor, unreadCount]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
-        nextCursor: { $ref: '#/components/schemas/NextCursor' }
-        unreadCount: { type: integer }
-    NotificationAcknowledgement:
-      type: object
-      additionalProperties: false
-      required: [ids]
-      properties:
-        ids: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Id' } }
-
-    # Documents
-    DocumentScope: { type: string, enum: [job, company, driver] }
-    DocumentUpload:
-      type: object
-      additionalProperties: false
-      description: >-
-        Takes the one of `jobId`, `transporterId` and `driverId` that matches `scope`. `transporterId` defaults
-        to the caller's company.
-      required: [scope, title, type, file]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        scope: { $ref: '#/components/schemas/DocumentScope' }
-        jobId: { $ref: '#/components/schemas/Id' }
-        transporterId: { $ref: '#/components/schemas/Id' }
-        driverId: { $ref: '#/components/schemas/Id' }
-        title: { $ref: '#/components/schemas/Name' }
-        type: { type: string, pattern: '\S', maxLength: 60, description: 'Free text, such as "Permit".' }
-        expiresOn:
-          description: The last valid day. Absent or empty when the document never expires.
-          anyOf:
-            - $ref: '#/components/schemas/Date'
-            - { type: string, maxLength: 0 }
-        file: { $ref: '#/components/schemas/File' }
-    Document:
-      type: object
-      description: Only the ID and the labels of its own scope are set; those of the other scopes are null.
-      required: [id, scope, jobId, transporterId, driverId, title, type, objectKey, expiresOn, isExpired]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        scope: { $ref: '#/components/schemas/DocumentScope' }
-        jobId: { $ref: '#/components/schemas/NullableId' }
-        jobRef: { type: string, nullable: true }
-        jobStatus: { type: string, nullable: true }
-        transporterId: { $ref: '#/components/schemas/NullableId' }
-        transporterName: { type: string, nullable: true }
-        driverId: { $ref: '#/components/schemas/NullableId' }
-        driverName: { type: string, nullable: true }
-        title: { type: string }
-        type: { type: string }
-        objectKey: { $ref: '#/components/schemas/Id' }
-        mime: { type: string }
-        sizeBytes: { type: integer }
-        expiresOn: { $ref: '#/components/schemas/NullableDate' }
-        isExpired: { type: boolean }
-        daysUntilExpiry:
-          type: integer
-          nullable: true
-          description: In the organisation's time zone. 0 on the last valid day, and negative afterwards.
-        uploadedBy: { $ref: '#/components/schemas/Id' }
-        createdAt: { $ref: '#/components/schemas/Instant' }
-    DocumentPage:
-      type: object
-      required: [items, nextCursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Document' } }
-        nextCursor: { $ref: '#/components/schemas/NextCursor' }
-
-    # Geography
-    GeocodeResult:
-      type: object
-      required: [isExact, town, region, country, lat, lng]
-      properties:
-        isExact:
-          { type: boolean, description: '`lat` and `lng` are from the query, not the centre of `town`.' }
-        town: { type: string }
-        region: { type: string, nullable: true }
-        country: { $ref: '#/components/schemas/Country' }
+      required: [ lat, lng, at, speedKmh, heading ]
+      properties: &positionProperties
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
-    GeocodeResultPage:
+        at: { $ref: '#/components/schemas/Instant' }
+        speedKmh: { type: number, nullable: true }
+        heading: { type: number, nullable: true }
+    NullablePosition:
       type: object
-      required: [items, nextCursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/GeocodeResult' } }
-        nextCursor: { $ref: '#/components/schemas/NextCursor' }
-    GeoJsonLine:
-      type: array
-      description: Pairs of longitude and latitude.
-      items: { type: array, minItems: 2, maxItems: 2, items: { type: number } }
-    Basemap:
+      nullable: true
+      required: [ lat, lng, at, speedKmh, heading ]
+      properties: *positionProperties
+    TrackingState:
       type: object
-      required: [land, borders, towns]
+      x-no-signal-timeout-ms: 600000
+      x-road-distance-factor: 1.2
+      x-due-site-by-status:
+        assigned: loading
+        accepted: loading
+        en_route_to_load: loading
+        at_loading: offloading
+        loaded: offloading
+        en_route_to_offload: offloading
+      required: [ lastPosition, etaAt, remainingKm, isLate, noSignalSince ]
       properties:
-        land:
-          type: object
-          description: GeoJSON with clockwise exterior rings, as d3-geo expects. RFC 7946 has the opposite winding.
-          required: [type, coordinates]
+        lastPosition: { $ref: '#/components/schemas/NullablePosition' }
+        etaAt: { $ref: '#/components/schemas/NullableInstant' }
+        remainingKm: { type: number, nullable: true, description: To the next site. Null at a site. }
+        isLate:
+          type: boolean
+          description: The next window has ended, or the vehicle is moving and its ETA is past that window.
+        noSignalSince: { $ref: '#/components/schemas/NullableInstant' }
+    RouteLine:
+      type: object
+      required: [ routePolyline, isRouteEstimated ]
+      properties:
+        routePolyline: { type: string, description: Precision 5. }
+        isRouteEstimated: { type: boolean, description: The route is only the direct line between the sites. }
+    JobRoute:
+      allOf:
+        - $ref: '#/components/schemas/TrackingState'
+        - $ref: '#/components/schemas/RouteLine'
+        - type: object
+          required: [ breadcrumbPolyline, recentPositions, positionCount ]
           properties:
-            type: { type: string, enum: [MultiPolygon] }
-            coordinates:
+            breadcrumbPolyline: { type: string, description: Precision 5. Empty without positions. }
+            recentPositions:
               type: array
-              items: { type: array, items: { $ref: '#/components/schemas/GeoJsonLine' } }
-        borders:
-          type: object
-          required: [type, coordinates]
+              description: The last 20, oldest first.
+              items: { $ref: '#/components/schemas/Position' }
+            positionCount: { type: integer, description: The number of positions before simplification. }
+    Vehicle:
+      type: object
+      description: A driver with several jobs in progress is one vehicle, with the job furthest along.
+      required: [ jobId, driverId, vehicleReg, status, lastPosition, isLate, noSignalSince, hasOpenIssue ]
+      properties:
+        jobId: { $ref: '#/components/schemas/Id' }
+        driverId: { $ref: '#/components/schemas/Id' }
+        vehicleReg: { type: string }
+        status: { $ref: '#/components/schemas/JobStatus' }
+        lastPosition: { $ref: '#/components/schemas/NullablePosition' }
+        isLate: { type: boolean }
+        noSignalSince: { $ref: '#/components/schemas/NullableInstant' }
+        hasOpenIssue: { type: boolean }
+    VehiclePage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Vehicle' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    PositionUpdate:
+      description: One of the `items` of the socket event `positions:updated`.
+      allOf:
+        - $ref: '#/components/schemas/TrackingState'
+        - type: object
+          required: [ jobId, driverId, status ]
           properties:
-            type: { type: string, enum: [MultiLineString] }
-            coordinates: { type: array, items: { $ref: '#/components/schemas/GeoJsonLine' } }
-        towns:
-          type: array
-          description: At most 60, largest first.
-          items:
-            type: object
-            required: [id, name, lat, lng, population]
-            properties:
-              id: { type: integer }
-              name: { type: string }
-              lat: { $ref: '#/components/schemas/Latitude' }
-              lng: { $ref: '#/components/schemas/Longitude' }
-              population: { type: integer, description: 1000 when unknown. }
+            jobId: { $ref: '#/components/schemas/Id' }
+            driverId: { $ref: '#/components/schemas/Id' }
+            status: { $ref: '#/components/schemas/JobStatus' }

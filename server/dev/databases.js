@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { readDatabaseUrl } from '../src/config.js';
-import { useDatabase } from '../src/database.js';
+import { useDatabase } from '../src/database/connection.js';
 
 /** The address of another database on the server at DATABASE_URL. */
 export function getDatabaseUrl(databaseName) {

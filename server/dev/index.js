@@ -8,7 +8,7 @@ import { startServer } from '../src/server.js';
 import { startTaskRunner } from '../src/tasks/taskRunner.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { seedDatabase } from './seed/index.js';
-import { TEST_LOGINS } from './seed/people.js';
+import { TEST_LOGINS } from './seed/users.js';
 import { createSmsInbox } from './smsInbox.js';
 import { startToolsServer } from './toolsServer.js';
 import { startVehicleSimulator } from './vehicleSimulator.js';

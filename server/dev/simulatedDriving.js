@@ -3,8 +3,8 @@ import { bearing } from '@turf/bearing';
 import { bearingToAzimuth, lineString } from '@turf/helpers';
 import { length } from '@turf/length';
 import { nearestPointOnLine } from '@turf/nearest-point-on-line';
-import { toCoordinates, toLocation } from '../src/domain/geometry.js';
-import { hasSameSiteLocations } from '../src/domain/routes.js';
+import { toCoordinates, toLocation } from '../src/domain/geography/geometry.js';
+import { hasSameSiteLocations } from '../src/domain/tracking/routes.js';
 import { ROUTES } from './seed/routes.js';
 import { listTownLocations } from './seed/towns.js';
 

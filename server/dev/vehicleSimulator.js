@@ -1,5 +1,5 @@
-import { joinTracking, LAST_POSITION_SQL } from '../src/repositories/trackingFields.js';
-import { recordPositions } from '../src/services/positions.js';
+import { joinTracking, LAST_POSITION_SQL } from '../src/repositories/tracking/fields.js';
+import { recordPositions } from '../src/services/tracking/positions.js';
 import { getCruisingSpeedKmh, hasSignal } from './seed/positions.js';
 import { createLeg, findRouteName, isEnRoute, SIMULATED_ACCURACY_M } from './simulatedDriving.js';
 
@@ -20,10 +20,11 @@ async function listSimulatedJobs(db) {
   return jobs.filter((job) => findRouteName(job) && hasSignal(job.driverName));
 }
 
-/** A truck parks at the end of its leg: only its driver changes the status. */
+/** A vehicle parks at the end of its leg: only its driver changes the status. */
 function getNextPosition(job, at) {
-  if (!isEnRoute(job.status))
+  if (!isEnRoute(job.status)) {
     return { ...job.lastPosition, speedKmh: 0, accuracyM: SIMULATED_ACCURACY_M, at };
+  }
 
   const leg = createLeg(job);
   const offsetKm = leg.getOffsetKm(job.lastPosition);

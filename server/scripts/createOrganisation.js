@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
 import { systemClock } from '../src/adapters/systemClock.js';
 import { loadEnvironmentFile, readDatabaseUrl } from '../src/config.js';
-import { useDatabase } from '../src/database.js';
+import { useDatabase } from '../src/database/connection.js';
 import { ValidationError } from '../src/domain/errors.js';
 import { runCommand } from '../src/runCommand.js';
-import { createOrganisation } from '../src/services/organisations.js';
+import { createOrganisation } from '../src/services/accounts/organisations.js';
 
 const OPTION_NAMES = ['name', 'admin-name', 'admin-phone', 'country', 'time-zone'];
 

@@ -1,5 +1,5 @@
-import { findGazetteerScope, replaceGazetteer } from '../src/repositories/gazetteer.js';
-import { acquireAdvisoryLock } from '../src/repositories/transactions.js';
+import { acquireAdvisoryLock } from '../src/database/transactions.js';
+import { findGazetteerScope, replaceGazetteer } from '../src/repositories/geography/gazetteer.js';
 import { readTowns } from './gazetteerSources.js';
 
 const WORLD_SCOPE = 'world';

@@ -1,4 +1,5 @@
-import { migrateSchema, useDatabase } from '../src/database.js';
+import { useDatabase } from '../src/database/connection.js';
+import { migrateSchema } from '../src/database/migrations.js';
 import { importGazetteer } from './importGazetteer.js';
 
 /**

@@ -1,4 +1,30 @@
+import { once } from 'node:events';
 import http from 'node:http';
+import { StartupError } from './domain/errors.js';
+
+// Longer than the app's 30-minute upload timeout. Node's default of 5 minutes needs 420 kbit/s for 15 MB.
+const REQUEST_TIMEOUT_MS = 35 * 60 * 1000;
+
+/** Replaces Node's handler, which responds to a timeout with 408. The app retries a closed connection, but no 4xx. */
+function closeFailedConnection(error, socket) {
+  const isParserError = String(error.code).startsWith('HPE_');
+  if (isParserError && socket.writable) socket.write('HTTP/1.1 400 Bad Request\r\nConnection: close\r\n\r\n');
+  socket.destroy();
+}
+
+export async function startListening(httpServer, { host, port }) {
+  httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
+  httpServer.on('clientError', closeFailedConnection);
+  await once(httpServer.listen(port, host), 'listening').catch((error) => {
+    throw new StartupError(`Cannot listen on ${host}:${port} (HOST, PORT): ${error.code}`);
+  });
+}
+
+/** `httpServer.close()` waits for every active connection, and a busy proxy would keep reusing its own. */
+export function disableKeepAlive(httpServer) {
+  httpServer.keepAliveTimeout = 1;
+  httpServer.prependListener('request', (request, response) => response.setHeader('Connection', 'close'));
+}
 
 /**
  * Express replaces the prototype of every request and response, which disables V8's inline caches for them.

@@ -1,7 +1,7 @@
 import { createKannelSmsGateway } from './adapters/smsGateway.js';
 import { systemClock } from './adapters/systemClock.js';
 import { loadEnvironmentFile, readConfig, readSmsGatewayUrl } from './config.js';
-import { assertSchemaMigrated } from './database.js';
+import { assertSchemaMigrated } from './database/migrations.js';
 import { createLogger } from './logger.js';
 import { runCommand } from './runCommand.js';
 import { startServer } from './server.js';

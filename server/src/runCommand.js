@@ -1,5 +1,4 @@
-import { ApiError } from './domain/errors.js';
-import { StartupError } from './startupError.js';
+import { ApiError, StartupError } from './domain/errors.js';
 
 function isUsageError(error) {
   return (

@@ -2,15 +2,14 @@ import { createMediaStorage } from './adapters/mediaStorage.js';
 import { createRecordRenderer } from './adapters/recordRenderer.js';
 import { createValhallaRouteProvider } from './adapters/routeProvider.js';
 import { createApp } from './app.js';
-import { connectToDatabase } from './database.js';
-import { createHttpServer } from './httpServer.js';
-import { disableKeepAlive, startListening } from './httpLifecycle.js';
+import { createBatchedQueries } from './database/batchedQueries.js';
+import { connectToDatabase } from './database/connection.js';
+import { createHttpServer, disableKeepAlive, startListening } from './httpServer.js';
 import { createEventPublisher } from './realtime/eventPublisher.js';
 import { startPositionBroadcaster } from './realtime/positionBroadcaster.js';
 import { startReauthorisation } from './realtime/reauthorisation.js';
 import { registerSocketHandlers } from './realtime/socketHandlers.js';
 import { createSocketServer } from './realtime/socketServer.js';
-import { createBatchedQueries } from './repositories/batchedQueries.js';
 
 /**
  * Composition root, shared by production, development and tests. `adapters` holds `config`, `logger`,

@@ -1,4 +1,4 @@
-import { markThreadRead, sendMessage } from '../../src/services/chat.js';
+import { markThreadRead, sendMessage } from '../../src/services/messages.js';
 import { findCurrentJob, setMinutesAgo } from './timeline.js';
 
 // Each driver's thread on their current job. Everyone has read a message unless it has `isUnread`.

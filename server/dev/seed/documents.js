@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { addDays, getLocalDate } from '../../src/domain/expiry.js';
-import { addDocument } from '../../src/services/documents.js';
-import { sendExpiryNotices } from '../../src/services/expiryNotices.js';
-import { getProfile } from '../../src/services/profile.js';
+import { getProfile } from '../../src/services/accounts/profile.js';
+import { addDocument } from '../../src/services/documents/documents.js';
+import { sendExpiryNotices } from '../../src/services/documents/expiryNotices.js';
 import { renderCardImage, renderCertificatePdf } from '../sampleDocuments.js';
 import { writeUpload } from './uploads.js';
 
@@ -44,7 +44,7 @@ function describeDriverDocuments({ id, name, licenceNo, licenceExpiry }, current
   };
 }
 
-function listCompanyDocuments({ transporterName }, currentDate) {
+function listTransporterDocuments({ transporterName }, currentDate) {
   return [
     {
       scope: 'company',
@@ -111,7 +111,7 @@ export async function seedDocuments(dependencies, { drivers }, openJobs) {
     for (const document of documents) await seedDocument(dependencies, driver.manager, document);
   }
   for (const { manager } of [Sipho, Kagiso]) {
-    const documents = listCompanyDocuments(await getProfile(dependencies, manager), currentDate);
+    const documents = listTransporterDocuments(await getProfile(dependencies, manager), currentDate);
     for (const document of documents) await seedDocument(dependencies, manager, document);
   }
   await sendExpiryNotices(dependencies);

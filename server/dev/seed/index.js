@@ -1,4 +1,4 @@
-import { findActiveUserByPhone } from '../../src/repositories/users.js';
+import { findActiveUserByPhone } from '../../src/repositories/accounts/users.js';
 import { createAdjustableClock } from '../adjustableClock.js';
 import { createSmsInbox } from '../smsInbox.js';
 import { seedChats } from './chats.js';
@@ -6,9 +6,9 @@ import { seedDocuments } from './documents.js';
 import { seedIssues } from './issues.js';
 import { seedJobs } from './jobs.js';
 import { seedNotificationStates } from './notifications.js';
-import { ADMIN, seedPeople } from './people.js';
 import { seedPositions } from './positions.js';
 import { seedReviewCases } from './reviewCases.js';
+import { ADMIN, seedUsers } from './users.js';
 
 /** Fills a development database through the real services, unless it already has the sample organisation. */
 export async function seedDatabase(serverDependencies) {
@@ -20,12 +20,12 @@ export async function seedDatabase(serverDependencies) {
     clock: createAdjustableClock(),
     smsGateway: createSmsInbox(),
   };
-  const people = await seedPeople(dependencies);
-  await seedReviewCases(dependencies, people);
-  const openJobs = await seedJobs(dependencies, people);
+  const users = await seedUsers(dependencies);
+  await seedReviewCases(dependencies, users);
+  const openJobs = await seedJobs(dependencies, users);
   await seedPositions(dependencies, openJobs);
-  await seedIssues(dependencies, people, openJobs);
-  await seedChats(dependencies, people, openJobs);
-  await seedDocuments(dependencies, people, openJobs);
+  await seedIssues(dependencies, users, openJobs);
+  await seedChats(dependencies, users, openJobs);
+  await seedDocuments(dependencies, users, openJobs);
   await seedNotificationStates(dependencies);
 }

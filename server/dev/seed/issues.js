@@ -1,6 +1,6 @@
 import { acknowledgeIssue, reportIssue, resolveIssue } from '../../src/services/issues.js';
-import { getJobDetail } from '../../src/services/jobs.js';
-import { addJobPhoto } from '../../src/services/photos.js';
+import { getJobDetail } from '../../src/services/jobs/jobs.js';
+import { addJobPhoto } from '../../src/services/media/photos.js';
 import { renderBreakdownImage } from './breakdownImage.js';
 import { findCurrentJob, setMinutesAgo } from './timeline.js';
 import { writeUpload } from './uploads.js';

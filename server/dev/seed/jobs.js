@@ -1,4 +1,4 @@
-import { changeJobStatus } from '../../src/services/jobStatus.js';
+import { changeJobStatus } from '../../src/services/jobs/status.js';
 import { ROUTES } from './routes.js';
 import { seedTrip } from './trips.js';
 

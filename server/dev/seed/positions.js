@@ -1,4 +1,4 @@
-import { recordPositions } from '../../src/services/positions.js';
+import { recordPositions } from '../../src/services/tracking/positions.js';
 import { createLeg, isEnRoute } from '../simulatedDriving.js';
 
 const POSITION_INTERVAL_MS = 30 * 1000;
@@ -42,7 +42,7 @@ function listJobPositions(job, currentTime) {
   return events.flatMap((event, index) => listStatusPositions(job, event, events[index + 1], endTime));
 }
 
-/** Gives each truck its history since departure. As on a phone, it is recorded for each of its jobs. */
+/** Gives each vehicle its history since departure. As on a phone, it is recorded for each of its jobs. */
 export async function seedPositions(dependencies, openJobs) {
   for (const job of openJobs) {
     const positions = listJobPositions(job, dependencies.clock.getCurrentTime());

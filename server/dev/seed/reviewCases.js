@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { reviewProof } from '../../src/services/proofReview.js';
+import { reviewProof } from '../../src/services/proofs/review.js';
 import { renderTicketImage } from '../sampleFiles.js';
 import { ROUTES } from './routes.js';
 import { seedTrip } from './trips.js';

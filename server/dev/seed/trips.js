@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
-import { STATUS_ORDER } from '../../src/domain/jobStatus.js';
-import { createJob } from '../../src/services/jobEditing.js';
-import { changeJobStatus } from '../../src/services/jobStatus.js';
-import { reviewProof } from '../../src/services/proofReview.js';
-import { addProof } from '../../src/services/proofs.js';
+import { STATUS_ORDER } from '../../src/domain/jobs/status.js';
+import { createJob } from '../../src/services/jobs/creation.js';
+import { changeJobStatus } from '../../src/services/jobs/status.js';
+import { addProof } from '../../src/services/proofs/proofs.js';
+import { reviewProof } from '../../src/services/proofs/review.js';
 import { renderTicketImage } from '../sampleFiles.js';
 import { writeUpload } from './uploads.js';
 
@@ -79,7 +79,8 @@ export async function seedTrip(dependencies, trip) {
       lng: step.site?.lng,
     });
   }
-  if (rejectReason)
+  if (rejectReason) {
     await reviewProof(dependencies, admin, job.proofs[0].id, { review: 'rejected', rejectReason });
+  }
   return job;
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
-import { StartupError } from '../startupError.js';
+import { StartupError } from '../domain/errors.js';
 
 const OBJECT_KEY_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
@@ -48,7 +48,7 @@ async function inspectUpload(uploadPath) {
 
 /**
  * Uploads stream into `uploadDirectory`, on the same file system, so that storing one is an atomic rename. An empty
- * marker in `markerDirectory` stands for each stored file whose upload has not been acknowledged yet.
+ * marker in `markerDirectory` represents each stored file whose upload has not been acknowledged yet.
  */
 export async function createMediaStorage(mediaDirectory) {
   const uploadDirectory = path.join(mediaDirectory, 'uploads');

@@ -1,5 +1,5 @@
 import { UnavailableError } from '../domain/errors.js';
-import { decodePolyline, getDistanceKm } from '../domain/geometry.js';
+import { decodePolyline, getDistanceKm } from '../domain/geography/geometry.js';
 
 const DEFAULT_TIMEOUT_MS = 5000;
 const SHAPE_PRECISION = 6;

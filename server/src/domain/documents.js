@@ -3,7 +3,7 @@ import { getExpiryState } from './expiry.js';
 
 const OWNER_FIELD_BY_SCOPE = { job: 'jobId', company: 'transporterId', driver: 'driverId' };
 
-/** Returns the one ID that `input.scope` takes, such as `{ jobId }`. The default company is the user's own. */
+/** Returns the one ID that `input.scope` takes, such as `{ jobId }`. The default transporter is the user's own. */
 export function resolveDocumentOwner(user, input) {
   const ownerField = OWNER_FIELD_BY_SCOPE[input.scope];
   const extraField = Object.values(OWNER_FIELD_BY_SCOPE).find(

@@ -70,3 +70,6 @@ export class OverloadError extends UnavailableError {
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }
+
+/** A setting or resource that the operator must correct. Its message names the environment variable. */
+export class StartupError extends Error {}

@@ -1,13 +1,16 @@
 import { ConflictError, ForbiddenError } from './errors.js';
 
-const MAX_PHOTO_COUNT = 3;
+export const MAX_ISSUE_PHOTO_COUNT = 3;
 
 export function assertPhotoAllowed(issue, user) {
   if (issue.createdBy !== user.id) {
     throw new ForbiddenError(`Only the reporter of issue "${issue.id}" may add photos to it`);
   }
-  if (issue.photoKeys.length >= MAX_PHOTO_COUNT) {
-    throw new ConflictError('too_many_photos', `Issue "${issue.id}" already has ${MAX_PHOTO_COUNT} photos`);
+  if (issue.photoKeys.length >= MAX_ISSUE_PHOTO_COUNT) {
+    throw new ConflictError(
+      'too_many_photos',
+      `Issue "${issue.id}" already has ${MAX_ISSUE_PHOTO_COUNT} photos`,
+    );
   }
 }
 

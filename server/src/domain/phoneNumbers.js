@@ -12,7 +12,7 @@ function convertDevanagariDigits(text) {
 }
 
 /**
- * Converts a number as people type or paste it to E.164.
+ * Converts a number as users type or paste it to E.164.
  * @param {string} [country] ISO 3166 code for a national number. Without it, `text` needs a country code.
  */
 export function normalizePhone(text, country, fieldPath = 'phone') {

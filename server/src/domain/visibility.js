@@ -1,22 +1,34 @@
-/**
- * A user sees the records whose `field` equals `id`. Queries and socket rooms both derive from this scope.
- * @returns {{ field: 'orgId' | 'transporterId' | 'driverId', id: string }}
- */
+// A user sees the records whose `field` equals their own `userField`. Queries, socket rooms and notification
+// recipients all derive from this table.
+const SCOPE_BY_ROLE = {
+  admin: { field: 'orgId', userField: 'orgId' },
+  transporter: { field: 'transporterId', userField: 'transporterId' },
+  driver: { field: 'driverId', userField: 'id' },
+};
+
+/** @returns {{ field: 'orgId' | 'transporterId' | 'driverId', id: string }} */
 export function getVisibilityScope(user) {
-  if (user.role === 'admin') return { field: 'orgId', id: user.orgId };
-  if (user.role === 'transporter') return { field: 'transporterId', id: user.transporterId };
-  return { field: 'driverId', id: user.id };
+  const { field, userField } = SCOPE_BY_ROLE[user.role];
+  return { field, id: user[userField] };
 }
 
 /** The scopes of all users who may see `job`. */
 export function listJobScopes(job) {
-  return ['orgId', 'transporterId', 'driverId'].map((field) => ({ field, id: job[field] }));
+  return Object.values(SCOPE_BY_ROLE).map(({ field }) => ({ field, id: job[field] }));
 }
 
-/** The user's scope as a `where` object for `table`. */
-export function getVisibilityFilter(user, table) {
+/** One `where` object on `users` for each role. Together they match the users who may see `job`. */
+export function listViewerFilters(job) {
+  return Object.entries(SCOPE_BY_ROLE).map(([role, { field, userField }]) => ({
+    role,
+    [userField]: job[field],
+  }));
+}
+
+/** The user's scope as a `where` object for `table`. `columnByField` names the columns that differ from their field. */
+export function getVisibilityFilter(user, table, columnByField = {}) {
   const { field, id } = getVisibilityScope(user);
-  return { [`${table}.${field}`]: id };
+  return { [`${table}.${columnByField[field] ?? field}`]: id };
 }
 
 export function isJobVisible(job, user) {

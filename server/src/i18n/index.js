@@ -1,14 +1,25 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import i18next from 'i18next';
-import en from './en.json' with { type: 'json' };
-import hi from './hi.json' with { type: 'json' };
+
+const LANGUAGES = ['en', 'hi'];
 
 const translator = i18next.createInstance();
 await translator.init({
-  resources: { en: { translation: en }, hi: { translation: hi } },
+  resources: {},
   fallbackLng: 'en',
   // The output is plain text, never HTML.
   interpolation: { escapeValue: false },
 });
+
+// A language's directory has one file for each subject. Their trees are merged.
+for (const language of LANGUAGES) {
+  const directory = path.join(import.meta.dirname, language);
+  for (const fileName of readdirSync(directory)) {
+    const texts = JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'));
+    translator.addResourceBundle(language, 'translation', texts, true);
+  }
+}
 
 export function translateText(language, key, parameters) {
   // Under `replace`, no parameter is read as an i18next option.

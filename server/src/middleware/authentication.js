@@ -1,4 +1,4 @@
-import { authenticateToken } from '../services/sessions.js';
+import { authenticateToken } from '../services/accounts/sessions.js';
 
 const PUBLIC_PATHS = ['/health', '/auth/request-code', '/auth/verify'];
 

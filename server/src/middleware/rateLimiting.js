@@ -1,4 +1,4 @@
-import { createSignInFailureLimit, createUserLimit } from '../services/requestLimits.js';
+import { createSignInFailureLimit, createUserLimit } from '../services/accounts/requestLimits.js';
 
 const SIGN_IN_FAILURE_STATUSES = [400, 403];
 

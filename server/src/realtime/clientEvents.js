@@ -1,5 +1,5 @@
 import { NotFoundError } from '../domain/errors.js';
-import { markThreadRead, sendMessage, subscribeToThread } from '../services/chat.js';
+import { markThreadRead, sendMessage, subscribeToThread } from '../services/messages.js';
 import { assertPayloadValid } from './payloadValidation.js';
 import { getJobRoom } from './rooms.js';
 

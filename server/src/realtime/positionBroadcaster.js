@@ -1,4 +1,4 @@
-import { listPositionUpdates } from '../services/vehicleMap.js';
+import { listPositionUpdates } from '../services/tracking/vehicles.js';
 import { startIntervalTask } from './intervalTask.js';
 import { listViewerRooms } from './rooms.js';
 

@@ -1,6 +1,6 @@
 import { isJobVisible } from '../domain/visibility.js';
-import { getJobScopesById } from '../services/jobs.js';
-import { listEndedSessionIds } from '../services/sessions.js';
+import { listEndedSessionIds } from '../services/accounts/sessions.js';
+import { getJobScopesById } from '../services/jobs/jobs.js';
 import { startIntervalTask } from './intervalTask.js';
 import { getJobRoom, listJoinedJobIds } from './rooms.js';
 

@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { createPool } from '../database.js';
+import { createPool } from '../database/connection.js';
 
 // One connection listens and one publishes. A second publishing connection would reorder events.
 const POOL_SIZE = 2;

@@ -1,7 +1,8 @@
+import pLimit from 'p-limit';
 import { UnauthorizedError } from '../domain/errors.js';
 import { toApiError } from '../domain/systemErrors.js';
-import { createUserLimit } from '../services/requestLimits.js';
-import { authenticateToken } from '../services/sessions.js';
+import { createUserLimit } from '../services/accounts/requestLimits.js';
+import { authenticateToken } from '../services/accounts/sessions.js';
 import { dispatchClientEvent } from './clientEvents.js';
 import { listInitialRooms } from './rooms.js';
 
@@ -42,13 +43,13 @@ async function processEvent(dependencies, socket, event, acknowledge) {
 
 /** A socket's events run one at a time, so that messages keep their order and a leave follows its join. */
 function listenForEvents(dependencies, socket, userLimit) {
-  let eventQueue = Promise.resolve();
+  const runInOrder = pLimit(1);
   socket.onAny(async (name, ...eventArguments) => {
     const acknowledge = typeof eventArguments.at(-1) === 'function' ? eventArguments.pop() : undefined;
     const event = { name, payload: eventArguments[0] };
     try {
       await userLimit.countRequest(socket.data.user.id, { isWrite: true });
-      eventQueue = eventQueue.then(() => processEvent(dependencies, socket, event, acknowledge));
+      runInOrder(() => processEvent(dependencies, socket, event, acknowledge));
     } catch (error) {
       acknowledge?.({ error: reportSocketError(dependencies, error) });
     }

@@ -1,6 +1,7 @@
+import { selectPage } from '../database/pagination.js';
 import { NotFoundError } from '../domain/errors.js';
 import { getVisibilityFilter } from '../domain/visibility.js';
-import { selectPage } from './pagination.js';
+import { selectUserName } from './accounts/userNames.js';
 
 const URGENCY_SORT = { table: 'issues', field: 'urgencyKey', direction: 'desc', type: 'text' };
 const RESOLUTION_SORT = { table: 'issues', field: 'resolvedAt', direction: 'desc' };
@@ -10,7 +11,7 @@ function queryIssues(db) {
 }
 
 /** Selects rows in the shape of the contract's `Issue`. */
-function selectIssues(db) {
+function selectIssues(db, user) {
   return queryIssues(db)
     .join('transporters', 'transporters.id', 'jobs.transporterId')
     .join('users as drivers', 'drivers.id', 'jobs.driverId')
@@ -23,21 +24,25 @@ function selectIssues(db) {
       loadingTown: db.raw("jobs.loading ->> 'town'"),
       offloadingTown: db.raw("jobs.offloading ->> 'town'"),
       transporterName: 'transporters.name',
-      driverName: 'drivers.name',
+      driverName: selectUserName(db, user, 'drivers'),
       driverPhone: 'drivers.phone',
-      createdByName: 'reporters.name',
-      acknowledgedByName: 'acknowledgers.name',
-      resolvedByName: 'resolvers.name',
+      createdByName: selectUserName(db, user, 'reporters'),
+      acknowledgedByName: selectUserName(db, user, 'acknowledgers'),
+      resolvedByName: selectUserName(db, user, 'resolvers'),
     });
 }
 
 /** Most urgent first, with the resolved issues last. */
-export function listJobIssues(db, jobId) {
-  return selectIssues(db).where('issues.jobId', jobId).orderBy('issues.urgencyKey', 'desc');
+export function listJobIssues(db, user, jobId) {
+  return selectIssues(db, user).where('issues.jobId', jobId).orderBy('issues.urgencyKey', 'desc');
+}
+
+export function listIssueRows(db, jobId) {
+  return db('issues').where({ jobId }).orderBy('urgencyKey', 'desc');
 }
 
 export function selectIssuePage(db, user, { status, ...page }) {
-  const query = selectIssues(db).where(getVisibilityFilter(user, 'jobs'));
+  const query = selectIssues(db, user).where(getVisibilityFilter(user, 'jobs'));
   if (status === 'resolved') return selectPage(query.where('issues.status', status), RESOLUTION_SORT, page);
   return selectPage(query.whereNot('issues.status', 'resolved'), URGENCY_SORT, page);
 }
@@ -55,7 +60,7 @@ export function countUnresolvedIssues(db, user) {
 }
 
 export async function getVisibleIssue(db, user, issueId) {
-  const issue = await selectIssues(db)
+  const issue = await selectIssues(db, user)
     .where(getVisibilityFilter(user, 'jobs'))
     .where('issues.id', issueId)
     .first();

@@ -1,7 +1,7 @@
 import { NotFoundError } from '../domain/errors.js';
 import { IMAGE_TYPES } from '../domain/media.js';
-import { queryVisibleDocuments } from './documents.js';
-import { queryVisibleJobs } from './jobs.js';
+import { queryVisibleDocuments } from './documents/documents.js';
+import { queryVisibleJobs } from './jobs/jobs.js';
 
 export async function insertMedia(db, media) {
   await db('media').insert(media);
@@ -31,4 +31,19 @@ export async function hasJobPhoto(db, jobId, objectKey) {
     .whereNotExists(db('documents').where({ objectKey }))
     .first('objectKey');
   return Boolean(photo);
+}
+
+/** Deletes the `media` rows and records their files for `removePendingFiles`. */
+export async function scheduleFileRemovals(transaction, objectKeys) {
+  if (objectKeys.length === 0) return;
+  await transaction('media').whereIn('objectKey', objectKeys).delete();
+  await transaction('pendingFileRemovals').insert(objectKeys.map((objectKey) => ({ objectKey })));
+}
+
+export function listPendingFileRemovals(db) {
+  return db('pendingFileRemovals').select('objectKey');
+}
+
+export async function deletePendingFileRemoval(db, objectKey) {
+  await db('pendingFileRemovals').where({ objectKey }).delete();
 }

@@ -1,4 +1,4 @@
-import { selectPage } from './pagination.js';
+import { selectPage } from '../database/pagination.js';
 
 const ARRIVAL_SORT = { table: 'messages', field: 'sequenceNumber', direction: 'desc', type: 'integer' };
 
@@ -32,7 +32,7 @@ export async function insertMessage(transaction, message) {
   await transaction('messages').insert({ ...message, sequenceNumber });
 }
 
-/** Other people's messages after the user's read cursor. `jobId` is a value or a column reference. */
+/** Other users' messages after the user's read cursor. `jobId` is a value or a column reference. */
 export function queryUnreadMessages(db, userId, jobId) {
   const readCursor = db('readCursors')
     .where({ 'readCursors.jobId': jobId, 'readCursors.userId': userId })

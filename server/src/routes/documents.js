@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { addDocument, deleteDocument, getDocument, listDocuments } from '../services/documents.js';
+import { addDocument, deleteDocument, getDocument, listDocuments } from '../services/documents/documents.js';
 import { getUploadPath } from './multipart.js';
 
 export function createDocumentsRouter(dependencies) {

@@ -1,6 +1,5 @@
 import { Router } from 'express';
-import { getBasemap } from '../services/basemap.js';
-import { geocodeQuery } from '../services/geocoding.js';
+import { geocodeQuery, getBasemap } from '../services/geography.js';
 
 const BASEMAP_MAX_AGE_SECONDS = 7 * 24 * 60 * 60;
 

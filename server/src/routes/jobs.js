@@ -1,8 +1,10 @@
 import { Router } from 'express';
-import { reassignJob } from '../services/jobAssignment.js';
-import { createJob, editJob } from '../services/jobEditing.js';
-import { getJobCounts, getJobDetail, listJobs } from '../services/jobs.js';
-import { changeJobStatus } from '../services/jobStatus.js';
+import { reassignJob } from '../services/jobs/assignments.js';
+import { createJob, createJobBatch } from '../services/jobs/creation.js';
+import { listRecentRoutes, listUsedSites } from '../services/jobs/dispatchHistory.js';
+import { editJob } from '../services/jobs/editing.js';
+import { getJobCounts, getJobDetail, listJobs } from '../services/jobs/jobs.js';
+import { changeJobStatus } from '../services/jobs/status.js';
 
 export function createJobsRouter(dependencies) {
   const router = Router();
@@ -33,6 +35,18 @@ export function createJobsRouter(dependencies) {
 
   router.post('/jobs/:id/reassign', async (request, response) => {
     response.json(await reassignJob(dependencies, request.user, request.params.id, request.body));
+  });
+
+  router.post('/job-batches', async (request, response) => {
+    response.status(201).json(await createJobBatch(dependencies, request.user, request.body));
+  });
+
+  router.get('/recent-routes', async (request, response) => {
+    response.json(await listRecentRoutes(dependencies, request.user));
+  });
+
+  router.get('/sites', async (request, response) => {
+    response.json(await listUsedSites(dependencies, request.user, request.query));
   });
 
   return router;

@@ -1,6 +1,6 @@
 import { Router } from 'express';
-import { getMediaFile, getThumbnail } from '../services/media.js';
-import { addJobPhoto } from '../services/photos.js';
+import { getMediaFile, getThumbnail } from '../services/media/media.js';
+import { addJobPhoto } from '../services/media/photos.js';
 import { getUploadPath } from './multipart.js';
 
 // Access to a file can end, so no HTTP cache may keep it. The app manages its own copies.

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { listMessages, sendMessage } from '../services/chat.js';
+import { listMessages, sendMessage } from '../services/messages.js';
 
 export function createMessagesRouter(dependencies) {
   const router = Router();

@@ -4,7 +4,7 @@ import {
   listNotifications,
   markAllNotificationsRead,
   markNotificationRead,
-} from '../services/notifications.js';
+} from '../services/notifications/notifications.js';
 
 export function createNotificationsRouter(dependencies) {
   const router = Router();

@@ -1,6 +1,6 @@
 import { Router } from 'express';
-import { getProofDetail, listPendingProofs, reviewProof } from '../services/proofReview.js';
-import { addProof } from '../services/proofs.js';
+import { addProof } from '../services/proofs/proofs.js';
+import { getProofDetail, listPendingProofs, reviewProof } from '../services/proofs/review.js';
 import { getUploadPath, parseOptionalDecimal } from './multipart.js';
 
 export function createProofsRouter(dependencies) {

@@ -1,6 +1,6 @@
 import { Router } from 'express';
-import { getJobRoute, listActiveVehicles } from '../services/vehicleMap.js';
-import { recordPositions } from '../services/positions.js';
+import { recordPositions } from '../services/tracking/positions.js';
+import { getJobRoute, listActiveVehicles } from '../services/tracking/vehicles.js';
 
 export function createTrackingRouter(dependencies) {
   const router = Router();

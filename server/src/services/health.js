@@ -1,5 +1,5 @@
+import { pingDatabase } from '../database/connection.js';
 import { UnavailableError } from '../domain/errors.js';
-import { pingDatabase } from '../repositories/health.js';
 
 export async function checkHealth({ db }) {
   await pingDatabase(db).catch((error) => {

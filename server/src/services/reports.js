@@ -1,12 +1,16 @@
 import { Readable } from 'node:stream';
 import { IMAGE_TYPES } from '../domain/media.js';
-import { assertValidPeriod, listPeriodDates } from '../domain/reportPeriod.js';
+import { assertValidPeriod, listPeriodDates } from '../domain/reports.js';
 import { assertRole, STAFF_ROLES } from '../domain/roles.js';
 import { renderDeliveriesCsv } from '../exports/deliveriesCsv.js';
-import { getDeliveryMeasures, iterateExportPages, selectDeliveryPage } from '../repositories/deliveries.js';
-import { selectDeliveryTotals } from '../repositories/deliveryTotals.js';
-import { findProfile } from '../repositories/users.js';
-import { getJobDetail } from './jobs.js';
+import { findProfile } from '../repositories/accounts/users.js';
+import {
+  getDeliveryMeasures,
+  iterateExportPages,
+  selectDeliveryPage,
+} from '../repositories/reports/deliveries.js';
+import { selectDeliveryTotals } from '../repositories/reports/totals.js';
+import { getJobDetail } from './jobs/jobs.js';
 
 const RECORD_IMAGE_SIDE_PX = 1400;
 
@@ -61,7 +65,8 @@ async function readProofFile(mediaStorage, { mime, objectKey }) {
 /** @returns {Promise<{ fileName: string, content: Buffer }>} */
 export async function exportDeliveryRecord(dependencies, user, jobId) {
   const { db, clock, mediaStorage, recordRenderer } = dependencies;
-  const job = await getJobDetail(dependencies, user, jobId);
+  // The record is in English, whatever the reader's language.
+  const job = await getJobDetail(dependencies, { ...user, language: 'en' }, jobId);
   const [measures, { organisationName, timeZone }] = await Promise.all([
     getDeliveryMeasures(db, jobId),
     findProfile(db, user.id),

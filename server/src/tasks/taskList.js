@@ -1,10 +1,9 @@
-import { removeAbandonedUploads } from '../services/abandonedUploads.js';
-import { deleteDueUsers } from '../services/deletion.js';
-import { sendExpiryNotices } from '../services/expiryNotices.js';
-import { removePendingFiles } from '../services/fileRemovals.js';
-import { refreshRoutes } from '../services/routeRefresh.js';
-import { purgeExpiredCredentials } from '../services/sessions.js';
-import { sendFallbackSms } from '../services/smsFallback.js';
+import { deleteDueUsers } from '../services/accounts/deletion.js';
+import { purgeExpiredCredentials } from '../services/accounts/sessions.js';
+import { sendExpiryNotices } from '../services/documents/expiryNotices.js';
+import { removeAbandonedUploads, removePendingFiles } from '../services/media/cleanup.js';
+import { sendFallbackSms } from '../services/notifications/smsFallback.js';
+import { refreshRoutes } from '../services/tracking/routeRefresh.js';
 
 /**
  * `runTask(dependencies, payload)` is a service function, and must be safe to run twice. A task with a

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
-import { createPool } from '../database.js';
+import { createPool } from '../database/connection.js';
 import { TASKS } from './taskList.js';
 
 const CONCURRENCY = 4;

@@ -1,9 +1,8 @@
 import dayjs from 'dayjs';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { sendExpiryNotices } from '../../src/services/expiryNotices.js';
-import { getProfile } from '../../src/services/profile.js';
+import { getProfile } from '../../src/services/accounts/profile.js';
+import { sendExpiryNotices } from '../../src/services/documents/expiryNotices.js';
 import { createOrganisationFixture, createUserFixture } from '../support/accountFixtures.js';
-import { addMessage, fetchMessages } from '../support/chatFixtures.js';
 import { findColumnsContaining } from '../support/databaseSearch.js';
 import {
   createDriverHistoryFixture,
@@ -15,6 +14,7 @@ import { createDocumentFixture } from '../support/documentFixtures.js';
 import { addIssue } from '../support/issueFixtures.js';
 import { addJob, buildSite, createJobFixture, fetchJob } from '../support/jobFixtures.js';
 import { listMediaFileNames } from '../support/mediaFiles.js';
+import { addMessage, fetchMessages } from '../support/messageFixtures.js';
 import { fetchNotifications } from '../support/notificationFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { enqueueTask } from '../../src/repositories/tasks.js';
-import { deleteDueUsers } from '../../src/services/deletion.js';
-import { removePendingFiles } from '../../src/services/fileRemovals.js';
+import { enqueueTask } from '../../src/database/tasks.js';
+import { deleteDueUsers } from '../../src/services/accounts/deletion.js';
+import { removePendingFiles } from '../../src/services/media/cleanup.js';
 import { startTaskRunner } from '../../src/tasks/taskRunner.js';
 import { createOrganisationFixture } from '../support/accountFixtures.js';
 import { deleteAccount, runDeletionAfterDays } from '../support/deletionFixtures.js';
@@ -64,6 +64,27 @@ describe('the task', () => {
     expect((await fetchJob(admin, job)).events).toMatchObject([{ byUserName: 'Former staff member' }]);
   });
 
+  test.each([
+    ['driver', 'accepted', 'पूर्व ड्राइवर'],
+    ['transporter', 'cancelled', 'पूर्व कर्मचारी'],
+  ])("names a deleted %s in the reader's language", async (role, status, expectedName) => {
+    const fixture = await createJobFixture(server, { status });
+    await fixture.admin.client.patch('/me').send({ language: 'hi' }).expect(200);
+
+    await deleteAccount(server, fixture[role]);
+
+    expect((await fetchJob(fixture.admin, fixture.job)).events).toMatchObject([{ byUserName: expectedName }]);
+  });
+
+  test('does not translate the name of an active user who is called "Former driver"', async () => {
+    const { admin, driver, job } = await createJobFixture(server);
+    await admin.client.patch('/me').send({ language: 'hi' }).expect(200);
+
+    await admin.client.patch(`/users/${driver.id}`).send({ name: 'Former driver' }).expect(200);
+
+    expect((await fetchJob(admin, job)).driverName).toBe('Former driver');
+  });
+
   test("disconnects the user's socket", async () => {
     const { driver } = await createOrganisationFixture(server);
     const socket = await connectSocket(server, driver);
@@ -85,10 +106,10 @@ describe('the task', () => {
   });
 
   test('leaves the files to the next run when it fails after the commit', async () => {
-    const company = await createOrganisationFixture(server);
-    const { objectKey } = await createDocumentFixture(company, 'driver');
+    const accounts = await createOrganisationFixture(server);
+    const { objectKey } = await createDocumentFixture(accounts, 'driver');
     vi.spyOn(server.dependencies.mediaStorage, 'removeFile').mockRejectedValueOnce(new Error('I/O error'));
-    await deleteAccount(server, company.driver);
+    await deleteAccount(server, accounts.driver);
     expect(await listMediaFileNames(server)).toContain(objectKey);
 
     await removePendingFiles(server.dependencies);

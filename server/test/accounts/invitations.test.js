@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import {
   createAdminFixture,
-  createCompanyFixture,
   createInvitationFixture,
   createOrganisationFixture,
+  createTransporterFixture,
   generatePhone,
   signInUser,
 } from '../support/accountFixtures.js';
@@ -34,7 +34,7 @@ describe('inviting', () => {
     });
   });
 
-  test('joins the existing company whose name differs only in case and spacing', async () => {
+  test('joins the existing transporter whose name differs only in case and spacing', async () => {
     const { admin, transporter } = await createOrganisationFixture(server);
 
     const { body } = await postInvitation(admin, {
@@ -54,11 +54,11 @@ describe('inviting', () => {
     expect(await postInvitation(transporter, { role })).toMatchObject({ status: 403 });
   });
 
-  test('returns 404 when a transporter invites to another company', async () => {
+  test('returns 404 when a transporter invites to another transporter', async () => {
     const { admin, transporter } = await createOrganisationFixture(server);
     const {
       driver: { transporterId },
-    } = await createCompanyFixture(server, admin, 'Karoo Bulk');
+    } = await createTransporterFixture(server, admin, 'Karoo Bulk');
 
     expect(await postInvitation(transporter, { transporterId })).toMatchObject({ status: 404 });
   });
@@ -87,7 +87,7 @@ describe('inviting', () => {
     expect(await postInvitation(transporter, { phone: driver.phone })).toMatchObject(PHONE_IN_USE);
   });
 
-  test("returns 409 for the phone of the company's deactivated driver", async () => {
+  test("returns 409 for the phone of the transporter's deactivated driver", async () => {
     const { transporter, driver } = await createOrganisationFixture(server);
     await transporter.client.post(`/users/${driver.id}/deactivate`).expect(200);
 

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { describe, expect, test } from 'vitest';
-import { purgeExpiredCredentials } from '../../src/services/sessions.js';
+import { purgeExpiredCredentials } from '../../src/services/accounts/sessions.js';
 import { createAdminFixture, createClient, signInUser } from '../support/accountFixtures.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { useTestServer } from '../support/useTestServer.js';

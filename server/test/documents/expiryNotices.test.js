@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { sendExpiryNotices } from '../../src/services/expiryNotices.js';
+import { sendExpiryNotices } from '../../src/services/documents/expiryNotices.js';
 import { createOrganisationFixture } from '../support/accountFixtures.js';
 import { createDocumentFixture } from '../support/documentFixtures.js';
 import { createJobFixture } from '../support/jobFixtures.js';
@@ -101,24 +101,24 @@ describe(`a document that expires on ${EXPIRES_ON}`, () => {
 
 describe('a licence', () => {
   test.each(['driver', 'transporter'])('notifies the %s once', async (recipient) => {
-    const company = await createOrganisationFixture(server);
-    await setLicenceExpiry(company, EXPIRES_ON);
+    const accounts = await createOrganisationFixture(server);
+    await setLicenceExpiry(accounts, EXPIRES_ON);
 
     await runTaskOnDates(['2027-03-01', '2027-03-02']);
 
-    const expectedTarget = { type: 'licence', id: company.driver.id };
-    expect(await fetchNotices(company[recipient])).toMatchObject([{ target: expectedTarget }]);
+    const expectedTarget = { type: 'licence', id: accounts.driver.id };
+    expect(await fetchNotices(accounts[recipient])).toMatchObject([{ target: expectedTarget }]);
   });
 
   test('starts its notices again after a renewal', async () => {
-    const company = await createOrganisationFixture(server);
-    await setLicenceExpiry(company, EXPIRES_ON);
+    const accounts = await createOrganisationFixture(server);
+    await setLicenceExpiry(accounts, EXPIRES_ON);
     await runTaskOnDates(['2027-03-24']);
 
-    await setLicenceExpiry(company, '2027-05-01');
+    await setLicenceExpiry(accounts, '2027-05-01');
     await runTaskOnDates(['2027-03-31', '2027-04-01']);
 
-    expect(await fetchNoticeTitles(company.driver)).toEqual([
+    expect(await fetchNoticeTitles(accounts.driver)).toEqual([
       'Driving licence expires in 7 days',
       'Driving licence expires in 30 days',
     ]);

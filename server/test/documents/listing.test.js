@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import {
   createAdminFixture,
-  createCompanyFixture,
   createOrganisationFixture,
+  createTransporterFixture,
   createUserFixture,
 } from '../support/accountFixtures.js';
 import { createDocumentFixture } from '../support/documentFixtures.js';
@@ -28,7 +28,9 @@ describe('visibility', () => {
   beforeAll(async () => {
     fixture = await createScopesFixture();
     fixture.otherDriver = await createUserFixture(server, fixture.transporter);
-    fixture.otherTransporter = (await createCompanyFixture(server, fixture.admin, 'Karoo Bulk')).transporter;
+    fixture.otherTransporter = (
+      await createTransporterFixture(server, fixture.admin, 'Karoo Bulk')
+    ).transporter;
     fixture.otherAdmin = await createAdminFixture(server);
   });
 
@@ -56,15 +58,15 @@ describe('visibility', () => {
   test.each(['driver', 'transporter'])(
     "of a reassigned job's documents moves to the new %s",
     async (role) => {
-      const { admin, job, ...previousCompany } = await createScopesFixture();
-      const newCompany = await createCompanyFixture(server, admin, 'Karoo Bulk');
+      const { admin, job, ...previousFixture } = await createScopesFixture();
+      const newCompany = await createTransporterFixture(server, admin, 'Karoo Bulk');
 
       await admin.client
         .post(`/jobs/${job.id}/reassign`)
         .send({ driverId: newCompany.driver.id })
         .expect(200);
 
-      expect(await fetchScopes(previousCompany[role])).toEqual(['company', 'driver']);
+      expect(await fetchScopes(previousFixture[role])).toEqual(['company', 'driver']);
       expect(await fetchScopes(newCompany[role])).toEqual(['job']);
     },
   );
@@ -94,12 +96,12 @@ describe('filters', () => {
 
 describe('expiry', () => {
   test("sorts a driver's documents, with those that never expire last", async () => {
-    const company = await createOrganisationFixture(server);
+    const accounts = await createOrganisationFixture(server);
     for (const expiresOn of ['2030-03-14', '', '2020-01-07']) {
-      await createDocumentFixture(company, 'driver', { expiresOn });
+      await createDocumentFixture(accounts, 'driver', { expiresOn });
     }
 
-    const documents = await fetchAllPages(company.driver, '/documents', { scope: 'driver', limit: 1 });
+    const documents = await fetchAllPages(accounts.driver, '/documents', { scope: 'driver', limit: 1 });
 
     expect(documents.map((document) => document.expiresOn)).toEqual(['2020-01-07', '2030-03-14', null]);
   });
@@ -111,22 +113,22 @@ describe('expiry', () => {
     ['America/Denver', '2026-10-07T18:00:00Z', { isExpired: false, daysUntilExpiry: 92 }],
   ])('on 2027-01-07 in %s at %s gives %j', async (timeZone, currentTime, expectedState) => {
     server.dependencies.clock.setCurrentTime(currentTime);
-    const company = await createCompanyFixture(server, await createAdminFixture(server, { timeZone }));
+    const accounts = await createTransporterFixture(server, await createAdminFixture(server, { timeZone }));
 
-    const document = await createDocumentFixture(company, 'driver', { expiresOn: '2027-01-07' });
+    const document = await createDocumentFixture(accounts, 'driver', { expiresOn: '2027-01-07' });
 
     expect(document).toMatchObject(expectedState);
   });
 
   test('of driver documents and of the licence adds up to expiredDocumentCount', async () => {
-    const company = await createOrganisationFixture(server);
-    await createDocumentFixture(company, 'driver', { expiresOn: '2020-01-07' });
-    await createDocumentFixture(company, 'driver', { expiresOn: '2999-01-07' });
-    await createDocumentFixture(company, 'driver');
-    await createDocumentFixture(company, 'company', { expiresOn: '2020-01-07' });
-    await company.admin.client.patch(`/users/${company.driver.id}`).send({ licenceExpiry: '2020-01-07' });
+    const accounts = await createOrganisationFixture(server);
+    await createDocumentFixture(accounts, 'driver', { expiresOn: '2020-01-07' });
+    await createDocumentFixture(accounts, 'driver', { expiresOn: '2999-01-07' });
+    await createDocumentFixture(accounts, 'driver');
+    await createDocumentFixture(accounts, 'company', { expiresOn: '2020-01-07' });
+    await accounts.admin.client.patch(`/users/${accounts.driver.id}`).send({ licenceExpiry: '2020-01-07' });
 
-    const drivers = await fetchAllPages(company.transporter, '/users', { role: 'driver' });
+    const drivers = await fetchAllPages(accounts.transporter, '/users', { role: 'driver' });
 
     expect(drivers).toMatchObject([{ expiredDocumentCount: 2 }]);
   });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { renderSamplePdf } from '../../dev/sampleFiles.js';
-import { removePendingFiles } from '../../src/services/fileRemovals.js';
-import { createCompanyFixture, createOrganisationFixture } from '../support/accountFixtures.js';
+import { removePendingFiles } from '../../src/services/media/cleanup.js';
+import { createOrganisationFixture, createTransporterFixture } from '../support/accountFixtures.js';
 import { createDocumentFixture, postDocument } from '../support/documentFixtures.js';
 import { buildFieldError } from '../support/fieldErrors.js';
 import { createJobFixture } from '../support/jobFixtures.js';
@@ -33,12 +33,12 @@ describe('uploading', () => {
   });
 
   test('stores one document for concurrent requests with the same id', async () => {
-    const company = await createOrganisationFixture(server);
+    const accounts = await createOrganisationFixture(server);
     const id = randomUUID();
 
-    await Promise.all([1, 2, 3].map(() => createDocumentFixture(company, 'company', { id })));
+    await Promise.all([1, 2, 3].map(() => createDocumentFixture(accounts, 'company', { id })));
 
-    expect(await fetchAllPages(company.admin, '/documents')).toMatchObject([{ id }]);
+    expect(await fetchAllPages(accounts.admin, '/documents')).toMatchObject([{ id }]);
   });
 
   test.each(['job', 'company', 'driver'])('a %s document publishes documents:updated', async (scope) => {
@@ -79,7 +79,7 @@ describe('uploading', () => {
     ['driver', (driver) => ({ driverId: driver.id })],
   ])("returns 404 for another transporter's %s", async (scope, getOwner) => {
     const { admin, transporter } = await createOrganisationFixture(server);
-    const { driver } = await createCompanyFixture(server, admin, 'Karoo Bulk');
+    const { driver } = await createTransporterFixture(server, admin, 'Karoo Bulk');
 
     expect(await postDocument(transporter, { scope, ...getOwner(driver) })).toMatchObject({ status: 404 });
   });
@@ -87,10 +87,10 @@ describe('uploading', () => {
 
 describe('deleting', () => {
   test('removes the file', async () => {
-    const company = await createOrganisationFixture(server);
-    const { id, objectKey } = await createDocumentFixture(company, 'driver');
+    const accounts = await createOrganisationFixture(server);
+    const { id, objectKey } = await createDocumentFixture(accounts, 'driver');
 
-    await company.transporter.client.delete(`/documents/${id}`).expect(204);
+    await accounts.transporter.client.delete(`/documents/${id}`).expect(204);
 
     expect(await listMediaFileNames(server)).not.toContain(objectKey);
   });
@@ -105,10 +105,10 @@ describe('deleting', () => {
   });
 
   test('leaves a file that cannot be removed to the scheduled task', async () => {
-    const company = await createOrganisationFixture(server);
-    const { id, objectKey } = await createDocumentFixture(company, 'driver');
+    const accounts = await createOrganisationFixture(server);
+    const { id, objectKey } = await createDocumentFixture(accounts, 'driver');
     vi.spyOn(server.dependencies.mediaStorage, 'removeFile').mockRejectedValueOnce(new Error('I/O error'));
-    await company.transporter.client.delete(`/documents/${id}`).expect(204);
+    await accounts.transporter.client.delete(`/documents/${id}`).expect(204);
 
     await removePendingFiles(server.dependencies);
 

@@ -1,9 +1,9 @@
 import { beforeAll, expect, test } from 'vitest';
-import { enqueueTask } from '../../src/repositories/tasks.js';
+import { enqueueTask } from '../../src/database/tasks.js';
 import { createClient } from '../support/accountFixtures.js';
-import { addMessage, connectToThread, postMessage } from '../support/chatFixtures.js';
 import { lockTable, startDatabaseOutage, waitForBlockedQuery } from '../support/databaseFaults.js';
 import { createJobFixture, postProof, postStatus } from '../support/jobFixtures.js';
+import { addMessage, connectToThread, postMessage } from '../support/messageFixtures.js';
 import { waitForEvent } from '../support/sockets.js';
 import { buildPosition, postPositions } from '../support/trackingFixtures.js';
 import { useDeployment } from '../support/useDeployment.js';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
-import { enqueueTask } from '../../src/repositories/tasks.js';
+import { enqueueTask } from '../../src/database/tasks.js';
 import { createAdminFixture, createClient, requestCode } from '../support/accountFixtures.js';
 import { createJobFixture } from '../support/jobFixtures.js';
 import { buildPosition, fetchRoute, postPositions } from '../support/trackingFixtures.js';

@@ -1,8 +1,8 @@
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { createClient, generatePhone } from '../support/accountFixtures.js';
-import { connectToThread } from '../support/chatFixtures.js';
 import { addIssue, postIssue } from '../support/issueFixtures.js';
 import { createJobFixture, postProof, postStatus } from '../support/jobFixtures.js';
+import { connectToThread } from '../support/messageFixtures.js';
 import { buildPosition, postPositions } from '../support/trackingFixtures.js';
 import { useDeployment } from '../support/useDeployment.js';
 

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { updateJob } from '../../src/repositories/jobs.js';
-import { deleteUserSessions } from '../../src/repositories/sessions.js';
-import { updateUser } from '../../src/repositories/users.js';
+import { deleteUserSessions } from '../../src/repositories/accounts/sessions.js';
+import { updateUser } from '../../src/repositories/accounts/users.js';
+import { updateJob } from '../../src/repositories/jobs/jobs.js';
 import { createUserFixture } from '../support/accountFixtures.js';
-import { connectToThread, isReceivingMessages } from '../support/chatFixtures.js';
 import { createJobFixture } from '../support/jobFixtures.js';
+import { connectToThread, isReceivingMessages } from '../support/messageFixtures.js';
 import { waitForEvent } from '../support/sockets.js';
 import { useTestServer } from '../support/useTestServer.js';
 

@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CLIENT_EVENTS } from '../../src/realtime/clientEvents.js';
 import { createInvitationFixture, generatePhone } from '../support/accountFixtures.js';
-import { addMessage } from '../support/chatFixtures.js';
 import { buildInputArbitrary, CONTRACT, resolveReference } from '../support/contractArbitraries.js';
 import { createDocumentFixture } from '../support/documentFixtures.js';
 import { addIssue } from '../support/issueFixtures.js';
 import { buildSite, createJobFixture, postProof, TICKET_JPEG } from '../support/jobFixtures.js';
+import { addMessage } from '../support/messageFixtures.js';
 import { fetchNotifications } from '../support/notificationFixtures.js';
 import { connectSocket } from '../support/sockets.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -16,7 +16,7 @@ const RUN_OPTIONS = {
   numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 60),
   endOnFailure: true,
 };
-// Stands for the file part in a generated form.
+// Represents the file part in a generated form.
 const FILE_PLACEHOLDER = '<file>';
 const OPERATIONS = Object.entries(CONTRACT.paths).flatMap(([path, operationsByMethod]) =>
   Object.entries(operationsByMethod).map(([method, operation]) => ({ path, method, ...operation })),
@@ -85,8 +85,9 @@ function listTextFields(fields) {
 
 function encodeBody({ requestBody }, body) {
   if (!requestBody || body === undefined) return undefined;
-  if (requestBody.content['application/json'])
+  if (requestBody.content['application/json']) {
     return new Blob([JSON.stringify(body)], { type: 'application/json' });
+  }
 
   const form = new FormData();
   for (const [name, value] of listTextFields(body)) {

@@ -2,7 +2,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { afterEach, expect, inject, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
-import { useDatabase } from '../../src/database.js';
+import { useDatabase } from '../../src/database/connection.js';
 import { createClient } from '../support/accountFixtures.js';
 import { useDeployment } from '../support/useDeployment.js';
 

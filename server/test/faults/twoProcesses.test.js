@@ -1,8 +1,8 @@
 import { beforeAll, expect, test } from 'vitest';
 import { createUserFixture } from '../support/accountFixtures.js';
-import { addMessage, connectToThread, isReceivingMessages } from '../support/chatFixtures.js';
 import { terminateListeningConnections } from '../support/databaseFaults.js';
 import { createJobFixture } from '../support/jobFixtures.js';
+import { addMessage, connectToThread, isReceivingMessages } from '../support/messageFixtures.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { buildPosition, postPositions } from '../support/trackingFixtures.js';
 import { useDeployment } from '../support/useDeployment.js';

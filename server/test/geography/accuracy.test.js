@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { distance } from '@turf/distance';
 import { beforeAll, expect, test } from 'vitest';
 import { importGazetteer } from '../../scripts/importGazetteer.js';
-import { geocodeQuery } from '../../src/services/geocoding.js';
+import { geocodeQuery } from '../../src/services/geography.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 // The addresses are model-written and model-labelled, and their coordinates are approximate.

@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
-import { getSignedArea } from '../../src/domain/basemapGeometry.js';
-import { getEnclosingBounds } from '../../src/domain/bounds.js';
+import { getSignedArea } from '../../src/domain/geography/basemapGeometry.js';
+import { getEnclosingBounds } from '../../src/domain/geography/bounds.js';
 import { createOrganisationFixture } from '../support/accountFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { createCompanyFixture } from '../support/accountFixtures.js';
+import { createTransporterFixture } from '../support/accountFixtures.js';
 import { addIssue, createIssueFixture } from '../support/issueFixtures.js';
 import { addJob } from '../support/jobFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -62,9 +62,9 @@ describe('GET /issues', () => {
     expect(body).toMatchObject({ unresolvedCount: 3, unacknowledgedCriticalCount: 1 });
   });
 
-  test("hides another company's issues", async () => {
+  test("hides another transporter's issues", async () => {
     const { admin } = await createIssueFixture(server);
-    const { transporter } = await createCompanyFixture(server, admin, 'Karoo Bulk');
+    const { transporter } = await createTransporterFixture(server, admin, 'Karoo Bulk');
 
     const { body } = await transporter.client.get('/issues');
 
@@ -78,7 +78,7 @@ describe('GET /issues', () => {
   });
 });
 
-describe('jobs with problems', () => {
+describe('jobs with issues', () => {
   test('lists only the jobs that have an unresolved issue', async () => {
     const fixture = await createIssueFixture(server);
     await addJob(fixture);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 import { describe, expect, test } from 'vitest';
-import { createCompanyFixture, createUserFixture } from '../support/accountFixtures.js';
+import { createTransporterFixture, createUserFixture } from '../support/accountFixtures.js';
 import { addIssue, createIssueFixture, postIssue } from '../support/issueFixtures.js';
 import { addJob, createJobFixture, fetchJob } from '../support/jobFixtures.js';
 import { fetchNotifications } from '../support/notificationFixtures.js';
@@ -91,13 +91,13 @@ describe('notifying staff', () => {
     expect(await fetchNotifications(transporter, 'issue_update')).toHaveLength(1);
   });
 
-  test('does not notify another company', async () => {
+  test('does not notify another transporter', async () => {
     const { admin, driver, job } = await createJobFixture(server);
-    const otherCompany = await createCompanyFixture(server, admin, 'Karoo Bulk');
+    const otherFixture = await createTransporterFixture(server, admin, 'Karoo Bulk');
 
     await addIssue(driver, job);
 
-    expect(await fetchNotifications(otherCompany.transporter, 'issue_update')).toEqual([]);
+    expect(await fetchNotifications(otherFixture.transporter, 'issue_update')).toEqual([]);
   });
 
   test("does not notify another organisation's admin", async () => {

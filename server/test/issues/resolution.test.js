@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createCompanyFixture } from '../support/accountFixtures.js';
+import { createTransporterFixture } from '../support/accountFixtures.js';
 import { addIssue, createIssueFixture } from '../support/issueFixtures.js';
 import { fetchJob } from '../support/jobFixtures.js';
 import { fetchNotifications } from '../support/notificationFixtures.js';
@@ -51,9 +51,9 @@ test.each(['acknowledge', 'resolve'])('returns 403 when the driver tries to %s',
   expect(response.status).toBe(403);
 });
 
-test("returns 404 for another company's issue", async () => {
+test("returns 404 for another transporter's issue", async () => {
   const { admin, issue } = await createIssueFixture(server);
-  const { transporter } = await createCompanyFixture(server, admin, 'Karoo Bulk');
+  const { transporter } = await createTransporterFixture(server, admin, 'Karoo Bulk');
 
   const response = await transporter.client.post(`/issues/${issue.id}/resolve`);
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createCompanyFixture, createOrganisationFixture } from '../support/accountFixtures.js';
+import { createOrganisationFixture, createTransporterFixture } from '../support/accountFixtures.js';
 import { buildFieldError } from '../support/fieldErrors.js';
 import { addJob, buildJobInput, buildSite, createJobFixture } from '../support/jobFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -22,9 +22,9 @@ function listNotificationKinds(user) {
 
 describe('creating a job', () => {
   test('normalises the typed fields', async () => {
-    const company = await createOrganisationFixture(server);
+    const accounts = await createOrganisationFixture(server);
 
-    const { body } = await postJob(company, {
+    const { body } = await postJob(accounts, {
       cargo: ' Yellow  maize ',
       vehicleReg: 'kx42rt  mp',
       trailerReg: ' ',
@@ -39,20 +39,20 @@ describe('creating a job', () => {
   });
 
   test('gives concurrent jobs consecutive references', async () => {
-    const company = await createOrganisationFixture(server);
+    const accounts = await createOrganisationFixture(server);
 
-    const jobs = await Promise.all([1, 2, 3].map(() => addJob(company)));
+    const jobs = await Promise.all([1, 2, 3].map(() => addJob(accounts)));
 
     expect(jobs.map((job) => job.ref).sort()).toEqual(['J-000001', 'J-000002', 'J-000003']);
   });
 
   test('notifies the driver once for concurrent requests with the same id', async () => {
-    const company = await createOrganisationFixture(server);
+    const accounts = await createOrganisationFixture(server);
     const id = randomUUID();
 
-    await Promise.all([1, 2, 3].map(() => addJob(company, { id })));
+    await Promise.all([1, 2, 3].map(() => addJob(accounts, { id })));
 
-    expect(await listNotificationKinds(company.driver)).toEqual(['assigned']);
+    expect(await listNotificationKinds(accounts.driver)).toEqual(['assigned']);
   });
 
   test("returns 409 for the id of another organisation's job", async () => {
@@ -63,9 +63,9 @@ describe('creating a job', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'id_in_use' } });
   });
 
-  test("returns 404 for another company's driver", async () => {
+  test("returns 404 for another transporter's driver", async () => {
     const { admin, transporter } = await createOrganisationFixture(server);
-    const { driver } = await createCompanyFixture(server, admin, 'Karoo Bulk');
+    const { driver } = await createTransporterFixture(server, admin, 'Karoo Bulk');
 
     expect(await postJob({ transporter, driver })).toMatchObject({ status: 404 });
   });
@@ -79,9 +79,9 @@ describe('creating a job', () => {
 });
 
 describe('invalid input', () => {
-  let company;
+  let accounts;
   beforeAll(async () => {
-    company = await createOrganisationFixture(server);
+    accounts = await createOrganisationFixture(server);
   });
 
   test.each([
@@ -110,7 +110,7 @@ describe('invalid input', () => {
     ['offloading.windowEnd', 'precedes loading', { offloading: buildSite(PAST_WINDOW) }],
     ['status', 'is set by the client', { status: 'delivered' }],
   ])('names "%s" when it %s', async (path, description, fields) => {
-    expect(await postJob(company, fields)).toMatchObject(buildFieldError(path));
+    expect(await postJob(accounts, fields)).toMatchObject(buildFieldError(path));
   });
 
   test.each([
@@ -119,19 +119,19 @@ describe('invalid input', () => {
     ['plain text', 'text', 'cargo'],
     ['an empty body', 'json', ''],
   ])('returns 400 for %s', async (description, contentType, body) => {
-    const response = await company.transporter.client.post('/jobs').type(contentType).send(body);
+    const response = await accounts.transporter.client.post('/jobs').type(contentType).send(body);
 
     expect(response).toMatchObject({ status: 400, body: { code: 'validation_failed' } });
   });
 
   test('returns 413 for a JSON body above the size limit', async () => {
-    const response = await postJob(company, { cargo: 'a'.repeat(300_000) });
+    const response = await postJob(accounts, { cargo: 'a'.repeat(300_000) });
 
     expect(response).toMatchObject({ status: 413, body: { code: 'body_too_large' } });
   });
 
   test.each(['42', '%00', '%E0%A4%A'])('returns 400 for the job id "%s"', async (id) => {
-    expect(await company.transporter.client.get(`/jobs/${id}`)).toMatchObject({ status: 400 });
+    expect(await accounts.transporter.client.get(`/jobs/${id}`)).toMatchObject({ status: 400 });
   });
 });
 

@@ -9,10 +9,10 @@ import { useTestServer } from '../support/useTestServer.js';
 const server = useTestServer();
 const START_TIME = dayjs();
 
-function addJobsByPickup(company, pickupHours) {
+function addJobsByPickup(accounts, pickupHours) {
   return Promise.all(
     pickupHours.map((hours) =>
-      addJob(company, { loading: buildSite({ windowStart: START_TIME.add(hours, 'hour').toISOString() }) }),
+      addJob(accounts, { loading: buildSite({ windowStart: START_TIME.add(hours, 'hour').toISOString() }) }),
     ),
   );
 }
@@ -26,39 +26,39 @@ test.each([
   ['in_progress', ['accepted', 'at_offloading']],
   ['completed', ['cancelled', 'delivered']],
 ])('segment "%s" holds the statuses %j', async (segment, expectedStatuses) => {
-  const company = await createOrganisationFixture(server);
+  const accounts = await createOrganisationFixture(server);
   const statuses = ['assigned', 'accepted', 'at_offloading', 'delivered', 'cancelled'];
-  await Promise.all(statuses.map((status) => addJob(company, { status })));
+  await Promise.all(statuses.map((status) => addJob(accounts, { status })));
 
-  const jobs = await fetchAllPages(company.driver, '/jobs', { segment });
+  const jobs = await fetchAllPages(accounts.driver, '/jobs', { segment });
 
   expect(jobs.map((job) => job.status).sort()).toEqual(expectedStatuses);
 });
 
 test('sorts open jobs by pickup time', async () => {
-  const company = await createOrganisationFixture(server);
-  const [third, first, second] = await addJobsByPickup(company, [3, 1, 2]);
+  const accounts = await createOrganisationFixture(server);
+  const [third, first, second] = await addJobsByPickup(accounts, [3, 1, 2]);
 
-  const jobs = await fetchAllPages(company.driver, '/jobs', { segment: 'assigned', limit: 2 });
+  const jobs = await fetchAllPages(accounts.driver, '/jobs', { segment: 'assigned', limit: 2 });
 
   expect(jobs.map((job) => job.id)).toEqual([first.id, second.id, third.id]);
 });
 
 test('sorts completed jobs newest first', async () => {
-  const company = await createOrganisationFixture(server);
-  const olderJob = await addJob(company, { status: 'cancelled' });
-  const newerJob = await addJob(company, { status: 'cancelled' });
+  const accounts = await createOrganisationFixture(server);
+  const olderJob = await addJob(accounts, { status: 'cancelled' });
+  const newerJob = await addJob(accounts, { status: 'cancelled' });
 
-  const jobs = await fetchAllPages(company.driver, '/jobs', { segment: 'completed', limit: 1 });
+  const jobs = await fetchAllPages(accounts.driver, '/jobs', { segment: 'completed', limit: 1 });
 
   expect(jobs.map((job) => job.id)).toEqual([newerJob.id, olderJob.id]);
 });
 
 test('returns each job once when pickup times are equal', async () => {
-  const company = await createOrganisationFixture(server);
-  const createdJobs = await addJobsByPickup(company, [1, 1, 1, 1, 1]);
+  const accounts = await createOrganisationFixture(server);
+  const createdJobs = await addJobsByPickup(accounts, [1, 1, 1, 1, 1]);
 
-  const jobs = await fetchAllPages(company.admin, '/jobs', { segment: 'assigned', limit: 2 });
+  const jobs = await fetchAllPages(accounts.admin, '/jobs', { segment: 'assigned', limit: 2 });
 
   expect(jobs.map((job) => job.id)).toEqual(createdJobs.map((job) => job.id).sort());
 });
@@ -77,12 +77,12 @@ test('skips no job when one leaves the segment between pages', async () => {
 });
 
 test('counts the jobs of the open segments', async () => {
-  const company = await createOrganisationFixture(server);
+  const accounts = await createOrganisationFixture(server);
   await Promise.all(
-    ['assigned', 'assigned', 'accepted', 'cancelled'].map((status) => addJob(company, { status })),
+    ['assigned', 'assigned', 'accepted', 'cancelled'].map((status) => addJob(accounts, { status })),
   );
 
-  const { body } = await company.driver.client.get('/job-counts');
+  const { body } = await accounts.driver.client.get('/job-counts');
 
   expect(body).toMatchObject({ assignedCount: 2, inProgressCount: 1 });
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createCompanyFixture, createUserFixture } from '../support/accountFixtures.js';
+import { createTransporterFixture, createUserFixture } from '../support/accountFixtures.js';
 import { createJobFixture, fetchJob, postProof, postStatus } from '../support/jobFixtures.js';
 import { fetchNotifications } from '../support/notificationFixtures.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
@@ -84,9 +84,9 @@ test.each([
 test.each([
   ['accepted', { status: 200, body: { transporterName: 'Karoo Bulk' } }],
   ['en_route_to_load', { status: 409, body: { code: 'transporter_mismatch' } }],
-])('answers a change of company at status "%s" with %j', async (status, expectedResponse) => {
+])('answers a change of transporter at status "%s" with %j', async (status, expectedResponse) => {
   const { admin, job } = await createJobFixture(server, { status });
-  const { driver: newDriver } = await createCompanyFixture(server, admin, 'Karoo Bulk');
+  const { driver: newDriver } = await createTransporterFixture(server, admin, 'Karoo Bulk');
 
   expect(await postReassignment({ admin, job, newDriver })).toMatchObject(expectedResponse);
 });

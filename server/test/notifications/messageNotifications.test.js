@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { addMessage, readMessage } from '../support/chatFixtures.js';
 import { createJobFixture } from '../support/jobFixtures.js';
+import { addMessage, readMessage } from '../support/messageFixtures.js';
 import { fetchNotifications } from '../support/notificationFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 

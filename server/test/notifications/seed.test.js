@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { seedNotificationStates } from '../../dev/seed/notifications.js';
-import { sendFallbackSms } from '../../src/services/smsFallback.js';
+import { sendFallbackSms } from '../../src/services/notifications/smsFallback.js';
 import { createJobFixture } from '../support/jobFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 

@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { sendFallbackSms } from '../../src/services/smsFallback.js';
+import { sendFallbackSms } from '../../src/services/notifications/smsFallback.js';
 import { startTaskRunner } from '../../src/tasks/taskRunner.js';
 import { createUserFixture } from '../support/accountFixtures.js';
 import { createIssueFixture } from '../support/issueFixtures.js';

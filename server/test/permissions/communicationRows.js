@@ -1,6 +1,6 @@
-import { postMessage } from '../support/chatFixtures.js';
 import { addIssue, postIssue, postPhoto } from '../support/issueFixtures.js';
 import { addJob } from '../support/jobFixtures.js';
+import { postMessage } from '../support/messageFixtures.js';
 import { fetchNotifications } from '../support/notificationFixtures.js';
 import { hasItem, NONE } from './permissionTable.js';
 

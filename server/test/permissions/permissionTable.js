@@ -2,12 +2,12 @@ import { expect, test } from 'vitest';
 import {
   createAdminFixture,
   createClient,
-  createCompanyFixture,
+  createTransporterFixture,
   createUserFixture,
 } from '../support/accountFixtures.js';
 import { createJobFixture } from '../support/jobFixtures.js';
 
-/** The columns of a row's `expected`. `otherDriver` works for the same company as the job's `driver`. */
+/** The columns of a row's `expected`. `otherDriver` works for the same transporter as the job's `driver`. */
 const CALLERS = [
   'admin',
   'transporter',
@@ -30,7 +30,7 @@ async function createCallersFixture(server, jobStatus) {
   return {
     ...fixture,
     otherDriver: await createUserFixture(server, fixture.transporter),
-    otherTransporter: (await createCompanyFixture(server, fixture.admin, 'Karoo Bulk')).transporter,
+    otherTransporter: (await createTransporterFixture(server, fixture.admin, 'Karoo Bulk')).transporter,
     otherOrganisation: await createAdminFixture(server),
     anonymous: { client: createClient(server) },
   };

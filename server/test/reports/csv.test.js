@@ -3,8 +3,8 @@ import http from 'node:http';
 import { expect, test } from 'vitest';
 import {
   createAdminFixture,
-  createCompanyFixture,
   createOrganisationFixture,
+  createTransporterFixture,
 } from '../support/accountFixtures.js';
 import { addDelivery } from '../support/deliveryFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -75,7 +75,7 @@ test('starts an empty export with a byte order mark before the header', async ()
 
 test("omits another transporter's jobs", async () => {
   const { admin } = await createDeliveryFixture();
-  const { transporter } = await createCompanyFixture(server, admin, 'Karoo Bulk');
+  const { transporter } = await createTransporterFixture(server, admin, 'Karoo Bulk');
 
   expect(await fetchDataRows(transporter)).toEqual([]);
 });

@@ -2,7 +2,7 @@ import PdfDocument from 'pdfkit';
 import { afterEach, expect, test, vi } from 'vitest';
 import { renderSamplePdf } from '../../dev/sampleFiles.js';
 import { renderDeliveryRecord } from '../../src/exports/deliveryRecord.js';
-import { createCompanyFixture, createOrganisationFixture } from '../support/accountFixtures.js';
+import { createOrganisationFixture, createTransporterFixture } from '../support/accountFixtures.js';
 import { addDelivery } from '../support/deliveryFixtures.js';
 import { createJobFixture, postProof, TICKET_JPEG } from '../support/jobFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -97,7 +97,7 @@ test.each([
 
 test("returns 404 for another transporter's job", async () => {
   const { admin, job } = await createJobFixture(server);
-  const { transporter } = await createCompanyFixture(server, admin, 'Karoo Bulk');
+  const { transporter } = await createTransporterFixture(server, admin, 'Karoo Bulk');
 
   expect((await getRecord(transporter, job)).status).toBe(404);
 });

@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import {
   createAdminFixture,
-  createCompanyFixture,
   createOrganisationFixture,
+  createTransporterFixture,
 } from '../support/accountFixtures.js';
 import { addDelivery } from '../support/deliveryFixtures.js';
 import { addJob, postProof } from '../support/jobFixtures.js';
@@ -22,7 +22,7 @@ describe('a month in Africa/Johannesburg', () => {
 
   beforeAll(async () => {
     ridgeway = await createOrganisationFixture(server);
-    const karoo = { ...ridgeway, ...(await createCompanyFixture(server, ridgeway.admin, 'Karoo Bulk')) };
+    const karoo = { ...ridgeway, ...(await createTransporterFixture(server, ridgeway.admin, 'Karoo Bulk')) };
 
     await addDelivery(server, ridgeway, { deliveredAt: '2025-02-28T23:59:59.999+02:00' });
     await addDelivery(server, ridgeway, { deliveredAt: '2025-04-01T00:00:00+02:00' });
@@ -121,8 +121,8 @@ describe('a month in Africa/Johannesburg', () => {
 
 test('includes the last hour of a 25-hour day', async () => {
   const admin = await createAdminFixture(server, { timeZone: 'Europe/London' });
-  const company = await createCompanyFixture(server, admin);
-  await addDelivery(server, { admin, ...company }, { deliveredAt: '2025-10-26T23:30:00Z' });
+  const accounts = await createTransporterFixture(server, admin);
+  await addDelivery(server, { admin, ...accounts }, { deliveredAt: '2025-10-26T23:30:00Z' });
 
   expect((await fetchReport(admin, { startDate: '2025-10-26', endDate: '2025-10-26' })).jobCount).toBe(1);
 });

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import supertest from 'supertest';
-import { createOrganisation } from '../../src/services/organisations.js';
+import { createOrganisation } from '../../src/services/accounts/organisations.js';
 
 let nextSubscriberNumber = randomInt(1_000_000, 4_000_000);
 
@@ -51,8 +51,8 @@ export async function createAdminFixture(server, fields) {
   return signInUser(server, admin.phone);
 }
 
-/** Adds a company with one transporter user and one driver. */
-export async function createCompanyFixture(server, admin, transporterName = 'Ridgeway Haulage') {
+/** Adds a transporter with one transporter user and one driver. */
+export async function createTransporterFixture(server, admin, transporterName = 'Ridgeway Haulage') {
   const transporter = await createUserFixture(server, admin, {
     name: 'Lerato Mokoena',
     role: 'transporter',
@@ -64,5 +64,5 @@ export async function createCompanyFixture(server, admin, transporterName = 'Rid
 /** Returns `{ admin, transporter, driver }` of a new organisation. */
 export async function createOrganisationFixture(server) {
   const admin = await createAdminFixture(server);
-  return { admin, ...(await createCompanyFixture(server, admin)) };
+  return { admin, ...(await createTransporterFixture(server, admin)) };
 }

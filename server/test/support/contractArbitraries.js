@@ -58,8 +58,9 @@ function buildValidArbitrary(schemaOrReference, knownValues) {
   const schema = resolveReference(schemaOrReference);
   const range = { min: schema.minimum, max: schema.maximum };
   if (schema.enum) return fc.constantFrom(...schema.enum);
-  if (schema.anyOf)
+  if (schema.anyOf) {
     return fc.oneof(...schema.anyOf.map((option) => buildValidArbitrary(option, knownValues)));
+  }
   if (schema.type === 'string') return buildStringArbitrary(schema);
   if (schema.type === 'boolean') return fc.boolean();
   if (schema.type === 'integer') return fc.integer(range);

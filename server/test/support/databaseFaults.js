@@ -1,5 +1,5 @@
 import { onTestFinished } from 'vitest';
-import { useDatabase } from '../../src/database.js';
+import { useDatabase } from '../../src/database/connection.js';
 import { waitUntil } from './waitUntil.js';
 
 function queryOwnConnections({ dependencies: { db } }) {

@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
-import { deleteDueUsers } from '../../src/services/deletion.js';
-import { sendExpiryNotices } from '../../src/services/expiryNotices.js';
+import { deleteDueUsers } from '../../src/services/accounts/deletion.js';
+import { sendExpiryNotices } from '../../src/services/documents/expiryNotices.js';
 import { createOrganisationFixture, createUserFixture, requestCode } from './accountFixtures.js';
-import { addMessage } from './chatFixtures.js';
 import { createDocumentFixture } from './documentFixtures.js';
 import { addIssue } from './issueFixtures.js';
 import { addJob, fetchJob, postProof, postStatus } from './jobFixtures.js';
+import { addMessage } from './messageFixtures.js';
 
 export const LICENCE_NO = '4029 0001 7KDP';
 

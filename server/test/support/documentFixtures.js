@@ -4,7 +4,7 @@ export function postDocument(staffUser, fields) {
   return postMultipart(staffUser, '/documents', { title: 'Driving permit', type: 'Permit', ...fields });
 }
 
-/** Adds a document to the fixture's job, company or driver, according to `scope`. */
+/** Adds a document to the fixture's job, transporter or driver, according to `scope`. */
 export async function createDocumentFixture({ transporter, driver, job }, scope, fields) {
   const ownerByScope = { job: { jobId: job?.id }, company: {}, driver: { driverId: driver.id } };
   const { body } = await postDocument(transporter, { scope, ...ownerByScope[scope], ...fields }).expect(201);

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { renderTicketImage } from '../../dev/sampleFiles.js';
-import { STATUS_ORDER } from '../../src/domain/jobStatus.js';
+import { STATUS_ORDER } from '../../src/domain/jobs/status.js';
 import { createOrganisationFixture } from './accountFixtures.js';
 
 export const TICKET_JPEG = await renderTicketImage();
@@ -80,7 +80,7 @@ export async function advanceJob(driver, job, targetStatus) {
   return currentJob;
 }
 
-/** Adds a job for an existing company. */
+/** Adds a job for an existing transporter. */
 export async function addJob({ transporter, driver }, { status = 'assigned', ...fields } = {}) {
   const { body: job } = await transporter.client
     .post('/jobs')

@@ -23,7 +23,7 @@ export async function startTestServer(templateUrl, settings) {
   };
   const server = await startServer({
     config,
-    logger: createLogger(config.logLevel),
+    logger: createLogger(config.logLevel, { write: (line) => console.error(line) }),
     clock: createAdjustableClock(),
     smsGateway: createSmsInbox(),
   });

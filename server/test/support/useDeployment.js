@@ -8,7 +8,7 @@ import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { createSmsInbox } from '../../dev/smsInbox.js';
 import { systemClock } from '../../src/adapters/systemClock.js';
 import { readConfig } from '../../src/config.js';
-import { connectToDatabase } from '../../src/database.js';
+import { connectToDatabase } from '../../src/database/connection.js';
 import { createClient } from './accountFixtures.js';
 import { spawnServerProcess } from './serverProcess.js';
 

@@ -1,6 +1,6 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../../src/server.js';
-import { createCompanyFixture } from '../support/accountFixtures.js';
+import { createTransporterFixture } from '../support/accountFixtures.js';
 import { addJob, createJobFixture } from '../support/jobFixtures.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { buildPosition, postPositions } from '../support/trackingFixtures.js';
@@ -32,16 +32,16 @@ describe('positions:updated', () => {
     ]);
   });
 
-  test('does not reach another company', async () => {
+  test('does not reach another transporter', async () => {
     const fixture = await createJobFixture(server, { status: 'accepted' });
-    const otherCompany = await createCompanyFixture(server, fixture.admin, 'Karoo Carriers');
-    const otherJob = await addJob(otherCompany, { status: 'accepted' });
-    const otherSocket = await connectSocket(server, otherCompany.transporter);
+    const otherFixture = await createTransporterFixture(server, fixture.admin, 'Karoo Carriers');
+    const otherJob = await addJob(otherFixture, { status: 'accepted' });
+    const otherSocket = await connectSocket(server, otherFixture.transporter);
     const receivedItems = [];
     otherSocket.on('positions:updated', ({ items }) => receivedItems.push(...items));
 
     await reportPosition(fixture, await connectSocket(server, fixture.admin));
-    await reportPosition({ ...otherCompany, job: otherJob }, otherSocket);
+    await reportPosition({ ...otherFixture, job: otherJob }, otherSocket);
 
     expect(receivedItems.map(({ jobId }) => jobId)).toEqual([otherJob.id]);
   });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { recordPositions } from '../../src/services/positions.js';
+import { recordPositions } from '../../src/services/tracking/positions.js';
 import { createUserFixture } from '../support/accountFixtures.js';
 import { createJobFixture, fetchJob } from '../support/jobFixtures.js';
 import {
@@ -56,12 +56,13 @@ describe('POST /jobs/:id/positions', () => {
     const { driver, job } = await createActiveJobFixture();
     const positions = [2, 1, 0].map((minutesAgo) => buildPosition(server, { minutesAgo }));
 
-    for (const indexes of batches)
+    for (const indexes of batches) {
       await postPositions(
         driver,
         job,
         indexes.map((index) => positions[index]),
       );
+    }
 
     expect(await fetchRoute(driver, job)).toMatchObject({
       positionCount: 3,
@@ -121,7 +122,7 @@ describe('POST /jobs/:id/positions', () => {
     [0, 400],
     [500, 200],
     [501, 400],
-  ])('answers a batch of %i positions with %i', async (length, expectedStatus) => {
+  ])('responds to a batch of %i positions with %i', async (length, expectedStatus) => {
     const { driver, job } = await createActiveJobFixture();
     const positions = Array.from({ length }, (value, minutesAgo) => buildPosition(server, { minutesAgo }));
 

@@ -5,8 +5,8 @@ import { json } from 'node:stream/consumers';
 import { isDeepStrictEqual } from 'node:util';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createValhallaRouteProvider } from '../../src/adapters/routeProvider.js';
-import { decodePolyline } from '../../src/domain/geometry.js';
-import { refreshRoutes } from '../../src/services/routeRefresh.js';
+import { decodePolyline } from '../../src/domain/geography/geometry.js';
+import { refreshRoutes } from '../../src/services/tracking/routeRefresh.js';
 import { createUserFixture } from '../support/accountFixtures.js';
 import { buildSite, postStatus } from '../support/jobFixtures.js';
 import {
@@ -29,7 +29,7 @@ const BYPASS_CORNER = { lat: -25.9, lng: 29.26 };
 
 const server = useTestServer();
 
-/** Answers a request that equals a recorded one with its recorded response. */
+/** Responds to a request that equals a recorded one with its recorded response. */
 async function startReplayServer({ isResponding = true, timeoutMs } = {}) {
   const requests = [];
   const httpServer = http.createServer(async (request, response) => {
@@ -47,7 +47,7 @@ async function startReplayServer({ isResponding = true, timeoutMs } = {}) {
   return { requests, routeProvider, runTask: () => refreshRoutes({ ...server.dependencies, routeProvider }) };
 }
 
-/** A loaded truck at the west end, after one run of the route task. */
+/** A loaded vehicle at the west end, after one run of the route task. */
 async function createRoutedFixture({
   positionFields = [WEST_END],
   status = 'en_route_to_offload',

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { decodePolyline } from '../../src/domain/geometry.js';
-import { createCompanyFixture, createUserFixture } from '../support/accountFixtures.js';
+import { decodePolyline } from '../../src/domain/geography/geometry.js';
+import { createTransporterFixture, createUserFixture } from '../support/accountFixtures.js';
 import { addJob, createJobFixture } from '../support/jobFixtures.js';
 import {
   buildPosition,
@@ -89,9 +89,9 @@ describe('GET /jobs/:id/route', () => {
     expect(JSON.stringify(route).length).toBeLessThan(20_000);
   });
 
-  test("returns 404 for another company's job", async () => {
+  test("returns 404 for another transporter's job", async () => {
     const { admin, job } = await createTrackedJobFixture(server);
-    const { transporter } = await createCompanyFixture(server, admin, 'Karoo Carriers');
+    const { transporter } = await createTransporterFixture(server, admin, 'Karoo Carriers');
 
     expect((await transporter.client.get(`/jobs/${job.id}/route`)).status).toBe(404);
   });
@@ -144,9 +144,9 @@ describe('GET /vehicles', () => {
     expect((await admin.client.get('/vehicles')).body.items).toEqual([]);
   });
 
-  test("omits another company's vehicles", async () => {
+  test("omits another transporter's vehicles", async () => {
     const { admin } = await createTrackedJobFixture(server);
-    const { transporter } = await createCompanyFixture(server, admin, 'Karoo Carriers');
+    const { transporter } = await createTransporterFixture(server, admin, 'Karoo Carriers');
 
     expect((await transporter.client.get('/vehicles')).body.items).toEqual([]);
   });

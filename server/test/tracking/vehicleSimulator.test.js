@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { moveVehicles } from '../../dev/vehicleSimulator.js';
-import { getDistanceKm } from '../../src/domain/geometry.js';
+import { getDistanceKm } from '../../src/domain/geography/geometry.js';
 import { createTrackedJobFixture, fetchRoute } from '../support/trackingFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 

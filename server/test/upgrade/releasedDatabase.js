@@ -1,7 +1,8 @@
 import { copyFile, mkdir, readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createTemporaryDatabase } from '../../dev/databases.js';
-import { migrateTaskSchema, useDatabase } from '../../src/database.js';
+import { useDatabase } from '../../src/database/connection.js';
+import { migrateTaskSchema } from '../../src/database/migrations.js';
 
 const FIXTURE_DIRECTORY = path.join(import.meta.dirname, 'fixtures');
 const RELEASED_MIGRATION_COUNT = 11;

@@ -1,0 +1,118 @@
+paths:
+  /documents:
+    get:
+      operationId: listDocuments
+      summary: List documents, scopes `company` and `driver` by expiry date and otherwise newest first
+      description: The socket event `documents:updated`, with no payload, follows each upload and deletion.
+      parameters:
+        - { name: scope, in: query, schema: { $ref: '#/components/schemas/DocumentScope' } }
+        - { name: jobId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: excludeCompletedJobs, in: query, schema: { type: boolean } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DocumentPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: addDocument
+      summary: Upload a document (staff)
+      description: '413 `file_too_large`; 415 `unsupported_file`.'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/DocumentUpload' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /documents/{id}:
+    get:
+      operationId: getDocument
+      summary: Get a document
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteDocument
+      summary: Delete a document and its file (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  schemas:
+    DocumentScope: { type: string, enum: [job, company, driver] }
+    DocumentUpload:
+      type: object
+      additionalProperties: false
+      description: >-
+        Takes the one of `jobId`, `transporterId` and `driverId` that matches `scope`. `transporterId` defaults
+        to the caller's company.
+      required: [scope, title, type, file]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        scope: { $ref: '#/components/schemas/DocumentScope' }
+        jobId: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/Id' }
+        driverId: { $ref: '#/components/schemas/Id' }
+        title: { $ref: '#/components/schemas/Name' }
+        type: { type: string, pattern: '\S', maxLength: 60, description: 'Free text, such as "Permit".' }
+        expiresOn:
+          description: The last valid day. Absent or empty when the document never expires.
+          anyOf:
+            - $ref: '#/components/schemas/Date'
+            - { type: string, maxLength: 0 }
+        file: { $ref: '#/components/schemas/File' }
+    Document:
+      type: object
+      description: Only the ID and the labels of its own scope are set; those of the other scopes are null.
+      required: [id, scope, jobId, transporterId, driverId, title, type, objectKey, expiresOn, isExpired]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        scope: { $ref: '#/components/schemas/DocumentScope' }
+        jobId: { $ref: '#/components/schemas/NullableId' }
+        jobRef: { type: string, nullable: true }
+        jobStatus: { type: string, nullable: true }
+        transporterId: { $ref: '#/components/schemas/NullableId' }
+        transporterName: { type: string, nullable: true }
+        driverId: { $ref: '#/components/schemas/NullableId' }
+        driverName: { type: string, nullable: true }
+        title: { type: string }
+        type: { type: string }
+        objectKey: { $ref: '#/components/schemas/Id' }
+        mime: { type: string }
+        sizeBytes: { type: integer }
+        expiresOn: { $ref: '#/components/schemas/NullableDate' }
+        isExpired: { type: boolean }
+        daysUntilExpiry:
+          type: integer
+          nullable: true
+          description: In the organisation's time zone. 0 on the last valid day, and negative afterwards.
+        uploadedBy: { $ref: '#/components/schemas/Id' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    DocumentPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Document' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }

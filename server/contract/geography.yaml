@@ -1,0 +1,98 @@
+paths:
+  /geocode:
+    get:
+      operationId: geocodeQuery
+      summary: Find the towns that match an address, best first (staff)
+      description: >-
+        Coordinates or a map link give one result: that exact location, named after the nearest town.
+        A shortened link gives none. Town data is from GeoNames (CC BY).
+      parameters:
+        - name: query
+          in: query
+          required: true
+          allowEmptyValue: true
+          allowReserved: true
+          description: An address, a town or the start of its name, coordinates, or a map link.
+          schema: { type: string, maxLength: 4000 }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GeocodeResultPage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /basemap:
+    get:
+      operationId: getBasemap
+      summary: Get the land, borders and largest towns in a box
+      description: >-
+        A box whose `west` exceeds its `east` crosses the antimeridian. Latitudes beyond 85° are left out.
+        Shapes are from Natural Earth, and towns from GeoNames (CC BY).
+      parameters:
+        - { name: west, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+        - { name: south, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+        - { name: east, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+        - { name: north, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Basemap' }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  schemas:
+    GeocodeResult:
+      type: object
+      required: [isExact, town, region, country, lat, lng]
+      properties:
+        isExact:
+          { type: boolean, description: '`lat` and `lng` are from the query, not the centre of `town`.' }
+        town: { type: string }
+        region: { type: string, nullable: true }
+        country: { $ref: '#/components/schemas/Country' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+    GeocodeResultPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/GeocodeResult' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    GeoJsonLine:
+      type: array
+      description: Pairs of longitude and latitude.
+      items: { type: array, minItems: 2, maxItems: 2, items: { type: number } }
+    Basemap:
+      type: object
+      required: [land, borders, towns]
+      properties:
+        land:
+          type: object
+          description: GeoJSON with clockwise exterior rings, as d3-geo expects. RFC 7946 has the opposite winding.
+          required: [type, coordinates]
+          properties:
+            type: { type: string, enum: [MultiPolygon] }
+            coordinates:
+              type: array
+              items: { type: array, items: { $ref: '#/components/schemas/GeoJsonLine' } }
+        borders:
+          type: object
+          required: [type, coordinates]
+          properties:
+            type: { type: string, enum: [MultiLineString] }
+            coordinates: { type: array, items: { $ref: '#/components/schemas/GeoJsonLine' } }
+        towns:
+          type: array
+          description: At most 60, largest first.
+          items:
+            type: object
+            required: [id, name, lat, lng, population]
+            properties:
+              id: { type: integer }
+              name: { type: string }
+              lat: { $ref: '#/components/schemas/Latitude' }
+              lng: { $ref: '#/components/schemas/Longitude' }
+              population: { type: integer, description: 1000 when unknown. }

@@ -1,0 +1,403 @@
+paths:
+  /jobs:
+    get:
+      operationId: listJobs
+      summary: List jobs, open segments by pickup time and otherwise newest first
+      description: >-
+        `query` matches a reference, driver, registration or town, ignoring letter case, accents, spaces and
+        punctuation. Outside the open segments, fewer than 3 characters match only a driver or a whole job number.
+      parameters:
+        - { name: segment, in: query, schema: { $ref: '#/components/schemas/JobSegment' } }
+        - { name: filter, in: query, schema: { $ref: '#/components/schemas/JobFilter' } }
+        - $ref: '#/components/parameters/Query'
+        - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createJob
+      summary: Create a job with status `assigned` (staff)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/JobInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /job-counts:
+    get:
+      operationId: getJobCounts
+      summary: Count the open jobs, and for staff the jobs of each filter
+      parameters:
+        - { name: segment, in: query, schema: { $ref: '#/components/schemas/JobSegment' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobCounts' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}:
+    get:
+      operationId: getJob
+      summary: Get a job
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: editJob
+      summary: Edit a job before `en_route_to_load` (staff)
+      description: '409 `job_not_editable`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/JobChanges' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/status:
+    post:
+      operationId: changeJobStatus
+      summary: Advance a job one step (its driver) or cancel it (staff)
+      description: '409 `job_cancelled`; 409 `invalid_transition`; 422 `proof_required`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StatusChange' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/reassign:
+    post:
+      operationId: reassignJob
+      summary: Move a job to another driver (staff)
+      description: '409 `job_not_editable`; 409 `transporter_mismatch`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Reassignment' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /job-batches:
+    post:
+      operationId: createJobBatch
+      summary: Create one job for each of up to 100 drivers, all or none (staff)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/JobBatchInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobBatch' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /recent-routes:
+    get:
+      operationId: listRecentRoutes
+      summary: List up to 10 distinct loads among the latest 1000 jobs, newest first (staff)
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RecentRoutePage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /sites:
+    get:
+      operationId: listUsedSites
+      summary: List up to 20 sites used before, by name, address or town, newest first (staff)
+      parameters:
+        - $ref: '#/components/parameters/Query'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SitePage' }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  schemas:
+    JobStatus:
+      type: string
+      x-required-proofs: { loaded: weighbridge_bill, delivered: offloading_receipt }
+      enum:
+        [
+          assigned,
+          accepted,
+          en_route_to_load,
+          at_loading,
+          loaded,
+          en_route_to_offload,
+          at_offloading,
+          delivered,
+          cancelled,
+        ]
+    JobSegment: { type: string, enum: [assigned, in_progress, completed] }
+    JobFilter:
+      type: string
+      description: Staff only.
+      enum: [problems, late, no_signal, rejected_proof, weight_warning]
+    Site:
+      type: object
+      additionalProperties: false
+      required: [name, address, lat, lng, windowStart, windowEnd]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        address: { type: string, pattern: '\S', maxLength: 300 }
+        town: { type: string, maxLength: 120, description: The nearest town when omitted. }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        windowStart: { $ref: '#/components/schemas/Instant' }
+        windowEnd: { $ref: '#/components/schemas/Instant' }
+        contactRole: { type: string, maxLength: 120 }
+        contactPhone: { type: string, maxLength: 40, nullable: true }
+        instructions: { type: string, maxLength: 1000 }
+    JobInput:
+      type: object
+      additionalProperties: false
+      required: [driverId, cargo, plannedWeightT, vehicleReg, loading, offloading]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        driverId: { $ref: '#/components/schemas/Id' }
+        cargo: { $ref: '#/components/schemas/Name' }
+        plannedWeightT: { $ref: '#/components/schemas/WeightT' }
+        vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
+        trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+        loading: { $ref: '#/components/schemas/Site' }
+        offloading: { $ref: '#/components/schemas/Site' }
+    JobBatchInput:
+      type: object
+      additionalProperties: false
+      required: [cargo, plannedWeightT, loading, offloading, assignments]
+      properties:
+        cargo: { $ref: '#/components/schemas/Name' }
+        plannedWeightT: { $ref: '#/components/schemas/WeightT' }
+        loading: { $ref: '#/components/schemas/Site' }
+        offloading: { $ref: '#/components/schemas/Site' }
+        assignments:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items:
+            type: object
+            description: '`id` is the ID of the new job, so that a repeated request creates nothing.'
+            additionalProperties: false
+            required: [id, driverId, vehicleReg]
+            properties:
+              id: { $ref: '#/components/schemas/Id' }
+              driverId: { $ref: '#/components/schemas/Id' }
+              vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
+              trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+    JobBatch:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          description: In the order of `assignments`.
+          items:
+            type: object
+            required: [id, ref, driverId]
+            properties:
+              id: { $ref: '#/components/schemas/Id' }
+              ref: { type: string }
+              driverId: { $ref: '#/components/schemas/Id' }
+    RecentRoute:
+      type: object
+      description: The sites carry the windows of the newest job on the route.
+      required: [cargo, plannedWeightT, loading, offloading, lastUsedAt]
+      properties:
+        cargo: { type: string }
+        plannedWeightT: { type: number }
+        loading: { $ref: '#/components/schemas/Site' }
+        offloading: { $ref: '#/components/schemas/Site' }
+        lastUsedAt: { $ref: '#/components/schemas/Instant' }
+    RecentRoutePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RecentRoute' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    SitePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Site' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    JobChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        driverId: { $ref: '#/components/schemas/Id' }
+        cargo: { $ref: '#/components/schemas/Name' }
+        plannedWeightT: { $ref: '#/components/schemas/WeightT' }
+        vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
+        trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+        loading: { $ref: '#/components/schemas/Site' }
+        offloading: { $ref: '#/components/schemas/Site' }
+    Reassignment:
+      type: object
+      additionalProperties: false
+      required: [driverId]
+      properties:
+        driverId: { $ref: '#/components/schemas/Id' }
+        vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
+        trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+    Job:
+      type: object
+      allOf:
+        - $ref: '#/components/schemas/TrackingState'
+      required:
+        [
+          id,
+          ref,
+          orgId,
+          transporterId,
+          driverId,
+          cargo,
+          plannedWeightT,
+          vehicleReg,
+          loading,
+          offloading,
+          status,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        ref: { type: string }
+        orgId: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/Id' }
+        transporterName: { type: string }
+        transporterPhone: { type: string, nullable: true }
+        driverId: { $ref: '#/components/schemas/Id' }
+        driverName: { type: string }
+        driverPhone: { type: string, nullable: true }
+        cargo: { type: string }
+        plannedWeightT: { type: number }
+        loadedWeightT: { type: number, nullable: true }
+        deliveredWeightT: { type: number, nullable: true }
+        hasWeightWarning:
+          type: boolean
+          description: Staff only. The loaded weight differs from the planned weight by more than 10%.
+        hasWeightShortfall:
+          type: boolean
+          description: Staff only. The delivered weight is more than 0.5% below the loaded weight.
+        hasDuplicateFile:
+          type: boolean
+          description: Staff only. A proof that is not rejected has the same file as a proof of another job.
+        hasRejectedProof: { type: boolean, description: A rejected proof has no later proof of its type. }
+        openIssue: { $ref: '#/components/schemas/OpenIssue' }
+        unreadMessageCount: { type: integer }
+        vehicleReg: { type: string }
+        trailerReg: { type: string, nullable: true }
+        loading: { $ref: '#/components/schemas/Site' }
+        offloading: { $ref: '#/components/schemas/Site' }
+        pickupAt: { $ref: '#/components/schemas/Instant' }
+        status: { $ref: '#/components/schemas/JobStatus' }
+        statusChangedAt: { $ref: '#/components/schemas/Instant' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+    JobDetail:
+      allOf:
+        - $ref: '#/components/schemas/Job'
+        - $ref: '#/components/schemas/RouteLine'
+        - type: object
+          required: [events, proofs, issues]
+          properties:
+            events: { type: array, items: { $ref: '#/components/schemas/StatusEvent' } }
+            proofs: { type: array, items: { $ref: '#/components/schemas/Proof' } }
+            issues: { type: array, items: { $ref: '#/components/schemas/Issue' } }
+    JobPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Job' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    JobCounts:
+      type: object
+      required: [assignedCount, inProgressCount]
+      properties:
+        assignedCount: { type: integer }
+        inProgressCount: { type: integer }
+        filterCounts:
+          type: object
+          description: Staff only. The number of jobs for each JobFilter, within `segment` if given, at most 1000.
+          additionalProperties: { type: integer }
+    StatusChange:
+      type: object
+      additionalProperties: false
+      required: [to]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        to: { $ref: '#/components/schemas/JobStatus' }
+        at: { $ref: '#/components/schemas/Instant' }
+        lat: { $ref: '#/components/schemas/NullableLatitude' }
+        lng: { $ref: '#/components/schemas/NullableLongitude' }
+        note: { $ref: '#/components/schemas/Note' }
+    StatusEvent:
+      type: object
+      description: An event with `newDriverId` is a reassignment, and its `from` equals its `to`.
+      required: [id, jobId, from, to, byUserId, at, lat, lng, note]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        jobId: { $ref: '#/components/schemas/Id' }
+        from: { $ref: '#/components/schemas/JobStatus' }
+        to: { $ref: '#/components/schemas/JobStatus' }
+        byUserId: { $ref: '#/components/schemas/Id' }
+        byUserName: { type: string }
+        newDriverId: { $ref: '#/components/schemas/NullableId' }
+        newDriverName: { type: string, nullable: true }
+        at: { $ref: '#/components/schemas/Instant' }
+        receivedAt: { $ref: '#/components/schemas/Instant' }
+        lat: { $ref: '#/components/schemas/NullableLatitude' }
+        lng: { $ref: '#/components/schemas/NullableLongitude' }
+        note: { $ref: '#/components/schemas/Note' }

@@ -1,0 +1,101 @@
+import { ConflictError, ValidationError } from '../errors.js';
+import { normalizeLine, normalizeOptionalText } from '../text.js';
+import { isBeforeDeparture, isFinalStatus } from './status.js';
+
+export function formatJobRef(jobNumber) {
+  return `J-${String(jobNumber).padStart(6, '0')}`;
+}
+
+/** Reads a search key such as "4821" or "j004821" as a reference. Returns null for any other key. */
+export function parseJobRef(searchKey) {
+  const jobNumber = searchKey.match(/^j?0*(\d+)$/)?.[1];
+  return jobNumber ? formatJobRef(jobNumber) : null;
+}
+
+/** Returns null for a blank registration. */
+export function normalizeRegistration(registration) {
+  return normalizeLine(registration ?? '').toUpperCase() || null;
+}
+
+/** @param {'loading' | 'offloading'} siteField */
+function normalizeSite(site, siteField) {
+  const windowStart = new Date(site.windowStart);
+  const windowEnd = new Date(site.windowEnd);
+  if (windowEnd < windowStart) {
+    throw new ValidationError({
+      path: `${siteField}.windowEnd`,
+      message: `must not be before windowStart (${site.windowStart})`,
+    });
+  }
+
+  return {
+    name: normalizeLine(site.name),
+    address: normalizeLine(site.address),
+    town: normalizeOptionalText(site.town),
+    lat: site.lat,
+    lng: site.lng,
+    windowStart: windowStart.toISOString(),
+    windowEnd: windowEnd.toISOString(),
+    contactRole: normalizeLine(site.contactRole ?? ''),
+    contactPhone: normalizeOptionalText(site.contactPhone),
+    instructions: site.instructions?.trim() ?? '',
+  };
+}
+
+// The fields that staff enter. Creating, editing and reading a job all derive their columns from this table.
+const FIELD_NORMALIZERS = {
+  cargo: normalizeLine,
+  plannedWeightT: Number,
+  vehicleReg: normalizeRegistration,
+  trailerReg: normalizeRegistration,
+  loading: (site) => normalizeSite(site, 'loading'),
+  offloading: (site) => normalizeSite(site, 'offloading'),
+};
+
+export const EDITABLE_JOB_FIELDS = Object.keys(FIELD_NORMALIZERS);
+
+export function normalizeJobFields(input) {
+  return Object.fromEntries(
+    EDITABLE_JOB_FIELDS.map((field) => [field, FIELD_NORMALIZERS[field](input[field])]),
+  );
+}
+
+export function assertWindowsInOrder({ loading, offloading }) {
+  if (new Date(offloading.windowEnd) < new Date(loading.windowStart)) {
+    throw new ValidationError({
+      path: 'offloading.windowEnd',
+      message: `must not be before loading.windowStart (${loading.windowStart})`,
+    });
+  }
+}
+
+export function assertDistinctAssignments(assignments) {
+  for (const field of ['id', 'driverId']) {
+    const values = assignments.map((assignment) => assignment[field].toLowerCase());
+    const repeatIndex = values.findIndex((value, index) => values.indexOf(value) < index);
+    if (repeatIndex !== -1) {
+      throw new ValidationError({
+        path: `assignments.${repeatIndex}.${field}`,
+        message: 'must be unique in the batch',
+      });
+    }
+  }
+}
+
+export function assertJobEditable(job) {
+  if (!isBeforeDeparture(job.status)) {
+    throw new ConflictError('job_not_editable', `Cannot edit a job with status "${job.status}"`);
+  }
+}
+
+export function assertReassignmentAllowed(job, driver) {
+  if (isFinalStatus(job.status)) {
+    throw new ConflictError('job_not_editable', `Cannot reassign a job with status "${job.status}"`);
+  }
+  if (!isBeforeDeparture(job.status) && driver.transporterId !== job.transporterId) {
+    throw new ConflictError(
+      'transporter_mismatch',
+      `driverId must belong to the job's transporter once the status is "${job.status}"`,
+    );
+  }
+}

@@ -1,3 +1,0 @@
-export async function pingDatabase(db) {
-  await db.raw('select 1');
-}

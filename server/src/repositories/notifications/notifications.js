@@ -1,0 +1,57 @@
+import { selectPage } from '../../database/pagination.js';
+
+const NEWEST_FIRST_SORT = { table: 'notifications', field: 'createdAt', direction: 'desc' };
+
+/** Returns the inserted rows, each with its recipient's `language`. */
+export function insertNotifications(db, notifications) {
+  return db
+    .with('inserted', db('notifications').insert(notifications).returning('*'))
+    .from('inserted')
+    .join('users', 'users.id', 'inserted.userId')
+    .select('inserted.*', 'users.language');
+}
+
+export function selectNotificationPage(db, userId, page) {
+  return selectPage(db('notifications').where({ userId }), NEWEST_FIRST_SORT, page);
+}
+
+export async function countUnreadNotifications(db, userId) {
+  const { count } = await db('notifications').where({ userId, read: false }).count().first();
+  return count;
+}
+
+/** Marks the user's notifications that match `filter` as read, and returns their number. */
+export function setNotificationsRead(db, userId, filter) {
+  return db('notifications').where({ userId }).where(filter).update({ read: true });
+}
+
+export async function setNotificationsAcknowledged(db, userId, notificationIds, acknowledgedAt) {
+  await db('notifications')
+    .where({ userId, acknowledgedAt: null })
+    .whereIn('id', notificationIds)
+    .update({ acknowledgedAt });
+}
+
+export async function deleteMessageNotifications(db, jobId, userIds) {
+  await db('notifications').where({ jobId, kind: 'message' }).whereIn('userId', userIds).delete();
+}
+
+/** Locks a notification that has reached its user by no channel yet. Returns undefined for any other. */
+export function lockUndeliveredNotification(transaction, notificationId) {
+  return transaction('notifications')
+    .where({ id: notificationId, read: false, acknowledgedAt: null, smsSentAt: null })
+    .forNoKeyUpdate()
+    .first();
+}
+
+export function findActiveRecipient(db, notification) {
+  return db('users').where({ id: notification.userId, active: true }).first();
+}
+
+export async function setSmsSent(db, notificationId, smsSentAt) {
+  await db('notifications').where({ id: notificationId }).update({ smsSentAt });
+}
+
+export async function deleteProofNotifications(db, proofId) {
+  await db('notifications').where({ proofId }).delete();
+}

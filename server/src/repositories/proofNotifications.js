@@ -1,3 +1,0 @@
-export async function deleteProofNotifications(db, proofId) {
-  await db('notifications').where({ proofId }).delete();
-}

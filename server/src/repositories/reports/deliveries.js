@@ -1,0 +1,106 @@
+import { selectPage } from '../../database/pagination.js';
+import { queryVisibleJobs } from '../jobs/jobs.js';
+import { NEWEST_FIRST_SORT, selectJobListItems } from '../jobs/lists.js';
+
+const EXPORT_ORDER = ['jobs.statusChangedAt', 'jobs.id'];
+const EXPORT_PAGE_SIZE = 1000;
+
+/** The contract's `DeliveryGroup`, as conditions on `jobs`. */
+export const DELIVERY_GROUPS = {
+  missing_weight: 'jobs.delivered_weight_t is null',
+  unreviewed_proof: 'jobs.has_pending_proof',
+  rejected_proof: 'jobs.has_rejected_proof',
+  shortfall: 'jobs.has_weight_shortfall',
+};
+
+/**
+ * Adds `steps` and `measures` to a query on `jobs`. The report, the CSV and the PDF all read these.
+ * A measure is null when an input is missing, or when a phone's clock put a departure before its arrival.
+ */
+export function joinDeliveryMeasures(query) {
+  query.joinRaw(`
+    cross join lateral (
+      select
+        min(at) filter (where to_status = 'at_loading') as loading_arrival_at,
+        min(at) filter (where to_status = 'loaded') as loaded_at,
+        min(at) filter (where to_status = 'at_offloading') as offloading_arrival_at,
+        min(at) filter (where to_status = 'delivered') as delivered_at
+      from status_events
+      where job_id = jobs.id and new_driver_id is null
+    ) as steps
+    cross join lateral (
+      select
+        offloading_arrival_at <= (jobs.offloading ->> 'windowEnd')::timestamptz as is_on_time,
+        case when loaded_at >= loading_arrival_at
+          then round(date_part('epoch', loaded_at - loading_arrival_at) / 60)::integer
+        end as loading_minutes,
+        case when delivered_at >= offloading_arrival_at
+          then round(date_part('epoch', delivered_at - offloading_arrival_at) / 60)::integer
+        end as offloading_minutes,
+        case when jobs.delivered_weight_t > jobs.loaded_weight_t
+          then 0
+          else jobs.loaded_weight_t - jobs.delivered_weight_t
+        end as shortfall_t
+    ) as measures`);
+}
+
+/** `delivered` is final, so `status_changed_at` is the time of delivery. */
+export function filterDeliveries(query, timeZone, { startDate, endDate }) {
+  query
+    .where('jobs.status', 'delivered')
+    .whereRaw('jobs.status_changed_at >= ?::date::timestamp at time zone ?', [startDate, timeZone])
+    .whereRaw('jobs.status_changed_at < (?::date + 1)::timestamp at time zone ?', [endDate, timeZone]);
+}
+
+export function selectDeliveryPage(db, user, { group, ...criteria }, currentTime) {
+  const query = selectJobListItems(db, user, currentTime).modify(filterDeliveries, user.timeZone, criteria);
+  if (group) query.whereRaw(DELIVERY_GROUPS[group]);
+  return selectPage(query, NEWEST_FIRST_SORT, criteria);
+}
+
+export function getDeliveryMeasures(db, jobId) {
+  return db('jobs').where('jobs.id', jobId).modify(joinDeliveryMeasures).first('measures.*');
+}
+
+function selectExportRows(db, timeZone, jobsQuery) {
+  const formatLocalTime = (column) =>
+    db.raw("to_char(?? at time zone ?, 'YYYY-MM-DD HH24:MI')", [column, timeZone]);
+  return db
+    .from(jobsQuery.as('jobs'))
+    .orderBy(EXPORT_ORDER)
+    .join('transporters', 'transporters.id', 'jobs.transporterId')
+    .modify(joinDeliveryMeasures)
+    .select(...EXPORT_ORDER, 'jobs.ref', 'jobs.cargo', 'jobs.vehicleReg', 'jobs.trailerReg')
+    .select('jobs.plannedWeightT', 'jobs.loadedWeightT', 'jobs.deliveredWeightT')
+    .select('jobs.hasPendingProof', 'jobs.hasRejectedProof', 'measures.*')
+    .select({
+      transporterName: 'transporters.name',
+      // A join would hash every user again for each page.
+      driverName: db('users').where('users.id', db.ref('jobs.driverId')).select('users.name'),
+      loadingName: db.raw("jobs.loading ->> 'name'"),
+      loadingTown: db.raw("jobs.loading ->> 'town'"),
+      offloadingName: db.raw("jobs.offloading ->> 'name'"),
+      offloadingTown: db.raw("jobs.offloading ->> 'town'"),
+      loadedAt: formatLocalTime('steps.loadedAt'),
+      deliveredAt: formatLocalTime('jobs.statusChangedAt'),
+    });
+}
+
+/** Yields pages of deliveries, oldest first. It holds no connection between pages, however slow the reader. */
+export async function* iterateExportPages(db, user, period) {
+  let rows = [];
+  do {
+    // The limit is in a subquery, so that no query plan can compute the measures of jobs beyond this page.
+    const jobsQuery = queryVisibleJobs(db, user)
+      .modify(filterDeliveries, user.timeZone, period)
+      .orderBy(EXPORT_ORDER)
+      .limit(EXPORT_PAGE_SIZE);
+    const lastRow = rows.at(-1);
+    if (lastRow) {
+      jobsQuery.whereRaw('(status_changed_at, id) > (?, ?)', [lastRow.statusChangedAt, lastRow.id]);
+    }
+
+    rows = await selectExportRows(db, user.timeZone, jobsQuery);
+    yield rows;
+  } while (rows.length === EXPORT_PAGE_SIZE);
+}

@@ -1,0 +1,70 @@
+import { selectUserName } from '../accounts/userNames.js';
+import { queryVisibleJobs } from '../jobs/jobs.js';
+import { DELIVERY_GROUPS, filterDeliveries, joinDeliveryMeasures } from './deliveries.js';
+
+const BREAKDOWNS = {
+  transporter: { table: 'transporters', column: 'jobs.transporterId', selectName: () => 'parties.name' },
+  driver: {
+    table: 'users',
+    column: 'jobs.driverId',
+    selectName: (db, user) => selectUserName(db, user, 'parties'),
+  },
+};
+
+const LOAD_COLUMNS = 'count(*) as job_count, coalesce(sum(jobs.delivered_weight_t), 0) as delivered_weight_t';
+
+// The contract's `DeliveryTotals`. Aggregates skip nulls, so an unknown value never counts as zero.
+const TOTAL_COLUMNS = `
+  ${LOAD_COLUMNS},
+  count(*) filter (where not (jobs.has_pending_proof or jobs.has_rejected_proof)) as accepted_proof_count,
+  count(*) filter (where ${DELIVERY_GROUPS.missing_weight}) as missing_weight_count,
+  count(*) filter (where ${DELIVERY_GROUPS.unreviewed_proof}) as unreviewed_proof_count,
+  count(*) filter (where ${DELIVERY_GROUPS.rejected_proof}) as rejected_proof_count,
+  count(*) filter (where ${DELIVERY_GROUPS.shortfall}) as shortfall_count,
+  coalesce(sum(jobs.delivered_weight_t) filter (where ${DELIVERY_GROUPS.unreviewed_proof}), 0) as unreviewed_weight_t,
+  coalesce(sum(measures.shortfall_t), 0) as shortfall_t,
+  round(avg(measures.is_on_time::integer), 4) as on_time_share,
+  round(avg(measures.loading_minutes + measures.offloading_minutes)) as average_site_minutes`;
+
+function queryDeliveries(db, user, period) {
+  return queryVisibleJobs(db, user).modify(filterDeliveries, user.timeZone, period);
+}
+
+function selectDays(db, user, period) {
+  return queryDeliveries(db, user, period)
+    .select({ date: db.raw('(jobs.status_changed_at at time zone ?)::date', [user.timeZone]) })
+    .select(db.raw(LOAD_COLUMNS))
+    .groupBy('date');
+}
+
+/** The first row is the grand total, whose `id` is null. The others follow, heaviest first. */
+function selectRollup(db, user, period, { table, column, selectName }) {
+  const totals = queryDeliveries(db, user, period)
+    .modify(joinDeliveryMeasures)
+    .select({ id: column }, db.raw(TOTAL_COLUMNS))
+    .groupByRaw('rollup (??)', [column]);
+  return db
+    .from(totals.as('totals'))
+    .leftJoin(`${table} as parties`, 'parties.id', 'totals.id')
+    .select('totals.*', { name: selectName(db, user) })
+    .orderByRaw('totals.id is not null, totals.delivered_weight_t desc, parties.name');
+}
+
+/**
+ * Reads one snapshot, so that the days add up to the totals. `days` omits dates with no delivery.
+ * @param {'transporter' | 'driver'} breakdownBy
+ */
+export function selectDeliveryTotals(db, user, period, breakdownBy) {
+  return db.transaction(
+    async (transaction) => {
+      const [{ id, name, ...totals }, ...breakdown] = await selectRollup(
+        transaction,
+        user,
+        period,
+        BREAKDOWNS[breakdownBy],
+      );
+      return { totals, breakdown, days: await selectDays(transaction, user, period) };
+    },
+    { isolationLevel: 'repeatable read', readOnly: true },
+  );
+}

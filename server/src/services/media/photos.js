@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { NotFoundError } from '../../domain/errors.js';
+import { assertPhotoAllowed } from '../../domain/issues.js';
+import { IMAGE_TYPES } from '../../domain/media.js';
+import { findIssueRow, updateIssue } from '../../repositories/issues.js';
+import { lockVisibleJob } from '../../repositories/jobs/jobs.js';
+import { hasJobPhoto } from '../../repositories/media.js';
+import { publishJobAfterCommit } from '../jobs/modifyJob.js';
+import { confirmUpload, prepareUpload, storeUpload } from './media.js';
+
+async function attachPhotoToIssue(dependencies, transaction, user, job, { issueId, objectKey }) {
+  const issue = await findIssueRow(transaction, job.id, issueId);
+  if (!issue) throw new NotFoundError('issueId', issueId);
+  assertPhotoAllowed(issue, user);
+
+  await updateIssue(transaction, issueId, { photoKeys: [...issue.photoKeys, objectKey] });
+  publishJobAfterCommit(dependencies, transaction, job);
+}
+
+/** Stores a photo for a message or an issue. Its `id` becomes its `objectKey`, which makes a replay detectable. */
+export async function addJobPhoto(dependencies, user, { id = randomUUID(), jobId, issueId }, uploadPath) {
+  // The key is also the file's name, and PostgreSQL returns it in lower case.
+  const objectKey = id.toLowerCase();
+  const upload = await prepareUpload(dependencies, uploadPath, IMAGE_TYPES);
+
+  await dependencies.db.transaction(async (transaction) => {
+    const job = await lockVisibleJob(transaction, user, jobId);
+    if (await hasJobPhoto(transaction, jobId, objectKey)) return;
+
+    if (issueId) await attachPhotoToIssue(dependencies, transaction, user, job, { issueId, objectKey });
+    await storeUpload(dependencies, transaction, { ...upload, objectKey }, { jobId, uploadedBy: user.id });
+  });
+  await confirmUpload(dependencies, objectKey);
+  return { objectKey };
+}
