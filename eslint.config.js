@@ -6,19 +6,21 @@ const globals = require('globals');
 const INTERFACE_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context'].map(
   (name) => `./src/${name}`,
 );
-const STATE_LAYERS = ['./src/stores', './src/offline', './src/messaging', './src/tracking'];
-const LOGIC_LAYERS = ['./src/createRuntime.js', './src/runtime', ...STATE_LAYERS, './src/services'];
-const BASE_LAYERS = ['./src/theme', './src/i18n', './src/constants', './src/utils'];
+const STATE_LAYERS = ['session', 'stores', 'queries', 'offline', 'messaging', 'tracking'].map(
+  (name) => `./src/${name}`,
+);
+const LOGIC_LAYERS = ['./src/runtime', ...STATE_LAYERS, './src/services'];
+const BASE_LAYERS = ['./src/theme', './src/i18n', './src/domain', './src/utils'];
 
 const IMPORT_ZONES = [
   ...INTERFACE_LAYERS.slice(1).map((target, index) => ({
     target,
     from: INTERFACE_LAYERS.slice(0, index + 1),
   })),
-  { target: ['./src/navigation', './src/screens', './src/components'], from: LOGIC_LAYERS },
   { target: LOGIC_LAYERS, from: INTERFACE_LAYERS },
   { target: './src/services', from: STATE_LAYERS },
   { target: BASE_LAYERS, from: [...INTERFACE_LAYERS, ...LOGIC_LAYERS] },
+  { target: './src/utils', from: './src/domain' },
   { target: ['./App.js', ...INTERFACE_LAYERS, ...LOGIC_LAYERS, ...BASE_LAYERS], from: './src/adapters' },
   { target: ['./index.js', './App.js', './src'], from: ['./dev', './server', './test', './e2e'] },
 ];
@@ -38,6 +40,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'no-shadow': 'error',
@@ -54,8 +57,21 @@ module.exports = defineConfig([
     },
   },
   {
+    // Hooks alone reach the logic.
+    files: ['src/{navigation,screens,components}/**'],
+    ignores: ['**/use*.js', '**/__tests__/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [...IMPORT_ZONES, { target: './src', from: [...LOGIC_LAYERS, './src/hooks/useRuntime.js'] }],
+        },
+      ],
+    },
+  },
+  {
     // A background task runs these with no component mounted.
-    files: ['src/createRuntime.js', 'src/{runtime,stores,offline,messaging,tracking,services}/**'],
+    files: LOGIC_LAYERS.map((directory) => `${directory.slice('./'.length)}/**`),
     rules: {
       'no-restricted-imports': ['error', 'react', 'react-native', '@tanstack/react-query', 'zustand'],
     },

@@ -20,7 +20,7 @@ import PdfView from './src/adapters/PdfView';
 import { createPushGateway } from './src/adapters/pushGateway';
 import { applyAppearanceSetting } from './src/adapters/systemAppearance';
 import { tokenStore } from './src/adapters/tokenStore';
-import { createRuntime } from './src/createRuntime';
+import { createRuntime } from './src/runtime/createRuntime';
 import { logUnexpectedError } from './src/utils/logging';
 
 const apiUrl = getApiUrl();

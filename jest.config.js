@@ -12,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
   'internmap',
   'supercluster',
   'kdbush',
+  'p-limit',
+  'yocto-queue',
   'yaml',
 ];
 

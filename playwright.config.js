@@ -9,8 +9,9 @@ function findChromium() {
     CHROMIUM_NAMES.map((name) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(`None of ${CHROMIUM_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`);
+  }
   return executablePath;
 }
 

@@ -40,7 +40,7 @@ async function openChatOnTwoPhones(server, openApp) {
   return { driverPage, staffPage, job };
 }
 
-test('acceptance check 9: the driver sees a read receipt once the transporter has seen the message', async ({
+test('the driver sees a read receipt once the transporter has seen the message', async ({
   server,
   openApp,
 }) => {

@@ -129,7 +129,7 @@ test("moves a repeated job's window to its next future date", async ({ server, o
   expect(Date.parse(pickupAt)).toBeLessThanOrEqual(Date.parse(createdAt) + DAY_MS);
 });
 
-test('dispatches N trucks in N + 5 taps, each with its last vehicle', async ({ server, openApp }) => {
+test('dispatches N vehicles in N + 5 taps, each with its last vehicle', async ({ server, openApp }) => {
   const { transporter } = await createOrganisationFixture(server);
   const vehiclesByDriverName = {
     'Anele Dube': 'JC80PW NW',

@@ -33,10 +33,7 @@ async function expectDecodedImage(page, name) {
   await expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
 }
 
-test('acceptance check 11: a document that expired yesterday has the "Expired" badge', async ({
-  server,
-  openApp,
-}) => {
+test('a document that expired yesterday has the "Expired" badge', async ({ server, openApp }) => {
   const users = await createOrganisationFixture(server);
   await createDocumentFixture(users, 'driver', { expiresOn: getRelativeDate(users.driver, -1) });
   const page = await openApp(users.driver);

@@ -26,10 +26,7 @@ async function openSideBySide({ server, openApp }) {
   return { driverPage, staffPage, transporter, job };
 }
 
-test('acceptance check 5: after 1 km the staff map shows 3 new positions and a new ETA', async ({
-  server,
-  openApp,
-}) => {
+test('after 1 km the staff map shows 3 new positions and a new ETA', async ({ server, openApp }) => {
   const { driverPage, staffPage, transporter, job } = await openSideBySide({ server, openApp });
   const dots = staffPage.getByTestId('dot-marker');
   const initialDotCount = await dots.count();
@@ -45,7 +42,7 @@ test('acceptance check 5: after 1 km the staff map shows 3 new positions and a n
   await expect(getFigure(staffPage, 'Arrive')).not.toHaveText(initialEta);
 });
 
-test("the driver's distance to go follows the phone with no signal", async ({ server, openApp }) => {
+test("the driver's distance to go follows the phone offline", async ({ server, openApp }) => {
   const { driver } = await createJobFixture(server, { status: 'en_route_to_load' });
   const page = await openApp(driver, { geolocation: { latitude: START_LATITUDE, longitude: LONGITUDE } });
   await openTab(page, 'Map');

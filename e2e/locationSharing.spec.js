@@ -33,7 +33,7 @@ async function listTrackLatitudes(user, job) {
   return route.recentPositions.map(({ lat }) => lat);
 }
 
-test('acceptance check 6: with location denied, the banner shows and a step is saved with no location', async ({
+test('with location denied, the banner shows and a step is saved with no location', async ({
   server,
   openApp,
 }) => {

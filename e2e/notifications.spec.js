@@ -12,10 +12,7 @@ import {
 import { assignJobs, fillJobForm } from './support/dispatchActions.js';
 import { expect, test } from './support/test.js';
 
-test('acceptance check 2: a new job notifies the driver and appears under Assigned', async ({
-  server,
-  openApp,
-}) => {
+test('a new job notifies the driver and appears under Assigned', async ({ server, openApp }) => {
   const { driver, transporter } = await createOrganisationFixture(server);
   const [driverPage, staffPage] = await Promise.all([openApp(driver, NOTIFIED_PHONE), openApp(transporter)]);
   await pressButton(staffPage, 'New job');

@@ -13,7 +13,7 @@ import {
 } from './support/actions.js';
 import { expect, test } from './support/test.js';
 
-/** Cuts the signal once the phone has stored the job's detail. */
+/** Goes offline once the phone has stored the job's detail. */
 async function goOfflineWithJob(page, job) {
   await page.waitForFunction(
     (jobId) => Object.values(localStorage).some((value) => value.includes(`["job","${jobId}","detail"]`)),
@@ -22,10 +22,7 @@ async function goOfflineWithJob(page, job) {
   await page.context().setOffline(true);
 }
 
-test('acceptance check 7: a receipt uploaded offline reaches staff after reconnecting', async ({
-  server,
-  openApp,
-}) => {
+test('a receipt uploaded offline reaches staff after reconnecting', async ({ server, openApp }) => {
   const { transporter, driver, job } = await createJobFixture(server, { status: 'at_offloading' });
   const driverPage = await openApp(driver);
   await openJob(driverPage, job);
@@ -43,7 +40,7 @@ test('acceptance check 7: a receipt uploaded offline reaches staff after reconne
   await expect(getButton(staffPage, /^Offloading receipt.*Done/)).toBeVisible();
 });
 
-test('acceptance check 10: a step queued for a cancelled job is dropped', async ({ server, openApp }) => {
+test('a step queued for a cancelled job is dropped', async ({ server, openApp }) => {
   const { transporter, driver, job } = await createJobFixture(server, { status: 'at_loading' });
   await postProof(driver, job);
   const page = await openApp(driver);

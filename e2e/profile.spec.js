@@ -18,7 +18,7 @@ test('sign-out revokes the session token', async ({ server, openApp }) => {
   await expect.poll(async () => (await driver.client.get('/me')).status).toBe(401);
 });
 
-test('sign-out with no signal persists across a restart', async ({ server, openApp }) => {
+test('sign-out offline persists across a restart', async ({ server, openApp }) => {
   const { driver } = await createOrganisationFixture(server);
   const page = await openApp(driver);
   await page.context().setOffline(true);

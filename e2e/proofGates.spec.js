@@ -10,10 +10,7 @@ import {
 } from './support/actions.js';
 import { expect, test } from './support/test.js';
 
-test('acceptance check 3: "Loaded" is blocked until a weighbridge bill is uploaded', async ({
-  server,
-  openApp,
-}) => {
+test('"Loaded" is blocked until a weighbridge bill is uploaded', async ({ server, openApp }) => {
   const { driver, job } = await createJobFixture(server, { status: 'at_loading' });
   const page = await openApp(driver);
   await openJob(page, job);
@@ -26,10 +23,7 @@ test('acceptance check 3: "Loaded" is blocked until a weighbridge bill is upload
   await expect.poll(() => fetchJob(driver, job)).toMatchObject({ status: 'loaded', loadedWeightT: 34.56 });
 });
 
-test('acceptance check 4: "Delivered" is blocked until a receipt is uploaded', async ({
-  server,
-  openApp,
-}) => {
+test('"Delivered" is blocked until a receipt is uploaded', async ({ server, openApp }) => {
   const { driver, job } = await createJobFixture(server, { status: 'at_offloading' });
   const page = await openApp(driver);
 

@@ -55,10 +55,7 @@ test('cancels a job with a reason', async ({ server, openApp }) => {
   await expect(getJobStatus(page)).toHaveText('Cancelled');
 });
 
-test('acceptance check 12: a reassigned driver no longer sees the job or its chat', async ({
-  server,
-  openApp,
-}) => {
+test('a reassigned driver no longer sees the job or its chat', async ({ server, openApp }) => {
   const { transporter, driver, job } = await createJobFixture(server);
   const newDriver = await createUserFixture(server, transporter, { name: 'Anele Dube' });
   const driverPage = await openApp(driver);

@@ -61,7 +61,7 @@ describe('release bundles', () => {
       const { sources } = JSON.parse(readBundleFile(platform, '.map'));
       const ownSources = sources.filter((source) => !source.includes('node_modules'));
 
-      assert.ok(ownSources.some((source) => source.endsWith('src/createRuntime.js')));
+      assert.ok(ownSources.some((source) => source.endsWith('src/runtime/createRuntime.js')));
       assert.deepEqual(
         ownSources.filter((source) => /(^|\/)(dev|test|e2e|server|__tests__)\//.test(source)),
         [],

@@ -1,5 +1,5 @@
-import { createRuntime } from '../src/createRuntime';
-import { getJobSegment } from '../src/utils/jobStatus';
+import { getJobSegment } from '../src/domain/jobs';
+import { createRuntime } from '../src/runtime/createRuntime';
 import { createFakeAdapters, createFakeDevice } from './fakeAdapters';
 import { buildPage, createFakeServer } from './fakeServer';
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 import VectorMap from '../src/components/map/vector/VectorMap';
 import { PHOTO_FILE } from './builders';
-import { createFakePushGateway } from './fakePushGateway';
 import { createFakeLocationProvider } from './fakeLocationProvider';
+import { createFakePushGateway } from './fakePushGateway';
 
 /** What a phone keeps across restarts. Pass the same device to a second runtime to restart the app. */
 export function createFakeDevice() {
@@ -42,8 +42,9 @@ function createFakeFileStore(device) {
     getFileInfo: jest.fn(async () => ({ sizeBytes: PHOTO_FILE.sizeBytes, modifiedAtMs: Date.now() })),
     removeFile: async (relativePath) => files.delete(relativePath),
     async removeDirectory(directory) {
-      for (const relativePath of files.keys())
+      for (const relativePath of files.keys()) {
         if (relativePath.startsWith(`${directory}/`)) files.delete(relativePath);
+      }
     },
     getUploadPart: async ({ uri }) => uri,
     shareFile: jest.fn(async () => {}),

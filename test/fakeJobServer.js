@@ -1,7 +1,17 @@
-import { getNextStep } from '../src/utils/jobStatus';
-import { findValidProof } from '../src/utils/proofs';
 import { buildProof } from './builders';
 import { buildErrorResponse } from './fakeServer';
+
+// Stated here and not imported, so that a test fails when the app's rules differ from the API's.
+const NEXT_STATUS = {
+  assigned: 'accepted',
+  accepted: 'en_route_to_load',
+  en_route_to_load: 'at_loading',
+  at_loading: 'loaded',
+  loaded: 'en_route_to_offload',
+  en_route_to_offload: 'at_offloading',
+  at_offloading: 'delivered',
+};
+const REQUIRED_PROOF_BY_STATUS = { loaded: 'weighbridge_bill', delivered: 'offloading_receipt' };
 
 function copyRecord(record) {
   return JSON.parse(JSON.stringify(record));
@@ -11,9 +21,12 @@ function changeStatus(job, { id, to, at }) {
   if (job.events.some((event) => event.id === id)) return { data: copyRecord(job) };
   if (job.status === 'cancelled') return buildErrorResponse(409, 'job_cancelled');
 
-  const step = getNextStep(job);
-  if (step?.status !== to) return buildErrorResponse(409, 'invalid_transition');
-  if (step.requiredProofType && !findValidProof(job.proofs, step.requiredProofType)) {
+  if (NEXT_STATUS[job.status] !== to) return buildErrorResponse(409, 'invalid_transition');
+  const requiredType = REQUIRED_PROOF_BY_STATUS[to];
+  if (
+    requiredType &&
+    !job.proofs.some(({ type, review }) => type === requiredType && review !== 'rejected')
+  ) {
     return buildErrorResponse(422, 'proof_required');
   }
   job.status = to;
@@ -22,8 +35,9 @@ function changeStatus(job, { id, to, at }) {
 }
 
 function addProof(job, { id, type, at }) {
-  if (!job.proofs.some((proof) => proof.id === id))
+  if (!job.proofs.some((proof) => proof.id === id)) {
     job.proofs.push(buildProof({ id, jobId: job.id, type, createdAt: at }));
+  }
   return { status: 201, data: copyRecord(job.proofs.find((proof) => proof.id === id)) };
 }
 

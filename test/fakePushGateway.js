@@ -1,4 +1,4 @@
-import { getNotificationTag } from '../src/utils/notifications';
+import { getNotificationTag } from '../src/domain/notifications';
 
 /** `shownNotifications` is the notification tray, by tag. A test refuses permission by clearing `isPermitted`. */
 export function createFakePushGateway() {

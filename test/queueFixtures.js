@@ -1,5 +1,5 @@
-import { getUploadState } from '../src/offline/retryPolicy';
-import { getJobDetailQuery } from '../src/services/jobQueries';
+import { getUploadState } from '../src/offline/queue/retryPolicy';
+import { getJobDetailQuery } from '../src/queries/jobs';
 import { buildJob, buildUser, PHOTO_FILE } from './builders';
 import { createTestRuntime, signInUser } from './createTestRuntime';
 import { serveJobWrites } from './fakeJobServer';
@@ -13,14 +13,14 @@ export async function createOfflineFixture(jobFields) {
   return { runtime, user, job: buildJob(jobFields) };
 }
 
-/** Starts the app again on the same device, with a server that does not answer yet. */
+/** Starts the app again on the same device, with a server that does not respond yet. */
 export async function restartRuntime({ device }) {
   const runtime = createTestRuntime({ device });
   await runtime.session.restoreSession();
   return runtime;
 }
 
-/** Brings the signal back and waits for one pass over the queue. */
+/** Reconnects and waits for one pass over the queue. */
 export async function reconnectRuntime(runtime, jobs, interceptWrite) {
   await runtime.offlineQueue.flushQueue();
   serveJobWrites(runtime.server, jobs, interceptWrite);
@@ -61,7 +61,7 @@ export function listQueuedFiles({ device }) {
   return [...device.files.keys()].filter((relativePath) => relativePath.startsWith('queue/'));
 }
 
-/** An `interceptWrite` that answers the write with this ID with `response`, and applies the others. */
+/** An `interceptWrite` that responds to the write with this ID with `response`, and applies the others. */
 export function failWrite(itemId, response) {
   return (request, applyWrite) => (request.body.id === itemId ? response : applyWrite());
 }

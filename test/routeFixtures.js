@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { buildJob, buildMessage, buildNotification, buildProof, buildUser } from './builders';
 import { createTestRuntime, serveJobs } from './createTestRuntime';
 import { buildDocument, serveDocuments } from './documentBuilders';
+import { serveAccounts } from './fakeAccountServer';
 import { buildPage } from './fakeServer';
 import { buildVehicle } from './mapFixtures';
-import { servePeople } from './peopleServer';
 import { buildIssue, buildProofDetail, serveIssues, serveProofReviews } from './reviewFixtures';
 
 const BASE_JOB = buildJob({ status: 'en_route_to_offload', loadedWeightT: 34.18 });
@@ -15,7 +15,7 @@ export const DELIVERED_JOB = buildJob({ ref: 'J-004790', status: 'delivered' });
 export const MESSAGE = buildMessage({ jobId: JOB.id, photoKey: randomUUID() });
 export const NOTIFICATION = buildNotification({ jobId: JOB.id, read: true });
 export const DOCUMENT = buildDocument({ scope: 'job', jobId: JOB.id, jobRef: JOB.ref });
-export const PERSON = buildUser({ name: 'Zanele Khumalo' });
+export const LISTED_USER = buildUser({ name: 'Zanele Khumalo' });
 
 /** A runtime whose server has one record of each kind. */
 export function createPopulatedRuntime() {
@@ -24,7 +24,7 @@ export function createPopulatedRuntime() {
   serveJobs(server, [JOB, DELIVERED_JOB]);
   serveDocuments(server, [DOCUMENT]);
   serveIssues(server, [ISSUE]);
-  servePeople(server, { users: [PERSON] });
+  serveAccounts(server, { users: [LISTED_USER] });
   serveProofReviews(server, [buildProofDetail(JOB, PROOF)]);
   server.setData(`GET /documents/${DOCUMENT.id}`, DOCUMENT);
   server.setData(`GET /jobs/${JOB.id}/messages`, buildPage([MESSAGE]));

@@ -8,7 +8,7 @@ async function getAccess() {
   return ACCESS_BY_PERMISSION_STATE[state];
 }
 
-/** The browser's geolocation, which end-to-end tests control. `onFixes` stands for the location task. */
+/** The browser's geolocation, which end-to-end tests control. `onFixes` represents the location task. */
 export function createBrowserLocationProvider(onFixes) {
   let watchId = null;
   let intervalId;
@@ -36,7 +36,7 @@ export function createBrowserLocationProvider(onFixes) {
 
   async function getCurrentPosition() {
     if ((await getAccess()) !== 'granted') return null;
-    // During a watch, Chromium answers a new request only after the position changes.
+    // During a watch, Chromium responds to a new request only after the position changes.
     const coords = latestCoords ?? (await requestCoords());
     return coords && { lat: coords.latitude, lng: coords.longitude };
   }

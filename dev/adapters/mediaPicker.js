@@ -15,8 +15,9 @@ export const mediaPicker = {
   async pickFile(source) {
     const file = await openFileDialog(source === 'files' ? `image/*,${PDF_MIME}` : 'image/*');
     if (!file) return null;
-    if (file.type === PDF_MIME)
+    if (file.type === PDF_MIME) {
       return { uri: URL.createObjectURL(file), mime: PDF_MIME, sizeBytes: file.size };
+    }
 
     const uri = await convertToJpeg(URL.createObjectURL(file));
     const jpeg = await (await fetch(uri)).blob();

@@ -1,7 +1,7 @@
-import { getNotificationTag } from '../../src/utils/notifications';
+import { getNotificationTag } from '../../src/domain/notifications';
 import { removeBanner, showBanner } from './notificationBanner';
 
-/** Blocking notifications for the site in the browser stands for a refusal on the phone. */
+/** Blocking notifications for the site in the browser represents a refusal on the phone. */
 async function hasPermission() {
   const { state } = await navigator.permissions.query({ name: 'notifications' });
   return state !== 'denied';

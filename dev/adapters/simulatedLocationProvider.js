@@ -1,14 +1,16 @@
-import { canPromptForLocation, canReadLocation } from '../../src/utils/locationAccess';
-import { advanceTruck, simulationStore } from '../simulation/truckSimulation';
+import { canPromptForLocation, canReadLocation } from '../../src/domain/locationSharing';
+import { advanceVehicle, simulationStore } from '../simulation/vehicleSimulation';
 
 const UPDATE_INTERVAL_MS = 2000;
 
-/** A truck that drives along its job's route, controlled from the developer panel. It never uses the browser's location. */
+/** A vehicle that drives along its job's route, controlled from the developer panel. It never uses the browser's location. */
 export function createSimulatedLocationProvider(onFixes, getRuntime) {
   let intervalId;
 
   async function readFix(elapsedMs) {
-    return canReadLocation(simulationStore.getState().access) ? advanceTruck(getRuntime(), elapsedMs) : null;
+    return canReadLocation(simulationStore.getState().access)
+      ? advanceVehicle(getRuntime(), elapsedMs)
+      : null;
   }
 
   async function emitFix() {

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { simulationStore } from '../simulation/truckSimulation';
+import { simulationStore } from '../simulation/vehicleSimulation';
 
 const TIME_FACTOR_LABELS = {
   0: 'Parked',

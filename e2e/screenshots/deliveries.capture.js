@@ -1,6 +1,6 @@
 import {
-  createCompanyFixture,
   createOrganisationFixture,
+  createTransporterFixture,
 } from '../../server/test/support/accountFixtures.js';
 import { addDelivery } from '../../server/test/support/deliveryFixtures.js';
 import { getVisibleText, pressButton } from '../support/actions.js';
@@ -44,10 +44,13 @@ async function fillReportDays(route) {
 
 test('delivery report', async ({ server, openApp }) => {
   const users = await createOrganisationFixture(server);
-  const companies = [users, { ...users, ...(await createCompanyFixture(server, users.admin, 'Karoo Bulk')) }];
+  const transporters = [
+    users,
+    { ...users, ...(await createTransporterFixture(server, users.admin, 'Karoo Bulk')) },
+  ];
   for (const [index, { daysAgo, ...delivery }] of DELIVERIES.entries()) {
     const deliveredAt = new Date(Date.now() - daysAgo * DAY_MS);
-    await addDelivery(server, companies[index % companies.length], { ...delivery, deliveredAt });
+    await addDelivery(server, transporters[index % transporters.length], { ...delivery, deliveredAt });
   }
 
   for (const [suffix, phone] of Object.entries(PHONES)) {

@@ -13,7 +13,7 @@ const DETOUR_COORDINATES = [
   [-26.6, 30.7],
 ];
 
-async function addTruck(server, { transporter }, name, jobFields) {
+async function addVehicle(server, { transporter }, name, jobFields) {
   const driver = await createUserFixture(server, transporter, { name });
   return { driver, job: await addJob({ transporter, driver }, jobFields) };
 }
@@ -124,15 +124,15 @@ test('staff map states', async ({ server, openApp }) => {
 
 test('trucks in one yard', async ({ server, openApp }) => {
   const users = await createOrganisationFixture(server);
-  const trucks = [
-    await addTruck(server, users, 'Nomvula Precious Mahlangu-van der Westhuizen', { status: 'at_loading' }),
-    await addTruck(server, users, 'Johan Botha', { status: 'loaded', vehicleReg: 'FZ63HN GP' }),
+  const vehicles = [
+    await addVehicle(server, users, 'Nomvula Precious Mahlangu-van der Westhuizen', { status: 'at_loading' }),
+    await addVehicle(server, users, 'Johan Botha', { status: 'loaded', vehicleReg: 'FZ63HN GP' }),
   ];
   const page = await openApp(users.transporter);
   await openTab(page, 'Map');
   await captureScreen(page, 'map-staff-no-positions', 'Waiting for positions');
 
-  for (const { driver, job } of trucks) {
+  for (const { driver, job } of vehicles) {
     await postPositions(driver, job, [buildPosition(server, { distanceKm: 0, speedKmh: 0 })]);
   }
   await pressButton(page, '2 trucks here');

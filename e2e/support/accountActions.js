@@ -11,9 +11,9 @@ export async function openFromMore(page, title) {
   await pressButton(page, new RegExp(`^${title}`));
 }
 
-export async function openPerson(page, person) {
+export async function openUser(page, invitee) {
   await openFromMore(page, 'People');
-  await openRow(page, person.name);
+  await openRow(page, invitee.name);
 }
 
 export async function fillInvitation(page, name, phoneText) {

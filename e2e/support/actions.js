@@ -39,7 +39,7 @@ export async function openJob(page, job) {
   await page.getByRole('button', { name: job.ref }).click();
 }
 
-/** Presses a button that opens the camera or a picker, and answers with `file`. */
+/** Presses a button that opens the camera or a picker, and selects `file`. */
 export async function pickFile(page, buttonName, file) {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);
   await fileChooser.setFiles(file);

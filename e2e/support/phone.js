@@ -19,7 +19,7 @@ function getStoredSession({ token, client, geolocation, ...user }) {
   return { cookies: [], origins: [{ origin: PREVIEW_ORIGIN, localStorage }] };
 }
 
-/** A browser context that stands for one phone, signed in as `user` and at `user.geolocation` when given. */
+/** A browser context that represents one phone, signed in as `user` and at `user.geolocation` when given. */
 export async function createPhoneContext(
   browser,
   apiUrl,

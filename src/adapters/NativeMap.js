@@ -4,8 +4,8 @@ import PlatformMap, { Marker, Polyline } from 'react-native-maps';
 import { LINE_STYLES } from '../components/map/lineStyles';
 import { getMarkerZIndex } from '../components/map/markers/markerKinds';
 import MarkerSymbol from '../components/map/markers/MarkerSymbol';
+import { getDegreesPerPixel, getZoomForSpan } from '../domain/map/camera';
 import { useTheme } from '../hooks/useTheme';
-import { getDegreesPerPixel, getZoomForSpan } from '../utils/map/camera';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const CAMERA_ANIMATION_MS = 350;
@@ -83,7 +83,7 @@ function ThemedMap({ colorScheme, camera, viewport, lines, markers, onCameraChan
     onCameraChange(reportedCameraRef.current);
   }
 
-  // Reporting the current camera stops it from following the truck, whose next position would interrupt the gesture.
+  // Reporting the current camera stops it from following the vehicle, whose next position would interrupt the gesture.
   function reportTouch() {
     isTouchedRef.current = true;
     reportedCameraRef.current = camera;

@@ -20,8 +20,9 @@ function prepareDestination(relativePath) {
 export const fileStore = {
   async saveFile(sourceUri, relativePath) {
     const sourceFile = new File(sourceUri);
-    if (!sourceFile.exists)
+    if (!sourceFile.exists) {
       throw new AppError('file_missing', `The source of "${relativePath}" does not exist`);
+    }
     await sourceFile.copy(prepareDestination(relativePath), { overwrite: true });
   },
 

@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { MAX_IMAGE_SIDE_PX } from '../constants/limits';
+import { MAX_IMAGE_SIDE_PX } from '../domain/limits';
 import { AppError } from '../utils/errors';
 
 const JPEG_QUALITY = 0.8;

@@ -2,8 +2,8 @@ import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
+import { canPromptForLocation } from '../domain/locationSharing';
 import { LIGHT_COLORS } from '../theme/palettes';
-import { canPromptForLocation } from '../utils/locationAccess';
 
 const TASK_NAME = 'haulnote-location';
 const UPDATE_INTERVAL_MS = 5000;
@@ -15,7 +15,7 @@ const UPDATE_OPTIONS = {
   // Android waits for both intervals and iOS ignores `timeInterval`, so the tracker does its own sampling.
   timeInterval: UPDATE_INTERVAL_MS,
   distanceInterval: 0,
-  // The native default is true, and iOS does not resume by itself after the truck has been parked.
+  // The native default is true, and iOS does not resume by itself after the vehicle has been parked.
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
 };
@@ -58,13 +58,14 @@ export const locationProvider = {
     return { lat: coords.latitude, lng: coords.longitude };
   },
 
-  /** @returns {Promise<import('../utils/locationAccess').LocationAccess>} */
+  /** @returns {Promise<import('../domain/locationSharing').LocationAccess>} */
   async getAccess() {
     if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
 
     const { granted, status, canAskAgain, android, ios } = await Location.getForegroundPermissionsAsync();
-    if (granted)
+    if (granted) {
       return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
+    }
     if (status === 'undetermined') return 'undetermined';
     return canAskAgain ? 'denied' : 'blocked';
   },
@@ -95,7 +96,8 @@ export const locationProvider = {
   },
 
   async stopUpdates() {
-    if (await TaskManager.isTaskRegisteredAsync(TASK_NAME))
+    if (await TaskManager.isTaskRegisteredAsync(TASK_NAME)) {
       await Location.stopLocationUpdatesAsync(TASK_NAME);
+    }
   },
 };

@@ -5,7 +5,7 @@ import NativeMap from './NativeMap';
 
 /**
  * Chooses the `MapView` of this build. Google Maps crashes on Android without an API key. Both maps take:
- * - `camera` and `viewport`, as in utils/map/camera.js, and `onCameraChange(camera)` for the user's gestures.
+ * - `camera` and `viewport`, as in domain/map/camera.js, and `onCameraChange(camera)` for the user's gestures.
  * - `lines`, as in lineStyles.js.
  * - `markers`, as in markerKinds.js, and `onMarkerPress(id)`.
  */

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { getNotificationTag } from '../domain/notifications';
 import { i18n } from '../i18n';
-import { getNotificationTag } from '../utils/notifications';
 import { generateId } from './generateId';
 
 const URGENT_CHANNEL_ID = 'urgent';

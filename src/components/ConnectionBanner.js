@@ -5,7 +5,7 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useQueueItems } from '../hooks/useQueue';
 import { Banner } from './ui';
 
-// With a good signal an item is sent sooner than this, and a banner would only flicker.
+// On a fast connection an item is sent sooner than this, and a banner would only flicker.
 const SENDING_BANNER_DELAY_MS = 2000;
 
 export default function ConnectionBanner() {

@@ -1,15 +1,13 @@
 import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { useRuntime } from '../hooks/useRuntime';
+import { useSetting } from '../hooks/useSettings';
 import { Icon, IconTile, ItemRow, Sheet } from './ui';
 
 /** Sets one key of the settings store to one of `options`, each `{ value, label, icon? }`. */
 export default function SettingSheet({ title, settingName, options, onClose }) {
-  const { settingsStore } = useRuntime();
-  const currentValue = useStore(settingsStore, (settings) => settings[settingName]);
+  const [currentValue, setValue] = useSetting(settingName);
 
   function selectValue(value) {
-    settingsStore.setState({ [settingName]: value });
+    setValue(value);
     onClose();
   }
 

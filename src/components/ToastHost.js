@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { useBottomMargin } from '../hooks/useBottomInset';
+import { useToast } from '../hooks/useFeedback';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import { useRuntime } from '../hooks/useRuntime';
 import { useTheme } from '../hooks/useTheme';
 import { radii, shadows, sizes, spacing } from '../theme/tokens';
 import { Icon, Row, Text, Touchable } from './ui';
@@ -14,10 +13,8 @@ const LONG_DURATION_MS = 6000;
 
 /** Shows the toast of useFeedback above the tab bar or the footer. Touches pass through all but its action. */
 export default function ToastHost() {
-  const { toastStore } = useRuntime();
+  const { toast, isAtTop, dismissToast } = useToast();
   const { colors } = useTheme();
-  const toast = useStore(toastStore, (state) => state.toast);
-  const isAtTop = useStore(toastStore, (state) => state.isAtTop);
   const isKeyboardVisible = useIsKeyboardVisible();
   const top = useSafeAreaInsets().top + spacing.sm;
   const bottom = useBottomMargin() + sizes.tabBar + sizes.tabBarOverhang + spacing.sm;
@@ -26,14 +23,14 @@ export default function ToastHost() {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.text);
     const durationMs = toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timeoutId = setTimeout(() => toastStore.setState({ toast: null }), durationMs);
+    const timeoutId = setTimeout(dismissToast, durationMs);
     return () => clearTimeout(timeoutId);
-  }, [toast, toastStore]);
+  }, [toast, dismissToast]);
 
   if (!toast) return null;
 
   function runAction() {
-    toastStore.setState({ toast: null });
+    dismissToast();
     toast.action.onPress();
   }
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { listViewportTiles, selectDrawableTiles } from '../utils/map/basemapTiles';
+import { listViewportTiles, selectDrawableTiles } from '../domain/map/basemapTiles';
 import { useRuntime } from './useRuntime';
 
 /** The best tiles that the phone has for `bounds`. Missing ones are downloaded. */

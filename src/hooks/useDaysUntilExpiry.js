@@ -1,9 +1,9 @@
-import { countDaysUntil } from '../utils/expiry';
+import { countDaysUntil } from '../domain/expiry';
 import { useOrganisationDate } from './useOrganisationDate';
 
 /**
  * 0 on the last valid day, negative afterwards, and null without `expiresOn`. It is computed on the phone,
- * because the server's figure goes stale with no signal.
+ * because the server's figure goes stale offline.
  */
 export function useDaysUntilExpiry(expiresOn) {
   const currentDate = useOrganisationDate();

@@ -16,7 +16,7 @@ export function useDiscardGuard(hasUnsavedInput, onExit) {
   });
 
   return {
-    isAsking: blockedAction !== null,
+    isConfirmationVisible: blockedAction !== null,
     cancelExit: () => setBlockedAction(null),
     confirmExit() {
       setBlockedAction(null);

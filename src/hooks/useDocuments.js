@@ -1,14 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { isJobOpen } from '../domain/jobs';
+import { accountKeys } from '../queries/accounts';
 import {
   documentKeys,
   getDocumentListQuery,
   getDocumentQuery,
   getOfflineDocumentsQuery,
-} from '../services/documentQueries';
-import { findInCachedPages } from '../services/pagedQueries';
-import { peopleKeys } from '../services/peopleQueries';
-import { isJobOpen } from '../utils/jobStatus';
+} from '../queries/documents';
+import { findInCachedPages } from '../queries/pagination';
 import { usePagedQuery } from './usePagedQuery';
 import { useRequestId } from './useRequestId';
 import { useRuntime } from './useRuntime';
@@ -48,7 +48,7 @@ export function useDocument(documentId) {
 function invalidateDocumentLists(queryClient) {
   queryClient.invalidateQueries({ queryKey: documentKeys.lists });
   // A user's `expiredDocumentCount` derives from their documents.
-  queryClient.invalidateQueries({ queryKey: peopleKeys.all });
+  queryClient.invalidateQueries({ queryKey: accountKeys.all });
 }
 
 /** `mutate` takes a DocumentUpload whose `file` is `{ uri, mime }`. `progress` runs from 0 to 1. */

@@ -1,7 +1,7 @@
 import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
 
-/** Opens the phone's maps, dialler or SMS app, and says so when there is none. */
+/** Opens the phone's maps, dialler, SMS app or settings, and says so when there is none. */
 export function useExternalApps() {
   const { linkOpener } = useRuntime();
   const { showError } = useFeedback();
@@ -9,6 +9,7 @@ export function useExternalApps() {
   return {
     openMaps: (site) => linkOpener.openMaps(site).catch(showError),
     callPhone: (phone) => linkOpener.callPhone(phone).catch(showError),
+    openSettings: () => linkOpener.openSettings().catch(showError),
     composeSms: (phone, text) => linkOpener.composeSms(phone, text).catch(showError),
   };
 }

@@ -1,4 +1,5 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 import { getErrorText } from '../utils/errors';
 import { logUnexpectedError } from '../utils/logging';
 import { useRuntime } from './useRuntime';
@@ -36,4 +37,11 @@ export function useToastsAtTop(isActive) {
     toastStore.setState({ isAtTop: isActive });
     return () => toastStore.setState({ isAtTop: false });
   }, [isActive, toastStore]);
+}
+
+/** The current toast, for ToastHost. */
+export function useToast() {
+  const { toastStore } = useRuntime();
+  const dismissToast = useCallback(() => toastStore.setState({ toast: null }), [toastStore]);
+  return { ...useStore(toastStore), dismissToast };
 }

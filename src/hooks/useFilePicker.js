@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { MAX_FILE_SIZE_BYTES } from '../constants/limits';
+import { MAX_FILE_SIZE_BYTES } from '../domain/limits';
 import { AppError } from '../utils/errors';
 import { useRuntime } from './useRuntime';
 

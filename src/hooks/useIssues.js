@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-import { updateCachedJob } from '../offline/jobCache';
-import { getIssuesQuery } from '../services/reviewQueries';
+import { getIssuesQuery } from '../queries/issues';
+import { updateCachedJob } from '../queries/jobs';
 import { usePagedQuery } from './usePagedQuery';
 import { useRuntime } from './useRuntime';
 import { useIsDriver } from './useSession';

@@ -1,8 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { findListedJob, storeJob } from '../offline/jobCache';
-import { applyPendingWrites } from '../offline/pendingWrites';
-import { getJobDetailQuery } from '../services/jobQueries';
+import { applyPendingWrites } from '../offline/queue/pendingWrites';
+import { findListedJob, getJobDetailQuery, storeJob } from '../queries/jobs';
 import { useQueueItems } from './useQueue';
 import { useRuntime } from './useRuntime';
 import { useIsDriver } from './useSession';
@@ -15,7 +14,7 @@ export function useJob(jobId) {
   const isDriver = useIsDriver();
 
   const job = useMemo(() => {
-    // A driver who lost signal between the list and the detail can still work from the list's row.
+    // A driver who went offline between the list and the detail can still work from the list's row.
     const canUseListedJob = isDriver && error?.code !== 'not_found';
     const serverJob = data ?? (canUseListedJob ? findListedJob(queryClient, jobId) : undefined);
     return serverJob && applyPendingWrites(serverJob, queueItems);

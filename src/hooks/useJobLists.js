@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { findListedJob } from '../offline/jobCache';
-import { applyPendingWrites, mergeChangedJobs } from '../offline/pendingWrites';
-import { getJobSegmentQuery, getMatchingJobsQuery, jobKeys } from '../services/jobQueries';
+import { applyPendingWrites, mergeChangedJobs } from '../offline/queue/pendingWrites';
+import { findListedJob, getJobCountsQuery, getJobSegmentQuery, getMatchingJobsQuery } from '../queries/jobs';
 import { useDebouncedValue } from './useDebouncedValue';
 import { usePagedQuery } from './usePagedQuery';
 import { useQueueItems } from './useQueue';
@@ -57,8 +56,7 @@ function omitFilterCounts(counts) {
 export function useJobCounts(segment) {
   const { api } = useRuntime();
   return useQuery({
-    queryKey: jobKeys.counts(segment),
-    queryFn: () => api.jobs.getJobCounts({ segment }),
+    ...getJobCountsQuery(api, segment),
     placeholderData: omitFilterCounts,
     ...usePollingOptions(),
   }).data;

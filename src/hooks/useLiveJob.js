@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { getJobRouteQuery } from '../services/mapQueries';
-import { TRANSIENT_QUERY_OPTIONS } from '../services/pagedQueries';
+import { TRANSIENT_QUERY_OPTIONS } from '../queries/pagination';
+import { getJobRouteQuery } from '../queries/tracking';
 import {
   applyOwnPosition,
   applyPositionUpdate,
@@ -35,7 +35,7 @@ export function useLiveJob(job) {
 
   const liveJob = applyWindowEnd(discardOutdatedEstimate(applyPositionUpdate(job, update)), currentTimeMs);
   if (isDriver) return { ...applyOwnPosition(liveJob, ownPosition), noSignalSince: null };
-  // When this phone is offline, the absence of positions says nothing about the truck.
+  // When this phone is offline, the absence of positions does not mean that the vehicle has no signal.
   return isOnline ? applySignalTimeout(liveJob, currentTimeMs) : liveJob;
 }
 

@@ -4,7 +4,7 @@ import { resolveWithin } from '../utils/promises';
 import { useRuntime } from './useRuntime';
 
 const GPS_TIMEOUT_MS = 5000;
-// A form can stay open while the truck drives on.
+// A form can stay open while the vehicle drives on.
 const MAX_FIX_AGE_MS = 5 * 60_000;
 
 function requestFix(locationProvider) {

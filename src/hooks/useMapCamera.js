@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { fitCamera, getCameraTransform, TOWN_ZOOM } from '../utils/map/camera';
+import { fitCamera, getCameraTransform, TOWN_ZOOM } from '../domain/map/camera';
 
 const MAX_COMPACT_HEIGHT_PX = 680;
 const MAX_IGNORED_OFFSET_PX = 12;
@@ -10,7 +10,7 @@ function isSimilarCamera(first, second) {
   return Math.hypot(x, y) <= MAX_IGNORED_OFFSET_PX && Math.abs(scale - 1) <= MAX_IGNORED_SCALE_CHANGE;
 }
 
-/** Ignores small changes, so that a moving truck does not redraw the whole map. It outlives its last position. */
+/** Ignores small changes, so that a moving vehicle does not redraw the whole map. It outlives its last position. */
 function useFittedCamera(positions, viewport) {
   const [camera, setCamera] = useState(null);
   const exactCamera = viewport && positions.length > 0 ? fitCamera(positions, viewport) : null;

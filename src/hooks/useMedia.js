@@ -1,23 +1,16 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { TRANSIENT_QUERY_OPTIONS } from '../services/pagedQueries';
+import { getFileQuery, getLocalCopyQuery } from '../queries/media';
 import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
 
 // Each hook takes a file reference: `{ mime, objectKey }`, or `{ mime, relativePath }` while it is queued.
-function useFileQuery(name, file, queryFn) {
-  return useQuery({
-    queryKey: ['media', name, file.relativePath ?? file.objectKey],
-    queryFn,
-    ...TRANSIENT_QUERY_OPTIONS,
-  });
-}
 
 /** The whole file on the phone, downloaded when there is no copy. */
 export function useFileUri(file) {
   const { mediaCache } = useRuntime();
-  const { data, error, refetch } = useFileQuery('file', file, () => mediaCache.loadFile(file));
+  const { data, error, refetch } = useQuery(getFileQuery(mediaCache, file));
   return { uri: data, error, refetch };
 }
 
@@ -25,7 +18,7 @@ export function useFileUri(file) {
 export function useThumbnailSource(file) {
   const { apiUrl, mediaCache, sessionStore } = useRuntime();
   const token = useStore(sessionStore, (session) => session.token);
-  const { data: localUri } = useFileQuery('localCopy', file, () => mediaCache.findLocalUri(file));
+  const { data: localUri } = useQuery(getLocalCopyQuery(mediaCache, file));
 
   return useMemo(() => {
     if (localUri) return { uri: localUri };

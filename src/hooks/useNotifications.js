@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { getNotificationsQuery } from '../messaging/notificationCache';
-import { TRANSIENT_QUERY_OPTIONS } from '../services/pagedQueries';
+import { getNotificationPermissionQuery, getNotificationsQuery } from '../queries/notifications';
+import { logUnexpectedError } from '../utils/logging';
 import { usePagedQuery } from './usePagedQuery';
 import { useRuntime } from './useRuntime';
 
@@ -17,6 +17,11 @@ export function useUnreadNotificationCount() {
   return query.data ?? 0;
 }
 
+export function useMarkNotificationRead() {
+  const { notificationInbox } = useRuntime();
+  return (notification) => notificationInbox.markRead(notification).catch(logUnexpectedError);
+}
+
 export function useMarkAllNotificationsRead(options) {
   return useMutation({ mutationFn: useRuntime().notificationInbox.markAllRead, ...options });
 }
@@ -24,10 +29,6 @@ export function useMarkAllNotificationsRead(options) {
 /** Like every query, it is checked again when the app returns to the foreground, as from the phone's settings. */
 export function useAreNotificationsBlocked() {
   const { pushGateway } = useRuntime();
-  const { data: hasPermission } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => pushGateway.hasPermission(),
-    ...TRANSIENT_QUERY_OPTIONS,
-  });
+  const { data: hasPermission } = useQuery(getNotificationPermissionQuery(pushGateway));
   return hasPermission === false;
 }

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { flattenPages } from '../services/pagedQueries';
+import { flattenPages } from '../queries/pagination';
 
 /** Runs `getPagedQuery` options, and returns the `list` that PagedList takes. `items` is undefined until loaded. */
 export function usePagedQuery(options) {

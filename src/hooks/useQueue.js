@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { getUploadState } from '../offline/retryPolicy';
+import { getUploadState } from '../offline/queue/retryPolicy';
 import { useIsOnline } from './useIsOnline';
 import { useRuntime } from './useRuntime';
 
@@ -18,4 +18,9 @@ export function useQueueItems() {
     () => items.map((item) => ({ ...item, uploadState: getUploadState(item, { activeItemId, isOnline }) })),
     [items, activeItemId, isOnline],
   );
+}
+
+export function useQueueActions() {
+  const { retryItem, discardItem, flushQueue } = useRuntime().offlineQueue;
+  return { retryItem, discardItem, flushQueue };
 }

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useContext } from 'react';
+import { useStore } from 'zustand';
 import { UserContext } from '../context/UserContext';
 import { logUnexpectedError } from '../utils/logging';
-import { useLanguage } from './useLanguage';
 import { useRuntime } from './useRuntime';
+import { useLanguage } from './useSettings';
 
 export function useCurrentUser() {
   return useContext(UserContext);
@@ -29,10 +30,15 @@ export function useVerifyCode() {
 export function useSignOut() {
   const { api, session, sessionStore } = useRuntime();
 
-  // Signing out works with no signal; the server then expires the unused token by itself.
+  // Signing out works offline; the server then expires the unused token by itself.
   return function signOut() {
     const { token } = sessionStore.getState();
     session.endSession();
     api.auth.revokeToken(token).catch(logUnexpectedError);
   };
+}
+
+/** `{ status, user, hasExpired }` */
+export function useSessionState() {
+  return useStore(useRuntime().sessionStore);
 }

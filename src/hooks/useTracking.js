@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
+import { canReadLocation } from '../domain/locationSharing';
 import { findArrivingJob } from '../tracking/activeJobs';
 import { getSharingStatus } from '../tracking/trackingStore';
-import { canReadLocation } from '../utils/locationAccess';
 import { useCurrentTime } from './useCurrentTime';
 import { useFeedback } from './useFeedback';
 import { useIsOnline } from './useIsOnline';

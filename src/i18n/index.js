@@ -1,7 +1,7 @@
 import 'dayjs/locale/hi';
 import { createInstance } from 'i18next';
-import en from './en.json';
-import hi from './hi.json';
+import en from './en';
+import hi from './hi';
 
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES = { en: 'English', hi: 'हिन्दी' };

@@ -1,22 +1,23 @@
-import { emitSocketEvent } from '../services/emitSocketEvent';
+import { updateUnreadCount } from '../queries/jobs';
+import { getThreadQuery, hasCachedMessage, refreshThread, storeReadReceipt } from '../queries/messages';
+import { invalidateNotifications } from '../queries/notifications';
+import { emitSocketEvent } from '../services/socketClient';
 import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
 import { createChatStore } from './chatStore';
-import { invalidateNotifications } from './notificationCache';
-import {
-  getThreadQuery,
-  hasCachedMessage,
-  refreshThread,
-  storeMessage,
-  storeReadReceipt,
-} from './threadCache';
-import { updateUnreadCount } from './unreadCounts';
 
 /** A session service that keeps the open thread live and sends read receipts. The offline queue sends messages. */
-export function createChatService(context) {
-  const { api, appStateMonitor, keyValueStore, pushGateway, queryClient, sessionStore, socket } = context;
+export function createChatService({
+  api,
+  appStateMonitor,
+  keyValueStore,
+  pushGateway,
+  queryClient,
+  sessionStore,
+  socket,
+}) {
   const chatStore = createChatStore(keyValueStore);
-  const { saveUnsentReceipt, loadState, clearState } = chatStore.getState();
+  const { saveUnsentReceipt } = chatStore.getState();
   let openThread = null;
 
   async function joinOpenThread() {
@@ -59,8 +60,9 @@ export function createChatService(context) {
   }
 
   function handleThreadUpdate({ jobId, messageId, senderId }) {
-    if (senderId !== sessionStore.getState().user?.id)
+    if (senderId !== sessionStore.getState().user?.id) {
       updateUnreadCount(queryClient, jobId, (count) => count + 1);
+    }
     // `message:new` precedes this event, but reaches only the sockets in the job's room.
     if (!hasCachedMessage(queryClient, jobId, messageId)) refreshThread(queryClient, jobId);
   }
@@ -72,22 +74,27 @@ export function createChatService(context) {
     invalidateNotifications(queryClient);
   }
 
-  socket.on('connect', () => {
+  function resumeAfterConnect() {
     joinOpenThread();
     sendReadReceipts();
-  });
-  socket.on('message:new', (message) => storeMessage(queryClient, message));
-  socket.on('thread:updated', handleThreadUpdate);
-  socket.on('message:read', handleReadReceipt);
+  }
+
+  function clearChatState() {
+    chatStore.setState(chatStore.getInitialState());
+    chatStore.persist.clearStorage();
+  }
 
   return {
     chatStore,
     subscribeToThread,
     markThreadRead,
+    handleThreadUpdate,
+    handleReadReceipt,
+    resumeAfterConnect,
     isThreadOnScreen: (jobId) => openThread?.jobId === jobId && appStateMonitor.isForeground(),
     prefetchThread: (jobId) =>
       queryClient.prefetchInfiniteQuery({ ...getThreadQuery(api, jobId), retry: false }),
-    start: loadState,
-    stop: clearState,
+    start: () => chatStore.persist.rehydrate(),
+    stop: clearChatState,
   };
 }

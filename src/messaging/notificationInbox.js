@@ -1,10 +1,10 @@
+import { invalidateNotifications, setCachedNotificationRead } from '../queries/notifications';
 import { isClientError } from '../utils/errors';
 import { serializeRuns } from '../utils/promises';
-import { invalidateNotifications, setCachedNotificationRead } from './notificationCache';
 
 const STORAGE_KEY = 'session/unsentNotificationReadIds';
 
-/** A session service that lists notifications and marks them as read, with no signal too. */
+/** A session service that lists notifications and marks them as read, offline too. */
 export function createNotificationInbox({ api, keyValueStore, pushGateway, queryClient }) {
   let unsentReadIds = [];
 

@@ -1,5 +1,6 @@
+import pLimit from 'p-limit';
+import { invalidateNotifications } from '../queries/notifications';
 import { logUnexpectedError } from '../utils/logging';
-import { invalidateNotifications } from './notificationCache';
 
 const PRESENTED_IDS_STORAGE_KEY = 'session/presentedNotificationIds';
 const MAX_PRESENTED_ID_COUNT = 200;
@@ -11,10 +12,18 @@ const MAX_PRESENTABLE_AGE_MS = 24 * 60 * 60_000;
  * A session service that presents each notification once, and acknowledges those that were presented. The server
  * sends an urgent notification by SMS unless it is acknowledged.
  */
-export function createNotificationService(context) {
-  const { api, chatService, keyValueStore, pushGateway, queryClient, serverClock, sessionStore } = context;
+export function createNotificationService({
+  api,
+  chatService,
+  keyValueStore,
+  pushGateway,
+  queryClient,
+  serverClock,
+  sessionStore,
+}) {
   let presentedIds = [];
-  let lastPresentation = Promise.resolve();
+  // The socket and a poll can deliver the same notification concurrently.
+  const runExclusively = pLimit(1);
 
   /** Resolves with whether the user has been shown the notification, now or earlier. */
   async function presentOnce(notification) {
@@ -24,7 +33,7 @@ export function createNotificationService(context) {
 
     const isAlreadyOnScreen = kind === 'message' && chatService.isThreadOnScreen(jobId);
     if (!isAlreadyOnScreen && !(await pushGateway.presentNotification(notification))) return false;
-    // The signal may be gone by the time that the user taps the notification.
+    // The phone may be offline by the time that the user taps the notification.
     if (kind === 'message') chatService.prefetchThread(jobId);
 
     presentedIds = [...presentedIds, id].slice(-MAX_PRESENTED_ID_COUNT);
@@ -32,16 +41,11 @@ export function createNotificationService(context) {
     return true;
   }
 
-  /** One at a time, because the socket and a poll can deliver the same notification together. */
-  function enqueuePresentation(notification) {
-    lastPresentation = lastPresentation.then(() => presentOnce(notification)).catch(logUnexpectedError);
-    return lastPresentation;
-  }
-
   async function deliverNotifications(notifications) {
     const shownIds = [];
     for (const notification of notifications) {
-      if (await enqueuePresentation(notification)) shownIds.push(notification.id);
+      const isShown = await runExclusively(presentOnce, notification).catch(logUnexpectedError);
+      if (isShown) shownIds.push(notification.id);
     }
     if (shownIds.length > 0) await api.notifications.acknowledgeNotifications(shownIds);
   }
@@ -61,20 +65,20 @@ export function createNotificationService(context) {
   }
 
   async function clearNotifications() {
-    await lastPresentation;
     await pushGateway.dismissAllNotifications();
     await keyValueStore.removeItem(PRESENTED_IDS_STORAGE_KEY);
   }
 
-  pushGateway.onNotification((notification) => {
+  function handleNotification(notification) {
     invalidateNotifications(queryClient);
     return deliverNotifications([notification]).catch(logUnexpectedError);
-  });
+  }
 
   return {
+    handleNotification,
     poll: deliverMissedNotifications,
     start: loadPresentedIds,
     synchronize: deliverMissedNotifications,
-    stop: clearNotifications,
+    stop: () => runExclusively(clearNotifications),
   };
 }

@@ -1,17 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import JobCancelledSheet from '../components/queue/JobCancelledSheet';
+import JobCancelledSheet from '../screens/queue/JobCancelledSheet';
 import RoleTabs from './RoleTabs';
-import { ACCOUNT_ROUTES } from './routes/accountRoutes';
-import { COMMUNICATION_ROUTES } from './routes/communicationRoutes';
-import { JOB_ROUTES } from './routes/jobRoutes';
-import { OFFICE_ROUTES } from './routes/officeRoutes';
+import { ROUTES } from './routes';
 import { useCaptureRecovery } from './useCaptureRecovery';
 import { useLocationExplanation } from './useLocationExplanation';
 import { useNotificationPress } from './useNotificationPress';
 
 const Stack = createNativeStackNavigator();
 
-const ROUTES = [...JOB_ROUTES, ...COMMUNICATION_ROUTES, ...OFFICE_ROUTES, ...ACCOUNT_ROUTES];
 // Forms are pushed, not presented as native modals: on iOS a modal would cover the toast.
 const FORM_OPTIONS = { animation: 'slide_from_bottom' };
 

@@ -8,9 +8,9 @@ import StaffJobsScreen from '../screens/jobs/list/StaffJobsScreen';
 import DriverMapScreen from '../screens/map/DriverMapScreen';
 import StaffMapScreen from '../screens/map/StaffMapScreen';
 import MoreScreen from '../screens/more/MoreScreen';
-import ProfileScreen from '../screens/profile/ProfileScreen';
 import NotificationsScreen from '../screens/notifications/NotificationsScreen';
-import ReviewScreen from '../screens/review/ReviewScreen';
+import ProfileScreen from '../screens/profile/ProfileScreen';
+import ReviewScreen from '../screens/proofs/review/ReviewScreen';
 import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();

@@ -1,8 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useStore } from 'zustand';
 import { UserContext } from '../context/UserContext';
-import { useRuntime } from '../hooks/useRuntime';
+import { useSessionState } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
 import AuthStack from './AuthStack';
 import MainStack from './MainStack';
@@ -18,17 +17,11 @@ function getNavigationTheme({ colors, isDark }) {
 
 export default function RootNavigator({ onReady }) {
   const theme = useTheme();
-  const { status, user } = useStore(useRuntime().sessionStore);
+  const { status, user } = useSessionState();
   if (status === 'restoring') return null;
 
   return (
-    <NavigationContainer
-      key={status}
-      ref={navigationRef}
-      theme={getNavigationTheme(theme)}
-      documentTitle={{ enabled: false }}
-      onReady={onReady}
-    >
+    <NavigationContainer key={status} ref={navigationRef} theme={getNavigationTheme(theme)} onReady={onReady}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       {status === 'signedIn' ? (
         <UserContext value={user}>

@@ -1,10 +1,10 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
+import { getNotificationRoute } from '../domain/notifications';
 import { useRuntime } from '../hooks/useRuntime';
 import { useCurrentUser } from '../hooks/useSession';
 import { logUnexpectedError } from '../utils/logging';
-import { getNotificationRoute } from '../utils/notifications';
 import { navigationRef } from './navigationRef';
 
 function openRoute({ name, params }) {

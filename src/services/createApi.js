@@ -1,33 +1,31 @@
+import { createAccountsApi } from './accountsApi';
 import { createAuthApi } from './authApi';
 import { createDocumentsApi } from './documentsApi';
+import { createGeographyApi } from './geographyApi';
 import { createIssuesApi } from './issuesApi';
 import { createJobsApi } from './jobsApi';
-import { createMapApi } from './mapApi';
 import { createMediaApi } from './mediaApi';
 import { createMessagesApi } from './messagesApi';
 import { createNotificationsApi } from './notificationsApi';
-import { createPeopleApi } from './peopleApi';
-import { createPositionsApi } from './positionsApi';
 import { createProfileApi } from './profileApi';
 import { createProofsApi } from './proofsApi';
 import { createReportsApi } from './reportsApi';
-import { createSitesApi } from './sitesApi';
+import { createTrackingApi } from './trackingApi';
 
 export function createApi(httpClient) {
   return {
+    accounts: createAccountsApi(httpClient),
     auth: createAuthApi(httpClient),
     documents: createDocumentsApi(httpClient),
+    geography: createGeographyApi(httpClient),
     issues: createIssuesApi(httpClient),
     jobs: createJobsApi(httpClient),
-    map: createMapApi(httpClient),
     media: createMediaApi(httpClient),
     messages: createMessagesApi(httpClient),
     notifications: createNotificationsApi(httpClient),
-    people: createPeopleApi(httpClient),
-    positions: createPositionsApi(httpClient),
     profile: createProfileApi(httpClient),
     proofs: createProofsApi(httpClient),
     reports: createReportsApi(httpClient),
-    sites: createSitesApi(httpClient),
+    tracking: createTrackingApi(httpClient),
   };
 }

@@ -1,6 +1,5 @@
 import { create } from 'axios';
 import { AppError } from '../utils/errors';
-import { translateAnonymousNames } from './anonymousNames';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -8,7 +7,7 @@ function isJsonObject(data) {
   return typeof data === 'object' && data !== null;
 }
 
-// A captive portal or a proxy can answer with any status. Only the API's own body makes a response valid.
+// A captive portal or a proxy can respond with any status. Only the API's own body makes a response valid.
 function createInvalidResponseError(response) {
   return new AppError('unreachable', `Response with status ${response.status} is not from the API`);
 }
@@ -40,7 +39,6 @@ export function createHttpClient({ apiUrl, getToken, onApiResponse, onUnreachabl
     (response) => {
       if (response.status !== 204 && !isJsonObject(response.data)) throw createInvalidResponseError(response);
       onApiResponse(response);
-      translateAnonymousNames(response.data);
       return response;
     },
     (requestError) => {

@@ -1,4 +1,4 @@
-// A large file on a weak signal can take many minutes, so the short timeout applies only to a stalled upload.
+// A large file on a slow connection can take many minutes, so the short timeout applies only to a stalled upload.
 const STALL_TIMEOUT_MS = 60_000;
 // Native, so it also ends an upload while Android has suspended JavaScript timers.
 const TOTAL_TIMEOUT_MS = 30 * 60_000;

@@ -1,7 +1,3 @@
-import { JOB_SEGMENTS } from '../constants/jobs';
-import { listCachedDetails, listCachedSegment } from '../offline/jobCache';
-import { applyPendingWrites } from '../offline/pendingWrites';
-import { getDistanceM, SITE_RADIUS_M } from '../utils/geography';
 import {
   findLeadingJob,
   getCurrentSiteField,
@@ -9,7 +5,11 @@ import {
   getNextStep,
   isAtSite,
   isJobOpen,
-} from '../utils/jobStatus';
+  JOB_SEGMENTS,
+} from '../domain/jobs';
+import { applyPendingWrites } from '../offline/queue/pendingWrites';
+import { listCachedDetails, listCachedSegment } from '../queries/jobs';
+import { getDistanceM, SITE_RADIUS_M } from '../utils/geography';
 
 /** The jobs from `accepted` to `at_offloading` as the phone sees them: cached, with the queued steps applied. */
 export function listActiveJobs(queryClient, queueItems) {

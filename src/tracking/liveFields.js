@@ -1,19 +1,11 @@
+import { getCurrentSiteField, getJobSegment, isAtSite } from '../domain/jobs';
+import { DUE_SITE_BY_STATUS, NO_SIGNAL_TIMEOUT_MS, ROAD_DISTANCE_FACTOR } from '../domain/tracking';
 import { getDistanceM } from '../utils/geography';
-import {
-  countCompletedSteps,
-  getCurrentSiteField,
-  getJobSegment,
-  isAtSite,
-  isJobOpen,
-} from '../utils/jobStatus';
 
 // These functions keep the API's tracking fields of a job or a vehicle current between two requests.
 
-const NO_SIGNAL_TIMEOUT_MS = 10 * 60 * 1000;
 const MAX_SERVER_LAG_MS = 2 * 60 * 1000;
 const MAX_SERVER_LAG_M = 1000;
-// The API's ratio of road distance to great-circle distance.
-const DETOUR_FACTOR = 1.2;
 
 function getPositionTimeMs(position) {
   return position ? Date.parse(position.at) : 0;
@@ -38,15 +30,9 @@ export function applySignalTimeout(record, currentTimeMs) {
   return hasTimedOut ? { ...record, noSignalSince: lastSignalAt } : record;
 }
 
-function findUnreachedSite(job) {
-  const stepCount = countCompletedSteps(job.status);
-  if (!isJobOpen(job) || stepCount >= countCompletedSteps('at_offloading')) return undefined;
-  return stepCount < countCompletedSteps('at_loading') ? job.loading : job.offloading;
-}
-
 /** Sets `isLate` once the window of the next site has ended. */
 export function applyWindowEnd(job, currentTimeMs) {
-  const hasWindowEnded = Date.parse(findUnreachedSite(job)?.windowEnd) < currentTimeMs;
+  const hasWindowEnded = Date.parse(job[DUE_SITE_BY_STATUS[job.status]]?.windowEnd) < currentTimeMs;
   return hasWindowEnded ? { ...job, isLate: true } : job;
 }
 
@@ -71,7 +57,7 @@ export function applyOwnPosition(job, position) {
   return {
     ...job,
     lastPosition: position,
-    remainingKm: (getDistanceM(position, job[getCurrentSiteField(job)]) * DETOUR_FACTOR) / 1000,
+    remainingKm: (getDistanceM(position, job[getCurrentSiteField(job)]) * ROAD_DISTANCE_FACTOR) / 1000,
     etaOutdatedSince: job.etaAt ? job.lastPosition.at : null,
   };
 }

@@ -1,6 +1,7 @@
+import pLimit from 'p-limit';
 import { logUnexpectedError } from '../utils/logging';
 
-// About 12 KB, which a weak connection uploads within the request timeout.
+// About 12 KB, which a slow connection uploads within the request timeout.
 export const MAX_CHUNK_POSITION_COUNT = 100;
 
 /** Returns null for the incomplete line that an interrupted write leaves. */
@@ -20,12 +21,7 @@ export function createPositionBuffer({ fileStore, generateId }, userId) {
   const directory = `positions/${userId}`;
   // Oldest first.
   let chunks = [];
-  let lastOperation = Promise.resolve();
-
-  function runExclusively(operation) {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const runExclusively = pLimit(1);
 
   function createChunk(fileName, freeCount) {
     return {

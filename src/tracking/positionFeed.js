@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { VEHICLES_KEY } from '../services/mapQueries';
+import { VEHICLES_KEY } from '../queries/tracking';
 
 // A large fleet changes a job every second, and the vehicle list is not paged.
 const VEHICLE_REFRESH_INTERVAL_MS = 10_000;
@@ -8,7 +8,7 @@ const VEHICLE_REFRESH_INTERVAL_MS = 10_000;
  * A session service that holds the latest `positions:updated` item of each job. The items stay in memory, out of
  * the query cache, so that an event causes neither a request nor a write to storage.
  */
-export function createPositionFeed({ queryClient, socket }) {
+export function createPositionFeed({ queryClient }) {
   const store = createStore(() => ({ updatesByJobId: {} }));
   let refreshTimeoutId = null;
 
@@ -17,18 +17,18 @@ export function createPositionFeed({ queryClient, socket }) {
     queryClient.invalidateQueries({ queryKey: VEHICLES_KEY }, { cancelRefetch: false });
   }
 
-  socket.on('positions:updated', ({ items }) => {
+  function storeUpdates({ items }) {
     const updatesByJobId = { ...store.getState().updatesByJobId };
     for (const update of items) updatesByJobId[update.jobId] = update;
     store.setState({ updatesByJobId });
-  });
+  }
 
-  socket.on('job:updated', () => {
+  function scheduleVehicleRefresh() {
     const queryState = queryClient.getQueryState(VEHICLES_KEY);
     if (!queryState) return;
     const ageMs = queryState.fetchStatus === 'fetching' ? 0 : Date.now() - queryState.dataUpdatedAt;
     refreshTimeoutId ??= setTimeout(refreshVehicles, Math.max(VEHICLE_REFRESH_INTERVAL_MS - ageMs, 0));
-  });
+  }
 
   function clearUpdates() {
     clearTimeout(refreshTimeoutId);
@@ -36,5 +36,5 @@ export function createPositionFeed({ queryClient, socket }) {
     store.setState({ updatesByJobId: {} });
   }
 
-  return { store, stop: clearUpdates };
+  return { store, storeUpdates, scheduleVehicleRefresh, stop: clearUpdates };
 }

@@ -1,6 +1,4 @@
 import { isCapturedDuringJob } from './activeJobs';
-import { createPositionBuffer } from './positionBuffer';
-import { createPositionSender } from './positionSender';
 import { createPosition, hasCoordinates, selectSamples } from './sampling';
 
 const TRACK_DURATION_MS = 12 * 60 * 60 * 1000;
@@ -8,13 +6,11 @@ const TRACK_DURATION_MS = 12 * 60 * 60 * 1000;
 const MAX_RESTORED_CHUNK_COUNT = 40;
 
 /** The path of one driver's positions during one session: sample, buffer, send. */
-export function createPositionRecorder(context, userId) {
-  const { serverClock, trackingStore } = context;
-  const positionBuffer = createPositionBuffer(context, userId);
-  const { flushPositions, stopSending } = createPositionSender(context, positionBuffer);
+export function createPositionRecorder({ positionBuffer, positionSender, serverClock, trackingStore }) {
+  const { flushPositions, stopSending } = positionSender;
   const lastSampleByJobId = new Map();
 
-  // A truck at a standstill has no heading, and its marker keeps the previous one.
+  // A vehicle at a standstill has no heading, and its marker keeps the previous one.
   function publishPosition(position) {
     const heading = position.heading ?? trackingStore.getState().position?.heading ?? null;
     trackingStore.setState({ position: { ...position, heading } });

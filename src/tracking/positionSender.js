@@ -1,14 +1,14 @@
-import { invalidateJob, removeCachedJob, updateCachedJob } from '../offline/jobCache';
-import { isFinalRejection } from '../offline/rejections';
+import { isJobOpen } from '../domain/jobs';
+import { isFinalRejection } from '../offline/queue/rejections';
+import { invalidateJob, removeCachedJob, updateCachedJob } from '../queries/jobs';
 import { AppError } from '../utils/errors';
-import { isJobOpen } from '../utils/jobStatus';
 import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
 
 const RETRY_DELAY_MS = 30_000;
 
-/** Sends one user's `positionBuffer`, newest chunk first, so that the office sees the truck before its history. */
-export function createPositionSender({ api, offlineQueue, queryClient, trackingStore }, positionBuffer) {
+/** Sends one user's `positionBuffer`, newest chunk first, so that the current position precedes the backlog. */
+export function createPositionSender({ api, offlineQueue, positionBuffer, queryClient, trackingStore }) {
   let isStopped = false;
   let retryTimeoutId;
 
@@ -22,14 +22,15 @@ export function createPositionSender({ api, offlineQueue, queryClient, trackingS
 
   async function applyJobStatus(jobId, status) {
     const isActive = trackingStore.getState().activeJobs.some((job) => job.id === jobId);
-    if (isActive && !isJobOpen({ status }))
+    if (isActive && !isJobOpen({ status })) {
       await updateCachedJob(queryClient, jobId, (job) => ({ ...job, status }));
+    }
   }
 
   /** Resolves once the API has accepted the batch or refused it permanently. */
   async function sendBatch(jobId, positions) {
     try {
-      const { jobStatus } = await api.positions.recordPositions(jobId, positions);
+      const { jobStatus } = await api.tracking.recordPositions(jobId, positions);
       // A captive portal can send JSON too.
       if (!jobStatus) throw new AppError('unreachable', `Response for job "${jobId}" has no "jobStatus"`);
       trackingStore.setState({ uploadResult: 'sent' });

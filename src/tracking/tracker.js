@@ -1,8 +1,10 @@
-import { getCurrentSiteField } from '../utils/jobStatus';
+import { getCurrentSiteField } from '../domain/jobs';
 import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
 import { listActiveJobs } from './activeJobs';
+import { createPositionBuffer } from './positionBuffer';
 import { createPositionRecorder } from './positionRecorder';
+import { createPositionSender } from './positionSender';
 import { createTrackingStore } from './trackingStore';
 import { createUpdateSupervisor } from './updateSupervisor';
 
@@ -15,19 +17,32 @@ function serializeTrackedFields(jobs) {
 }
 
 /** A session service that shares a driver's position while they have a job in progress. */
-export function createTracker(core) {
-  const { appStateMonitor, locationProvider, offlineQueue, queryClient, session } = core;
+export function createTracker({
+  api,
+  appStateMonitor,
+  fileStore,
+  generateId,
+  locationProvider,
+  offlineQueue,
+  queryClient,
+  serverClock,
+  session,
+}) {
   const trackingStore = createTrackingStore();
-  const context = { ...core, trackingStore };
-  const { checkUpdates, recordActivity } = createUpdateSupervisor(context);
+  const { checkUpdates, recordActivity } = createUpdateSupervisor({
+    appStateMonitor,
+    locationProvider,
+    trackingStore,
+  });
   // Null unless a driver is signed in.
   let recorder = null;
   let lastPollTimeMs = 0;
 
   function refreshActiveJobs() {
     const activeJobs = recorder ? listActiveJobs(queryClient, offlineQueue.queueStore.getState().items) : [];
-    if (serializeTrackedFields(activeJobs) === serializeTrackedFields(trackingStore.getState().activeJobs))
+    if (serializeTrackedFields(activeJobs) === serializeTrackedFields(trackingStore.getState().activeJobs)) {
       return;
+    }
 
     trackingStore.setState({ activeJobs });
     if (activeJobs.length === 0) trackingStore.setState({ position: null, uploadResult: null });
@@ -73,7 +88,15 @@ export function createTracker(core) {
 
   async function startTracking(user) {
     if (user.role !== 'driver') return;
-    recorder = createPositionRecorder(context, user.id);
+    const positionBuffer = createPositionBuffer({ fileStore, generateId }, user.id);
+    const positionSender = createPositionSender({
+      api,
+      offlineQueue,
+      positionBuffer,
+      queryClient,
+      trackingStore,
+    });
+    recorder = createPositionRecorder({ positionBuffer, positionSender, serverClock, trackingStore });
     await recorder.loadBuffer().catch(logUnexpectedError);
     refreshActiveJobs();
   }

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { canReadLocation } from '../utils/locationAccess';
+import { canReadLocation } from '../domain/locationSharing';
 
 /** Without a fix for this long, location updates count as stalled. */
 export const FIX_TIMEOUT_MS = 90_000;
@@ -8,7 +8,7 @@ export const FIX_TIMEOUT_MS = 90_000;
  * - `access` is a LocationAccess, or null until it has been read.
  * - `activeJobs` are the driver's jobs in progress, as of their last change of status or site.
  * - `position` is the latest fix, sampled or not.
- * - `track` holds the last 12 hours of samples, each with its `jobId`, for the map with no signal.
+ * - `track` holds the last 12 hours of samples, each with its `jobId`, for the map offline.
  * - `uploadResult` is 'sent' or 'deferred', or null before the first attempt.
  */
 export function createTrackingStore() {

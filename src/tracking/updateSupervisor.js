@@ -1,5 +1,5 @@
+import { canReadLocation } from '../domain/locationSharing';
 import { i18n } from '../i18n';
-import { canReadLocation } from '../utils/locationAccess';
 import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
 import { FIX_TIMEOUT_MS } from './trackingStore';

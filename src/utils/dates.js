@@ -43,8 +43,9 @@ export function formatTimestamp(time) {
 
 /** "Today 08:00–11:00" */
 export function formatWindow({ windowStart, windowEnd }) {
-  if (dayjs(windowStart).isSame(windowEnd, 'day'))
+  if (dayjs(windowStart).isSame(windowEnd, 'day')) {
     return `${formatDayAndTime(windowStart)}–${formatTime(windowEnd)}`;
+  }
   return `${formatDayAndTime(windowStart)} – ${formatDayAndTime(windowEnd, { isInline: true })}`;
 }
 

@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { normalizeDigits } from './text';
 
-/** Converts a number as people type or paste it to E.164. Returns null when it is not a phone number. */
+/** Converts a number as users type or paste it to E.164. Returns null when it is not a phone number. */
 export function parsePhone(text, country) {
   const dialledText = normalizeDigits(text)
     .replace(/[^\d+]/g, '')

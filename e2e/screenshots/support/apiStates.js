@@ -1,4 +1,4 @@
-/** Leaves the requests whose URL matches `urlPattern` unanswered, which shows a loading state. */
+/** Leaves the requests whose URL matches `urlPattern` pending, which shows a loading state. */
 export function stallRequests(page, urlPattern) {
   return page.route(urlPattern, () => {});
 }

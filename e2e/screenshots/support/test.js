@@ -1,5 +1,5 @@
 import { seedDatabase } from '../../../server/dev/seed/index.js';
-import { TEST_LOGINS } from '../../../server/dev/seed/people.js';
+import { TEST_LOGINS } from '../../../server/dev/seed/users.js';
 import { signInUser } from '../../../server/test/support/accountFixtures.js';
 import { test as flowTest } from '../../support/test.js';
 

@@ -71,7 +71,7 @@ describe('updates', () => {
     expect(Location.startLocationUpdatesAsync.mock.lastCall[0]).toBe(TaskManager.defineTask.mock.lastCall[0]);
   });
 
-  test('continue while the truck is parked', async () => {
+  test('continue while the vehicle is parked', async () => {
     expect(await getStartOptions()).toMatchObject({
       timeInterval: 5000,
       distanceInterval: 0,

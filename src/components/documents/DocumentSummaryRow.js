@@ -1,6 +1,6 @@
+import { formatTypeAndValidity, getDocumentIcon, getDocumentOwnerName } from '../../domain/documents';
+import { getExpiryTone } from '../../domain/expiry';
 import { useDaysUntilExpiry } from '../../hooks/useDaysUntilExpiry';
-import { formatTypeAndValidity, getDocumentIcon, getDocumentOwnerName } from '../../utils/documents';
-import { getExpiryTone } from '../../utils/expiry';
 import { IconTile, ItemRow } from '../ui';
 import ExpiryBadge from './ExpiryBadge';
 

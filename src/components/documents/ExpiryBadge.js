@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getExpiryTone } from '../../utils/expiry';
+import { getExpiryTone } from '../../domain/expiry';
 import { Badge } from '../ui';
 
 function getLabelKey(daysUntilExpiry) {

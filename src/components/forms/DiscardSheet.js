@@ -4,7 +4,7 @@ import { ConfirmSheet } from '../ui';
 /** Asks before a form's input is lost. `guard` comes from useDiscardGuard. */
 export default function DiscardSheet({ guard }) {
   const { t } = useTranslation();
-  if (!guard.isAsking) return null;
+  if (!guard.isConfirmationVisible) return null;
 
   return (
     <ConfirmSheet

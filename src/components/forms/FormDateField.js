@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useAdapterViews } from '../../hooks/useAdapters';
 import { spacing } from '../../theme/tokens';
 import { formatDate, formatDayAndTime } from '../../utils/dates';
 import { FieldFrame, Icon, IconButton, Text } from '../ui';
@@ -37,7 +37,7 @@ export default function FormDateField({
   style,
 }) {
   const { t } = useTranslation();
-  const { DateTimeInput } = useRuntime();
+  const { DateTimeInput } = useAdapterViews();
   const { field, fieldState } = useController({ control, name, rules: { required: requiredText, validate } });
   const { icon, formatValue, toValue } = MODES[mode];
   const valueText = field.value ? formatValue(field.value) : t('forms.choose');

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MAX_WEIGHT_T } from '../../constants/limits';
-import { formatWeight, parseWeight } from '../../utils/weights';
+import { MAX_WEIGHT_T } from '../../domain/limits';
+import { formatWeight, parseWeight } from '../../domain/weights';
 import { Button, Column } from '../ui';
 import FormTextField from './FormTextField';
 
@@ -15,8 +15,8 @@ export default function FormWeightField({ form, name, style, ...props }) {
   const { suggestedWeightT } = parseWeight(useWatch({ control: form.control, name }));
 
   function validateWeight(text) {
-    const { problem } = parseWeight(text);
-    return problem && t(`forms.weight.${problem}`, { maxWeightT: MAX_WEIGHT_T });
+    const { errorCode } = parseWeight(text);
+    return errorCode && t(`forms.weight.${errorCode}`, { maxWeightT: MAX_WEIGHT_T });
   }
 
   return (

@@ -14,7 +14,7 @@ export default function CriticalIssueBanner() {
 
   function openIssues() {
     if (count === 1) navigation.navigate('Issue', { jobId: issue.jobId, issueId: issue.id });
-    else navigation.navigate('Tabs', { screen: 'Review', params: { segment: 'problems' } }, { pop: true });
+    else navigation.navigate('Tabs', { screen: 'Review', params: { segment: 'issues' } }, { pop: true });
   }
 
   return (

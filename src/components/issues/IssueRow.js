@@ -1,11 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ISSUE_ICONS, SEVERITY_APPEARANCES } from '../../constants/issues';
+import { ISSUE_ICONS, SEVERITY_APPEARANCES } from '../../domain/issues';
 import { spacing } from '../../theme/tokens';
 import { formatTimestamp } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { Column, IconTile, Row, Text } from '../ui';
-import IssueStateBadge from './IssueStateBadge';
+import UploadStateBadge from '../queue/UploadStateBadge';
+import { Badge, Column, IconTile, Row, Text } from '../ui';
+
+const STATUS_TONES = { open: 'error', acknowledged: 'info', resolved: 'success' };
+
+/** The upload state while the issue is queued, and then its status. */
+function IssueStateBadge({ issue }) {
+  const { t } = useTranslation();
+  if (issue.queueItem) return <UploadStateBadge uploadState={issue.queueItem.uploadState} />;
+  return <Badge tone={STATUS_TONES[issue.status]} label={t(`issues.status.${issue.status}`)} />;
+}
 
 /** Unlike in an ItemRow, a wide badge moves under the title and does not squeeze it. */
 export default function IssueRow({ issue }) {

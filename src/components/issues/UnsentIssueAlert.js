@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatIssueSms } from '../../domain/issues';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useTheme } from '../../hooks/useTheme';
-import { formatIssueSms } from '../../utils/issues';
 import { Button, Card, Icon, Row, Text } from '../ui';
 
 /** For a critical issue that has not reached the server. A call or an SMS often works where data does not. */

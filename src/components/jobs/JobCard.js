@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useLanguage } from '../../hooks/useLanguage';
+import { getJobSegment } from '../../domain/jobs';
+import { formatPickup } from '../../domain/jobText';
+import { formatWeight } from '../../domain/weights';
 import { useIsDriver } from '../../hooks/useSession';
+import { useLanguage } from '../../hooks/useSettings';
 import { spacing } from '../../theme/tokens';
-import { getJobSegment } from '../../utils/jobStatus';
-import { formatPickup } from '../../utils/jobText';
 import { joinDetails } from '../../utils/text';
-import { formatWeight } from '../../utils/weights';
 import { Card, Text } from '../ui';
 import JobCardHeader from './JobCardHeader';
 import JobProgress from './JobProgress';

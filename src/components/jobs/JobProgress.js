@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { JOB_STEPS } from '../../constants/jobs';
+import { countCompletedSteps, JOB_STEPS } from '../../domain/jobs';
 import { useTheme } from '../../hooks/useTheme';
 import { radii } from '../../theme/tokens';
-import { countCompletedSteps } from '../../utils/jobStatus';
 import { Row } from '../ui';
 
 /** One bar for each of the seven steps. */

@@ -1,4 +1,4 @@
-import { formatRoute } from '../../utils/jobText';
+import { formatRoute } from '../../domain/jobText';
 import { Icon, Row, Text } from '../ui';
 
 /** "eMalahleni → Richards Bay" */

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ConfirmSheet, Divider, IconTile, ItemRow } from '../ui';
-import { PROOF_ICONS } from '../../constants/proofs';
+import { findValidProof, PROOF_ICONS } from '../../domain/proofs';
+import { formatWeight } from '../../domain/weights';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLocatedWrite } from '../../hooks/useLocatedWrite';
 import { i18n } from '../../i18n';
 import { formatTime } from '../../utils/dates';
 import { getDistanceM, SITE_RADIUS_M } from '../../utils/geography';
-import { findValidProof } from '../../utils/proofs';
 import { joinDetails } from '../../utils/text';
-import { formatWeight } from '../../utils/weights';
+import { ConfirmSheet, Divider, IconTile, ItemRow } from '../ui';
 
 function describePosition(position, job) {
   if (position === undefined) return i18n.t('steps.position.pending');

@@ -1,4 +1,4 @@
-import { SEVERITY_APPEARANCES } from '../../constants/issues';
+import { SEVERITY_APPEARANCES } from '../../domain/issues';
 import { i18n } from '../../i18n';
 import { formatTimestamp } from '../../utils/dates';
 

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getUncoveredHeight, MAX_ZOOM, MIN_ZOOM, zoomCamera } from '../../domain/map/camera';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, shadows, spacing } from '../../theme/tokens';
-import { getUncoveredHeight, MAX_ZOOM, MIN_ZOOM, zoomCamera } from '../../utils/map/camera';
 import { Divider, IconButton } from '../ui';
 
 // Banners and large text can leave a small phone less height than the three buttons need.

@@ -1,10 +1,19 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useStableCallback } from '../../hooks/useStableCallback';
+import { useAdapterViews } from '../../hooks/useAdapters';
 import { useTheme } from '../../hooks/useTheme';
 import MapControls from './MapControls';
 
 const NO_ITEMS = [];
+
+/** A function that keeps its identity and calls the latest `callback`, for the handlers of memoised components. */
+function useStableCallback(callback) {
+  const callbackRef = useRef(callback);
+  useLayoutEffect(() => {
+    callbackRef.current = callback;
+  });
+  return useCallback((...callArguments) => callbackRef.current(...callArguments), []);
+}
 
 /**
  * Fills its parent with the MapView adapter, under a `header` and a `footer` that float on it. `mapCamera` comes
@@ -22,7 +31,7 @@ export default function MapFrame({
   footer,
   children,
 }) {
-  const { MapView } = useRuntime();
+  const { MapView } = useAdapterViews();
   const { colors } = useTheme();
   const { camera, viewport, moveCamera, onFrameLayout, onUncoveredAreaLayout } = mapCamera;
   const handleCameraChange = useStableCallback(moveCamera);

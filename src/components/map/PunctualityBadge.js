@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getCurrentSiteField } from '../../utils/jobStatus';
+import { getCurrentSiteField } from '../../domain/jobs';
 import { getLateWarning } from '../jobs/warningBadges';
 import { Badge } from '../ui';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { isAtSite } from '../../domain/jobs';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatDuration } from '../../utils/dates';
 import { formatDistance } from '../../utils/geography';
-import { isAtSite } from '../../utils/jobStatus';
 import { Figure, Row } from '../ui';
 import TimeFigure from './TimeFigure';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAdapterViews } from '../../hooks/useAdapters';
 import { useFileUri } from '../../hooks/useMedia';
-import { useRuntime } from '../../hooks/useRuntime';
 import { useTheme } from '../../hooks/useTheme';
 import { PDF_MIME } from '../../utils/files';
 import { EmptyState, ErrorState } from '../ui';
@@ -11,7 +11,7 @@ import ZoomableImage from './ZoomableImage';
 /** Fills its parent with a zoomable image or a PDF. `file` is a file reference. */
 export default function FileViewer({ file, label }) {
   const { t } = useTranslation();
-  const { PdfView } = useRuntime();
+  const { PdfView } = useAdapterViews();
   const { colors } = useTheme();
   const { uri, error, refetch } = useFileUri(file);
   const [unreadableUri, setUnreadableUri] = useState(null);

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getCurrentSiteField, getNextStep } from '../../domain/jobs';
 import { useArrivingJob } from '../../hooks/useTracking';
-import { getCurrentSiteField, getNextStep } from '../../utils/jobStatus';
 import StepConfirmationSheet from '../jobs/StepConfirmationSheet';
 import { Banner } from '../ui';
 
-/** Offers the arrival step near the next site. Only a tap opens the sheet, so it never meets another sheet. */
+/** Offers the arrival step near the next site. Only a tap opens the sheet, so it never opens over another sheet. */
 export default function ArrivalBanner() {
   const { t } = useTranslation();
   const arrivingJob = useArrivingJob();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SHARING_APPEARANCES } from '../../constants/tracking';
+import { SHARING_APPEARANCES } from '../../domain/locationSharing';
 import { useTheme } from '../../hooks/useTheme';
 import { useSharingStatus } from '../../hooks/useTracking';
 import { TONES } from '../../theme/palettes';

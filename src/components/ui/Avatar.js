@@ -8,7 +8,7 @@ import Text from './Text';
 const LARGE_SIZE = 64;
 
 /**
- * A person's initials in a circle.
+ * A user's initials in a circle.
  *
  *   <Avatar name="Sipho Mahlangu" />
  */

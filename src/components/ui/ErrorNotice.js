@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { getErrorText } from '../../utils/errors';
 import Notice from './Notice';
 
@@ -10,10 +10,10 @@ import Notice from './Notice';
  */
 export default function ErrorNotice({ error }) {
   const { t } = useTranslation();
-  const { linkOpener } = useRuntime();
+  const { openSettings } = useExternalApps();
   if (!error) return null;
 
-  const settingsAction = { label: t('common.openSettings'), onPress: linkOpener.openSettings };
+  const settingsAction = { label: t('common.openSettings'), onPress: openSettings };
   return (
     <Notice
       tone="error"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MAX_QUERY_LENGTH } from '../../constants/limits';
+import { MAX_QUERY_LENGTH } from '../../domain/limits';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import TextField from './TextField';

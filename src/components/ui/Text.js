@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { useTextStyles } from '../../hooks/useLanguage';
+import { useTextStyles } from '../../hooks/useSettings';
 import { useTheme } from '../../hooks/useTheme';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 

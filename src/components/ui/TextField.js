@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { useTextStyles } from '../../hooks/useLanguage';
+import { useTextStyles } from '../../hooks/useSettings';
 import { useTheme } from '../../hooks/useTheme';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import FieldFrame from './FieldFrame';
@@ -71,7 +71,6 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
-  // The frame shows the focus.
-  input: { padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  input: { padding: 0 },
   multiline: { minHeight: 66, maxHeight: 176, textAlignVertical: 'top' },
 });

@@ -1,7 +1,7 @@
-import serverEnglish from '../../../server/src/i18n/en.json';
-import serverHindi from '../../../server/src/i18n/hi.json';
-import appEnglish from '../en.json';
-import appHindi from '../hi.json';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+const APP_DIRECTORY = path.join(__dirname, '..');
+const SERVER_DIRECTORY = path.join(__dirname, '../../../server/src/i18n');
 
 /** The same tree with each text replaced by its sorted placeholders. */
 function extractPlaceholders(node) {
@@ -9,9 +9,17 @@ function extractPlaceholders(node) {
   return Object.fromEntries(Object.entries(node).map(([key, child]) => [key, extractPlaceholders(child)]));
 }
 
-test.each([
-  ['app', appHindi, appEnglish],
-  ['server', serverHindi, serverEnglish],
-])('the %s has each English key, with its placeholders, in Hindi', (description, hindi, english) => {
-  expect(extractPlaceholders(hindi)).toEqual(extractPlaceholders(english));
+describe.each([
+  ['app', APP_DIRECTORY],
+  ['server', SERVER_DIRECTORY],
+])('the %s', (description, directory) => {
+  const fileNames = readdirSync(path.join(directory, 'en')).filter((fileName) => fileName.endsWith('.json'));
+
+  test.each(fileNames)('has each English key of %s, with its placeholders, in Hindi', (fileName) => {
+    const [hindi, english] = ['hi', 'en'].map((language) =>
+      require(path.join(directory, language, fileName)),
+    );
+
+    expect(extractPlaceholders(hindi)).toEqual(extractPlaceholders(english));
+  });
 });

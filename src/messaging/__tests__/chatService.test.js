@@ -2,9 +2,9 @@ import { waitFor } from '@testing-library/react-native';
 import { buildJob, buildMessage, buildUser } from '../../../test/builders';
 import { createTestRuntime, signInUser } from '../../../test/createTestRuntime';
 import { listEmittedPayloads, simulateConnect } from '../../../test/socketEvents';
-import { jobKeys } from '../../services/jobQueries';
-import { flattenPages } from '../../services/pagedQueries';
-import { getThreadQuery } from '../threadCache';
+import { jobKeys } from '../../queries/jobs';
+import { getThreadQuery } from '../../queries/messages';
+import { flattenPages } from '../../queries/pagination';
 
 const JOB_ID = 'job-1';
 
@@ -71,16 +71,18 @@ describe('received events', () => {
   test('orders messages by sequence number', async () => {
     const runtime = await createSignedInRuntime();
 
-    for (const sequenceNumber of [1, 3, 2])
+    for (const sequenceNumber of [1, 3, 2]) {
       runtime.socket.receiveEvent('message:new', buildMessage({ sequenceNumber }));
+    }
 
     expect(listCachedMessages(runtime).map(({ sequenceNumber }) => sequenceNumber)).toEqual([3, 2, 1]);
   });
 
   test('applies a read receipt up to its sequence number', async () => {
     const runtime = await createSignedInRuntime();
-    for (const sequenceNumber of [1, 2, 3])
+    for (const sequenceNumber of [1, 2, 3]) {
       runtime.socket.receiveEvent('message:new', buildMessage({ sequenceNumber }));
+    }
 
     runtime.socket.receiveEvent('message:read', { jobId: JOB_ID, sequenceNumber: 2, userId: 'admin-1' });
 

@@ -23,7 +23,7 @@ function serveNotification(server) {
   return notification;
 }
 
-describe('a notification that was read with no signal', () => {
+describe('a notification that was read offline', () => {
   test('is read in the next list from the server', async () => {
     const { notificationInbox, server } = await markReadWithNoSignal();
     serveNotification(server);

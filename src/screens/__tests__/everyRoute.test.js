@@ -7,9 +7,9 @@ import {
   DOCUMENT,
   ISSUE,
   JOB,
+  LISTED_USER,
   MESSAGE,
   NOTIFICATION,
-  PERSON,
   PROOF,
 } from '../../../test/routeFixtures';
 import { i18n } from '../../i18n';
@@ -26,7 +26,7 @@ const jobId = JOB.id;
 // A row is [route name, roles, expected text, params].
 const ROOT_ROWS = [
   ['SignIn', SIGNED_OUT, t('auth.phone.title')],
-  ['VerifyCode', SIGNED_OUT, t('auth.code.title'), { phone: PERSON.phone }],
+  ['VerifyCode', SIGNED_OUT, t('auth.code.title'), { phone: LISTED_USER.phone }],
   ['Tabs', EVERY_ROLE, t('tabs.Alerts')],
   ['JobDetail', EVERY_ROLE, JOB.offloading.name, { jobId }],
   ['DeliveryComplete', DRIVER, t('delivery.summary'), { jobId: DELIVERED_JOB.id }],
@@ -39,8 +39,8 @@ const ROOT_ROWS = [
   ['IssuePhoto', EVERY_ROLE, t('issues.photoTitle'), { jobId, photoId: ISSUE.photoKeys[0] }],
   ['UnsentItems', EVERY_ROLE, t('queue.empty.title')],
   ['LocationAccess', DRIVER, t('tracking.facts.scope.title')],
-  ['People', STAFF, PERSON.name],
-  ['Person', STAFF, PERSON.name, { userId: PERSON.id }],
+  ['UserList', STAFF, LISTED_USER.name],
+  ['User', STAFF, LISTED_USER.name, { userId: LISTED_USER.id }],
   ['DocumentLibrary', STAFF, DOCUMENT.title],
   ['Document', EVERY_ROLE, DOCUMENT.title, { documentId: DOCUMENT.id }],
   ['Deliveries', STAFF, t('reports.empty.title')],
@@ -51,9 +51,9 @@ const ROOT_ROWS = [
   ['AddProof', EVERY_ROLE, t('proofs.form.prompt'), { jobId }],
   ['ReportIssue', DRIVER, t('issues.form.category'), { jobId }],
   ['JobForm', STAFF, t('dispatch.form.route')],
-  ['ReassignJob', STAFF, PERSON.name, { jobId }],
-  ['Invite', STAFF, t('people.invite.codeHint')],
-  ['EditPerson', STAFF, t('people.edit.submit'), { userId: PERSON.id }],
+  ['ReassignJob', STAFF, LISTED_USER.name, { jobId }],
+  ['Invite', STAFF, t('users.invite.codeHint')],
+  ['EditUser', STAFF, t('users.edit.submit'), { userId: LISTED_USER.id }],
   ['AddDocument', STAFF, t('documents.form.prompt')],
 ];
 const TAB_ROWS = [
@@ -64,13 +64,13 @@ const TAB_ROWS = [
   ['Jobs', EVERY_ROLE, JOB.ref],
   ['Alerts', EVERY_ROLE, NOTIFICATION.title],
   ['Profile', DRIVER, t('profile.signOut.action')],
-  ['More', STAFF, t('more.people')],
+  ['More', STAFF, t('more.users')],
 ];
 const JOB_FORM_ROWS = [
   ['JobFields', STAFF, JOB.loading.name],
   ['SiteSearch', STAFF, JOB.loading.address, { siteField: 'loading' }],
   ['SiteForm', STAFF, t('dispatch.site.window'), { siteField: 'loading' }],
-  ['DriverSelection', STAFF, PERSON.name, { canSelectMany: true }],
+  ['DriverSelection', STAFF, LISTED_USER.name, { canSelectMany: true }],
 ];
 
 /** One case for each row and role. `parentRoute` is the route of a nested navigator. */

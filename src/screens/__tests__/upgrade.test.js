@@ -37,6 +37,14 @@ async function startOffline() {
   return runtime;
 }
 
+/** Resolves once the proof draft has reopened. */
+async function renderOffline() {
+  const runtime = createUpgradedRuntime();
+  runtime.locationProvider.getCurrentPosition.mockReturnValue(new Promise(() => {}));
+  await renderApp({ runtime, user: null });
+  await screen.findByText('Save receipt', { includeHiddenElements: true });
+}
+
 async function startOnline() {
   const runtime = createUpgradedRuntime();
   const { server, session } = runtime;
@@ -101,13 +109,13 @@ test('restores the chat state', async () => {
 });
 
 test('reopens the proof draft from the cached job while offline', async () => {
-  await renderApp({ runtime: createUpgradedRuntime(), user: null });
+  await renderOffline();
 
   expect(await screen.findByDisplayValue('33,97', { includeHiddenElements: true })).toBeTruthy();
 });
 
 test('shows a cancellation that the driver has not seen', async () => {
-  await renderApp({ runtime: createUpgradedRuntime(), user: null });
+  await renderOffline();
 
   expect(await screen.findByText('Job was cancelled')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import LanguageSheet from '../../components/LanguageSheet';
 import { Button } from '../../components/ui';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks/useSettings';
 import { LANGUAGE_NAMES } from '../../i18n';
 
 export default function LanguageButton() {

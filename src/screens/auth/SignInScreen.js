@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import FormTextField from '../../components/forms/FormTextField';
 import { Button, ErrorNotice, Notice, Row } from '../../components/ui';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useRequestCode } from '../../hooks/useSession';
+import { useDeviceInfo } from '../../hooks/useAdapters';
+import { useRequestCode, useSessionState } from '../../hooks/useSession';
 import { isClientError } from '../../utils/errors';
 import { parsePhone } from '../../utils/phoneNumbers';
 import AuthLayout from './AuthLayout';
@@ -15,8 +14,8 @@ import LanguageButton from './LanguageButton';
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
-  const { deviceInfo, sessionStore } = useRuntime();
-  const hasSessionExpired = useStore(sessionStore, (session) => session.hasExpired);
+  const deviceInfo = useDeviceInfo();
+  const hasSessionExpired = useSessionState().hasExpired;
   const [country, setCountry] = useState(() => getCountry(deviceInfo.getCountry()));
   const { control, handleSubmit } = useForm({ defaultValues: { phone: '' } });
   const { mutate: requestCode, isPending, error } = useRequestCode();

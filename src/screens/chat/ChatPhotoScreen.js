@@ -5,10 +5,10 @@ import ShareFileButton from '../../components/media/ShareFileButton';
 import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
 import { EmptyState } from '../../components/ui';
-import { useThread } from '../../hooks/useChat';
+import { getMessagePhoto } from '../../domain/messages';
 import { formatDayAndTime } from '../../utils/dates';
-import { getMessagePhoto } from '../../utils/messages';
 import { joinDetails } from '../../utils/text';
+import { useThread } from './useChat';
 
 function ChatPhotoViewer({ job, messageId }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import ScrollBody from '../../components/ScrollBody';
 import { EmptyState, ErrorState } from '../../components/ui';
-import { useThread, useThreadSubscription } from '../../hooks/useChat';
 import { useIsDriver } from '../../hooks/useSession';
 import MessageList from './MessageList';
 import ThreadSkeleton from './ThreadSkeleton';
+import { useThread, useThreadSubscription } from './useChat';
 
 export default function ChatThread({ job }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Icon, Row, Text } from '../../components/ui';
+import { getDeliveryState } from '../../domain/messages';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
 import { formatTime } from '../../utils/dates';
-import { getDeliveryState } from '../../utils/messages';
 
 const DELIVERY_APPEARANCES = {
   queued: { icon: 'time-outline', color: 'textMuted', variant: 'small' },

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DiscardSheet from '../../components/forms/DiscardSheet';
 import { IconButton, Notice, Row, Text } from '../../components/ui';
-import { MAX_MESSAGE_LENGTH } from '../../constants/limits';
-import { useMessageDraft, useSendMessage } from '../../hooks/useChat';
+import { MAX_MESSAGE_LENGTH } from '../../domain/limits';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
@@ -14,6 +13,7 @@ import { radii } from '../../theme/tokens';
 import AddPhotoButton from './AddPhotoButton';
 import MessageInput from './MessageInput';
 import QuickReplies from './QuickReplies';
+import { useMessageDraft, useSendMessage } from './useChat';
 
 export default function MessageComposer({ job, initialPhoto = null }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '../../components/ui';
-import { useTextStyles } from '../../hooks/useLanguage';
+import { useTextStyles } from '../../hooks/useSettings';
 import { useTheme } from '../../hooks/useTheme';
 import { sizes, spacing } from '../../theme/tokens';
 import { MAX_FONT_SCALE } from '../../theme/typography';
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.md },
   sizer: { opacity: 0 },
-  input: { position: 'absolute', inset: 0, textAlignVertical: 'top', outlineWidth: 0, outlineStyle: 'solid' },
+  input: { position: 'absolute', inset: 0, textAlignVertical: 'top' },
 });

@@ -2,17 +2,17 @@ import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReadReceipts } from '../../hooks/useChat';
+import { convertToChatMessages, getDeliveryState, isUnreadBy } from '../../domain/messages';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useTheme } from '../../hooks/useTheme';
 import { spacing } from '../../theme/tokens';
-import { convertToChatMessages, getDeliveryState, isUnreadBy } from '../../utils/messages';
 import DayLabel from './DayLabel';
 import JumpToLatestButton from './JumpToLatestButton';
 import MessageBubble from './MessageBubble';
 import MessagePhoto from './MessagePhoto';
 import MessageText from './MessageText';
 import ThreadStart from './ThreadStart';
+import { useReadReceipts } from './useChat';
 
 // A message counts as seen when all of it is in the viewport, or when it fills this much of the viewport.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 40 };

@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Touchable } from '../../components/ui';
+import { getMessagePhoto } from '../../domain/messages';
 import { useThumbnailSource } from '../../hooks/useMedia';
 import { useTheme } from '../../hooks/useTheme';
-import { getMessagePhoto } from '../../utils/messages';
 import MessageText from './MessageText';
 
 const WIDTH_FRACTION = 0.75;

@@ -6,8 +6,8 @@ import FormTextField from '../../components/forms/FormTextField';
 import OnlineFormScreen from '../../components/forms/OnlineFormScreen';
 import FileInput from '../../components/media/FileInput';
 import { GroupTitle, ProgressBar } from '../../components/ui';
-import { DOCUMENT_SCOPES, OFFERED_DOCUMENT_TYPES } from '../../constants/documents';
-import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { DOCUMENT_SCOPES, OFFERED_DOCUMENT_TYPES } from '../../domain/documents';
+import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useAddDocument } from '../../hooks/useDocuments';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFilePicker } from '../../hooks/useFilePicker';
@@ -35,7 +35,7 @@ export default function AddDocumentScreen({ route }) {
     getResumeRoute: () => ({ name: 'AddDocument', params: { draft: form.getValues() } }),
     onPicked: fileInput.field.onChange,
   });
-  // The API defaults `transporterId` to a transporter's own company.
+  // The API defaults `transporterId` to the user's own.
   const isOwnerRequired = scope !== 'company' || user.role === 'admin';
 
   function changeScope(newScope) {

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormSelectField from '../../components/forms/FormSelectField';
 import ListCard from '../../components/ListCard';
-import CompanyOptions from '../../components/people/CompanyOptions';
 import { Avatar, ItemRow, SearchField } from '../../components/ui';
+import TransporterOptions from '../../components/users/TransporterOptions';
+import { formatJobSubtitle, formatRoute } from '../../domain/jobText';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useJobSearch } from '../../hooks/useJobLists';
-import { useUsers } from '../../hooks/usePeople';
-import { formatJobSubtitle, formatRoute } from '../../utils/jobText';
+import { useUsers } from '../../hooks/useUsers';
 import { joinDetails, normalizeDigits } from '../../utils/text';
 
 function JobOptions({ onSelect }) {
@@ -53,15 +53,15 @@ function DriverOptions({ onSelect }) {
 
   return (
     <>
-      <SearchField label={t('people.search')} value={query} onChangeText={setQuery} />
+      <SearchField label={t('users.search')} value={query} onChangeText={setQuery} />
       <ListCard list={list} emptyText={t('forms.noOptions')} renderRow={renderDriver} />
     </>
   );
 }
 
-const OPTIONS_BY_SCOPE = { job: JobOptions, company: CompanyOptions, driver: DriverOptions };
+const OPTIONS_BY_SCOPE = { job: JobOptions, company: TransporterOptions, driver: DriverOptions };
 
-/** Chooses the job, company or driver that a document of `scope` belongs to. */
+/** Chooses the job, transporter or driver that a document of `scope` belongs to. */
 export default function DocumentOwnerField({ control, scope }) {
   const { t } = useTranslation();
   return (

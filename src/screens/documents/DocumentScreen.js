@@ -6,9 +6,9 @@ import NavigationBar from '../../components/NavigationBar';
 import PendingRecordScreen from '../../components/PendingRecordScreen';
 import Screen from '../../components/Screen';
 import { Row } from '../../components/ui';
+import { getDocumentOwnerName } from '../../domain/documents';
 import { useDocument } from '../../hooks/useDocuments';
 import { useIsDriver } from '../../hooks/useSession';
-import { getDocumentOwnerName } from '../../utils/documents';
 import DeleteDocumentButton from './DeleteDocumentButton';
 
 /** Params: `documentId`. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Icon, Notice, Row, Text } from '../../components/ui';
-import { useOfflineFiles } from '../../hooks/useOfflineFiles';
+import { useOfflineFiles } from './useOfflineFiles';
 
-/** Says whether all of `files` open with no signal. */
+/** Shows whether all of `files` open offline. */
 export default function OfflineFilesStatus({ files }) {
   const { t } = useTranslation();
   const { missingCount, isDownloading, retryDownloads } = useOfflineFiles(files);

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ItemRow } from '../../components/ui';
-import { PROOF_ICONS } from '../../constants/proofs';
+import { PROOF_ICONS } from '../../domain/proofs';
+import { formatWeight } from '../../domain/weights';
 import { formatDayAndTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { formatWeight } from '../../utils/weights';
 
 export default function WeighbridgeBillRow({ bill }) {
   const { t } = useTranslation();

@@ -1,16 +1,17 @@
+import { sortByExpiry } from '../../domain/expiry';
+import { formatJobSubtitle } from '../../domain/jobText';
 import { useOfflineDocuments } from '../../hooks/useDocuments';
 import { useJobSegment } from '../../hooks/useJobLists';
-import { useWeighbridgeBills } from '../../hooks/useWeighbridgeBills';
-import { sortByExpiry } from '../../utils/expiry';
-import { formatJobSubtitle } from '../../utils/jobText';
 import { flattenGroups } from '../../utils/rowGroups';
+import { useWeighbridgeBills } from './useWeighbridgeBills';
 
 /** One group a job, in the order of `jobs`. A document whose job is not listed yet follows under its reference. */
 function groupByJob(jobs, records) {
   const groupsByJobId = new Map(jobs.map((job) => [job.id, { title: formatJobSubtitle(job), items: [] }]));
   for (const record of records) {
-    if (!groupsByJobId.has(record.jobId))
+    if (!groupsByJobId.has(record.jobId)) {
       groupsByJobId.set(record.jobId, { title: record.jobRef, items: [] });
+    }
     groupsByJobId.get(record.jobId).items.push(record);
   }
   return [...groupsByJobId.values()];

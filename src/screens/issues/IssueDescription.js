@@ -5,9 +5,8 @@ import { StyleSheet } from 'react-native';
 import IssueRow from '../../components/issues/IssueRow';
 import Thumbnail from '../../components/media/Thumbnail';
 import { Card, Column, Row, Text, Touchable } from '../../components/ui';
-import { MAX_ISSUE_PHOTO_COUNT } from '../../constants/issues';
+import { listIssuePhotos, MAX_ISSUE_PHOTO_COUNT } from '../../domain/issues';
 import { spacing } from '../../theme/tokens';
-import { listIssuePhotos } from '../../utils/issues';
 
 function IssuePhotos({ jobId, files }) {
   const { t } = useTranslation();

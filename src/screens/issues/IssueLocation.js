@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MapFrame from '../../components/map/MapFrame';
 import { Card, IconButton, ItemRow, Notice } from '../../components/ui';
+import { hasLocation } from '../../domain/issues';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useMapCamera } from '../../hooks/useMapCamera';
 import { spacing } from '../../theme/tokens';
 import { formatCoordinates } from '../../utils/geography';
-import { hasLocation } from '../../utils/issues';
 
-// Wide enough to include a town when the truck stands on an open road.
+// Wide enough to include a town when the vehicle stands on an open road.
 const REGION_ZOOM = 8;
 
 function IssueMap({ lat, lng }) {
@@ -26,8 +26,9 @@ function IssueMap({ lat, lng }) {
 export default function IssueLocation({ job, issue }) {
   const { t } = useTranslation();
   const { openMaps } = useExternalApps();
-  if (!hasLocation(issue))
+  if (!hasLocation(issue)) {
     return <Notice tone="neutral" icon="location-outline" text={t('issues.location.missing')} />;
+  }
 
   const position = { lat: issue.lat, lng: issue.lng };
   return (

@@ -5,8 +5,8 @@ import FileViewer from '../../components/media/FileViewer';
 import ShareFileButton from '../../components/media/ShareFileButton';
 import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
-import { listIssuePhotos } from '../../utils/issues';
-import { formatJobSubtitle } from '../../utils/jobText';
+import { listIssuePhotos } from '../../domain/issues';
+import { formatJobSubtitle } from '../../domain/jobText';
 import { joinDetails } from '../../utils/text';
 
 /** Params: `jobId` and `photoId`. */

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, ErrorNotice, Icon, Row, Text, Touchable } from '../../components/ui';
-import { MAX_ISSUE_PHOTO_COUNT } from '../../constants/issues';
+import { MAX_ISSUE_PHOTO_COUNT } from '../../domain/issues';
 import { useTheme } from '../../hooks/useTheme';
 import { opacities, radii, sizes, spacing } from '../../theme/tokens';
 

@@ -1,10 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import {
-  ISSUE_CATEGORIES,
-  ISSUE_ICONS,
-  ISSUE_SEVERITIES,
-  SEVERITY_APPEARANCES,
-} from '../../constants/issues';
+import { ISSUE_CATEGORIES, ISSUE_ICONS, ISSUE_SEVERITIES, SEVERITY_APPEARANCES } from '../../domain/issues';
 import OptionPicker from './OptionPicker';
 
 export default function IssuePickers({ control }) {

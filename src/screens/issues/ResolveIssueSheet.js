@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../components/forms/FormTextField';
 import { ConfirmSheet } from '../../components/ui';
-import { MAX_NOTE_LENGTH } from '../../constants/limits';
+import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useResolveIssue } from '../../hooks/useIssues';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import SharingIndicator from '../../components/tracking/SharingIndicator';
 import { Button, EmptyState, Row } from '../../components/ui';
+import { findLeadingJob } from '../../domain/jobs';
 import { useJob } from '../../hooks/useJob';
 import { useJobSegment } from '../../hooks/useJobLists';
 import { shadows } from '../../theme/tokens';
-import { findLeadingJob } from '../../utils/jobStatus';
 import JobMap from './JobMap';
 import MapHeader from './MapHeader';
 import MapPlaceholder from './MapPlaceholder';
@@ -27,7 +27,7 @@ function DriverJobMap({ listedJob }) {
           icon="warning"
           label={t('map.driver.problem')}
           onPress={() => navigation.navigate('ReportIssue', { jobId })}
-          style={styles.problemButton}
+          style={styles.issueButton}
         />
       </Row>
     </MapHeader>
@@ -71,5 +71,5 @@ export default function DriverMapScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   controls: { pointerEvents: 'box-none' },
-  problemButton: { marginLeft: 'auto', boxShadow: shadows.floating },
+  issueButton: { marginLeft: 'auto', boxShadow: shadows.floating },
 });

@@ -4,7 +4,7 @@ import { IconTile, ItemRow } from '../../components/ui';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import MapCard from './MapCard';
 
-/** The bottom of the staff map with no truck selected. It accounts for the filter's trucks that have no marker. */
+/** The bottom of the staff map with no vehicle selected. It accounts for the filter's vehicles that have no marker. */
 export default function FleetFooter({ filter, vehicles, onShowList }) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();

@@ -3,7 +3,7 @@ import JobLoader from '../../components/jobs/JobLoader';
 import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
 import { Skeleton, SkeletonGroup } from '../../components/ui';
-import { formatJobSubtitle } from '../../utils/jobText';
+import { formatJobSubtitle } from '../../domain/jobText';
 import JobMap from './JobMap';
 
 function JobRouteSkeleton() {

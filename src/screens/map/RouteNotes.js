@@ -28,7 +28,7 @@ function DashSample() {
   );
 }
 
-/** Says which parts of the map and the figures are estimated, outdated or missing. */
+/** Shows which parts of the map and the figures are estimated, outdated or missing. */
 export default function RouteNotes({ job, layers }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

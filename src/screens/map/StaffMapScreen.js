@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/ui';
-import { useVehicles } from '../../hooks/useVehicles';
 import MapPlaceholder from './MapPlaceholder';
+import { useVehicles } from './useVehicles';
 import VehicleMap from './VehicleMap';
 
 export default function StaffMapScreen({ navigation }) {

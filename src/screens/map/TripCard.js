@@ -3,9 +3,9 @@ import PunctualityBadge from '../../components/map/PunctualityBadge';
 import TripFigures from '../../components/map/TripFigures';
 import WindowEndFigure from '../../components/map/WindowEndFigure';
 import { Button, IconButton, Row, Text } from '../../components/ui';
+import { getCurrentSiteField, isAtSite } from '../../domain/jobs';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { spacing } from '../../theme/tokens';
-import { getCurrentSiteField, isAtSite } from '../../utils/jobStatus';
 import MapCard from './MapCard';
 import RouteNotes from './RouteNotes';
 

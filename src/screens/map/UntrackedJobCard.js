@@ -1,7 +1,7 @@
 import JobStatusChip from '../../components/jobs/JobStatusChip';
 import RouteTitle from '../../components/jobs/RouteTitle';
 import { Column, Row, Text } from '../../components/ui';
-import { formatPickup } from '../../utils/jobText';
+import { formatPickup } from '../../domain/jobText';
 import { joinDetails } from '../../utils/text';
 import MapCard from './MapCard';
 import RouteNotes from './RouteNotes';

@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, CountBadge } from '../../components/ui';
 
-/** A chip for all trucks, and one for each condition that some truck has. */
-function VehicleFilters({ filter, allCount, problemCount, lateCount, noSignalCount, onChange }) {
+/** A chip for all vehicles, and one for each condition that some vehicle has. */
+function VehicleFilters({ filter, allCount, issueCount, lateCount, noSignalCount, onChange }) {
   const { t } = useTranslation();
-  const counts = { all: allCount, problem: problemCount, late: lateCount, noSignal: noSignalCount };
+  const counts = { all: allCount, issue: issueCount, late: lateCount, noSignal: noSignalCount };
   const shownFilters = Object.keys(counts).filter((name) => counts[name] > 0 || name === filter);
 
   return (
@@ -18,7 +18,7 @@ function VehicleFilters({ filter, allCount, problemCount, lateCount, noSignalCou
           isSelected={name === filter}
           onPress={() => onChange(name)}
         >
-          {name === 'problem' && <CountBadge count={problemCount} />}
+          {name === 'issue' && <CountBadge count={issueCount} />}
         </Chip>
       ))}
     </ChipRow>

@@ -8,7 +8,7 @@ const TILES_BY_CONDITION = {
   normal: { icon: 'navigate-outline', tone: 'info' },
   late: { icon: 'time-outline', tone: 'warning' },
   noSignal: { icon: 'cloud-offline-outline', tone: 'neutral' },
-  problem: { icon: 'warning-outline', tone: 'error' },
+  issue: { icon: 'warning-outline', tone: 'error' },
 };
 
 function VehicleListRow({ vehicle, onPress }) {
@@ -26,7 +26,7 @@ function VehicleListRow({ vehicle, onPress }) {
   );
 }
 
-/** Trucks that cannot be told apart on the map: those in one yard, or those with no position. */
+/** Vehicles that have no separate marker: those at one site, or those with no position. */
 export default function VehicleListSheet({ title, vehicles, onSelect, onClose }) {
   const { t } = useTranslation();
   const hiddenCount = vehicles.length - MAX_ROW_COUNT;

@@ -2,19 +2,19 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import MapFrame from '../../components/map/MapFrame';
 import { EmptyState } from '../../components/ui';
+import { fitCamera, TOWN_ZOOM } from '../../domain/map/camera';
 import { useMapCamera } from '../../hooks/useMapCamera';
-import { useVehicleJob } from '../../hooks/useVehicles';
-import { fitCamera, TOWN_ZOOM } from '../../utils/map/camera';
 import FleetFooter from './FleetFooter';
 import MapHeader from './MapHeader';
 import SelectedVehicleCard from './SelectedVehicleCard';
 import { useRouteLayers } from './useRouteLayers';
+import { useVehicleJob } from './useVehicles';
 import VehicleFilters from './VehicleFilters';
 import VehicleListSheet from './VehicleListSheet';
 import { buildFleetMarkers, CONDITION_PREDICATES } from './vehicleMarkers';
 
-// Trucks that all fit on the screen at this zoom are in one yard or queue.
-const YARD_ZOOM = TOWN_ZOOM + 3;
+// Vehicles that all fit on the screen at this zoom are at one site.
+const MAX_CLUSTER_ZOOM = TOWN_ZOOM + 3;
 
 function listPositions(vehicles) {
   return vehicles.map((vehicle) => vehicle.lastPosition);
@@ -35,7 +35,7 @@ export default function VehicleMap({ vehicles }) {
   const mapCamera = useMapCamera({
     subjectKey: selectedVehicle?.jobId ?? filter,
     positions: selectedVehicle ? layers.positions : listPositions(locatedVehicles),
-    followedPosition: layers.truckPosition,
+    followedPosition: layers.vehiclePosition,
   });
   const fleet = mapCamera.camera
     ? buildFleetMarkers(locatedVehicles, selectedVehicle, mapCamera)
@@ -53,14 +53,15 @@ export default function VehicleMap({ vehicles }) {
   }
 
   function openCluster(clusteredVehicles) {
-    const camera = fitCamera(listPositions(clusteredVehicles), mapCamera.viewport, YARD_ZOOM);
-    const canSeparateByZoom = camera.zoom < YARD_ZOOM && camera.zoom > mapCamera.camera.zoom + 0.5;
+    const camera = fitCamera(listPositions(clusteredVehicles), mapCamera.viewport, MAX_CLUSTER_ZOOM);
+    const canSeparateByZoom = camera.zoom < MAX_CLUSTER_ZOOM && camera.zoom > mapCamera.camera.zoom + 0.5;
     if (canSeparateByZoom) mapCamera.moveCamera(camera);
-    else
+    else {
       setVehicleList({
         title: t('map.vehicles.cluster', { count: clusteredVehicles.length }),
         vehicles: clusteredVehicles,
       });
+    }
   }
 
   function handleMarkerPress(markerId) {
@@ -75,7 +76,7 @@ export default function VehicleMap({ vehicles }) {
         <VehicleFilters
           filter={filter}
           allCount={vehicles.length}
-          problemCount={vehicles.filter(CONDITION_PREDICATES.problem).length}
+          issueCount={vehicles.filter(CONDITION_PREDICATES.issue).length}
           lateCount={vehicles.filter(CONDITION_PREDICATES.late).length}
           noSignalCount={vehicles.filter(CONDITION_PREDICATES.noSignal).length}
           onChange={changeFilter}

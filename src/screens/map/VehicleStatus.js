@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import TripFigures from '../../components/map/TripFigures';
 import WindowEndFigure from '../../components/map/WindowEndFigure';
 import { Badge, Figure, Row } from '../../components/ui';
-import { isAtSite } from '../../utils/jobStatus';
+import { isAtSite } from '../../domain/jobs';
 import RouteNotes from './RouteNotes';
 
 /** The middle of a vehicle's card. Each of `warnings` is the props of a Badge, or null. */

@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
+import { getVisibleBounds } from '../../domain/map/camera';
 import { i18n } from '../../i18n';
-import { getVisibleBounds } from '../../utils/map/camera';
 import { joinDetails } from '../../utils/text';
 
 // About the width of a registration label.
@@ -10,7 +10,7 @@ const MIN_MOVING_SPEED_KMH = 5;
 
 /** The most urgent first. */
 export const CONDITION_PREDICATES = {
-  problem: (vehicle) => Boolean(vehicle.hasOpenIssue ?? vehicle.openIssue),
+  issue: (vehicle) => Boolean(vehicle.hasOpenIssue ?? vehicle.openIssue),
   noSignal: (vehicle) => Boolean(vehicle.noSignalSince),
   late: (vehicle) => vehicle.isLate,
 };
@@ -54,14 +54,14 @@ function buildSelectableMarker(vehicle) {
 
 function buildClusterMarker({ id, geometry, properties }) {
   const [lng, lat] = geometry.coordinates;
-  const { point_count: count, hasProblem } = properties;
+  const { point_count: count, hasIssue } = properties;
   return {
     id,
     kind: 'cluster',
     lat,
     lng,
     count,
-    hasProblem,
+    hasIssue,
     buttonLabel: i18n.t('map.vehicles.cluster', { count }),
   };
 }
@@ -83,9 +83,9 @@ export function buildFleetMarkers(vehicles, selectedVehicle, { camera, viewport 
     maxZoom: level,
     radius: CLUSTER_RADIUS_PX,
     extent: 256 * 2 ** (camera.zoom - level),
-    map: (vehicle) => ({ hasProblem: vehicle.hasOpenIssue }),
+    map: (vehicle) => ({ hasIssue: vehicle.hasOpenIssue }),
     reduce(cluster, member) {
-      cluster.hasProblem ||= member.hasProblem;
+      cluster.hasIssue ||= member.hasIssue;
     },
   }).load(vehicles.filter((vehicle) => vehicle !== selectedVehicle).map(convertToFeature));
 
@@ -95,8 +95,9 @@ export function buildFleetMarkers(vehicles, selectedVehicle, { camera, viewport 
     .map((feature) =>
       feature.properties.cluster ? buildClusterMarker(feature) : buildSelectableMarker(feature.properties),
     );
-  if (selectedVehicle?.lastPosition)
+  if (selectedVehicle?.lastPosition) {
     markers.push({ ...buildSelectableMarker(selectedVehicle), isSelected: true });
+  }
 
   return {
     markers,

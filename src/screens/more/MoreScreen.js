@@ -3,8 +3,8 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import TitleBar from '../../components/TitleBar';
 import { Avatar, IconTile, ItemRow, RowGroup } from '../../components/ui';
+import { formatRoleAndTransporter } from '../../domain/users';
 import { useCurrentUser } from '../../hooks/useSession';
-import { formatRoleAndCompany } from '../../utils/people';
 
 export default function MoreScreen({ navigation }) {
   const { t } = useTranslation();
@@ -16,9 +16,9 @@ export default function MoreScreen({ navigation }) {
         <RowGroup>
           <ItemRow
             leading={<IconTile icon="people-outline" />}
-            title={t('people.title')}
-            subtitle={t('more.people')}
-            onPress={() => navigation.navigate('People')}
+            title={t('users.title')}
+            subtitle={t('more.users')}
+            onPress={() => navigation.navigate('UserList')}
           />
           <ItemRow
             leading={<IconTile icon="document-text-outline" />}
@@ -37,7 +37,7 @@ export default function MoreScreen({ navigation }) {
           <ItemRow
             leading={<Avatar name={user.name} tone="accent" />}
             title={t('tabs.Profile')}
-            subtitle={`${user.name}\n${formatRoleAndCompany(user)}`}
+            subtitle={`${user.name}\n${formatRoleAndTransporter(user)}`}
             onPress={() => navigation.navigate('StaffProfile')}
           />
         </RowGroup>

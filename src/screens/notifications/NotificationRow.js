@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, IconTile, ItemRow, Text } from '../../components/ui';
-import { useRuntime } from '../../hooks/useRuntime';
+import { getNotificationRoute } from '../../domain/notifications';
+import { useMarkNotificationRead } from '../../hooks/useNotifications';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useTheme } from '../../hooks/useTheme';
 import { radii } from '../../theme/tokens';
 import { formatTime } from '../../utils/dates';
-import { logUnexpectedError } from '../../utils/logging';
-import { getNotificationRoute } from '../../utils/notifications';
 
 const APPEARANCES = {
   assigned: { icon: 'cube-outline', tone: 'info' },
@@ -29,12 +28,12 @@ function getAppearance({ kind, isUrgent }, user) {
 export default function NotificationRow({ notification }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { notificationInbox } = useRuntime();
+  const markRead = useMarkNotificationRead();
   const { colors } = useTheme();
   const user = useCurrentUser();
 
   function openTarget() {
-    if (!notification.read) notificationInbox.markRead(notification).catch(logUnexpectedError);
+    if (!notification.read) markRead(notification);
     const { name, params } = getNotificationRoute(notification, user);
     navigation.navigate(name, params);
   }

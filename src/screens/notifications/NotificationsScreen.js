@@ -3,6 +3,7 @@ import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import TitleBar from '../../components/TitleBar';
 import { Button, EmptyState, GroupedRow, Notice, RowGroupSkeleton } from '../../components/ui';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useFeedback } from '../../hooks/useFeedback';
 import {
   useAreNotificationsBlocked,
@@ -10,7 +11,6 @@ import {
   useNotificationList,
   useUnreadNotificationCount,
 } from '../../hooks/useNotifications';
-import { useRuntime } from '../../hooks/useRuntime';
 import { useIsDriver } from '../../hooks/useSession';
 import { formatDay } from '../../utils/dates';
 import NotificationRow from './NotificationRow';
@@ -42,7 +42,7 @@ function MarkAllReadButton() {
 
 export default function NotificationsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { linkOpener } = useRuntime();
+  const { openSettings } = useExternalApps();
   const isDriver = useIsDriver();
   const list = useNotificationList();
   const areNotificationsBlocked = useAreNotificationsBlocked();
@@ -65,7 +65,7 @@ export default function NotificationsScreen({ navigation }) {
       tone="warning"
       icon="notifications-off-outline"
       text={t('notifications.permissionOff')}
-      action={{ label: t('common.openSettings'), onPress: linkOpener.openSettings }}
+      action={{ label: t('common.openSettings'), onPress: openSettings }}
     />
   );
 

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import SettingSheet from '../../components/SettingSheet';
 import { IconTile, ItemRow } from '../../components/ui';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useSetting } from '../../hooks/useSettings';
 
 const APPEARANCE_ICONS = { system: 'phone-portrait-outline', light: 'sunny-outline', dark: 'moon-outline' };
 
 export default function AppearanceRow() {
   const { t } = useTranslation();
-  const appearance = useStore(useRuntime().settingsStore, (settings) => settings.appearance);
+  const [appearance] = useSetting('appearance');
   const [isOpen, setIsOpen] = useState(false);
   const title = t('profile.appearance.title');
   const options = Object.entries(APPEARANCE_ICONS).map(([value, icon]) => ({

@@ -4,11 +4,11 @@ import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import { Button, ConfirmSheet, ErrorNotice, Notice } from '../../components/ui';
-import { useRequestDeletion, useWithdrawDeletionRequest } from '../../hooks/useDeletionRequest';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useCurrentUser } from '../../hooks/useSession';
 import { formatDate } from '../../utils/dates';
 import DeletionEffects from './DeletionEffects';
+import { useRequestDeletion, useWithdrawDeletionRequest } from './useProfile';
 
 const WITHDRAWAL_PERIOD_DAYS = 14;
 

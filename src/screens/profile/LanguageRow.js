@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import LanguageSheet from '../../components/LanguageSheet';
 import { IconTile, ItemRow } from '../../components/ui';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks/useSettings';
 import { LANGUAGE_NAMES } from '../../i18n';
 
 export default function LanguageRow() {

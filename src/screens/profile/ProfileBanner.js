@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import HeaderSurface from '../../components/HeaderSurface';
 import { Avatar, Column, GradientPanel, IconButton, Text } from '../../components/ui';
+import { formatRoleAndTransporter } from '../../domain/users';
 import { spacing } from '../../theme/tokens';
-import { formatRoleAndCompany } from '../../utils/people';
 
 export default function ProfileBanner({ user, hasBackButton }) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export default function ProfileBanner({ user, hasBackButton }) {
             {user.name}
           </Text>
           <Text color="onFillMuted" numberOfLines={2}>
-            {formatRoleAndCompany(user)}
+            {formatRoleAndTransporter(user)}
           </Text>
         </Column>
       </GradientPanel>

@@ -1,29 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import PersonDetails from '../../components/people/PersonDetails';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
-import LocationSharingRow from '../../components/tracking/LocationSharingRow';
 import { Button, IconTile, ItemRow, Notice, RowGroup, Text } from '../../components/ui';
-import { useFeedback } from '../../hooks/useFeedback';
+import UserDetails from '../../components/users/UserDetails';
+import { useDeviceInfo } from '../../hooks/useAdapters';
 import { useQueueState } from '../../hooks/useQueue';
-import { useRuntime } from '../../hooks/useRuntime';
 import { useCurrentUser, useIsDriver } from '../../hooks/useSession';
 import { formatDate } from '../../utils/dates';
 import AppearanceRow from './AppearanceRow';
 import LanguageRow from './LanguageRow';
+import LocationSharingRow from './LocationSharingRow';
 import ProfileBanner from './ProfileBanner';
 import SignOutButton from './SignOutButton';
+import { useRefreshProfile } from './useProfile';
 
 /** A driver's tab, and the StaffProfile route. */
 export default function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
-  const { api, deviceInfo, session } = useRuntime();
-  const { showError } = useFeedback();
+  const deviceInfo = useDeviceInfo();
   const user = useCurrentUser();
   const isDriver = useIsDriver();
   const unsentCount = useQueueState((queue) => queue.items.length);
   const openDeletion = () => navigation.navigate('DataDeletion');
-  const refreshProfile = () => api.profile.getProfile().then(session.updateUser).catch(showError);
+  const refreshProfile = useRefreshProfile();
 
   return (
     <Screen header={<ProfileBanner user={user} hasBackButton={!isDriver} />}>
@@ -36,7 +35,7 @@ export default function ProfileScreen({ navigation }) {
             action={{ label: t('deletion.review'), onPress: openDeletion }}
           />
         )}
-        <PersonDetails person={user} />
+        <UserDetails user={user} />
         <RowGroup>
           {isDriver && <LocationSharingRow />}
           <ItemRow

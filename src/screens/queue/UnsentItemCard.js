@@ -4,16 +4,32 @@ import Thumbnail from '../../components/media/Thumbnail';
 import QueueItemStatus from '../../components/queue/QueueItemStatus';
 import UploadStateBadge from '../../components/queue/UploadStateBadge';
 import { Button, Card, Column, IconTile, ItemRow, Row } from '../../components/ui';
+import { ISSUE_ICONS } from '../../domain/issues';
+import { PROOF_ICONS } from '../../domain/proofs';
 import { useShareFile } from '../../hooks/useMedia';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useQueueActions } from '../../hooks/useQueue';
+import { i18n } from '../../i18n';
 import { spacing } from '../../theme/tokens';
 import { formatTimestamp } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { describeQueueItem } from './describeQueueItem';
+
+const DESCRIBERS = {
+  issue: ({ category }) => ({ icon: ISSUE_ICONS[category], title: i18n.t(`issues.category.${category}`) }),
+  issuePhoto: () => ({ icon: 'image-outline', title: i18n.t('issues.photoTitle') }),
+  message: ({ text }) => ({ icon: 'chatbubble-outline', title: text || i18n.t('chat.photo') }),
+  proof: ({ type }) => ({ icon: PROOF_ICONS[type], title: i18n.t(`proofs.type.${type}`) }),
+  status: ({ to }) => ({ icon: 'flag-outline', title: i18n.t(`steps.${to}.button`) }),
+  unreadable: () => ({ icon: 'help-circle-outline', title: i18n.t('queue.unreadableTitle') }),
+};
+
+/** @returns {{ icon: string, title: string }} */
+function describeQueueItem(item) {
+  return DESCRIBERS[item.kind](item.payload);
+}
 
 function FailedItemActions({ item, title, onDiscard }) {
   const { t } = useTranslation();
-  const { offlineQueue } = useRuntime();
+  const queueActions = useQueueActions();
   const { mutate: shareFile } = useShareFile();
   const buttonProps = { size: 'medium', style: styles.button };
 
@@ -24,7 +40,7 @@ function FailedItemActions({ item, title, onDiscard }) {
           {...buttonProps}
           icon="refresh"
           label={t('common.retry')}
-          onPress={() => offlineQueue.retryItem(item)}
+          onPress={() => queueActions.retryItem(item)}
         />
       )}
       {item.file && (

@@ -5,27 +5,26 @@ import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { ConfirmSheet, EmptyState, Notice } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useQueueItems } from '../../hooks/useQueue';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useQueueActions, useQueueItems } from '../../hooks/useQueue';
 import UnsentItemCard from './UnsentItemCard';
 
 export default function UnsentItemsScreen() {
   const { t } = useTranslation();
-  const { offlineQueue } = useRuntime();
+  const queueActions = useQueueActions();
   const items = useQueueItems();
   const isOnline = useIsOnline();
   const [discardItemId, setDiscardItemId] = useState(null);
   const itemToDiscard = items.find(({ id }) => id === discardItemId);
 
   function discardItem() {
-    offlineQueue.discardItem(itemToDiscard);
+    queueActions.discardItem(itemToDiscard);
     setDiscardItemId(null);
   }
 
   return (
     <Screen header={<NavigationBar title={t('queue.title')} />} banners={null}>
       <PagedList
-        list={{ items, refetch: offlineQueue.flushQueue }}
+        list={{ items, refetch: queueActions.flushQueue }}
         header={
           items.length > 0 ? (
             <Notice

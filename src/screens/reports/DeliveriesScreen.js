@@ -4,13 +4,14 @@ import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import { Button, EmptyState, ErrorState, Skeleton, SkeletonGroup } from '../../components/ui';
-import { useDeliveriesExport, useDeliveryReport } from '../../hooks/useDeliveries';
+import { useDeliveriesExport } from '../../hooks/useExports';
 import { useOrganisationDate } from '../../hooks/useOrganisationDate';
-import { formatPeriod, getPresetPeriod } from '../../utils/reportPeriods';
 import DeliveryBreakdown from './DeliveryBreakdown';
 import DeliveryGroups from './DeliveryGroups';
 import DeliveryTotals from './DeliveryTotals';
 import PeriodSelector from './PeriodSelector';
+import { formatPeriod, getPresetPeriod } from './reportPeriods';
+import { useDeliveryReport } from './useDeliveries';
 
 function DeliveryReport({ report, error, refetch }) {
   const { t } = useTranslation();

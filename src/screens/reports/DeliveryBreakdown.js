@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, ProgressBar, Row, RowGroup, Text } from '../../components/ui';
+import { formatWeight } from '../../domain/weights';
 import { spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
-import { formatWeight } from '../../utils/weights';
 import { formatOnTimeShare, formatSiteTime } from './deliveryText';
 
 const PAGE_SIZE = 20;

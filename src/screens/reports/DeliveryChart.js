@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '../../components/ui';
+import { formatWeight } from '../../domain/weights';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
 import { formatWithPattern } from '../../utils/dates';
-import { groupDaysIntoBars } from '../../utils/deliveryChart';
 import { clampValue } from '../../utils/numbers';
-import { formatPeriod } from '../../utils/reportPeriods';
 import { joinDetails } from '../../utils/text';
-import { formatWeight } from '../../utils/weights';
 import ChartBars from './ChartBars';
+import { groupDaysIntoBars } from './chartData';
+import { formatPeriod } from './reportPeriods';
 
 const INDEX_STEPS = { increment: 1, decrement: -1 };
 const ACCESSIBILITY_ACTIONS = Object.keys(INDEX_STEPS).map((name) => ({ name }));

@@ -5,8 +5,8 @@ import NavigationBar from '../../components/NavigationBar';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { EmptyState } from '../../components/ui';
-import { useDeliveryGroup } from '../../hooks/useDeliveries';
-import { formatPeriod } from '../../utils/reportPeriods';
+import { formatPeriod } from './reportPeriods';
+import { useDeliveryGroup } from './useDeliveries';
 
 /** Params: `period` and `group`, a DeliveryGroup. */
 export default function DeliveryGroupScreen({ route }) {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ItemRow, RowGroup } from '../../components/ui';
+import { formatWeight } from '../../domain/weights';
 import { joinDetails } from '../../utils/text';
-import { formatWeight } from '../../utils/weights';
 
 const GROUPS = [
   { group: 'missing_weight', countField: 'missingWeightCount', icon: 'scale-outline', tone: 'warning' },

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Figure, FigureText, GradientPanel, Row, Text } from '../../components/ui';
+import { formatWeight } from '../../domain/weights';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
-import { formatWeight } from '../../utils/weights';
 import DeliveryChart from './DeliveryChart';
 import { formatOnTimeShare, formatSiteTime } from './deliveryText';
 

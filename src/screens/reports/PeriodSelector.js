@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import FormDateField from '../../components/forms/FormDateField';
 import { Chip, ChipRow, Row } from '../../components/ui';
-import { findPeriodProblem, MAX_PERIOD_DAYS, PERIOD_PRESETS } from '../../utils/reportPeriods';
+import { MAX_PERIOD_DAYS } from '../../domain/limits';
+import { PERIOD_PRESETS, validatePeriod } from './reportPeriods';
 
 /** Calls `onChange(period)` whenever the two dates form a valid period. */
 function PeriodFields({ defaultPeriod, onChange }) {
@@ -19,8 +20,8 @@ function PeriodFields({ defaultPeriod, onChange }) {
   };
 
   function validateEndDate(endDate, period) {
-    const problem = findPeriodProblem(period);
-    return problem && t(`reports.period.${problem}`, { maxDays: MAX_PERIOD_DAYS });
+    const errorCode = validatePeriod(period);
+    return errorCode && t(`reports.period.${errorCode}`, { maxDays: MAX_PERIOD_DAYS });
   }
 
   return (

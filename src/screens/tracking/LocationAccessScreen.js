@@ -4,11 +4,10 @@ import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import { Button, Column, Text } from '../../components/ui';
-import { SHARING_APPEARANCES } from '../../constants/tracking';
+import { canPromptForLocation, SHARING_APPEARANCES } from '../../domain/locationSharing';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useLocationAccess, useRequestLocationAccess, useSharingStatus } from '../../hooks/useTracking';
-import { canPromptForLocation } from '../../utils/locationAccess';
 import RoadIllustration from './RoadIllustration';
 import SettingsSteps from './SettingsSteps';
 import SharingFacts from './SharingFacts';
@@ -19,10 +18,12 @@ function isAccessIncomplete(access) {
 
 /** The illustration's `icon` and `tone`, and the key of the title and message. */
 function describeState(access, status) {
-  if (!isAccessIncomplete(access))
+  if (!isAccessIncomplete(access)) {
     return { ...SHARING_APPEARANCES[status], textKey: `tracking.status.${status}` };
-  if (canPromptForLocation(access))
+  }
+  if (canPromptForLocation(access)) {
     return { icon: 'location', tone: 'info', textKey: 'tracking.access.prompt' };
+  }
   return {
     ...SHARING_APPEARANCES[access === 'approximate' ? 'approximate' : 'paused'],
     textKey: `tracking.access.${access}`,

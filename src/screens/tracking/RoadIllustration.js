@@ -12,7 +12,7 @@ const SIDE_ROADS_PATH = 'M0 40 Q70 56 104 0 M76 144 Q96 90 62 40 M232 0 Q246 96 
 const TRAVELLED_PATH = 'M36 108 C100 124 116 72 180 72';
 const REMAINING_PATH = 'M180 72 C244 72 260 24 324 38';
 
-/** A route between two sites, with `icon` at the truck's position. */
+/** A route between two sites, with `icon` at the vehicle's position. */
 export default function RoadIllustration({ icon, tone }) {
   const { colors } = useTheme();
   const color = colors[TONES[tone].foreground];

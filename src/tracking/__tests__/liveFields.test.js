@@ -73,7 +73,7 @@ describe('applyOwnPosition', () => {
     });
   });
 
-  test('measures the distance on the phone once the truck has left the last sent position', () => {
+  test('measures the distance on the phone once the vehicle has left the last sent position', () => {
     const oneDegreeFromOffloading = buildPosition({ lat: -27.78, lng: 32.04, at: getTimestamp(0) });
 
     expect(applyOwnPosition(buildTrackedJob(), oneDegreeFromOffloading).remainingKm).toBeCloseTo(133.4, 1);

@@ -78,7 +78,7 @@ test('drops a cached fix from before the job was accepted', async () => {
   expect(listTimes(batches.flat())).toEqual(['10:00']);
 });
 
-test('keeps the last heading while the truck stands still', async () => {
+test('keeps the last heading while the vehicle stands still', async () => {
   const { tracker } = await createDriverRuntime([job]);
 
   await tracker.handleFixes([buildFix({ heading: 135 })]);

@@ -3,8 +3,8 @@ import { useTheme } from '../../../hooks/useTheme';
 import { radii, spacing } from '../../../theme/tokens';
 import { Icon, Text } from '../../ui';
 
-/** Several vehicles. The red badge keeps a problem visible while its vehicle is clustered. */
-export default function ClusterSymbol({ count, hasProblem }) {
+/** Several vehicles. The red badge keeps an issue visible while its vehicle is clustered. */
+export default function ClusterSymbol({ count, hasIssue }) {
   const { colors } = useTheme();
 
   return (
@@ -14,7 +14,7 @@ export default function ClusterSymbol({ count, hasProblem }) {
           {count}
         </Text>
       </View>
-      {hasProblem && (
+      {hasIssue && (
         <View style={[styles.badge, { backgroundColor: colors.danger, borderColor: colors.onFill }]}>
           <Icon name="warning" size={11} color="onFill" />
         </View>

@@ -7,7 +7,7 @@ const CONDITIONS = {
   normal: { background: 'primary', foreground: 'onFill' },
   late: { background: 'accent', foreground: 'onAccent', icon: 'time' },
   noSignal: { background: 'mapInactive', foreground: 'onFill', icon: 'cloud-offline' },
-  problem: { background: 'danger', foreground: 'onFill', icon: 'warning' },
+  issue: { background: 'danger', foreground: 'onFill', icon: 'warning' },
 };
 
 // The "navigate" glyph points north-east.
@@ -24,7 +24,7 @@ function HeadingArrow({ heading }) {
   );
 }
 
-/** A truck. `condition` is a key of CONDITIONS, and `heading` is null for a truck that stands still. */
+/** A vehicle. `condition` is a key of CONDITIONS, and `heading` is null for a vehicle that stands still. */
 export default function VehicleSymbol({ condition, heading, label, isSelected }) {
   const { colors } = useTheme();
   const { background, foreground, icon } = CONDITIONS[condition];

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getMetresPerPixel, getUncoveredHeight } from '../../../domain/map/camera';
 import { useTheme } from '../../../hooks/useTheme';
 import { spacing } from '../../../theme/tokens';
 import { formatDistance } from '../../../utils/geography';
-import { getMetresPerPixel, getUncoveredHeight } from '../../../utils/map/camera';
 import { Row, Text } from '../../ui';
 
 const MAX_SCALE_BAR_WIDTH_PX = 88;

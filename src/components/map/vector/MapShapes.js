@@ -2,8 +2,8 @@ import { geoGraticule, geoPath } from 'd3-geo';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
+import { getDegreesPerPixel } from '../../../domain/map/camera';
 import { useTheme } from '../../../hooks/useTheme';
-import { getDegreesPerPixel } from '../../../utils/map/camera';
 import { LINE_STYLES } from '../lineStyles';
 import { OVERSCAN_PX } from './createMapGesture';
 

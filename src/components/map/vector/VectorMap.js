@@ -1,8 +1,8 @@
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { createProjection, getViewportCenter, getVisibleBounds } from '../../../domain/map/camera';
 import { useBasemapTiles } from '../../../hooks/useBasemapTiles';
-import { createProjection, getViewportCenter, getVisibleBounds } from '../../../utils/map/camera';
 import { createMapGesture, OVERSCAN_PX } from './createMapGesture';
 import MapLegend from './MapLegend';
 import MapShapes from './MapShapes';

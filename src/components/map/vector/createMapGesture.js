@@ -1,6 +1,6 @@
 import { Animated } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { getCameraTransform, panCamera, zoomCameraAround } from '../../../utils/map/camera';
+import { getCameraTransform, panCamera, zoomCameraAround } from '../../../domain/map/camera';
 
 /** How far the map is drawn beyond each edge of the viewport. */
 export const OVERSCAN_PX = 160;
@@ -87,7 +87,7 @@ export function createMapGesture() {
     applyTransform();
   }
 
-  // Reporting at the start stops the camera from following a truck during the gesture.
+  // Reporting at the start stops the camera from following a vehicle during the gesture.
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onBegin(stopFling)

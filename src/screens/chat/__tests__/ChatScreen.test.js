@@ -140,7 +140,7 @@ describe('read receipts', () => {
 });
 
 describe('composer', () => {
-  test('shows a message as queued with no signal', async () => {
+  test('shows a message as queued offline', async () => {
     const { networkMonitor } = await renderChat();
     await act(async () => networkMonitor.emitChange(false));
 

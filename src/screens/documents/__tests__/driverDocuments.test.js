@@ -93,7 +93,7 @@ test('shares the saved file under its title', async () => {
   });
 });
 
-test('hides a cached document for which the API answers 404', async () => {
+test('hides a cached document for which the API returns 404', async () => {
   const document = buildDocument();
   const { server } = await renderOwnDocuments([document]);
   server.setError(`GET /documents/${document.id}`, 404, 'not_found');

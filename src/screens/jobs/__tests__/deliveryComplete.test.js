@@ -10,7 +10,7 @@ async function renderArrivedJob() {
   return { ...runtime, serverJob: { ...job, events: [] } };
 }
 
-test('says that the office has everything once the delivery is acknowledged', async () => {
+test('says that the server has everything once the delivery is acknowledged', async () => {
   const { server, serverJob } = await renderArrivedJob();
   serveJobWrites(server, [serverJob]);
 

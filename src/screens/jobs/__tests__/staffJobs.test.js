@@ -3,7 +3,7 @@ import { buildJob, buildUser } from '../../../../test/builders';
 import { buildPage } from '../../../../test/fakeServer';
 import { pressButton } from '../../../../test/renderApp';
 import { pressControl, renderStaffApp } from '../../../../test/renderStaffApp';
-import { jobKeys } from '../../../services/jobQueries';
+import { jobKeys } from '../../../queries/jobs';
 
 function renderJobsTab(counts, responses) {
   const jobCounts = { assignedCount: 0, inProgressCount: 0, filterCounts: {}, ...counts };

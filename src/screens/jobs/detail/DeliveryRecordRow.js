@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Icon, IconTile, ItemRow, RowGroup } from '../../../components/ui';
-import { useDeliveryRecordExport } from '../../../hooks/useDeliveries';
+import { useDeliveryRecordExport } from '../../../hooks/useExports';
 import { useTheme } from '../../../hooks/useTheme';
 
 export default function DeliveryRecordRow({ job }) {

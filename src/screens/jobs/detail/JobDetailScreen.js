@@ -4,14 +4,13 @@ import JobLoader from '../../../components/jobs/JobLoader';
 import PullToRefresh from '../../../components/PullToRefresh';
 import Screen from '../../../components/Screen';
 import StatusBanners from '../../../components/StatusBanners';
-import { Column } from '../../../components/ui';
+import { Card, Column, Skeleton, SkeletonGroup } from '../../../components/ui';
+import { getCurrentSiteField, isJobOpen } from '../../../domain/jobs';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useIsDriver } from '../../../hooks/useSession';
-import { spacing } from '../../../theme/tokens';
-import { getCurrentSiteField, isJobOpen } from '../../../utils/jobStatus';
+import { sizes, spacing } from '../../../theme/tokens';
 import NextStepButton from '../steps/NextStepButton';
 import DeliveryRecordRow from './DeliveryRecordRow';
-import JobDetailSkeleton from './JobDetailSkeleton';
 import JobDocuments from './JobDocuments';
 import JobIssues from './JobIssues';
 import JobNotices from './JobNotices';
@@ -25,6 +24,22 @@ import StaffActions from './StaffActions';
 import StatusTimeline from './StatusTimeline';
 
 const BANNERS_CHILD_INDEX = 1;
+
+function JobDetailSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={96} />
+      {[0, 1].map((index) => (
+        <Card key={index} style={{ gap: spacing.md }}>
+          <Skeleton width={72} height={12} />
+          <Skeleton width="65%" height={20} />
+          <Skeleton width="45%" />
+          <Skeleton height={sizes.touchTarget} />
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
 
 function JobDetail({ job, refetch }) {
   const isDriver = useIsDriver();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import DocumentsCard from '../../../components/documents/DocumentsCard';
+import { formatJobSubtitle } from '../../../domain/jobText';
 import { useJobDocuments } from '../../../hooks/useDocuments';
 import { useIsDriver } from '../../../hooks/useSession';
-import { formatJobSubtitle } from '../../../utils/jobText';
 
 export default function JobDocuments({ job }) {
   const { t } = useTranslation();

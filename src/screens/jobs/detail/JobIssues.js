@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import IssueRow from '../../../components/issues/IssueRow';
 import UnsentIssueAlert from '../../../components/issues/UnsentIssueAlert';
 import { RowGroup, Touchable } from '../../../components/ui';
+import { isCriticalIssueUnsent } from '../../../domain/issues';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { isCriticalIssueUnsent } from '../../../utils/issues';
 
 /** The job's unresolved issues, or with `isResolved` its resolved ones. It renders nothing when there are none. */
 export default function JobIssues({ job, isResolved = false }) {

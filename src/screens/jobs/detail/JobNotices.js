@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui';
-import { describeShortfall } from '../../../utils/proofReview';
+import { describeShortfall, formatWeight } from '../../../domain/weights';
 import { joinDetails } from '../../../utils/text';
-import { formatWeight } from '../../../utils/weights';
 
 export default function JobNotices({ job }) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import PunctualityBadge from '../../../components/map/PunctualityBadge';
 import { getNoSignalWarning } from '../../../components/jobs/warningBadges';
+import PunctualityBadge from '../../../components/map/PunctualityBadge';
 import TripFigures from '../../../components/map/TripFigures';
 import WindowEndFigure from '../../../components/map/WindowEndFigure';
 import { Badge, Card, Icon, IconTile, Row, Text } from '../../../components/ui';
+import { getJobSegment, isAtSite } from '../../../domain/jobs';
 import { useLiveJob } from '../../../hooks/useLiveJob';
 import { spacing } from '../../../theme/tokens';
-import { getJobSegment, isAtSite } from '../../../utils/jobStatus';
 
 export default function JobRouteCard({ job }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Column, GroupTitle, Icon, Notice, Row, Text } from '../../../components/ui';
+import { isAtSite } from '../../../domain/jobs';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useExternalApps } from '../../../hooks/useExternalApps';
 import { spacing } from '../../../theme/tokens';
 import { formatDuration, formatWindow } from '../../../utils/dates';
-import { isAtSite } from '../../../utils/jobStatus';
 
 function TimeOnSiteBadge({ arrivedAt }) {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import JobProgress from '../../../components/jobs/JobProgress';
 import RouteTitle from '../../../components/jobs/RouteTitle';
 import { GradientPanel, Row, Text } from '../../../components/ui';
+import { formatWeight } from '../../../domain/weights';
 import { spacing } from '../../../theme/tokens';
 import { joinDetails } from '../../../utils/text';
-import { formatWeight } from '../../../utils/weights';
 
 export default function JobSummary({ job }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import JobContactRow from '../../../components/jobs/JobContactRow';
 import { RowGroup, ValueRow } from '../../../components/ui';
-import { formatWeight } from '../../../utils/weights';
+import { formatWeight } from '../../../domain/weights';
 
 const WEIGHT_FIELDS = ['plannedWeightT', 'loadedWeightT', 'deliveredWeightT'];
 

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, IconTile, ItemRow, RowGroup } from '../../../components/ui';
-import { JOB_STEPS } from '../../../constants/jobs';
-import { PROOF_ICONS } from '../../../constants/proofs';
-import { getNextStep, hasReachedStatus } from '../../../utils/jobStatus';
-import { isStepProofMissing } from '../../../utils/proofs';
+import { getNextStep, hasReachedStatus, JOB_STEPS } from '../../../domain/jobs';
+import { isStepProofMissing, PROOF_ICONS } from '../../../domain/proofs';
 import ProofRow from './ProofRow';
 
 /** True when a later proof of the same type has reached the server, or is still going to. */

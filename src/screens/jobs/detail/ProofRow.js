@@ -5,16 +5,16 @@ import Thumbnail from '../../../components/media/Thumbnail';
 import ProofStateBadge from '../../../components/proofs/ProofStateBadge';
 import QueueItemStatus from '../../../components/queue/QueueItemStatus';
 import { ItemRow, Notice } from '../../../components/ui';
-import { useRuntime } from '../../../hooks/useRuntime';
+import { formatWeight } from '../../../domain/weights';
+import { useQueueActions } from '../../../hooks/useQueue';
 import { spacing } from '../../../theme/tokens';
 import { formatTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import { formatWeight } from '../../../utils/weights';
 
 export default function ProofRow({ proof, onRetake }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { offlineQueue } = useRuntime();
+  const queueActions = useQueueActions();
   const { queueItem } = proof;
 
   return (
@@ -30,7 +30,7 @@ export default function ProofRow({ proof, onRetake }) {
         <View style={styles.detail}>
           <QueueItemStatus
             item={queueItem}
-            action={{ label: t('common.retry'), onPress: () => offlineQueue.retryItem(queueItem) }}
+            action={{ label: t('common.retry'), onPress: () => queueActions.retryItem(queueItem) }}
           />
         </View>
       )}

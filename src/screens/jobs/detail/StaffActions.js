@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '../../../components/ui';
-import { isBeforeDeparture, isJobOpen } from '../../../utils/jobStatus';
+import { isBeforeDeparture, isJobOpen } from '../../../domain/jobs';
 import CancelJobSheet from './CancelJobSheet';
 import StaffActionTile from './StaffActionTile';
 

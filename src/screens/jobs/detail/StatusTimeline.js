@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import UploadStateBadge from '../../../components/queue/UploadStateBadge';
 import { Card, GroupTitle } from '../../../components/ui';
-import { JOB_STEPS } from '../../../constants/jobs';
+import { countCompletedSteps, isJobOpen, JOB_STEPS } from '../../../domain/jobs';
 import { i18n } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
-import { countCompletedSteps, isJobOpen } from '../../../utils/jobStatus';
 import { joinDetails } from '../../../utils/text';
 import TimelineEntry from './TimelineEntry';
 

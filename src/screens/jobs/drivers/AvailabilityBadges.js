@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import PersonStatusBadge from '../../../components/people/PersonStatusBadge';
 import { Badge, Row } from '../../../components/ui';
-import { getPersonStatus } from '../../../utils/people';
+import UserStatusBadge from '../../../components/users/UserStatusBadge';
+import { getUserStatus } from '../../../domain/users';
 
-/** Whether a driver is free, and whether any of their papers have expired. */
+/** Whether a driver is free, and whether any of their documents have expired. */
 export default function AvailabilityBadges({ driver }) {
   const { t } = useTranslation();
 
   return (
     <Row canWrap gap="xs">
-      <PersonStatusBadge status={getPersonStatus(driver)} />
+      <UserStatusBadge status={getUserStatus(driver)} />
       {driver.expiredDocumentCount > 0 && (
         <Badge
           tone="error"

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import ListToolbar from '../../../components/ListToolbar';
 import PagedList from '../../../components/PagedList';
 import { EmptyState, GroupedRow, RowGroupSkeleton, SearchField } from '../../../components/ui';
-import { useActiveDrivers } from '../../../hooks/useDispatch';
+import { useActiveDrivers } from '../useDispatch';
 import DriverOption from './DriverOption';
 
-/** A searchable, paged list of the active drivers, of one company when `transporterId` is given. */
+/** A searchable, paged list of the active drivers, of one transporter when `transporterId` is given. */
 export default function DriverPicker({ selectedIds, canSelectMany = false, transporterId, header, onPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

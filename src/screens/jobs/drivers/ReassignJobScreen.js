@@ -4,9 +4,9 @@ import JobLoader from '../../../components/jobs/JobLoader';
 import NavigationBar from '../../../components/NavigationBar';
 import Screen from '../../../components/Screen';
 import { Notice } from '../../../components/ui';
+import { isBeforeDeparture } from '../../../domain/jobs';
+import { formatJobSubtitle } from '../../../domain/jobText';
 import { useCurrentUser } from '../../../hooks/useSession';
-import { isBeforeDeparture } from '../../../utils/jobStatus';
-import { formatJobSubtitle } from '../../../utils/jobText';
 import DriverPicker from './DriverPicker';
 import ReassignSheet from './ReassignSheet';
 

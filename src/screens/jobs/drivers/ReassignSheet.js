@@ -4,9 +4,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import OfflineNotice from '../../../components/forms/OfflineNotice';
 import { Chip, ConfirmSheet, Row } from '../../../components/ui';
-import { useReassignJob } from '../../../hooks/useDispatch';
+import { isBeforeDeparture } from '../../../domain/jobs';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { isBeforeDeparture } from '../../../utils/jobStatus';
+import { useReassignJob } from '../useDispatch';
 import VehicleFields from './VehicleFields';
 import { buildAssignment, getJobVehicle, getLastVehicle } from './vehicleValues';
 
@@ -23,7 +23,7 @@ export default function ReassignSheet({ job: currentJob, driver, onClose }) {
   const vehicles = { same: getJobVehicle(job), last: getLastVehicle(driver) };
   const hasOtherVehicle =
     !isSameDriver && Boolean(driver.lastVehicleReg) && driver.lastVehicleReg !== job.vehicleReg;
-  // After departure the new driver usually takes over the truck that is already on the road.
+  // After departure the new driver usually takes over the vehicle that is already on the road.
   const vehicle = hasOtherVehicle && isBeforeDeparture(job) ? vehicles.last : vehicles.same;
   const { control, handleSubmit, setValue } = useForm({ defaultValues: { vehicle } });
   const vehicleReg = useWatch({ control, name: 'vehicle.vehicleReg' });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import FormTextField from '../../../components/forms/FormTextField';
 import { Row } from '../../../components/ui';
-import { MAX_REGISTRATION_LENGTH } from '../../../constants/limits';
+import { MAX_REGISTRATION_LENGTH } from '../../../domain/limits';
 
 /** Edits `vehicleReg` and `trailerReg` of the form value at `name`. */
 export default function VehicleFields({ control, name }) {

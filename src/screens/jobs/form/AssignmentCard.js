@@ -2,10 +2,10 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, IconButton, Row, Touchable } from '../../../components/ui';
-import { useDriverRecord } from '../../../hooks/useDispatch';
 import { sizes, spacing } from '../../../theme/tokens';
 import DriverIdentity from '../drivers/DriverIdentity';
 import VehicleFields from '../drivers/VehicleFields';
+import { useDriverRecord } from '../useDispatch';
 
 /** One driver of the job form, with their vehicle. */
 export default function AssignmentCard({ driver, onPress, onRemove }) {

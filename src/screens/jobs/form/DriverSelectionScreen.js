@@ -5,7 +5,7 @@ import DiscardSheet from '../../../components/forms/DiscardSheet';
 import NavigationBar from '../../../components/NavigationBar';
 import Screen from '../../../components/Screen';
 import { Button, CountBadge, Notice } from '../../../components/ui';
-import { MAX_JOB_BATCH_SIZE } from '../../../constants/limits';
+import { MAX_JOB_BATCH_SIZE } from '../../../domain/limits';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import DriverPicker from '../drivers/DriverPicker';
 import { getLastVehicle } from '../drivers/vehicleValues';

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import JobLoader from '../../../components/jobs/JobLoader';
-import { useCreateJobs, useEditJob } from '../../../hooks/useDispatch';
+import { formatJobSubtitle } from '../../../domain/jobText';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { formatJobSubtitle } from '../../../utils/jobText';
 import { joinDetails } from '../../../utils/text';
+import { useCreateJobs, useEditJob } from '../useDispatch';
 import JobFormStack from './JobFormStack';
 import {
   buildJobBatch,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import FormTextField from '../../../components/forms/FormTextField';
 import FormWeightField from '../../../components/forms/FormWeightField';
 import { Row } from '../../../components/ui';
-import { MAX_NAME_LENGTH } from '../../../constants/limits';
+import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import FormSection from './FormSection';
 
 export default function LoadSection() {

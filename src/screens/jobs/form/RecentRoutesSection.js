@@ -1,10 +1,10 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/ui';
-import { useRecentRoutes } from '../../../hooks/useDispatch';
-import { formatRoute } from '../../../utils/jobText';
+import { formatRoute } from '../../../domain/jobText';
+import { formatWeight } from '../../../domain/weights';
 import { joinDetails } from '../../../utils/text';
-import { formatWeight } from '../../../utils/weights';
+import { useRecentRoutes } from '../useDispatch';
 import FormSection from './FormSection';
 import { getRepeatedLoadValues, setFormValues } from './jobValues';
 

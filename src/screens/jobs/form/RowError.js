@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '../../../components/ui';
 import { spacing } from '../../../theme/tokens';
 
-/** The error under a row that stands for a form field. It renders nothing without an error. */
+/** The error under a row that represents a form field. It renders nothing without an error. */
 export default function RowError({ error }) {
   return error ? <Notice tone="error" text={error.message} style={styles.notice} /> : null;
 }

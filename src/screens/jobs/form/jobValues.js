@@ -1,4 +1,4 @@
-import { parseWeight } from '../../../utils/weights';
+import { parseWeight } from '../../../domain/weights';
 import { buildAssignment, getJobVehicle } from '../drivers/vehicleValues';
 import { moveRouteAfter } from './timeWindows';
 

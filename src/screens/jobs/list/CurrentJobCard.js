@@ -7,11 +7,11 @@ import JobWarnings from '../../../components/jobs/JobWarnings';
 import RouteTitle from '../../../components/jobs/RouteTitle';
 import TripFigures from '../../../components/map/TripFigures';
 import { Column, Figure, GradientPanel, Text, Touchable } from '../../../components/ui';
+import { formatPickup } from '../../../domain/jobText';
+import { formatWeight } from '../../../domain/weights';
 import { useLiveJob } from '../../../hooks/useLiveJob';
 import { radii, shadows, spacing } from '../../../theme/tokens';
-import { formatPickup } from '../../../utils/jobText';
 import { joinDetails } from '../../../utils/text';
-import { formatWeight } from '../../../utils/weights';
 import NextStepButton from '../steps/NextStepButton';
 
 /** The job that the driver is working on, with its next step. */

@@ -7,9 +7,9 @@ import Screen from '../../../components/Screen';
 import TitleBar from '../../../components/TitleBar';
 import SharingIndicator from '../../../components/tracking/SharingIndicator';
 import { Column, EmptyState, GroupTitle } from '../../../components/ui';
+import { findLeadingJob } from '../../../domain/jobs';
 import { useJobSegment } from '../../../hooks/useJobLists';
 import { useCurrentUser } from '../../../hooks/useSession';
-import { findLeadingJob } from '../../../utils/jobStatus';
 import CurrentJobCard from './CurrentJobCard';
 import JobSegmentTabs from './JobSegmentTabs';
 

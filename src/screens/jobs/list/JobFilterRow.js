@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ListToolbar from '../../../components/ListToolbar';
 import { Chip, ChipRow, CountBadge } from '../../../components/ui';
-import { JOB_FILTERS } from '../../../constants/jobs';
+import { JOB_FILTERS } from '../../../domain/jobs';
 
 /** `{ name, count }` for each filter that matches a job, and for `selectedFilter` even when it matches none. */
 export function listOfferedFilters(filterCounts, selectedFilter) {

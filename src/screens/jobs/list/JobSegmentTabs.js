@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SegmentTabs } from '../../../components/ui';
-import { JOB_SEGMENTS } from '../../../constants/jobs';
+import { JOB_SEGMENTS } from '../../../domain/jobs';
 
 export default function JobSegmentTabs({ segment, assignedCount, inProgressCount, onChange }) {
   const { t } = useTranslation();

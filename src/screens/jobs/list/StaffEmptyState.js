@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui';
-import { useNextSetupStep } from '../../../hooks/useDispatch';
+import { useNextSetupStep } from '../useDispatch';
 
 const SETUP_STEPS = {
   inviteTransporter: { icon: 'business-outline', routeName: 'Invite', params: { role: 'transporter' } },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../../components/forms/FormTextField';
-import { MAX_INSTRUCTIONS_LENGTH, MAX_NAME_LENGTH } from '../../../constants/limits';
+import { MAX_INSTRUCTIONS_LENGTH, MAX_NAME_LENGTH } from '../../../domain/limits';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { parsePhone } from '../../../utils/phoneNumbers';
 import FormSection from '../form/FormSection';

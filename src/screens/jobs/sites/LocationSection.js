@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../../components/forms/FormTextField';
-import PinAdjuster from '../../../components/map/PinAdjuster';
 import { Button, IconTile, ItemRow, RowGroup } from '../../../components/ui';
-import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../../../constants/limits';
-import { useTownLookup } from '../../../hooks/useTownLookup';
+import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../../../domain/limits';
 import { formatCoordinates, getDistanceM } from '../../../utils/geography';
 import FormSection from '../form/FormSection';
+import PinAdjuster from './PinAdjuster';
+import { useTownLookup } from './useSiteSearch';
 
 const MAX_MOVE_WITHIN_TOWN_M = 10_000;
 

@@ -6,11 +6,11 @@ import NavigationBar from '../../../components/NavigationBar';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import { ErrorState, RowGroupSkeleton, SearchField } from '../../../components/ui';
-import { MAX_GEOCODE_QUERY_LENGTH } from '../../../constants/limits';
-import { useSiteSearch } from '../../../hooks/useDispatch';
+import { MAX_GEOCODE_QUERY_LENGTH } from '../../../domain/limits';
 import { moveWindowAfter } from '../form/timeWindows';
 import SiteSearchResults from './SiteSearchResults';
 import { getLocationValues, getSiteValues } from './siteValues';
+import { useSiteSearch } from './useSiteSearch';
 
 /** Finds the site for the job form's field in the param `siteField`, and passes it on to SiteFormScreen. */
 export default function SiteSearchScreen({ navigation, route }) {

@@ -6,12 +6,12 @@ import HeaderSurface from '../../../components/HeaderSurface';
 import JobLoader from '../../../components/jobs/JobLoader';
 import Screen from '../../../components/Screen';
 import { Button, Column, GradientPanel, IconTile, Notice, Text } from '../../../components/ui';
+import { formatJobSubtitle } from '../../../domain/jobText';
 import { useQueueItems } from '../../../hooks/useQueue';
 import { spacing } from '../../../theme/tokens';
-import { formatJobSubtitle } from '../../../utils/jobText';
 import DeliverySummary from './DeliverySummary';
 
-/** Says that the office has the proof only when that is true. */
+/** Shows that the server has the proof only when that is true. */
 function SendStatus({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, RowGroup, ValueRow } from '../../../components/ui';
+import { formatWeight } from '../../../domain/weights';
 import { formatDuration, formatTimestamp } from '../../../utils/dates';
-import { formatWeight } from '../../../utils/weights';
 
 const WEIGHT_FIELDS = ['loadedWeightT', 'deliveredWeightT'];
 

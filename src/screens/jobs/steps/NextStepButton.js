@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import StepConfirmationSheet from '../../../components/jobs/StepConfirmationSheet';
 import { Button } from '../../../components/ui';
+import { getNextStep } from '../../../domain/jobs';
+import { isStepProofMissing } from '../../../domain/proofs';
 import { useJob } from '../../../hooks/useJob';
-import { getNextStep } from '../../../utils/jobStatus';
-import { isStepProofMissing } from '../../../utils/proofs';
 import ProofGateSheet from './ProofGateSheet';
 
 /** Opens the next step's confirmation, by way of capturing its proof when that is missing. */

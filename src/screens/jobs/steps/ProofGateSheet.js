@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import FileSourceButtons from '../../../components/media/FileSourceButtons';
 import { Button, ErrorNotice, Sheet } from '../../../components/ui';
-import { PROOF_ICONS } from '../../../constants/proofs';
+import { PROOF_ICONS } from '../../../domain/proofs';
 import { useFilePicker } from '../../../hooks/useFilePicker';
 
 export default function ProofGateSheet({ job, step, onCapture, onClose }) {

@@ -55,7 +55,7 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('does not say "On time" for a parked truck whose ETA is past the window', async () => {
+test('does not say "On time" for a parked vehicle whose ETA is past the window', async () => {
   await renderDriverMap(buildTripJob({ isLate: false, etaAt: getTimestamp(400) }));
 
   expect(screen.queryByText('On time')).toBeNull();
@@ -107,7 +107,7 @@ test('draws each recent position as a dot', async () => {
   expect(await screen.findAllByTestId('dot-marker')).toHaveLength(3);
 });
 
-test('"Recentre" zooms in on the truck', async () => {
+test('"Recentre" zooms in on the vehicle', async () => {
   await renderDriverMap(buildTripJob());
 
   await pressButton('Recentre');

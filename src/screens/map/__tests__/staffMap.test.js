@@ -12,7 +12,7 @@ import {
   receivePositions,
 } from '../../../../test/mapFixtures';
 import { pressButton, renderApp } from '../../../../test/renderApp';
-import { VEHICLES_KEY } from '../../../services/mapQueries';
+import { VEHICLES_KEY } from '../../../queries/tracking';
 
 const MINUTE_MS = 60_000;
 
@@ -61,7 +61,7 @@ function advanceTime(durationMs) {
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 8, 9, 13, 30) }));
 afterEach(() => jest.useRealTimers());
 
-test('a cluster opens into its trucks', async () => {
+test('a cluster opens into its vehicles', async () => {
   await renderStaffMap([
     buildVehicleAt('AA 1', -26.5),
     buildVehicleAt('BB 2', -26.6),
@@ -73,7 +73,7 @@ test('a cluster opens into its trucks', async () => {
   expect(listMarkers().map(getMarkerLabel)).toEqual(['AA 1', 'BB 2']);
 });
 
-test('trucks in one yard are selected from a list', async () => {
+test('vehicles in one yard are selected from a list', async () => {
   await renderStaffMap([buildVehicleAt('AA 1', -26.5), buildVehicleAt('BB 2', -26.5)]);
 
   await pressButton('2 trucks here');
@@ -82,7 +82,7 @@ test('trucks in one yard are selected from a list', async () => {
   expect(await screen.findByRole('button', { name: 'Open job' })).toBeOnTheScreen();
 });
 
-test('a filter leaves only the matching trucks', async () => {
+test('a filter leaves only the matching vehicles', async () => {
   await renderStaffMap([buildVehicleAt('AA 1', -26), buildVehicleAt('BB 2', -30, { isLate: true })]);
 
   await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Late 1' })));
@@ -90,13 +90,13 @@ test('a filter leaves only the matching trucks', async () => {
   expect(listMarkers().map(getMarkerLabel)).toEqual(['BB 2 · Late']);
 });
 
-test('accounts for a truck with no position', async () => {
+test('accounts for a vehicle with no position', async () => {
   await renderStaffMap([buildVehicle(), buildVehicle({ lastPosition: null })]);
 
   expect(screen.getByText('1 truck has no position yet')).toBeOnTheScreen();
 });
 
-test("calls the selected truck's driver", async () => {
+test("calls the selected vehicle's driver", async () => {
   const { linkOpener } = await renderStaffMap([buildVehicle()]);
 
   await pressButton('KX42RT MP');
@@ -105,8 +105,8 @@ test("calls the selected truck's driver", async () => {
   expect(linkOpener.callPhone).toHaveBeenCalledWith('+27825550142');
 });
 
-describe('no signal', () => {
-  test("appears on the selected truck's card when 10 minutes pass with no event", async () => {
+describe('no-signal timeout', () => {
+  test("appears on the selected vehicle's card when 10 minutes pass with no event", async () => {
     await renderStaffMap([buildVehicle()]);
     await pressButton('KX42RT MP');
 
@@ -153,8 +153,8 @@ describe('no signal', () => {
   });
 });
 
-describe('with 500 trucks', () => {
-  // The first truck stands apart from four clusters.
+describe('with 500 vehicles', () => {
+  // The first vehicle is outside the four clusters.
   function buildFleet() {
     const clusterLatitudes = [-23, -25, -29, -31];
     return Array.from({ length: 500 }, (value, index) =>

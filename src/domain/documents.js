@@ -1,0 +1,40 @@
+import { i18n } from '../i18n';
+import { formatDate } from '../utils/dates';
+import { joinDetails, preventLineBreaks } from '../utils/text';
+
+export const DOCUMENT_SCOPES = ['job', 'company', 'driver'];
+
+/** The types that the upload form offers. The API takes any text as a type. */
+const DOCUMENT_TYPE_ICONS = {
+  Permit: 'id-card-outline',
+  Licence: 'card-outline',
+  Medical: 'medkit-outline',
+  Insurance: 'shield-checkmark-outline',
+  Certificate: 'ribbon-outline',
+  Order: 'clipboard-outline',
+  Other: 'document-text-outline',
+};
+
+export const OFFERED_DOCUMENT_TYPES = Object.keys(DOCUMENT_TYPE_ICONS);
+
+export function getDocumentIcon({ type }) {
+  return DOCUMENT_TYPE_ICONS[OFFERED_DOCUMENT_TYPES.includes(type) ? type : 'Other'];
+}
+
+/** The job reference, transporter or driver that a document belongs to. */
+export function getDocumentOwnerName(document) {
+  return document.jobRef ?? document.transporterName ?? document.driverName;
+}
+
+function formatValidity(expiresOn, daysUntilExpiry) {
+  if (!expiresOn) return i18n.t('documents.expiry.none');
+  return i18n.t(daysUntilExpiry < 0 ? 'documents.expiry.ended' : 'documents.expiry.until', {
+    date: preventLineBreaks(formatDate(expiresOn)),
+  });
+}
+
+/** "Permit · until 29 Jan 2027" */
+export function formatTypeAndValidity({ type, expiresOn }, daysUntilExpiry) {
+  const typeName = OFFERED_DOCUMENT_TYPES.includes(type) ? i18n.t(`documents.type.${type}`) : type;
+  return joinDetails(typeName, formatValidity(expiresOn, daysUntilExpiry));
+}

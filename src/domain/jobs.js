@@ -1,0 +1,57 @@
+/** The driver's steps, in order. Each one moves a job to `status`. */
+export const JOB_STEPS = [
+  { status: 'accepted', icon: 'checkmark-circle' },
+  { status: 'en_route_to_load', icon: 'navigate' },
+  { status: 'at_loading', icon: 'flag' },
+  { status: 'loaded', icon: 'checkmark-circle', requiredProofType: 'weighbridge_bill' },
+  { status: 'en_route_to_offload', icon: 'navigate' },
+  { status: 'at_offloading', icon: 'flag' },
+  { status: 'delivered', icon: 'checkmark-done-circle', requiredProofType: 'offloading_receipt' },
+];
+
+export const OPEN_SEGMENTS = ['assigned', 'in_progress'];
+export const JOB_SEGMENTS = [...OPEN_SEGMENTS, 'completed'];
+
+export const JOB_FILTERS = ['problems', 'late', 'no_signal', 'rejected_proof', 'weight_warning'];
+
+/** The number of steps that lead to `status`: 0 for `assigned` and `cancelled`, 7 for `delivered`. */
+export function countCompletedSteps(status) {
+  return JOB_STEPS.findIndex((step) => step.status === status) + 1;
+}
+
+export function hasReachedStatus(job, status) {
+  return countCompletedSteps(job.status) >= countCompletedSteps(status);
+}
+
+export function isJobOpen(job) {
+  return job.status !== 'delivered' && job.status !== 'cancelled';
+}
+
+/** Until the vehicle departs, a job can be edited, and reassigned to a driver of any transporter. */
+export function isBeforeDeparture(job) {
+  return job.status === 'assigned' || job.status === 'accepted';
+}
+
+export function getJobSegment(job) {
+  if (job.status === 'assigned') return 'assigned';
+  return isJobOpen(job) ? 'in_progress' : 'completed';
+}
+
+export function getNextStep(job) {
+  return isJobOpen(job) ? JOB_STEPS[countCompletedSteps(job.status)] : null;
+}
+
+/** @returns {'loading' | 'offloading'} The site that the vehicle is at or will reach next. */
+export function getCurrentSiteField(job) {
+  return countCompletedSteps(job.status) < countCompletedSteps('loaded') ? 'loading' : 'offloading';
+}
+
+export function isAtSite(job) {
+  return job.status === 'at_loading' || job.status === 'at_offloading';
+}
+
+/** The job that is furthest along; the first of them on a tie. Undefined for an empty list. */
+export function findLeadingJob(jobs) {
+  const maxStepCount = Math.max(...jobs.map((job) => countCompletedSteps(job.status)));
+  return jobs.find((job) => countCompletedSteps(job.status) === maxStepCount);
+}

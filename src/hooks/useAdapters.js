@@ -1,0 +1,11 @@
+import { useRuntime } from './useRuntime';
+
+/** The components that the entry point supplies, because they wrap native views. */
+export function useAdapterViews() {
+  const { DateTimeInput, MapView, PdfView } = useRuntime();
+  return { DateTimeInput, MapView, PdfView };
+}
+
+export function useDeviceInfo() {
+  return useRuntime().deviceInfo;
+}

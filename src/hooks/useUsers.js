@@ -1,0 +1,95 @@
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  accountKeys,
+  getInvitationsQuery,
+  getTransportersQuery,
+  getUserQuery,
+  getUsersQuery,
+} from '../queries/accounts';
+import { getDriverJobsQuery } from '../queries/jobs';
+import { findInCachedPages } from '../queries/pagination';
+import { usePagedQuery } from './usePagedQuery';
+import { useRequestId } from './useRequestId';
+import { useRuntime } from './useRuntime';
+import { useCurrentUser } from './useSession';
+
+// No socket event reports a first sign-in or a deletion request, so each mount refetches.
+const REFETCH_OPTIONS = { staleTime: 0 };
+const LIST_OPTIONS = { ...REFETCH_OPTIONS, placeholderData: keepPreviousData };
+
+export function useUsers(filters) {
+  const { api } = useRuntime();
+  return usePagedQuery({ ...getUsersQuery(api, filters), ...LIST_OPTIONS });
+}
+
+export function useInvitations(filters) {
+  const { api } = useRuntime();
+  return usePagedQuery({ ...getInvitationsQuery(api, filters), ...LIST_OPTIONS });
+}
+
+export function useTransporters() {
+  const { api } = useRuntime();
+  return usePagedQuery(getTransportersQuery(api));
+}
+
+/** Until the request succeeds, `user` is the row of a cached list, if any. */
+export function useUser(userId) {
+  const { api, queryClient } = useRuntime();
+  const { data, error, refetch } = useQuery({ ...getUserQuery(api, userId), ...REFETCH_OPTIONS });
+  if (error?.code === 'not_found') return { error, refetch };
+  return { user: data ?? findInCachedPages(queryClient, accountKeys.all, userId), error, refetch };
+}
+
+export function useDriverJobs(driverId) {
+  const { api } = useRuntime();
+  const { data, error, refetch } = useQuery(getDriverJobsQuery(api, driverId));
+  return { items: data, error, refetch };
+}
+
+function useAccountMutation(mutationFn, onSuccess) {
+  const { queryClient } = useRuntime();
+  return useMutation({
+    mutationFn,
+    onSuccess,
+    onSettled() {
+      queryClient.invalidateQueries({ queryKey: accountKeys.all });
+    },
+  });
+}
+
+export function useCreateInvitation() {
+  const { api } = useRuntime();
+  const getRequestId = useRequestId();
+  return useAccountMutation((input) => api.accounts.createInvitation({ id: getRequestId(input), ...input }));
+}
+
+export function useRevokeInvitation() {
+  const { api } = useRuntime();
+  return useAccountMutation((invitationId) => api.accounts.revokeInvitation(invitationId));
+}
+
+/** `sendRequest(api, variables)` resolves with the changed user. */
+function useUserMutation(sendRequest, onStored) {
+  const { api, queryClient, session } = useRuntime();
+  const currentUser = useCurrentUser();
+
+  async function storeUser(user) {
+    queryClient.setQueryData(accountKeys.user(user.id), user);
+    if (user.id === currentUser.id) await session.updateUser({ ...currentUser, ...user });
+    onStored?.();
+  }
+
+  return useAccountMutation((variables) => sendRequest(api, variables), storeUser);
+}
+
+export function useEditUser(userId) {
+  return useUserMutation((api, changes) => api.accounts.editUser(userId, changes));
+}
+
+export function useDeactivateUser(userId) {
+  return useUserMutation((api) => api.accounts.deactivateUser(userId));
+}
+
+export function useReactivateUser(userId, onReactivated) {
+  return useUserMutation((api) => api.accounts.reactivateUser(userId), onReactivated);
+}

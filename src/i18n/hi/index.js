@@ -1,0 +1,33 @@
+import auth from './auth.json';
+import chat from './chat.json';
+import common from './common.json';
+import dispatch from './dispatch.json';
+import documents from './documents.json';
+import issues from './issues.json';
+import jobs from './jobs.json';
+import map from './map.json';
+import notifications from './notifications.json';
+import profile from './profile.json';
+import proofs from './proofs.json';
+import queue from './queue.json';
+import reports from './reports.json';
+import tracking from './tracking.json';
+import users from './users.json';
+
+export default {
+  ...auth,
+  ...chat,
+  ...common,
+  ...dispatch,
+  ...documents,
+  ...issues,
+  ...jobs,
+  ...map,
+  ...notifications,
+  ...profile,
+  ...proofs,
+  ...queue,
+  ...reports,
+  ...tracking,
+  ...users,
+};

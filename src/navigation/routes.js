@@ -1,0 +1,61 @@
+import ChatPhotoScreen from '../screens/chat/ChatPhotoScreen';
+import ChatScreen from '../screens/chat/ChatScreen';
+import AddDocumentScreen from '../screens/documents/AddDocumentScreen';
+import DocumentLibraryScreen from '../screens/documents/DocumentLibraryScreen';
+import DocumentScreen from '../screens/documents/DocumentScreen';
+import IssuePhotoScreen from '../screens/issues/IssuePhotoScreen';
+import IssueScreen from '../screens/issues/IssueScreen';
+import ReportIssueScreen from '../screens/issues/ReportIssueScreen';
+import JobDetailScreen from '../screens/jobs/detail/JobDetailScreen';
+import ReassignJobScreen from '../screens/jobs/drivers/ReassignJobScreen';
+import JobFormScreen from '../screens/jobs/form/JobFormScreen';
+import JobSearchScreen from '../screens/jobs/list/JobSearchScreen';
+import DeliveryCompleteScreen from '../screens/jobs/steps/DeliveryCompleteScreen';
+import JobRouteScreen from '../screens/map/JobRouteScreen';
+import DataDeletionScreen from '../screens/profile/DataDeletionScreen';
+import PrivacyScreen from '../screens/profile/PrivacyScreen';
+import ProfileScreen from '../screens/profile/ProfileScreen';
+import AddProofScreen from '../screens/proofs/capture/AddProofScreen';
+import ProofScreen from '../screens/proofs/review/ProofScreen';
+import UnsentItemsScreen from '../screens/queue/UnsentItemsScreen';
+import DeliveriesScreen from '../screens/reports/DeliveriesScreen';
+import DeliveryGroupScreen from '../screens/reports/DeliveryGroupScreen';
+import LocationAccessScreen from '../screens/tracking/LocationAccessScreen';
+import EditUserScreen from '../screens/users/EditUserScreen';
+import InviteScreen from '../screens/users/InviteScreen';
+import UserListScreen from '../screens/users/UserListScreen';
+import UserScreen from '../screens/users/UserScreen';
+
+/** The screens that open over the tabs. A stored form draft contains its route's `name`, so names are stable. */
+export const ROUTES = [
+  { name: 'JobDetail', component: JobDetailScreen },
+  { name: 'DeliveryComplete', component: DeliveryCompleteScreen },
+  { name: 'JobSearch', component: JobSearchScreen },
+  { name: 'JobRoute', component: JobRouteScreen },
+  { name: 'Proof', component: ProofScreen },
+  { name: 'UnsentItems', component: UnsentItemsScreen },
+  { name: 'LocationAccess', component: LocationAccessScreen },
+  { name: 'AddProof', component: AddProofScreen, isForm: true },
+  { name: 'JobForm', component: JobFormScreen, isForm: true },
+  { name: 'ReassignJob', component: ReassignJobScreen, isForm: true },
+
+  { name: 'Chat', component: ChatScreen },
+  { name: 'ChatPhoto', component: ChatPhotoScreen },
+  { name: 'Issue', component: IssueScreen },
+  { name: 'IssuePhoto', component: IssuePhotoScreen },
+  { name: 'ReportIssue', component: ReportIssueScreen, isForm: true },
+
+  { name: 'DocumentLibrary', component: DocumentLibraryScreen },
+  { name: 'Document', component: DocumentScreen },
+  { name: 'Deliveries', component: DeliveriesScreen },
+  { name: 'DeliveryGroup', component: DeliveryGroupScreen },
+  { name: 'AddDocument', component: AddDocumentScreen, isForm: true },
+
+  { name: 'UserList', component: UserListScreen },
+  { name: 'User', component: UserScreen },
+  { name: 'StaffProfile', component: ProfileScreen },
+  { name: 'Privacy', component: PrivacyScreen },
+  { name: 'DataDeletion', component: DataDeletionScreen },
+  { name: 'Invite', component: InviteScreen, isForm: true },
+  { name: 'EditUser', component: EditUserScreen, isForm: true },
+];

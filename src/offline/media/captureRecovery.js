@@ -1,0 +1,49 @@
+import { logUnexpectedError } from '../../utils/logging';
+
+/**
+ * Keeps the route that resumes an open form, because Android may kill the app while the camera is open. A draft
+ * belongs to its user, and outlives a session that expires with the form open.
+ */
+export function createCaptureRecovery({ keyValueStore, mediaPicker, sessionStore }) {
+  function getDraftKey() {
+    const { user } = sessionStore.getState();
+    return user && `captureDraft/${user.id}`;
+  }
+
+  // The draft is a precaution, so a storage error must not prevent the capture.
+  async function saveDraft(resumeRoute) {
+    const draftKey = getDraftKey();
+    if (draftKey) {
+      await keyValueStore.setItem(draftKey, JSON.stringify(resumeRoute)).catch(logUnexpectedError);
+    }
+  }
+
+  async function clearDraft() {
+    const draftKey = getDraftKey();
+    if (draftKey) await keyValueStore.removeItem(draftKey).catch(logUnexpectedError);
+  }
+
+  /**
+   * @param {'camera' | 'gallery' | 'files'} source
+   * @param {{ name: string, params: object }} resumeRoute
+   */
+  async function pickFile(source, resumeRoute) {
+    await saveDraft(resumeRoute);
+    try {
+      return await mediaPicker.pickFile(source);
+    } finally {
+      await clearDraft();
+    }
+  }
+
+  /** Resolves with the interrupted form's route, with the photo in `params.capturedFile`, or with null. */
+  async function recoverRoute() {
+    const route = JSON.parse(await keyValueStore.getItem(getDraftKey()));
+    if (!route) return null;
+
+    await clearDraft();
+    return { ...route, params: { ...route.params, capturedFile: await mediaPicker.recoverPhoto() } };
+  }
+
+  return { pickFile, saveDraft, clearDraft, recoverRoute };
+}

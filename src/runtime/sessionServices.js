@@ -1,0 +1,146 @@
+import { createChatService } from '../messaging/chatService';
+import { createNotificationInbox } from '../messaging/notificationInbox';
+import { createNotificationService } from '../messaging/notificationService';
+import { createPushRegistration } from '../messaging/pushRegistration';
+import { createBasemapCache } from '../offline/cache/basemapCache';
+import { createCachePersistence } from '../offline/cache/cachePersistence';
+import { createDocumentSynchronizer } from '../offline/cache/documentSynchronizer';
+import { createJobSynchronizer } from '../offline/cache/jobSynchronizer';
+import { createCaptureRecovery } from '../offline/media/captureRecovery';
+import { createExportFiles } from '../offline/media/exportFiles';
+import { createMediaCache } from '../offline/media/mediaCache';
+import { createMediaSynchronizer } from '../offline/media/mediaSynchronizer';
+import { createItemSender } from '../offline/queue/kinds';
+import { createOfflineQueue } from '../offline/queue/offlineQueue';
+import { createProfileSynchronizer } from '../session/profileSynchronizer';
+import { createPositionFeed } from '../tracking/positionFeed';
+import { createTracker } from '../tracking/tracker';
+
+/** The session controller starts these one after another. `tracker` reads the restored cache and the queue. */
+export const START_ORDER = [
+  'cachePersistence',
+  'offlineQueue',
+  'tracker',
+  'socketClient',
+  'profileSynchronizer',
+  'jobSynchronizer',
+  'documentSynchronizer',
+  'positionFeed',
+  'basemapCache',
+  'mediaCache',
+  'exportFiles',
+  'mediaSynchronizer',
+  'chatService',
+  'pushRegistration',
+  'notificationInbox',
+  'notificationService',
+];
+
+/** Each call names everything that its service depends on. */
+export function createSessionServices(
+  {
+    apiUrl,
+    appStateMonitor,
+    fileStore,
+    generateId,
+    isBasemapRequired,
+    keyValueStore,
+    locationProvider,
+    mediaPicker,
+  },
+  {
+    api,
+    connectionStore,
+    pushGateway,
+    queryClient,
+    serverClock,
+    session,
+    sessionStore,
+    settingsStore,
+    socket,
+    toastStore,
+  },
+) {
+  const cachePersistence = createCachePersistence({ keyValueStore, queryClient });
+  const mediaCache = createMediaCache({ apiUrl, fileStore, session });
+  const mediaSynchronizer = createMediaSynchronizer({ mediaCache, queryClient, sessionStore });
+  const chatService = createChatService({
+    api,
+    appStateMonitor,
+    keyValueStore,
+    pushGateway,
+    queryClient,
+    sessionStore,
+    socket,
+  });
+  const sendItem = createItemSender({
+    api,
+    appStateMonitor,
+    connectionStore,
+    fileStore,
+    mediaCache,
+    queryClient,
+    socket,
+  });
+  const offlineQueue = createOfflineQueue({
+    cachePersistence,
+    connectionStore,
+    fileStore,
+    generateId,
+    keyValueStore,
+    queryClient,
+    sendItem,
+    serverClock,
+    sessionStore,
+    toastStore,
+  });
+
+  return {
+    basemapCache: createBasemapCache({ api, isBasemapRequired, keyValueStore, queryClient, sessionStore }),
+    cachePersistence,
+    captureRecovery: createCaptureRecovery({ keyValueStore, mediaPicker, sessionStore }),
+    chatService,
+    documentSynchronizer: createDocumentSynchronizer({
+      api,
+      cachePersistence,
+      mediaSynchronizer,
+      queryClient,
+      sessionStore,
+    }),
+    exportFiles: createExportFiles({ fileStore, mediaCache }),
+    jobSynchronizer: createJobSynchronizer({ api, cachePersistence, queryClient, sessionStore }),
+    mediaCache,
+    mediaSynchronizer,
+    notificationInbox: createNotificationInbox({ api, keyValueStore, pushGateway, queryClient }),
+    notificationService: createNotificationService({
+      api,
+      chatService,
+      keyValueStore,
+      pushGateway,
+      queryClient,
+      serverClock,
+      sessionStore,
+    }),
+    offlineQueue,
+    positionFeed: createPositionFeed({ queryClient }),
+    profileSynchronizer: createProfileSynchronizer({
+      api,
+      queryClient,
+      session,
+      sessionStore,
+      settingsStore,
+    }),
+    pushRegistration: createPushRegistration({ api, appStateMonitor, pushGateway }),
+    tracker: createTracker({
+      api,
+      appStateMonitor,
+      fileStore,
+      generateId,
+      locationProvider,
+      offlineQueue,
+      queryClient,
+      serverClock,
+      session,
+    }),
+  };
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import IssueRow from '../../components/issues/IssueRow';
+import { Card, Column, Divider, Icon, Row, Text } from '../../components/ui';
+import { hasLocation } from '../../domain/issues';
+import { formatJobSubtitle } from '../../domain/jobText';
+import { spacing } from '../../theme/tokens';
+import { formatCoordinates } from '../../utils/geography';
+import { joinDetails } from '../../utils/text';
+
+function DetailLine({ icon, text }) {
+  return (
+    <Row>
+      <Icon name={icon} size={16} color="textMuted" />
+      <Text variant="small" color="textMuted" numberOfLines={1}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+export default function IssueCard({ issue }) {
+  const navigation = useNavigation();
+  const jobSubtitle = formatJobSubtitle({
+    ref: issue.jobRef,
+    loading: { town: issue.loadingTown },
+    offloading: { town: issue.offloadingTown },
+  });
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('Issue', { jobId: issue.jobId, issueId: issue.id })}
+      style={styles.card}
+    >
+      <IssueRow issue={issue} />
+      <Column gap="md">
+        {Boolean(issue.text) && <Text numberOfLines={2}>{issue.text}</Text>}
+        <Divider />
+        <Column gap="xs">
+          <DetailLine icon="person-outline" text={joinDetails(issue.driverName, issue.vehicleReg)} />
+          <DetailLine icon="cube-outline" text={jobSubtitle} />
+          {hasLocation(issue) && <DetailLine icon="location-outline" text={formatCoordinates(issue)} />}
+        </Column>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, marginBottom: spacing.md, paddingTop: spacing.xs },
+});

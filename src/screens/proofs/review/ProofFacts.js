@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, Notice, Row, Text, Touchable } from '../../../components/ui';
+import { WEIGHED_PROOF_TYPES } from '../../../domain/proofs';
+import { sizes, spacing } from '../../../theme/tokens';
+import { formatTimestamp } from '../../../utils/dates';
+import { formatDistance, SITE_RADIUS_M } from '../../../utils/geography';
+import { joinDetails } from '../../../utils/text';
+import ProofWeights from './ProofWeights';
+
+function SiteDistanceBadge({ proof: { siteDistanceM, isFarFromSite } }) {
+  const { t } = useTranslation();
+  if (siteDistanceM === undefined) return null;
+  if (siteDistanceM === null) return <Badge tone="neutral" label={t('jobs.timeline.noLocation')} />;
+  if (siteDistanceM <= SITE_RADIUS_M) {
+    return <Badge tone="success" icon="location" label={t('review.atSite')} />;
+  }
+  return (
+    <Badge
+      tone={isFarFromSite ? 'warning' : 'neutral'}
+      icon="location"
+      label={t('review.awayFromSite', { distance: formatDistance(siteDistanceM) })}
+    />
+  );
+}
+
+export default function ProofFacts({ proof, onCorrectWeight }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate('JobDetail', { jobId: proof.jobId }, { pop: true })}
+        style={styles.heading}
+      >
+        <Row gap="xs" justify="space-between" canWrap>
+          <Text variant="subheading">{t(`proofs.type.${proof.type}`)}</Text>
+          <SiteDistanceBadge proof={proof} />
+        </Row>
+        <Text variant="small" color="textMuted" numberOfLines={1}>
+          <Text variant="smallStrong" color="info">
+            {proof.jobRef}
+          </Text>
+          {' · '}
+          {joinDetails(proof.vehicleReg, formatTimestamp(proof.createdAt), proof.uploadedByName)}
+        </Text>
+      </Touchable>
+      {WEIGHED_PROOF_TYPES.includes(proof.type) && <ProofWeights proof={proof} onCorrect={onCorrectWeight} />}
+      {proof.note && <Notice icon="chatbox-outline" text={proof.note} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  heading: { gap: spacing.xxs, minHeight: sizes.touchTarget },
+});

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import PendingRecordScreen from '../../components/PendingRecordScreen';
+import { useUser } from '../../hooks/useUsers';
+
+/** Renders `children(user, refetch)` once the user is available. */
+export default function UserLoader({ userId, children }) {
+  const { t } = useTranslation();
+  const { user, error, refetch } = useUser(userId);
+  if (user) return children(user, refetch);
+
+  return (
+    <PendingRecordScreen
+      title={t('users.detail.title')}
+      missingIcon="person-outline"
+      missingTitle={t('users.detail.missing')}
+      error={error}
+      onRetry={refetch}
+    />
+  );
+}

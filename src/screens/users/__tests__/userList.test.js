@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { buildUser } from '../../../../test/builders';
+import { createTestRuntime } from '../../../../test/createTestRuntime';
+import { buildInvitation, serveAccounts } from '../../../../test/fakeAccountServer';
+import { buildPage } from '../../../../test/fakeServer';
+import { fillField, pressButton, renderApp } from '../../../../test/renderApp';
+
+const TRANSPORTER = buildUser({ role: 'transporter', name: 'Lerato Mokoena' });
+const RENDER_OPTIONS = { user: TRANSPORTER, jobs: [], route: { name: 'UserList' } };
+
+function renderUserList(users) {
+  const runtime = createTestRuntime();
+  serveAccounts(runtime.server, users);
+  return renderApp({ runtime, ...RENDER_OPTIONS });
+}
+
+test.each([
+  ['Free', {}],
+  ['Assigned', { openJobCount: 1 }],
+  ['On a job', { openJobCount: 1, isOnJob: true }],
+  ['Deactivated', { active: false, isOnJob: true }],
+  ['Deletion due', { deletionScheduledAt: '2027-01-22T06:00:00.000Z' }],
+])('marks a driver as "%s"', async (expectedLabel, fields) => {
+  await renderUserList({ users: [buildUser(fields)] });
+
+  expect(await screen.findByRole('button', { name: /Sipho Mahlangu/ })).toHaveTextContent(expectedLabel, {
+    exact: false,
+  });
+});
+
+test('suggests an invitation when the user is the only user', async () => {
+  await renderUserList({ users: [TRANSPORTER] });
+
+  expect(await screen.findByText(/It is only you so far/)).toBeOnTheScreen();
+});
+
+test('shows the empty state for a search with no match', async () => {
+  await renderUserList({ users: [buildUser()] });
+
+  await fillField('Name or phone', 'Xolani');
+
+  expect(await screen.findByText('Nobody found')).toBeOnTheScreen();
+});
+
+test('shows the error state when the API is unreachable', async () => {
+  await renderApp(RENDER_OPTIONS);
+
+  expect(await screen.findByText('Could not load this')).toBeOnTheScreen();
+});
+
+test("loads a group's next page on request", async () => {
+  const runtime = createTestRuntime();
+  serveAccounts(runtime.server, {});
+  const firstPage = buildPage([buildInvitation()], { nextCursor: 'page-2' });
+  const secondPage = buildPage([buildInvitation({ name: 'Musa Sithole' })]);
+  runtime.server.setHandler('GET /invitations', ({ params }) => ({
+    data: params.cursor ? secondPage : firstPage,
+  }));
+  await renderApp({ runtime, ...RENDER_OPTIONS });
+
+  await pressButton('Show more');
+
+  expect(await screen.findByText('Musa Sithole')).toBeOnTheScreen();
+});
+
+test('revokes an invitation after confirmation', async () => {
+  const invitation = buildInvitation();
+  const { server } = await renderUserList({ invitations: [invitation] });
+  server.setData(`POST /invitations/${invitation.id}/revoke`, { ...invitation, status: 'revoked' });
+  await pressButton(/Zanele Khumalo/);
+  await pressButton('Revoke invitation');
+  await screen.findByText('Revoke this invitation?');
+
+  await pressButton('Revoke invitation');
+
+  expect(await screen.findByText('Invitation revoked')).toBeOnTheScreen();
+});
+
+test("offers a transporter no revocation of a colleague's invitation", async () => {
+  await renderUserList({ invitations: [buildInvitation({ role: 'transporter' })] });
+
+  await pressButton(/Zanele Khumalo/);
+
+  expect(screen.getByRole('button', { name: 'Text them' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Revoke invitation' })).toBeNull();
+});

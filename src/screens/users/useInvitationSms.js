@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { useExternalApps } from '../../hooks/useExternalApps';
+import { useCurrentUser } from '../../hooks/useSession';
+import { formatPhone } from '../../utils/phoneNumbers';
+
+/** The server sends nothing for an invitation, so the inviter can send an SMS from their own phone. */
+export function useInvitationSms() {
+  const { t } = useTranslation();
+  const { composeSms } = useExternalApps();
+  const inviterName = useCurrentUser().name;
+
+  return function composeInvitationSms({ phone }) {
+    composeSms(phone, t('users.invitation.sms', { inviterName, phone: formatPhone(phone) }));
+  };
+}

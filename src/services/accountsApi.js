@@ -1,0 +1,98 @@
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+/** @typedef {import('./apiTypes').operations} Operations */
+
+export function createAccountsApi(httpClient) {
+  /**
+   * @param {Operations['listUsers']['parameters']['query']} params
+   * @returns {Promise<Schemas['UserPage']>}
+   */
+  async function listUsers(params) {
+    const response = await httpClient.get('/users', { params });
+    return response.data;
+  }
+
+  /**
+   * @param {string} userId
+   * @returns {Promise<Schemas['User']>}
+   */
+  async function getUser(userId) {
+    const response = await httpClient.get(`/users/${userId}`);
+    return response.data;
+  }
+
+  /**
+   * @param {string} userId
+   * @param {Schemas['UserChanges']} changes
+   * @returns {Promise<Schemas['User']>}
+   */
+  async function editUser(userId, changes) {
+    const response = await httpClient.patch(`/users/${userId}`, changes);
+    return response.data;
+  }
+
+  /**
+   * @param {string} userId
+   * @returns {Promise<Schemas['User']>}
+   */
+  async function deactivateUser(userId) {
+    const response = await httpClient.post(`/users/${userId}/deactivate`);
+    return response.data;
+  }
+
+  /**
+   * @param {string} userId
+   * @returns {Promise<Schemas['User']>}
+   */
+  async function reactivateUser(userId) {
+    const response = await httpClient.post(`/users/${userId}/reactivate`);
+    return response.data;
+  }
+
+  /**
+   * @param {Operations['listTransporters']['parameters']['query']} params
+   * @returns {Promise<Schemas['TransporterPage']>}
+   */
+  async function listTransporters(params) {
+    const response = await httpClient.get('/transporters', { params });
+    return response.data;
+  }
+
+  /**
+   * @param {Operations['listInvitations']['parameters']['query']} params
+   * @returns {Promise<Schemas['InvitationPage']>}
+   */
+  async function listInvitations(params) {
+    const response = await httpClient.get('/invitations', { params });
+    return response.data;
+  }
+
+  /**
+   * @param {Schemas['InvitationInput']} invitation
+   * @returns {Promise<Schemas['Invitation']>}
+   */
+  async function createInvitation(invitation) {
+    const response = await httpClient.post('/invitations', invitation);
+    return response.data;
+  }
+
+  /**
+   * @param {string} invitationId
+   * @returns {Promise<Schemas['Invitation']>}
+   */
+  async function revokeInvitation(invitationId) {
+    const response = await httpClient.post(`/invitations/${invitationId}/revoke`);
+    return response.data;
+  }
+
+  return {
+    listUsers,
+    getUser,
+    editUser,
+    deactivateUser,
+    reactivateUser,
+    listTransporters,
+    listInvitations,
+    createInvitation,
+    revokeInvitation,
+  };
+}

@@ -1,0 +1,32 @@
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+
+export function createGeographyApi(httpClient) {
+  /**
+   * @param {string} query
+   * @returns {Promise<Schemas['SitePage']>}
+   */
+  async function listUsedSites(query) {
+    const response = await httpClient.get('/sites', { params: { query } });
+    return response.data;
+  }
+
+  /**
+   * @param {string} query
+   * @returns {Promise<Schemas['GeocodeResultPage']>}
+   */
+  async function geocodeQuery(query) {
+    const response = await httpClient.get('/geocode', { params: { query } });
+    return response.data;
+  }
+
+  /**
+   * @param {import('./apiTypes').operations['getBasemap']['parameters']['query']} bounds
+   * @returns {Promise<Schemas['Basemap']>}
+   */
+  async function getBasemap(bounds) {
+    const response = await httpClient.get('/basemap', { params: bounds });
+    return response.data;
+  }
+
+  return { listUsedSites, geocodeQuery, getBasemap };
+}
