@@ -524,7 +524,7 @@ paths:
     patch:
       operationId: editJob
       summary: Edit a job before `en_route_to_load` (staff)
-      description: '409 `job_not_editable`.'
+      description: '409 `job_not_editable`; 409 `edit_conflict`.'
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -564,7 +564,8 @@ paths:
     post:
       operationId: reassignJob
       summary: Move a job to another driver (staff)
-      description: '409 `job_not_editable`; 409 `transporter_mismatch`.'
+      description: '409 `job_not_editable`; 409 `transporter_mismatch`; 409 `edit_conflict` when the job no longer has
+        `originalDriverId`.'
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -572,6 +573,58 @@ paths:
         content:
           application/json:
             schema: { $ref: '#/components/schemas/Reassignment' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/assignment-response:
+    post:
+      operationId: respondToAssignment
+      summary: Take over or decline a job (its driver)
+      description: '409 `job_cancelled`; 409 `assignment_confirmed`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AssignmentResponse' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/manual-delivery:
+    post:
+      operationId: recordManualDelivery
+      summary: Count a load as delivered (admins)
+      description: 'A second request has no effect. 409 `job_delivered`; 422 `proof_required`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ManualDelivery' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: withdrawManualDelivery
+      summary: Stop counting a load as delivered (admins)
+      parameters:
+        - $ref: '#/components/parameters/Id'
       responses:
         '200':
           description: OK
@@ -1085,6 +1138,14 @@ components:
         name: { $ref: '#/components/schemas/Name' }
         licenceNo: { type: string, maxLength: 40, nullable: true }
         licenceExpiry: { $ref: '#/components/schemas/NullableDate' }
+        original:
+          type: object
+          description: The values that the editor started from. One that has changed meanwhile is 409 `edit_conflict`.
+          additionalProperties: false
+          properties:
+            name: { type: string }
+            licenceNo: { type: string, nullable: true }
+            licenceExpiry: { type: string, nullable: true }
     Transporter:
       type: object
       required: [ id, orgId, name, registrationNo ]
@@ -1261,7 +1322,7 @@ components:
         note: { $ref: '#/components/schemas/Note' }
     Issue:
       type: object
-      description: The driver and vehicle are the job's current ones. After a reassignment the reporter differs.
+      description: The transporter, driver and vehicle are those of the assignment during which it was reported.
       required: [ id, jobId, category, severity, text, photoKeys, lat, lng, status, createdBy, createdAt ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -1273,7 +1334,7 @@ components:
         jobRef: { type: string }
         loadingTown: { type: string }
         offloadingTown: { type: string }
-        vehicleReg: { type: string }
+        vehicleReg: { type: string, nullable: true }
         transporterName: { type: string }
         driverName: { type: string }
         driverPhone: { type: string, nullable: true }
@@ -1295,6 +1356,9 @@ components:
         resolvedByName: { type: string, nullable: true }
         resolvedAt: { $ref: '#/components/schemas/NullableInstant' }
         resolutionNote: { $ref: '#/components/schemas/Note' }
+        assignmentId: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/Id' }
+        driverId: { $ref: '#/components/schemas/Id' }
     IssuePage:
       type: object
       required: [ items, nextCursor, unresolvedCount, unacknowledgedCriticalCount ]
@@ -1330,7 +1394,7 @@ components:
     JobFilter:
       type: string
       description: Staff only.
-      enum: [ problems, late, no_signal, rejected_proof, weight_warning ]
+      enum: [ problems, late, no_signal, rejected_proof, weight_warning, route_warning, declined ]
     Site:
       type: object
       additionalProperties: false
@@ -1418,7 +1482,7 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Site' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
-    JobChanges:
+    JobValues:
       type: object
       additionalProperties: false
       properties:
@@ -1429,6 +1493,21 @@ components:
         trailerReg: { $ref: '#/components/schemas/TrailerReg' }
         loading: { $ref: '#/components/schemas/Site' }
         offloading: { $ref: '#/components/schemas/Site' }
+    JobChanges:
+      type: object
+      additionalProperties: false
+      description: >-
+        `original` holds the values that the editor started from. With it, only what differs from them is saved, in the
+        units of JobChange, and a unit that another user has changed meanwhile is 409 `edit_conflict`.
+      properties:
+        driverId: { $ref: '#/components/schemas/Id' }
+        cargo: { $ref: '#/components/schemas/Name' }
+        plannedWeightT: { $ref: '#/components/schemas/WeightT' }
+        vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
+        trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+        loading: { $ref: '#/components/schemas/Site' }
+        offloading: { $ref: '#/components/schemas/Site' }
+        original: { $ref: '#/components/schemas/JobValues' }
     Reassignment:
       type: object
       additionalProperties: false
@@ -1437,6 +1516,7 @@ components:
         driverId: { $ref: '#/components/schemas/Id' }
         vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
         trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+        originalDriverId: { $ref: '#/components/schemas/Id' }
     Job:
       type: object
       allOf:
@@ -1465,10 +1545,10 @@ components:
         hasDuplicateFile:
           type: boolean
           description: Staff only. A proof that is not rejected has the same file as a proof of another job.
-        hasRejectedProof: { type: boolean, description: A rejected proof has no later proof of its type. }
+        hasRejectedProof: { type: boolean, description: A rejected proof awaits a replacement. }
         openIssue: { $ref: '#/components/schemas/OpenIssue' }
         unreadMessageCount: { type: integer }
-        vehicleReg: { type: string }
+        vehicleReg: { type: string, description: Empty while the vehicle of a new transporter is unknown. }
         trailerReg: { type: string, nullable: true }
         loading: { $ref: '#/components/schemas/Site' }
         offloading: { $ref: '#/components/schemas/Site' }
@@ -1477,6 +1557,19 @@ components:
         statusChangedAt: { $ref: '#/components/schemas/Instant' }
         createdAt: { $ref: '#/components/schemas/Instant' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        hasWeightSurplus: { type: boolean, description: 'Staff only. The delivered weight is more than 0.5% above the loaded weight.' }
+        hasDuplicateTicket: { type: boolean, description: 'Staff only. A proof has `hasDuplicateTicket`.' }
+        hasDistantStep: { type: boolean, description: 'Staff only. A step was recorded more than 5 km from its site.' }
+        hasEditAfterDeparture: { type: boolean, description: 'Staff only. A change has `isAfterDeparture`.' }
+        hasPendingProof: { type: boolean }
+        isDriverActive: { type: boolean }
+        isAwaitingTakeover: { type: boolean, description: 'The job is in progress, and its new driver has not confirmed it.' }
+        declinedAt: { $ref: '#/components/schemas/NullableInstant' }
+        declineReason: { $ref: '#/components/schemas/Note' }
+        deliveredAt: { $ref: '#/components/schemas/NullableInstant' }
+        isManuallyDelivered: { type: boolean, description: 'The status is `cancelled`, but the load counts as delivered.' }
+        manualDeliveryNote: { $ref: '#/components/schemas/Note' }
+        manualDeliveryByName: { type: string, nullable: true }
     JobDetail:
       allOf:
         - $ref: '#/components/schemas/Job'
@@ -1487,6 +1580,8 @@ components:
             events: { type: array, items: { $ref: '#/components/schemas/StatusEvent' } }
             proofs: { type: array, items: { $ref: '#/components/schemas/Proof' } }
             issues: { type: array, items: { $ref: '#/components/schemas/Issue' } }
+            changes: { type: array, items: { $ref: '#/components/schemas/JobChange' } }
+            assignments: { type: array, items: { $ref: '#/components/schemas/Assignment' } }
     JobPage:
       type: object
       required: [ items, nextCursor ]
@@ -1523,8 +1618,8 @@ components:
         jobId: { $ref: '#/components/schemas/Id' }
         from: { $ref: '#/components/schemas/JobStatus' }
         to: { $ref: '#/components/schemas/JobStatus' }
-        byUserId: { $ref: '#/components/schemas/Id' }
-        byUserName: { type: string }
+        byUserId: { $ref: '#/components/schemas/NullableId' }
+        byUserName: { type: string, nullable: true, description: Null for a step of another transporter. }
         newDriverId: { $ref: '#/components/schemas/NullableId' }
         newDriverName: { type: string, nullable: true }
         at: { $ref: '#/components/schemas/Instant' }
@@ -1532,6 +1627,60 @@ components:
         lat: { $ref: '#/components/schemas/NullableLatitude' }
         lng: { $ref: '#/components/schemas/NullableLongitude' }
         note: { $ref: '#/components/schemas/Note' }
+        vehicleReg: { type: string, nullable: true }
+        siteDistanceM: { type: integer, nullable: true, x-warning-threshold: 5000 }
+    Assignment:
+      type: object
+      description: One driver with one vehicle. A change of either ends it and starts the next.
+      required: [ id, driverId, transporterId, vehicleReg, startedAt, endedAt ]
+      x-hand-in-period-ms: 604800000
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        driverId: { $ref: '#/components/schemas/Id' }
+        driverName: { type: string }
+        transporterId: { $ref: '#/components/schemas/Id' }
+        transporterName: { type: string }
+        vehicleReg: { type: string, nullable: true }
+        trailerReg: { type: string, nullable: true }
+        startedAt: { $ref: '#/components/schemas/Instant' }
+        endedAt: { $ref: '#/components/schemas/NullableInstant' }
+        confirmedAt: { $ref: '#/components/schemas/NullableInstant' }
+        declinedAt: { $ref: '#/components/schemas/NullableInstant' }
+        declineReason: { $ref: '#/components/schemas/Note' }
+    AssignmentResponse:
+      type: object
+      additionalProperties: false
+      description: '`declined` requires `reason`. For status `assigned`, `accepted` is also the step of that name.'
+      required: [ decision ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        decision: { type: string, enum: [ accepted, declined ] }
+        reason: { $ref: '#/components/schemas/Note' }
+        at: { $ref: '#/components/schemas/Instant' }
+    ManualDelivery:
+      type: object
+      additionalProperties: false
+      required: [ deliveredAt, note ]
+      properties:
+        deliveredAt: { $ref: '#/components/schemas/Instant' }
+        note: { type: string, pattern: '\S', maxLength: 500 }
+    JobChange:
+      type: object
+      required: [ id, field, oldValue, newValue, byUserId, at ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        field:
+          type: string
+          description: >-
+            `cargo`, `plannedWeightT`, `vehicleReg`, `trailerReg`, `manualDelivery` (its time), or `loading.` or
+            `offloading.` followed by `location` (name, address, town, lat and lng), `window` (windowStart and
+            windowEnd), `contactRole`, `contactPhone` or `instructions`.
+        oldValue: {}
+        newValue: {}
+        byUserId: { $ref: '#/components/schemas/Id' }
+        byUserName: { type: string }
+        at: { $ref: '#/components/schemas/Instant' }
+        isAfterDeparture: { type: boolean, description: 'A step that arrived later shows that the vehicle had already left.' }
     PhotoUpload:
       type: object
       additionalProperties: false
@@ -1575,6 +1724,7 @@ components:
           type: array
           description: The users who have read it, without its sender.
           items: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/Id' }
     MessagePage:
       type: object
       required: [ items, nextCursor ]
@@ -1633,7 +1783,7 @@ components:
       description: What a tap opens. The `id` of a chat is its job's, and that of a licence is its user's.
       required: [ type, id ]
       properties:
-        type: { type: string, enum: [ job, chat, issue, document, licence ] }
+        type: { type: string, enum: [ job, chat, issue, document, licence, profile, order, statement ] }
         id: { $ref: '#/components/schemas/Id' }
     Notification:
       type: object
@@ -1690,6 +1840,9 @@ components:
         lat: { $ref: '#/components/schemas/LatitudeText' }
         lng: { $ref: '#/components/schemas/LongitudeText' }
         file: { $ref: '#/components/schemas/File' }
+        ticketNo: { $ref: '#/components/schemas/TicketNo' }
+        receivedBy: { type: string, maxLength: 120 }
+        replacesProofId: { $ref: '#/components/schemas/Id' }
     ProofReviewInput:
       type: object
       additionalProperties: false
@@ -1704,16 +1857,19 @@ components:
           nullable: true
           description: Omit it to keep the weight. Send `originalWeightT` to remove a correction.
         expectedReview: { $ref: '#/components/schemas/ProofReview' }
+        ticketNo: { $ref: '#/components/schemas/TicketNo' }
+        isReplacementRequired: { type: boolean, description: 'For a new rejection, the default is true.' }
+        isDuplicateTicketCleared: { type: boolean, description: 'True clears `hasDuplicateTicket`, on the other proofs too.' }
     ProofDetail:
       allOf:
         - $ref: '#/components/schemas/Proof'
         - type: object
           description: Drivers receive only the required fields.
-          required: [ jobRef, driverName, vehicleReg, plannedWeightT, loadedWeightT ]
+          required: [ jobRef, driverName, vehicleReg, plannedWeightT, loadedWeightT, relatedProofs ]
           properties:
             jobRef: { type: string }
             driverName: { type: string }
-            vehicleReg: { type: string }
+            vehicleReg: { type: string, nullable: true }
             plannedWeightT: { type: number }
             loadedWeightT: { type: number, nullable: true }
             siteName:
@@ -1729,6 +1885,11 @@ components:
               type: string
               nullable: true
               description: Another job that used the same file, if the caller may see one.
+            hasWeightSurplus: { type: boolean, description: 'This receipt is more than 0.5% above the loaded weight.' }
+            hasDuplicateTicket: { type: boolean, description: 'Another job has this number and type, within 2 km and 90 days.' }
+            duplicateTicketJobId: { $ref: '#/components/schemas/NullableId' }
+            duplicateTicketJobRef: { type: string, nullable: true }
+            relatedProofs: { type: array, items: { $ref: '#/components/schemas/RelatedProof' } }
     ProofQueuePage:
       type: object
       required: [ items, nextCursor, pendingCount ]
@@ -1767,7 +1928,32 @@ components:
         reviewedAt: { $ref: '#/components/schemas/NullableInstant' }
         createdAt: { $ref: '#/components/schemas/Instant' }
         receivedAt: { $ref: '#/components/schemas/Instant' }
-    DeliveryGroup: { type: string, enum: [ missing_weight, unreviewed_proof, rejected_proof, shortfall ] }
+        transporterId: { $ref: '#/components/schemas/Id' }
+        ticketNo: { $ref: '#/components/schemas/TicketNo' }
+        receivedBy: { type: string, nullable: true }
+        isCounted: { type: boolean, description: 'Its weight is the loaded or delivered weight of the job.' }
+        isHandedIn: { type: boolean, description: 'From a previous driver. It satisfies no gate and sets no weight until it is accepted.' }
+        isReplacementRequired: { type: boolean }
+        isAwaitingReplacement: { type: boolean }
+    TicketNo: { type: string, maxLength: 40, nullable: true }
+    RelatedProof:
+      type: object
+      description: Another proof of the same job and type.
+      required: [ id, weightT, review, isCounted ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        objectKey: { $ref: '#/components/schemas/Id' }
+        mime: { type: string }
+        weightT: { type: number, nullable: true }
+        ticketNo: { $ref: '#/components/schemas/TicketNo' }
+        review: { $ref: '#/components/schemas/ProofReview' }
+        isCounted: { type: boolean }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+    DeliveryGroup:
+      {
+        type: string,
+        enum: [ missing_weight, unreviewed_proof, rejected_proof, shortfall, surplus, route_warning, cancelled_with_receipt ]
+      }
     DeliveryTotals:
       type: object
       required:
@@ -1804,6 +1990,8 @@ components:
           type: integer
           nullable: true
           description: Arrival to `loaded` plus arrival to `delivered`, averaged over the jobs.
+        surplusCount: { type: integer, description: Jobs with `hasWeightSurplus`. }
+        routeWarningCount: { type: integer, description: Jobs with `hasDistantStep` or `hasEditAfterDeparture`. }
     DeliveryReport:
       x-max-period-days: 366
       allOf:
@@ -1836,6 +2024,7 @@ components:
                     properties:
                       id: { $ref: '#/components/schemas/Id' }
                       name: { type: string }
+            cancelledWithReceiptCount: { type: integer, description: Cancelled jobs that have a receipt and add no tonnes. }
     PositionInput:
       type: object
       description: Declares no ranges, so that one bad value does not reject its batch.

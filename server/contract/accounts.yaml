@@ -337,6 +337,14 @@ components:
         name: { $ref: '#/components/schemas/Name' }
         licenceNo: { type: string, maxLength: 40, nullable: true }
         licenceExpiry: { $ref: '#/components/schemas/NullableDate' }
+        original:
+          type: object
+          description: The values that the editor started from. One that has changed meanwhile is 409 `edit_conflict`.
+          additionalProperties: false
+          properties:
+            name: { type: string }
+            licenceNo: { type: string, nullable: true }
+            licenceExpiry: { type: string, nullable: true }
     Transporter:
       type: object
       required: [id, orgId, name, registrationNo]

@@ -110,7 +110,7 @@ components:
         note: { $ref: '#/components/schemas/Note' }
     Issue:
       type: object
-      description: The driver and vehicle are the job's current ones. After a reassignment the reporter differs.
+      description: The transporter, driver and vehicle are those of the assignment during which it was reported.
       required: [id, jobId, category, severity, text, photoKeys, lat, lng, status, createdBy, createdAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -122,7 +122,7 @@ components:
         jobRef: { type: string }
         loadingTown: { type: string }
         offloadingTown: { type: string }
-        vehicleReg: { type: string }
+        vehicleReg: { type: string, nullable: true }
         transporterName: { type: string }
         driverName: { type: string }
         driverPhone: { type: string, nullable: true }
@@ -144,6 +144,9 @@ components:
         resolvedByName: { type: string, nullable: true }
         resolvedAt: { $ref: '#/components/schemas/NullableInstant' }
         resolutionNote: { $ref: '#/components/schemas/Note' }
+        assignmentId: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/Id' }
+        driverId: { $ref: '#/components/schemas/Id' }
     IssuePage:
       type: object
       required: [items, nextCursor, unresolvedCount, unacknowledgedCriticalCount]

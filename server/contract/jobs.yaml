@@ -66,7 +66,7 @@ paths:
     patch:
       operationId: editJob
       summary: Edit a job before `en_route_to_load` (staff)
-      description: '409 `job_not_editable`.'
+      description: '409 `job_not_editable`; 409 `edit_conflict`.'
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -106,7 +106,7 @@ paths:
     post:
       operationId: reassignJob
       summary: Move a job to another driver (staff)
-      description: '409 `job_not_editable`; 409 `transporter_mismatch`.'
+      description: '409 `job_not_editable`; 409 `transporter_mismatch`; 409 `edit_conflict` when the job no longer has `originalDriverId`.'
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -114,6 +114,58 @@ paths:
         content:
           application/json:
             schema: { $ref: '#/components/schemas/Reassignment' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/assignment-response:
+    post:
+      operationId: respondToAssignment
+      summary: Take over or decline a job (its driver)
+      description: '409 `job_cancelled`; 409 `assignment_confirmed`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AssignmentResponse' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/manual-delivery:
+    post:
+      operationId: recordManualDelivery
+      summary: Count a load as delivered (admins)
+      description: 'A second request has no effect. 409 `job_delivered`; 422 `proof_required`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ManualDelivery' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: withdrawManualDelivery
+      summary: Stop counting a load as delivered (admins)
+      parameters:
+        - $ref: '#/components/parameters/Id'
       responses:
         '200':
           description: OK
@@ -186,7 +238,7 @@ components:
     JobFilter:
       type: string
       description: Staff only.
-      enum: [problems, late, no_signal, rejected_proof, weight_warning]
+      enum: [problems, late, no_signal, rejected_proof, weight_warning, route_warning, declined]
     Site:
       type: object
       additionalProperties: false
@@ -274,7 +326,7 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Site' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
-    JobChanges:
+    JobValues:
       type: object
       additionalProperties: false
       properties:
@@ -285,6 +337,21 @@ components:
         trailerReg: { $ref: '#/components/schemas/TrailerReg' }
         loading: { $ref: '#/components/schemas/Site' }
         offloading: { $ref: '#/components/schemas/Site' }
+    JobChanges:
+      type: object
+      additionalProperties: false
+      description: >-
+        `original` holds the values that the editor started from. With it, only what differs from them is saved, in
+        the units of JobChange, and a unit that another user has changed meanwhile is 409 `edit_conflict`.
+      properties:
+        driverId: { $ref: '#/components/schemas/Id' }
+        cargo: { $ref: '#/components/schemas/Name' }
+        plannedWeightT: { $ref: '#/components/schemas/WeightT' }
+        vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
+        trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+        loading: { $ref: '#/components/schemas/Site' }
+        offloading: { $ref: '#/components/schemas/Site' }
+        original: { $ref: '#/components/schemas/JobValues' }
     Reassignment:
       type: object
       additionalProperties: false
@@ -293,6 +360,7 @@ components:
         driverId: { $ref: '#/components/schemas/Id' }
         vehicleReg: { $ref: '#/components/schemas/VehicleReg' }
         trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+        originalDriverId: { $ref: '#/components/schemas/Id' }
     Job:
       type: object
       allOf:
@@ -334,10 +402,10 @@ components:
         hasDuplicateFile:
           type: boolean
           description: Staff only. A proof that is not rejected has the same file as a proof of another job.
-        hasRejectedProof: { type: boolean, description: A rejected proof has no later proof of its type. }
+        hasRejectedProof: { type: boolean, description: A rejected proof awaits a replacement. }
         openIssue: { $ref: '#/components/schemas/OpenIssue' }
         unreadMessageCount: { type: integer }
-        vehicleReg: { type: string }
+        vehicleReg: { type: string, description: Empty while the vehicle of a new transporter is unknown. }
         trailerReg: { type: string, nullable: true }
         loading: { $ref: '#/components/schemas/Site' }
         offloading: { $ref: '#/components/schemas/Site' }
@@ -346,6 +414,26 @@ components:
         statusChangedAt: { $ref: '#/components/schemas/Instant' }
         createdAt: { $ref: '#/components/schemas/Instant' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        hasWeightSurplus:
+          {
+            type: boolean,
+            description: 'Staff only. The delivered weight is more than 0.5% above the loaded weight.',
+          }
+        hasDuplicateTicket: { type: boolean, description: 'Staff only. A proof has `hasDuplicateTicket`.' }
+        hasDistantStep:
+          { type: boolean, description: 'Staff only. A step was recorded more than 5 km from its site.' }
+        hasEditAfterDeparture: { type: boolean, description: 'Staff only. A change has `isAfterDeparture`.' }
+        hasPendingProof: { type: boolean }
+        isDriverActive: { type: boolean }
+        isAwaitingTakeover:
+          { type: boolean, description: 'The job is in progress, and its new driver has not confirmed it.' }
+        declinedAt: { $ref: '#/components/schemas/NullableInstant' }
+        declineReason: { $ref: '#/components/schemas/Note' }
+        deliveredAt: { $ref: '#/components/schemas/NullableInstant' }
+        isManuallyDelivered:
+          { type: boolean, description: 'The status is `cancelled`, but the load counts as delivered.' }
+        manualDeliveryNote: { $ref: '#/components/schemas/Note' }
+        manualDeliveryByName: { type: string, nullable: true }
     JobDetail:
       allOf:
         - $ref: '#/components/schemas/Job'
@@ -356,6 +444,8 @@ components:
             events: { type: array, items: { $ref: '#/components/schemas/StatusEvent' } }
             proofs: { type: array, items: { $ref: '#/components/schemas/Proof' } }
             issues: { type: array, items: { $ref: '#/components/schemas/Issue' } }
+            changes: { type: array, items: { $ref: '#/components/schemas/JobChange' } }
+            assignments: { type: array, items: { $ref: '#/components/schemas/Assignment' } }
     JobPage:
       type: object
       required: [items, nextCursor]
@@ -392,8 +482,8 @@ components:
         jobId: { $ref: '#/components/schemas/Id' }
         from: { $ref: '#/components/schemas/JobStatus' }
         to: { $ref: '#/components/schemas/JobStatus' }
-        byUserId: { $ref: '#/components/schemas/Id' }
-        byUserName: { type: string }
+        byUserId: { $ref: '#/components/schemas/NullableId' }
+        byUserName: { type: string, nullable: true, description: Null for a step of another transporter. }
         newDriverId: { $ref: '#/components/schemas/NullableId' }
         newDriverName: { type: string, nullable: true }
         at: { $ref: '#/components/schemas/Instant' }
@@ -401,3 +491,58 @@ components:
         lat: { $ref: '#/components/schemas/NullableLatitude' }
         lng: { $ref: '#/components/schemas/NullableLongitude' }
         note: { $ref: '#/components/schemas/Note' }
+        vehicleReg: { type: string, nullable: true }
+        siteDistanceM: { type: integer, nullable: true, x-warning-threshold: 5000 }
+    Assignment:
+      type: object
+      description: One driver with one vehicle. A change of either ends it and starts the next.
+      required: [id, driverId, transporterId, vehicleReg, startedAt, endedAt]
+      x-hand-in-period-ms: 604800000
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        driverId: { $ref: '#/components/schemas/Id' }
+        driverName: { type: string }
+        transporterId: { $ref: '#/components/schemas/Id' }
+        transporterName: { type: string }
+        vehicleReg: { type: string, nullable: true }
+        trailerReg: { type: string, nullable: true }
+        startedAt: { $ref: '#/components/schemas/Instant' }
+        endedAt: { $ref: '#/components/schemas/NullableInstant' }
+        confirmedAt: { $ref: '#/components/schemas/NullableInstant' }
+        declinedAt: { $ref: '#/components/schemas/NullableInstant' }
+        declineReason: { $ref: '#/components/schemas/Note' }
+    AssignmentResponse:
+      type: object
+      additionalProperties: false
+      description: '`declined` requires `reason`. For status `assigned`, `accepted` is also the step of that name.'
+      required: [decision]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        decision: { type: string, enum: [accepted, declined] }
+        reason: { $ref: '#/components/schemas/Note' }
+        at: { $ref: '#/components/schemas/Instant' }
+    ManualDelivery:
+      type: object
+      additionalProperties: false
+      required: [deliveredAt, note]
+      properties:
+        deliveredAt: { $ref: '#/components/schemas/Instant' }
+        note: { type: string, pattern: '\S', maxLength: 500 }
+    JobChange:
+      type: object
+      required: [id, field, oldValue, newValue, byUserId, at]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        field:
+          type: string
+          description: >-
+            `cargo`, `plannedWeightT`, `vehicleReg`, `trailerReg`, `manualDelivery` (its time), or `loading.` or
+            `offloading.` followed by `location` (name, address, town, lat and lng), `window` (windowStart and
+            windowEnd), `contactRole`, `contactPhone` or `instructions`.
+        oldValue: {}
+        newValue: {}
+        byUserId: { $ref: '#/components/schemas/Id' }
+        byUserName: { type: string }
+        at: { $ref: '#/components/schemas/Instant' }
+        isAfterDeparture:
+          { type: boolean, description: 'A step that arrived later shows that the vehicle had already left.' }

@@ -63,6 +63,7 @@ components:
           type: array
           description: The users who have read it, without its sender.
           items: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/Id' }
     MessagePage:
       type: object
       required: [items, nextCursor]

@@ -58,7 +58,7 @@ components:
       description: What a tap opens. The `id` of a chat is its job's, and that of a licence is its user's.
       required: [type, id]
       properties:
-        type: { type: string, enum: [job, chat, issue, document, licence] }
+        type: { type: string, enum: [job, chat, issue, document, licence, profile, order, statement] }
         id: { $ref: '#/components/schemas/Id' }
     Notification:
       type: object

@@ -92,6 +92,9 @@ components:
         lat: { $ref: '#/components/schemas/LatitudeText' }
         lng: { $ref: '#/components/schemas/LongitudeText' }
         file: { $ref: '#/components/schemas/File' }
+        ticketNo: { $ref: '#/components/schemas/TicketNo' }
+        receivedBy: { type: string, maxLength: 120 }
+        replacesProofId: { $ref: '#/components/schemas/Id' }
     ProofReviewInput:
       type: object
       additionalProperties: false
@@ -106,16 +109,20 @@ components:
           nullable: true
           description: Omit it to keep the weight. Send `originalWeightT` to remove a correction.
         expectedReview: { $ref: '#/components/schemas/ProofReview' }
+        ticketNo: { $ref: '#/components/schemas/TicketNo' }
+        isReplacementRequired: { type: boolean, description: 'For a new rejection, the default is true.' }
+        isDuplicateTicketCleared:
+          { type: boolean, description: 'True clears `hasDuplicateTicket`, on the other proofs too.' }
     ProofDetail:
       allOf:
         - $ref: '#/components/schemas/Proof'
         - type: object
           description: Drivers receive only the required fields.
-          required: [jobRef, driverName, vehicleReg, plannedWeightT, loadedWeightT]
+          required: [jobRef, driverName, vehicleReg, plannedWeightT, loadedWeightT, relatedProofs]
           properties:
             jobRef: { type: string }
             driverName: { type: string }
-            vehicleReg: { type: string }
+            vehicleReg: { type: string, nullable: true }
             plannedWeightT: { type: number }
             loadedWeightT: { type: number, nullable: true }
             siteName:
@@ -133,6 +140,13 @@ components:
               type: string
               nullable: true
               description: Another job that used the same file, if the caller may see one.
+            hasWeightSurplus:
+              { type: boolean, description: 'This receipt is more than 0.5% above the loaded weight.' }
+            hasDuplicateTicket:
+              { type: boolean, description: 'Another job has this number and type, within 2 km and 90 days.' }
+            duplicateTicketJobId: { $ref: '#/components/schemas/NullableId' }
+            duplicateTicketJobRef: { type: string, nullable: true }
+            relatedProofs: { type: array, items: { $ref: '#/components/schemas/RelatedProof' } }
     ProofQueuePage:
       type: object
       required: [items, nextCursor, pendingCount]
@@ -171,3 +185,28 @@ components:
         reviewedAt: { $ref: '#/components/schemas/NullableInstant' }
         createdAt: { $ref: '#/components/schemas/Instant' }
         receivedAt: { $ref: '#/components/schemas/Instant' }
+        transporterId: { $ref: '#/components/schemas/Id' }
+        ticketNo: { $ref: '#/components/schemas/TicketNo' }
+        receivedBy: { type: string, nullable: true }
+        isCounted: { type: boolean, description: 'Its weight is the loaded or delivered weight of the job.' }
+        isHandedIn:
+          {
+            type: boolean,
+            description: 'From a previous driver. It satisfies no gate and sets no weight until it is accepted.',
+          }
+        isReplacementRequired: { type: boolean }
+        isAwaitingReplacement: { type: boolean }
+    TicketNo: { type: string, maxLength: 40, nullable: true }
+    RelatedProof:
+      type: object
+      description: Another proof of the same job and type.
+      required: [id, weightT, review, isCounted]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        objectKey: { $ref: '#/components/schemas/Id' }
+        mime: { type: string }
+        weightT: { type: number, nullable: true }
+        ticketNo: { $ref: '#/components/schemas/TicketNo' }
+        review: { $ref: '#/components/schemas/ProofReview' }
+        isCounted: { type: boolean }
+        createdAt: { $ref: '#/components/schemas/Instant' }

@@ -63,7 +63,20 @@ paths:
 
 components:
   schemas:
-    DeliveryGroup: { type: string, enum: [missing_weight, unreviewed_proof, rejected_proof, shortfall] }
+    DeliveryGroup:
+      {
+        type: string,
+        enum:
+          [
+            missing_weight,
+            unreviewed_proof,
+            rejected_proof,
+            shortfall,
+            surplus,
+            route_warning,
+            cancelled_with_receipt,
+          ],
+      }
     DeliveryTotals:
       type: object
       required:
@@ -100,6 +113,9 @@ components:
           type: integer
           nullable: true
           description: Arrival to `loaded` plus arrival to `delivered`, averaged over the jobs.
+        surplusCount: { type: integer, description: Jobs with `hasWeightSurplus`. }
+        routeWarningCount:
+          { type: integer, description: Jobs with `hasDistantStep` or `hasEditAfterDeparture`. }
     DeliveryReport:
       x-max-period-days: 366
       allOf:
@@ -132,3 +148,5 @@ components:
                     properties:
                       id: { $ref: '#/components/schemas/Id' }
                       name: { type: string }
+            cancelledWithReceiptCount:
+              { type: integer, description: Cancelled jobs that have a receipt and add no tonnes. }

@@ -1,4 +1,4 @@
-const MAX_AHEAD_MS = 5 * 60 * 1000;
+export const MAX_AHEAD_MS = 5 * 60 * 1000;
 const MAX_BEHIND_MS = 30 * 24 * 60 * 60 * 1000;
 
 export function isPlausibleDeviceTime(deviceTime, receivedAt) {

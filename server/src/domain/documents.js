@@ -21,6 +21,6 @@ export function resolveDocumentOwner(user, input) {
 }
 
 /** Converts a row to the contract's `Document`. */
-export function toDocument({ expirySortKey, ...row }, currentDate) {
+export function toDocument({ expirySortKey, managingTransporterId, ...row }, currentDate) {
   return { ...row, ...getExpiryState(row.expiresOn, currentDate) };
 }

@@ -49,6 +49,18 @@ export class ConflictError extends ApiError {
   }
 }
 
+export class EditConflictError extends ConflictError {
+  /** @param {string[]} paths The fields that another user has changed since the editor read them. */
+  constructor(paths) {
+    super('edit_conflict', `Another user has changed ${paths.join(', ')}`);
+    this.errors = paths.map((path) => ({ path, message: 'differs from its original value' }));
+  }
+
+  toJSON() {
+    return { ...super.toJSON(), errors: this.errors };
+  }
+}
+
 export class RateLimitError extends ApiError {
   constructor(message, retryAfterSeconds) {
     super(429, 'rate_limited', message);

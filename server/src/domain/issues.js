@@ -1,4 +1,5 @@
 import { ConflictError, ForbiddenError } from './errors.js';
+import { belongsToJobTransporter } from './visibility.js';
 
 export const MAX_ISSUE_PHOTO_COUNT = 3;
 
@@ -14,10 +15,21 @@ export function assertPhotoAllowed(issue, user) {
   }
 }
 
+/** The column of `jobs` that holds the contract's `openIssue` for `user`. */
+export function getOpenIssueColumn(user) {
+  return user.role === 'admin' ? 'jobs.openIssue' : 'jobs.transporterOpenIssue';
+}
+
+function toOpenIssue(issue) {
+  return issue ? { category: issue.category, severity: issue.severity } : null;
+}
+
 /** The job fields that derive from its issues. `issues` is ordered most urgent first. */
-export function summarizeIssues(issues) {
-  const unresolvedIssues = issues
-    .filter((issue) => issue.status !== 'resolved')
-    .map(({ category, severity }) => ({ category, severity }));
-  return { openIssueCount: unresolvedIssues.length, openIssue: unresolvedIssues[0] ?? null };
+export function summarizeIssues(job, issues) {
+  const unresolvedIssues = issues.filter((issue) => issue.status !== 'resolved');
+  return {
+    openIssueCount: unresolvedIssues.length,
+    openIssue: toOpenIssue(unresolvedIssues[0]),
+    transporterOpenIssue: toOpenIssue(unresolvedIssues.find((issue) => belongsToJobTransporter(issue, job))),
+  };
 }

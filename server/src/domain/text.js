@@ -29,3 +29,11 @@ export function assertStorableText(value, path = '', depth = 0) {
     assertStorableText(childValue, path ? `${path}.${key}` : key, depth + 1);
   }
 }
+
+/** Removes case, Latin accents, spaces and punctuation, so "Beit Bridge" and "Beitbridge" have one key. */
+export function toSearchKey(name) {
+  return name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
+}

@@ -35,3 +35,31 @@ export function isJobVisible(job, user) {
   const { field, id } = getVisibilityScope(user);
   return job[field] === id;
 }
+
+/**
+ * Within a job that `user` may see, a `where` object for the records of `table` that they may see too. A job can
+ * have had several transporters, and each record belongs to one of them.
+ */
+export function getRecordFilter(user, table) {
+  return user.role === 'admin' ? {} : { [`${table}.transporterId`]: user.transporterId };
+}
+
+export function isRecordVisible(record, user) {
+  return user.role === 'admin' || record.transporterId === user.transporterId;
+}
+
+export function belongsToJobTransporter(record, job) {
+  return record.transporterId === job.transporterId;
+}
+
+/** `job`, with the scope of those who are told about `record`. The job's transporter is not told of another's. */
+export function getRecordScope(job, record) {
+  return belongsToJobTransporter(record, job)
+    ? job
+    : { ...job, transporterId: record.transporterId, driverId: null };
+}
+
+/** A write may refer to a record that the user can see, or, as a previous driver, to their own. */
+export function canReferToRecord(user, job, record, authorId) {
+  return authorId === user.id || (isJobVisible(job, user) && isRecordVisible(record, user));
+}

@@ -2,7 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 
 const COLUMNS = {
   ref: 'Reference',
-  deliveredAt: 'Delivered at',
+  localDeliveredAt: 'Delivered at',
   transporterName: 'Transporter',
   driverName: 'Driver',
   vehicleReg: 'Vehicle',
@@ -22,6 +22,10 @@ const COLUMNS = {
   offloadingMinutes: 'Time at offloading (min)',
   hasPendingProof: 'Unreviewed proof',
   hasRejectedProof: 'Rejected proof',
+  loadingTicketNo: 'Loading ticket',
+  offloadingTicketNo: 'Offloading ticket',
+  receivedBy: 'Received by',
+  isManuallyDelivered: 'Closed by office',
 };
 
 // Where the list separator is ";", Excel starts a cell after each ";" or line break, even inside these quotes.

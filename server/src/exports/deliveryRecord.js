@@ -1,8 +1,15 @@
 import { buffer } from 'node:stream/consumers';
 import { createPdfDocument, drawFooters } from './pdfLayout.js';
-import { drawIssues, drawTimeline } from './recordHistory.js';
+import { drawChanges, drawIssues, drawTimeline } from './recordHistory.js';
 import { drawProofs } from './recordProofs.js';
-import { drawHeader, drawParties, drawSites, drawWarnings, drawWeights } from './recordSummary.js';
+import {
+  drawHeader,
+  drawManualDelivery,
+  drawParties,
+  drawSites,
+  drawWarnings,
+  drawWeights,
+} from './recordSummary.js';
 import { formatInstant } from './recordText.js';
 
 /**
@@ -20,9 +27,11 @@ export async function renderDeliveryRecord(record) {
   drawHeader(document, record);
   drawWeights(document, record);
   drawWarnings(document, record);
+  drawManualDelivery(document, record);
   drawParties(document, record);
   drawSites(document, record);
   drawTimeline(document, record);
+  drawChanges(document, record);
   drawIssues(document, record);
   drawProofs(document, record);
   drawFooters(

@@ -1,5 +1,13 @@
+import { MAX_STEP_DISTANCE_M } from '../domain/jobs/status.js';
 import { COLORS, CONTENT_WIDTH, drawHeading, drawRow, measureRow } from './pdfLayout.js';
-import { formatCoordinates, formatEnumValue, formatInstant, STATUS_TEXTS } from './recordText.js';
+import { describeChange } from './recordChanges.js';
+import {
+  formatCoordinates,
+  formatEnumValue,
+  formatInstant,
+  formatSiteDistance,
+  STATUS_TEXTS,
+} from './recordText.js';
 
 const COLUMN_WIDTHS = [175, 105, 120, 115];
 
@@ -26,8 +34,15 @@ function describeEvent(event, timeZone) {
       { text: event.note, variant: 'caption' },
     ],
     [{ text: formatInstant(event.at, timeZone) }],
-    [{ text: formatCoordinates(event), color: COLORS.textMuted }],
-    [{ text: event.byUserName }],
+    [
+      { text: formatCoordinates(event), color: COLORS.textMuted },
+      {
+        text: event.siteDistanceM > MAX_STEP_DISTANCE_M ? formatSiteDistance(event.siteDistanceM) : null,
+        variant: 'caption',
+        color: COLORS.warning,
+      },
+    ],
+    [{ text: event.byUserName }, { text: event.vehicleReg, variant: 'caption' }],
   ];
 }
 
@@ -37,6 +52,7 @@ function describeIssue(issue, timeZone) {
     [
       { text: title, variant: 'strong' },
       { text: issue.text, variant: 'caption' },
+      { text: [issue.driverName, issue.vehicleReg].filter(Boolean).join(' · '), variant: 'caption' },
     ],
     [{ text: formatInstant(issue.createdAt, timeZone) }],
     [{ text: formatCoordinates(issue), color: COLORS.textMuted }],
@@ -53,6 +69,15 @@ export function drawTimeline(document, { job, timeZone }) {
     columnLabels: ['STEP', 'TIME', 'LOCATION', 'BY'],
     rows: job.events.map((event) => describeEvent(event, timeZone)),
     emptyText: 'The driver has not accepted this job yet.',
+  });
+}
+
+export function drawChanges(document, { job, timeZone }) {
+  if (job.changes.length === 0) return;
+  drawTable(document, {
+    heading: 'Changes',
+    columnLabels: ['CHANGE', 'TIME', 'BEFORE', 'AFTER'],
+    rows: job.changes.map((change) => describeChange(change, timeZone)),
   });
 }
 

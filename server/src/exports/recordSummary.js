@@ -1,8 +1,10 @@
+import { MAX_STEP_DISTANCE_M } from '../domain/jobs/status.js';
 import { COLORS, CONTENT_WIDTH, drawCards, drawParagraphs, GAP, MARGIN } from './pdfLayout.js';
 import {
   formatCoordinates,
   formatInstant,
   formatMinutes,
+  formatSiteDistance,
   formatTonnes,
   formatWindow,
   STATUS_TEXTS,
@@ -15,6 +17,11 @@ const LOGO_SCALE = 0.375;
 const WARNING_TEXTS = {
   hasWeightWarning: 'The loaded weight differs from the planned weight by more than 10%.',
   hasWeightShortfall: 'The delivered weight is more than 0.5% below the loaded weight.',
+  hasWeightSurplus: 'The delivered weight is more than 0.5% above the loaded weight.',
+  hasDistantStep: 'A step was recorded more than 5 km from its site.',
+  hasEditAfterDeparture:
+    'The job was edited after the truck had left. The driver may have followed the earlier details.',
+  hasDuplicateTicket: 'A ticket number was also used on another job.',
   hasDuplicateFile: 'A proof file was also used on another job.',
 };
 
@@ -42,8 +49,12 @@ export function drawHeader(document, { job, organisationName, timeZone }) {
     { text: job.ref, variant: 'title', color: COLORS.onPrimary },
   ];
   const status = [
-    { text: STATUS_TEXTS[job.status], variant: 'figure', color: COLORS.onPrimary },
-    { text: formatInstant(job.statusChangedAt, timeZone), color: COLORS.onPrimaryMuted },
+    {
+      text: job.isManuallyDelivered ? 'Closed by office' : STATUS_TEXTS[job.status],
+      variant: 'figure',
+      color: COLORS.onPrimary,
+    },
+    { text: formatInstant(job.deliveredAt ?? job.statusChangedAt, timeZone), color: COLORS.onPrimaryMuted },
   ];
   const rightColumn = { x: MARGIN + CONTENT_WIDTH / 4, width: (CONTENT_WIDTH * 3) / 4, align: 'right' };
   drawParagraphs(document, product, { x: MARGIN + 32, y: 29 });
@@ -74,6 +85,16 @@ export function drawWarnings(document, { job }) {
   if (warnings.length > 0) drawCards(document, [warnings], COLORS.warningBackground);
 }
 
+export function drawManualDelivery(document, { job }) {
+  if (!job.isManuallyDelivered) return;
+  drawCards(document, [
+    [
+      { text: `Counted as delivered by ${job.manualDeliveryByName}`, variant: 'strong' },
+      { text: job.manualDeliveryNote },
+    ],
+  ]);
+}
+
 export function drawParties(document, { job }) {
   drawCards(document, [
     [
@@ -100,7 +121,15 @@ function describeSite(label, site, minutesOnSite, timeZone) {
   ];
 }
 
-function describeArrival({ isOnTime }) {
+function describeArrival(job, { isOnTime }) {
+  const distanceM = job.events.find((event) => event.to === 'at_offloading')?.siteDistanceM;
+  if (distanceM > MAX_STEP_DISTANCE_M) {
+    return {
+      text: `Arrival recorded ${formatSiteDistance(distanceM)}`,
+      variant: 'strong',
+      color: COLORS.warning,
+    };
+  }
   if (isOnTime === null) return { text: null };
   if (isOnTime) return { text: 'Arrived on time', variant: 'strong', color: COLORS.success };
   return { text: 'Arrived after the window', variant: 'strong', color: COLORS.error };
@@ -111,7 +140,7 @@ export function drawSites(document, { job, measures, timeZone }) {
     describeSite('LOADING', job.loading, measures.loadingMinutes, timeZone),
     [
       ...describeSite('OFFLOADING', job.offloading, measures.offloadingMinutes, timeZone),
-      describeArrival(measures),
+      describeArrival(job, measures),
     ],
   ]);
 }

@@ -48,3 +48,7 @@ export function formatCoordinates({ lat, lng }) {
 export function formatEnumValue(value) {
   return value[0].toUpperCase() + value.slice(1).replaceAll('_', ' ');
 }
+
+export function formatSiteDistance(distanceM) {
+  return `${Math.round(distanceM / 1000)} km from the site`;
+}

@@ -1,7 +1,17 @@
+import { belongsToJobTransporter } from '../domain/visibility.js';
 import { getJobRoom, getScopeRoom, getSessionRoom, getUserRoom, listViewerRooms } from './rooms.js';
 
 /** Services call these after their transaction has committed. Events reach the sockets of every process. */
 export function createEventPublisher(io, positionBroadcaster) {
+  /** Excludes the job's transporter and driver from the events of a message that belongs to another transporter. */
+  function selectReaders(job, message) {
+    if (belongsToJobTransporter(message, job)) return io;
+    return io.except([
+      getScopeRoom({ field: 'transporterId', id: job.transporterId }),
+      getUserRoom(job.driverId),
+    ]);
+  }
+
   return {
     publishJobUpdated(job) {
       io.to(listViewerRooms(job)).emit('job:updated', { jobId: job.id });
@@ -14,13 +24,15 @@ export function createEventPublisher(io, positionBroadcaster) {
     /** `thread:updated` keeps the unread counts current on devices that have not joined the job's room. */
     publishMessage(job, message) {
       const update = { jobId: job.id, messageId: message.id, senderId: message.senderId };
-      io.to(getJobRoom(job.id)).emit('message:new', message);
-      io.to(listViewerRooms(job)).emit('thread:updated', update);
+      selectReaders(job, message).to(getJobRoom(job.id)).emit('message:new', message);
+      selectReaders(job, message).to(listViewerRooms(job)).emit('thread:updated', update);
     },
 
     /** Also reaches the reader's other devices, whose unread counts have changed. */
-    publishReadReceipt(receipt) {
-      io.to([getJobRoom(receipt.jobId), getUserRoom(receipt.userId)]).emit('message:read', receipt);
+    publishReadReceipt(job, message, receipt) {
+      selectReaders(job, message)
+        .to([getJobRoom(receipt.jobId), getUserRoom(receipt.userId)])
+        .emit('message:read', receipt);
     },
 
     publishNotification(notification) {

@@ -1,6 +1,6 @@
 import { selectPage } from '../database/pagination.js';
 import { NotFoundError } from '../domain/errors.js';
-import { getVisibilityFilter } from '../domain/visibility.js';
+import { getRecordFilter, getVisibilityFilter } from '../domain/visibility.js';
 import { selectUserName } from './accounts/userNames.js';
 
 const URGENCY_SORT = { table: 'issues', field: 'urgencyKey', direction: 'desc', type: 'text' };
@@ -10,15 +10,26 @@ function queryIssues(db) {
   return db('issues').join('jobs', 'jobs.id', 'issues.jobId');
 }
 
+/** An issue stays with the staff of its own transporter, also when the job has moved to another. */
+function filterVisibleIssues(query, user) {
+  query.where(getRecordFilter(user, 'issues'));
+  if (user.role !== 'transporter') query.where(getVisibilityFilter(user, 'jobs'));
+}
+
+export function queryVisibleIssues(db, user) {
+  return queryIssues(db).modify(filterVisibleIssues, user);
+}
+
 /** Selects rows in the shape of the contract's `Issue`. */
 function selectIssues(db, user) {
   return queryIssues(db)
-    .join('transporters', 'transporters.id', 'jobs.transporterId')
-    .join('users as drivers', 'drivers.id', 'jobs.driverId')
+    .join('jobAssignments as assignments', 'assignments.id', 'issues.assignmentId')
+    .join('transporters', 'transporters.id', 'issues.transporterId')
+    .join('users as drivers', 'drivers.id', 'assignments.driverId')
     .join('users as reporters', 'reporters.id', 'issues.createdBy')
     .leftJoin('users as acknowledgers', 'acknowledgers.id', 'issues.acknowledgedBy')
     .leftJoin('users as resolvers', 'resolvers.id', 'issues.resolvedBy')
-    .select('issues.*', 'jobs.vehicleReg')
+    .select('issues.*', 'assignments.driverId', 'assignments.vehicleReg')
     .select({
       jobRef: 'jobs.ref',
       loadingTown: db.raw("jobs.loading ->> 'town'"),
@@ -34,22 +45,26 @@ function selectIssues(db, user) {
 
 /** Most urgent first, with the resolved issues last. */
 export function listJobIssues(db, user, jobId) {
-  return selectIssues(db, user).where('issues.jobId', jobId).orderBy('issues.urgencyKey', 'desc');
+  return selectIssues(db, user)
+    .modify(filterVisibleIssues, user)
+    .where('issues.jobId', jobId)
+    .orderBy('issues.urgencyKey', 'desc');
 }
 
+/** Most urgent first. */
 export function listIssueRows(db, jobId) {
   return db('issues').where({ jobId }).orderBy('urgencyKey', 'desc');
 }
 
 export function selectIssuePage(db, user, { status, ...page }) {
-  const query = selectIssues(db, user).where(getVisibilityFilter(user, 'jobs'));
+  const query = selectIssues(db, user).modify(filterVisibleIssues, user);
   if (status === 'resolved') return selectPage(query.where('issues.status', status), RESOLUTION_SORT, page);
   return selectPage(query.whereNot('issues.status', 'resolved'), URGENCY_SORT, page);
 }
 
 export function countUnresolvedIssues(db, user) {
   return queryIssues(db)
-    .where(getVisibilityFilter(user, 'jobs'))
+    .modify(filterVisibleIssues, user)
     .whereNot('issues.status', 'resolved')
     .first({
       unresolvedCount: db.raw('count(*)'),
@@ -61,11 +76,16 @@ export function countUnresolvedIssues(db, user) {
 
 export async function getVisibleIssue(db, user, issueId) {
   const issue = await selectIssues(db, user)
-    .where(getVisibilityFilter(user, 'jobs'))
+    .modify(filterVisibleIssues, user)
     .where('issues.id', issueId)
     .first();
   if (!issue) throw new NotFoundError('Issue', issueId);
   return issue;
+}
+
+/** The response to a report, which a previous driver receives too. */
+export function getOwnIssue(db, user, issueId) {
+  return selectIssues(db, user).where({ 'issues.id': issueId, 'issues.createdBy': user.id }).first();
 }
 
 export function findIssueRow(db, jobId, issueId) {

@@ -1,27 +1,31 @@
 import { selectPage } from '../database/pagination.js';
+import { getRecordFilter } from '../domain/visibility.js';
 
 const ARRIVAL_SORT = { table: 'messages', field: 'sequenceNumber', direction: 'desc', type: 'integer' };
 
 /** Selects rows in the shape of the contract's `Message`. */
-function selectMessages(db, jobId) {
+function selectMessages(db, user, jobId) {
   const readerIds = db('readCursors')
     .where('readCursors.jobId', db.ref('messages.jobId'))
     .where('readCursors.sequenceNumber', '>=', db.ref('messages.sequenceNumber'))
     .whereRaw('read_cursors.user_id is distinct from messages.sender_id')
+    .join('users as readers', 'readers.id', 'readCursors.userId')
+    // A read cursor also passes the messages of other transporters, which its user cannot see.
+    .whereRaw("(readers.role = 'admin' or readers.transporter_id = messages.transporter_id)")
     .select('readCursors.userId');
   return db('messages')
     .leftJoin('users as senders', 'senders.id', 'messages.senderId')
-    .where('messages.jobId', jobId)
+    .where({ 'messages.jobId': jobId, ...getRecordFilter(user, 'messages') })
     .select('messages.*')
     .select({ senderName: 'senders.name', readBy: db.raw('array?', [readerIds]) });
 }
 
-export function selectMessagePage(db, jobId, page) {
-  return selectPage(selectMessages(db, jobId), ARRIVAL_SORT, page);
+export function selectMessagePage(db, user, jobId, page) {
+  return selectPage(selectMessages(db, user, jobId), ARRIVAL_SORT, page);
 }
 
-export function findMessage(db, jobId, messageId) {
-  return selectMessages(db, jobId).where('messages.id', messageId).first();
+export function findMessage(db, user, jobId, messageId) {
+  return selectMessages(db, user, jobId).where('messages.id', messageId).first();
 }
 
 /** Appends a message to its thread. The caller has locked the job, which keeps the numbers in order. */
@@ -33,18 +37,18 @@ export async function insertMessage(transaction, message) {
 }
 
 /** Other users' messages after the user's read cursor. `jobId` is a value or a column reference. */
-export function queryUnreadMessages(db, userId, jobId) {
+export function queryUnreadMessages(db, user, jobId) {
   const readCursor = db('readCursors')
-    .where({ 'readCursors.jobId': jobId, 'readCursors.userId': userId })
+    .where({ 'readCursors.jobId': jobId, 'readCursors.userId': user.id })
     .select('readCursors.sequenceNumber');
   return db('messages')
-    .where('messages.jobId', jobId)
+    .where({ 'messages.jobId': jobId, ...getRecordFilter(user, 'messages') })
     .whereRaw('messages.sequence_number > coalesce(?, 0)', [readCursor])
-    .whereRaw('messages.sender_id is distinct from ?', [userId]);
+    .whereRaw('messages.sender_id is distinct from ?', [user.id]);
 }
 
-export async function countUnreadMessages(db, userId, jobId) {
-  const { count } = await queryUnreadMessages(db, userId, jobId).count().first();
+export async function countUnreadMessages(db, user, jobId) {
+  const { count } = await queryUnreadMessages(db, user, jobId).count().first();
   return count;
 }
 

@@ -1,9 +1,10 @@
 import { Router } from 'express';
-import { reassignJob } from '../services/jobs/assignments.js';
 import { createJob, createJobBatch } from '../services/jobs/creation.js';
 import { listRecentRoutes, listUsedSites } from '../services/jobs/dispatchHistory.js';
-import { editJob } from '../services/jobs/editing.js';
+import { editJob, reassignJob } from '../services/jobs/editing.js';
 import { getJobCounts, getJobDetail, listJobs } from '../services/jobs/jobs.js';
+import { recordManualDelivery, withdrawManualDelivery } from '../services/jobs/manualDelivery.js';
+import { respondToAssignment } from '../services/jobs/responses.js';
 import { changeJobStatus } from '../services/jobs/status.js';
 
 export function createJobsRouter(dependencies) {
@@ -35,6 +36,18 @@ export function createJobsRouter(dependencies) {
 
   router.post('/jobs/:id/reassign', async (request, response) => {
     response.json(await reassignJob(dependencies, request.user, request.params.id, request.body));
+  });
+
+  router.post('/jobs/:id/assignment-response', async (request, response) => {
+    response.json(await respondToAssignment(dependencies, request.user, request.params.id, request.body));
+  });
+
+  router.post('/jobs/:id/manual-delivery', async (request, response) => {
+    response.json(await recordManualDelivery(dependencies, request.user, request.params.id, request.body));
+  });
+
+  router.delete('/jobs/:id/manual-delivery', async (request, response) => {
+    response.json(await withdrawManualDelivery(dependencies, request.user, request.params.id));
   });
 
   router.post('/job-batches', async (request, response) => {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { runAfterCommit } from '../database/transactions.js';
 import { getAnonymousName } from '../domain/accounts/deletion.js';
-import { resolveDeviceTime } from '../domain/deviceTime.js';
 import { NotFoundError } from '../domain/errors.js';
 import { assertMessageNotEmpty, formatMessagePreview } from '../domain/messages.js';
+import { canReferToRecord } from '../domain/visibility.js';
 import { findVisibleJobRow, lockVisibleJob } from '../repositories/jobs/jobs.js';
-import { hasJobPhoto } from '../repositories/media.js';
+import { findJobPhoto } from '../repositories/media.js';
 import {
   advanceReadCursor,
   countUnreadMessages,
@@ -18,6 +18,7 @@ import {
   setNotificationsRead,
 } from '../repositories/notifications/notifications.js';
 import { listMessageRecipientIds } from '../repositories/notifications/recipients.js';
+import { lockRecordOwner } from './jobs/records.js';
 import { notifyAboutJob } from './notifications/notifications.js';
 
 /**
@@ -38,13 +39,14 @@ function addDeletedSenderName(message, language) {
 
 export async function listMessages({ db }, user, jobId, page) {
   if (!(await findVisibleJobRow(db, user, jobId))) throw new NotFoundError('Job', jobId);
-  const { items, nextCursor } = await selectMessagePage(db, jobId, page);
+  const { items, nextCursor } = await selectMessagePage(db, user, jobId, page);
   return { items: items.map((message) => addDeletedSenderName(message, user.language)), nextCursor };
 }
 
 /** A user has one notification a thread: that of its latest message. */
-async function notifyOfMessage(dependencies, transaction, job, { senderId, senderName, text }) {
-  const recipientIds = await listMessageRecipientIds(transaction, job, senderId);
+async function notifyOfMessage(dependencies, transaction, job, message) {
+  const { senderId, senderName, text } = message;
+  const recipientIds = await listMessageRecipientIds(transaction, job, message);
   await deleteMessageNotifications(transaction, job.id, recipientIds);
   await notifyAboutJob(dependencies, transaction, job, recipientIds, {
     kind: 'message',
@@ -55,31 +57,38 @@ async function notifyOfMessage(dependencies, transaction, job, { senderId, sende
   });
 }
 
+async function assertPhotoReadable(transaction, user, job, photoKey) {
+  const photo = await findJobPhoto(transaction, job.id, photoKey);
+  if (!photo || !canReferToRecord(user, job, photo, photo.uploadedBy)) {
+    throw new NotFoundError('photoKey', photoKey);
+  }
+}
+
 export function sendMessage(dependencies, user, { id = randomUUID(), jobId, photoKey = null, ...input }) {
-  const { db, clock, eventPublisher } = dependencies;
+  const { db, eventPublisher } = dependencies;
   const text = input.text?.trim() ?? '';
   assertMessageNotEmpty({ text, photoKey });
 
   return db.transaction(async (transaction) => {
-    const job = await lockVisibleJob(transaction, user, jobId);
-    const existingMessage = await findMessage(transaction, jobId, id);
+    const owner = await lockRecordOwner(dependencies, transaction, user, { jobId, deviceTime: input.sentAt });
+    const { job, assignment, handedOverAt, capturedAt, receivedAt } = owner;
+    const existingMessage = await findMessage(transaction, user, jobId, id);
     if (existingMessage?.senderId === user.id) return existingMessage;
-    if (photoKey && !(await hasJobPhoto(transaction, jobId, photoKey))) {
-      throw new NotFoundError('photoKey', photoKey);
-    }
+    if (handedOverAt && capturedAt >= handedOverAt) throw new NotFoundError('Job', jobId);
+    if (photoKey) await assertPhotoReadable(transaction, user, job, photoKey);
 
-    const receivedAt = clock.getCurrentTime();
     await insertMessage(transaction, {
       id,
       jobId,
+      transporterId: assignment.transporterId,
       senderId: user.id,
       senderRole: user.role,
       text,
       photoKey,
-      sentAt: resolveDeviceTime(input.sentAt, receivedAt),
+      sentAt: capturedAt,
       receivedAt,
     });
-    const message = await findMessage(transaction, jobId, id);
+    const message = await findMessage(transaction, user, jobId, id);
     runAfterCommit(transaction, () => eventPublisher.publishMessage(job, message));
     await notifyOfMessage(dependencies, transaction, job, message);
     return message;
@@ -89,8 +98,8 @@ export function sendMessage(dependencies, user, { id = randomUUID(), jobId, phot
 /** Marks the message and every one that arrived before it as read, and returns the read receipt. */
 export function markThreadRead({ db, eventPublisher }, user, { jobId, messageId }) {
   return db.transaction(async (transaction) => {
-    await lockVisibleJob(transaction, user, jobId);
-    const message = await findMessage(transaction, jobId, messageId);
+    const job = await lockVisibleJob(transaction, user, jobId);
+    const message = await findMessage(transaction, user, jobId, messageId);
     if (!message) throw new NotFoundError('messageId', messageId);
 
     const hasCursorMoved = await advanceReadCursor(transaction, user.id, message);
@@ -99,9 +108,11 @@ export function markThreadRead({ db, eventPublisher }, user, { jobId, messageId 
       messageId: message.id,
       sequenceNumber: message.sequenceNumber,
       userId: user.id,
-      unreadMessageCount: await countUnreadMessages(transaction, user.id, jobId),
+      unreadMessageCount: await countUnreadMessages(transaction, user, jobId),
     };
-    if (hasCursorMoved) runAfterCommit(transaction, () => eventPublisher.publishReadReceipt(receipt));
+    if (hasCursorMoved) {
+      runAfterCommit(transaction, () => eventPublisher.publishReadReceipt(job, message, receipt));
+    }
     if (receipt.unreadMessageCount === 0) {
       await setNotificationsRead(transaction, user.id, { jobId, kind: 'message', read: false });
     }

@@ -5,7 +5,8 @@ import {
   createTransporterFixture,
   createUserFixture,
 } from '../support/accountFixtures.js';
-import { createDocumentFixture } from '../support/documentFixtures.js';
+import { postReassignment } from '../support/assignmentFixtures.js';
+import { createDocumentFixture, postDocument } from '../support/documentFixtures.js';
 import { createJobFixture } from '../support/jobFixtures.js';
 import { fetchAllPages } from '../support/pages.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -55,21 +56,16 @@ describe('visibility', () => {
     });
   });
 
-  test.each(['driver', 'transporter'])(
-    "of a reassigned job's documents moves to the new %s",
-    async (role) => {
-      const { admin, job, ...previousFixture } = await createScopesFixture();
-      const newCompany = await createTransporterFixture(server, admin, 'Karoo Bulk');
+  test.each(['driver', 'transporter'])("of an admin's job document moves to the new %s", async (role) => {
+    const { admin, job, ...previousFixture } = await createJobFixture(server);
+    await postDocument(admin, { scope: 'job', jobId: job.id }).expect(201);
+    const newFixture = await createTransporterFixture(server, admin, 'Karoo Bulk');
 
-      await admin.client
-        .post(`/jobs/${job.id}/reassign`)
-        .send({ driverId: newCompany.driver.id })
-        .expect(200);
+    await postReassignment(admin, job, newFixture.driver).expect(200);
 
-      expect(await fetchScopes(previousFixture[role])).toEqual(['company', 'driver']);
-      expect(await fetchScopes(newCompany[role])).toEqual(['job']);
-    },
-  );
+    expect(await fetchScopes(previousFixture[role])).toEqual([]);
+    expect(await fetchScopes(newFixture[role])).toEqual(['job']);
+  });
 });
 
 describe('filters', () => {

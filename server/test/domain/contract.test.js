@@ -3,6 +3,8 @@ import { expect, test } from 'vitest';
 import YAML from 'yaml';
 import { buildContract } from '../../scripts/buildContract.js';
 import { MAX_ISSUE_PHOTO_COUNT } from '../../src/domain/issues.js';
+import { HAND_IN_PERIOD_MS } from '../../src/domain/jobs/assignments.js';
+import { MAX_STEP_DISTANCE_M } from '../../src/domain/jobs/status.js';
 import { MAX_FILE_SIZE_BYTES } from '../../src/domain/media.js';
 import { MAX_WEIGHT_T, REQUIRED_PROOF_BY_STATUS } from '../../src/domain/proofs/proofs.js';
 import { MAX_PERIOD_DAYS } from '../../src/domain/reports.js';
@@ -25,6 +27,12 @@ test.each([
   ['lateness rule', DUE_SITE_BY_STATUS, schemas.TrackingState['x-due-site-by-status']],
   ['road distance factor', ROAD_DISTANCE_FACTOR, schemas.TrackingState['x-road-distance-factor']],
   ['issue photo limit', MAX_ISSUE_PHOTO_COUNT, schemas.Issue.properties.photoKeys.maxItems],
+  ['hand-in period', HAND_IN_PERIOD_MS, schemas.Assignment['x-hand-in-period-ms']],
+  [
+    'step distance limit',
+    MAX_STEP_DISTANCE_M,
+    schemas.StatusEvent.properties.siteDistanceM['x-warning-threshold'],
+  ],
   ['report period limit', MAX_PERIOD_DAYS, schemas.DeliveryReport['x-max-period-days']],
 ])('the server has the %s of openapi.yaml', (description, serverValue, contractValue) => {
   expect(serverValue).toEqual(contractValue);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { hasWeightShortfall, hasWeightVariance } from '../../src/domain/proofs/weights.js';
+import { hasWeightShortfall, hasWeightSurplus, hasWeightVariance } from '../../src/domain/proofs/weights.js';
 
 test.each([
   [37.4, false],
@@ -17,4 +17,13 @@ test.each([
   [null, false],
 ])('hasWeightShortfall for %s t delivered of 34 t loaded is %s', (deliveredWeightT, expectedResult) => {
   expect(hasWeightShortfall({ loadedWeightT: 34, deliveredWeightT })).toBe(expectedResult);
+});
+
+test.each([
+  [34.17, false],
+  [34.171, true],
+  [30, false],
+  [null, false],
+])('hasWeightSurplus for %s t delivered of 34 t loaded is %s', (deliveredWeightT, expectedResult) => {
+  expect(hasWeightSurplus({ loadedWeightT: 34, deliveredWeightT })).toBe(expectedResult);
 });

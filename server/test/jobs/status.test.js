@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { describe, expect, test } from 'vitest';
 import { createJobFixture, fetchJob, postProof, postStatus } from '../support/jobFixtures.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
+import { getServerTime, MINUTE_MS } from '../support/trackingFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 const server = useTestServer();
@@ -10,7 +11,8 @@ const server = useTestServer();
 describe('steps', () => {
   test('records the device time and location of a step', async () => {
     const { driver, job } = await createJobFixture(server);
-    const fields = { at: dayjs().subtract(2, 'hour').toISOString(), lat: -25.9, lng: 29.2 };
+    server.dependencies.clock.advanceTime(180 * MINUTE_MS);
+    const fields = { at: getServerTime(server, -120).toISOString(), lat: -25.9, lng: 29.2 };
 
     const response = await postStatus(driver, job, 'accepted', fields);
 

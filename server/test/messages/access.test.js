@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { deleteUserSessions } from '../../src/repositories/accounts/sessions.js';
-import { lockVisibleJob } from '../../src/repositories/jobs/jobs.js';
-import { changeDriver } from '../../src/services/jobs/assignments.js';
+import { lockVisibleJob, updateJob } from '../../src/repositories/jobs/jobs.js';
+import { startNextAssignment } from '../../src/services/jobs/assignments.js';
 import { createUserFixture } from '../support/accountFixtures.js';
 import { waitForBlockedQuery } from '../support/databaseFaults.js';
 import { createJobFixture } from '../support/jobFixtures.js';
@@ -46,7 +46,8 @@ describe('after a reassignment', () => {
 
     await server.dependencies.db.transaction(async (transaction) => {
       const lockedJob = await lockVisibleJob(transaction, transporter, job.id);
-      await changeDriver(server.dependencies, transaction, transporter, lockedJob, newDriver.id);
+      const reassignedJob = await updateJob(transaction, job.id, { driverId: newDriver.id });
+      await startNextAssignment(server.dependencies, transaction, transporter, lockedJob, reassignedJob);
       socket.emit('job:join', { jobId: job.id });
       await waitForBlockedQuery(server);
     });

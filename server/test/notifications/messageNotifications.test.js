@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { createJobFixture } from '../support/jobFixtures.js';
+import { createOrganisationFixture } from '../support/accountFixtures.js';
+import { addJob, createJobFixture } from '../support/jobFixtures.js';
 import { addMessage, readMessage } from '../support/messageFixtures.js';
 import { fetchNotifications } from '../support/notificationFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -62,4 +63,21 @@ test('shows template syntax in a message as text', async () => {
   await addMessage(transporter, job, { text });
 
   expect(await fetchNotifications(driver, 'message')).toMatchObject([{ body: `${job.ref} · ${text}` }]);
+});
+
+test('notifies the admin who created the job', async () => {
+  const { admin, driver } = await createOrganisationFixture(server);
+
+  await addMessage(driver, await addJob({ transporter: admin, driver }));
+
+  expect(await fetchNotifications(admin, 'message')).toHaveLength(1);
+});
+
+test('notifies the admins when the transporter has no active staff', async () => {
+  const { admin, transporter, driver, job } = await createJobFixture(server);
+  await admin.client.post(`/users/${transporter.id}/deactivate`).expect(200);
+
+  await addMessage(driver, job);
+
+  expect(await fetchNotifications(admin, 'message')).toHaveLength(1);
 });

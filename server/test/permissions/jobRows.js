@@ -1,4 +1,7 @@
+import { DECLINE, postResponse } from '../support/assignmentFixtures.js';
+import { postManualDelivery } from '../support/deliveryFixtures.js';
 import { addJob, buildJobInput, postProof, postStatus } from '../support/jobFixtures.js';
+import { addReceipt } from '../support/reviewFixtures.js';
 import { hasItem, NONE } from './permissionTable.js';
 
 // expected: admin, transporter, driver, other driver, other transporter, other organisation, anonymous
@@ -74,5 +77,22 @@ export const JOB_ROWS = [
     expected: [200, 200, 200, 404, 404, 404, 401],
     jobStatus: 'loaded',
     sendRequest: ({ client }, { job }) => client.get(`/media/${job.proofs[0].objectKey}/thumbnail`),
+  },
+  {
+    operationId: 'respondToAssignment',
+    expected: [403, 403, 200, 404, 404, 404, 401],
+    sendRequest: (caller, { job }) => postResponse(caller, job, DECLINE),
+  },
+  {
+    operationId: 'recordManualDelivery',
+    expected: [200, 403, 403, 404, 404, 404, 401],
+    jobStatus: 'loaded',
+    createRecord: ({ driver, job }) => addReceipt(driver, job),
+    sendRequest: (caller, { job }) => postManualDelivery(caller, job),
+  },
+  {
+    operationId: 'withdrawManualDelivery',
+    expected: [200, 403, 403, 404, 404, 404, 401],
+    sendRequest: ({ client }, { job }) => client.delete(`/jobs/${job.id}/manual-delivery`),
   },
 ];

@@ -70,13 +70,13 @@ describe('the weight warning for a planned 34 t', () => {
     expect(await fetchJob(driver, job)).not.toHaveProperty('hasWeightWarning');
   });
 
-  test('follows the bill with the latest capture time', async () => {
+  test('follows the bill that arrived last, whatever its capture time', async () => {
     const { admin, driver, job } = await createJobFixture(server);
     await postProof(driver, job, { weightT: 34 }).expect(201);
 
     await postProof(driver, job, { weightT: 20, at: dayjs().subtract(1, 'hour').toISOString() }).expect(201);
 
-    expect(await fetchJob(admin, job)).toMatchObject({ hasWeightWarning: false, loadedWeightT: 34 });
+    expect(await fetchJob(admin, job)).toMatchObject({ hasWeightWarning: true, loadedWeightT: 20 });
   });
 
   test('ignores a rejected bill', async () => {

@@ -3,8 +3,10 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { renderSamplePdf } from '../../dev/sampleFiles.js';
 import { renderDeliveryRecord } from '../../src/exports/deliveryRecord.js';
 import { createOrganisationFixture, createTransporterFixture } from '../support/accountFixtures.js';
-import { addDelivery } from '../support/deliveryFixtures.js';
+import { createReassignedJobFixture, createTransferFixture } from '../support/assignmentFixtures.js';
+import { addDelivery, postManualDelivery } from '../support/deliveryFixtures.js';
 import { createJobFixture, postProof, TICKET_JPEG } from '../support/jobFixtures.js';
+import { addBill, createReviewFixture } from '../support/reviewFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 const server = useTestServer();
@@ -110,4 +112,29 @@ test("lists the job's issues", async () => {
   expect(await fetchRecordTexts(admin, job)).toEqual(
     expect.arrayContaining(['Road closure · High', issue.text]),
   );
+});
+
+test('lists a change of vehicle with both registrations', async () => {
+  const { admin, job } = await createReassignedJobFixture(server);
+
+  expect(await fetchRecordTexts(admin, job)).toEqual(
+    expect.arrayContaining(['Changes', 'Truck', 'KX42RT MP', 'JC80PW NW']),
+  );
+});
+
+test('calls a manual delivery "Closed by office"', async () => {
+  const { admin, job } = await createReviewFixture(server, { type: 'offloading_receipt' });
+  await postManualDelivery(admin, job).expect(200);
+
+  expect(await fetchRecordTexts(admin, job)).toEqual(
+    expect.arrayContaining(['Closed by office', 'The phone was dead.']),
+  );
+});
+
+test('has nothing of the previous transporter for the next one', async () => {
+  const { driver, nextTransporter, job, transferJob } = await createTransferFixture(server);
+  await addBill(driver, job);
+  await transferJob();
+
+  expect((await fetchRecordTexts(nextTransporter, job)).join()).not.toMatch(/Sipho|Ridgeway|KX42RT|LT09VB/);
 });

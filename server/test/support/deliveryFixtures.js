@@ -30,7 +30,7 @@ export async function addDelivery(server, { admin, transporter, driver }, delive
     delivered: 0,
   };
 
-  server.dependencies.clock.setCurrentTime(deliveredAt);
+  server.dependencies.clock.setCurrentTime(getTimeBefore(minutesBeforeByStatus.at_loading + DRIVING_MINUTES));
   const job = await addJob(
     { transporter, driver },
     {
@@ -40,6 +40,7 @@ export async function addDelivery(server, { admin, transporter, driver }, delive
       ...jobFields,
     },
   );
+  server.dependencies.clock.setCurrentTime(deliveredAt);
   const proofInputs = [
     { weightT: loadedWeightT },
     { type: 'offloading_receipt', weightT: deliveredWeightT ?? undefined },
@@ -53,4 +54,21 @@ export async function addDelivery(server, { admin, transporter, driver }, delive
   }
   server.dependencies.clock.setCurrentTime(new Date());
   return job;
+}
+
+/** The dates around today, in any time zone. */
+export const CURRENT_PERIOD = {
+  startDate: dayjs().subtract(2, 'day').format('YYYY-MM-DD'),
+  endDate: dayjs().add(2, 'day').format('YYYY-MM-DD'),
+};
+
+export function postManualDelivery(user, job, fields) {
+  return user.client
+    .post(`/jobs/${job.id}/manual-delivery`)
+    .send({ deliveredAt: job.createdAt, note: 'The phone was dead.', ...fields });
+}
+
+export async function fetchCurrentReport(user) {
+  const { body } = await user.client.get('/reports/deliveries').query(CURRENT_PERIOD).expect(200);
+  return body;
 }

@@ -17,3 +17,12 @@ export async function createReviewFixture(server, proofFields) {
   const { body: proof } = await postProof(fixture.driver, fixture.job, proofFields).expect(201);
   return { ...fixture, proof };
 }
+
+export async function addBill(user, job, fields) {
+  const { body } = await postProof(user, job, fields).expect(201);
+  return body;
+}
+
+export function addReceipt(user, job, fields) {
+  return addBill(user, job, { type: 'offloading_receipt', ...fields });
+}

@@ -1,4 +1,4 @@
-import { toSearchKey } from './searchKeys.js';
+import { toSearchKey } from '../text.js';
 
 const MAX_WORD_COUNT = 30;
 const MAX_PHRASE_WORD_COUNT = 4;

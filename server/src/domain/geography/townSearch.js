@@ -1,4 +1,4 @@
-import { toSearchKey } from './searchKeys.js';
+import { toSearchKey } from '../text.js';
 
 const MIN_PREFIX_LENGTH = 4;
 const MIN_FUZZY_SEGMENT_LENGTH = 5;

@@ -13,7 +13,7 @@ export function parseJobRef(searchKey) {
 }
 
 /** Returns null for a blank registration. */
-export function normalizeRegistration(registration) {
+function normalizeRegistration(registration) {
   return normalizeLine(registration ?? '').toUpperCase() || null;
 }
 
@@ -46,7 +46,7 @@ function normalizeSite(site, siteField) {
 const FIELD_NORMALIZERS = {
   cargo: normalizeLine,
   plannedWeightT: Number,
-  vehicleReg: normalizeRegistration,
+  vehicleReg: (registration) => normalizeRegistration(registration) ?? '',
   trailerReg: normalizeRegistration,
   loading: (site) => normalizeSite(site, 'loading'),
   offloading: (site) => normalizeSite(site, 'offloading'),
@@ -88,11 +88,11 @@ export function assertJobEditable(job) {
   }
 }
 
-export function assertReassignmentAllowed(job, driver) {
+export function assertReassignmentAllowed(job, transporterId) {
   if (isFinalStatus(job.status)) {
     throw new ConflictError('job_not_editable', `Cannot reassign a job with status "${job.status}"`);
   }
-  if (!isBeforeDeparture(job.status) && driver.transporterId !== job.transporterId) {
+  if (!isBeforeDeparture(job.status) && transporterId !== job.transporterId) {
     throw new ConflictError(
       'transporter_mismatch',
       `driverId must belong to the job's transporter once the status is "${job.status}"`,

@@ -1,4 +1,6 @@
-import { ConflictError } from '../errors.js';
+import { MAX_AHEAD_MS, resolveDeviceTime } from '../deviceTime.js';
+import { ConflictError, ValidationError } from '../errors.js';
+import { getDistanceKm } from '../geography/geometry.js';
 import { assertRole, STAFF_ROLES } from '../roles.js';
 
 export const STATUS_ORDER = [
@@ -11,6 +13,18 @@ export const STATUS_ORDER = [
   'at_offloading',
   'delivered',
 ];
+
+/** Staff are warned of a step that was recorded further than this from its site. */
+export const MAX_STEP_DISTANCE_M = 5000;
+
+const SITE_FIELD_BY_STATUS = {
+  at_loading: 'loading',
+  loaded: 'loading',
+  at_offloading: 'offloading',
+  delivered: 'offloading',
+};
+// Staff may enter a job from paper after its trip.
+const MAX_DELIVERY_BACKDATING_MS = 24 * 60 * 60 * 1000;
 
 export function isFinalStatus(status) {
   return status === 'delivered' || status === 'cancelled';
@@ -37,5 +51,29 @@ export function assertTransitionAllowed(job, user, targetStatus) {
       'invalid_transition',
       `Cannot change status from "${job.status}" to "${targetStatus}"`,
     );
+  }
+}
+
+/** A step is never dated before its job was created, or before the previous step, whatever the phone's clock. */
+export function getStepTime(job, deviceTime, receivedAt) {
+  return new Date(Math.max(resolveDeviceTime(deviceTime, receivedAt), job.createdAt, job.statusChangedAt));
+}
+
+/** Null for a step with no location, and for one that is not taken at a site. */
+export function getStepDistanceM(job, status, location) {
+  const site = job[SITE_FIELD_BY_STATUS[status]];
+  return site && location.lat !== null ? Math.round(getDistanceKm(location, site) * 1000) : null;
+}
+
+export function assertManualDeliveryAllowed(job, deliveredAt, currentTime) {
+  if (job.status === 'delivered') {
+    throw new ConflictError('job_delivered', `Job "${job.id}" already has status "delivered"`);
+  }
+  const earliestTime = new Date(job.createdAt - MAX_DELIVERY_BACKDATING_MS);
+  if (!(deliveredAt >= earliestTime && deliveredAt - currentTime <= MAX_AHEAD_MS)) {
+    throw new ValidationError({
+      path: 'deliveredAt',
+      message: `must be between ${earliestTime.toISOString()} and the current time`,
+    });
   }
 }

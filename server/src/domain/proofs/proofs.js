@@ -1,11 +1,8 @@
 import { ApiError, ValidationError } from '../errors.js';
+import { listValidProofs } from './summary.js';
 
 export const MAX_WEIGHT_T = 200;
 export const REQUIRED_PROOF_BY_STATUS = { loaded: 'weighbridge_bill', delivered: 'offloading_receipt' };
-
-function listValidProofs(proofs, type) {
-  return proofs.filter((proof) => proof.type === type && proof.review !== 'rejected');
-}
 
 export function assertProofPresent(proofs, targetStatus) {
   const requiredType = REQUIRED_PROOF_BY_STATUS[targetStatus];
@@ -28,22 +25,4 @@ export function assertProofWeight({ type, weightT }) {
       message: `must be above 0 and at most ${MAX_WEIGHT_T} tonnes, received ${weightT}`,
     });
   }
-}
-
-function getLatestWeight(proofs, type) {
-  return listValidProofs(proofs, type).findLast((proof) => proof.weightT !== null)?.weightT ?? null;
-}
-
-function isAwaitingReplacement(proof, index, proofs) {
-  return proof.review === 'rejected' && listValidProofs(proofs.slice(index + 1), proof.type).length === 0;
-}
-
-/** The job fields that derive from its proofs. `proofs` is ordered oldest first. */
-export function summarizeProofs(proofs) {
-  return {
-    loadedWeightT: getLatestWeight(proofs, 'weighbridge_bill'),
-    deliveredWeightT: getLatestWeight(proofs, 'offloading_receipt'),
-    hasPendingProof: proofs.some((proof) => proof.review === 'pending'),
-    hasRejectedProof: proofs.some(isAwaitingReplacement),
-  };
 }

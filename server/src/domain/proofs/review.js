@@ -1,6 +1,7 @@
 import { ConflictError, ValidationError } from '../errors.js';
 import { normalizeOptionalText } from '../text.js';
 import { assertProofWeight } from './proofs.js';
+import { getTicketFields, toTicketKey } from './tickets.js';
 
 export function getRejectReason({ review, rejectReason }) {
   if (review !== 'rejected') return null;
@@ -37,4 +38,23 @@ export function getWeightChanges(proof, user, weightT = proof.weightT) {
   const originalWeightT = proof.weightEditedBy ? proof.originalWeightT : proof.weightT;
   if (weightT === originalWeightT) return { weightT, originalWeightT: null, weightEditedBy: null };
   return { weightT, originalWeightT, weightEditedBy: user.id };
+}
+
+/**
+ * A proof that is already rejected keeps its position in the order of arrival, and by default its requirement.
+ * @param {number} lastSequenceNumber That of the job's newest proof. Only a later proof is a replacement.
+ */
+export function getReplacementChanges(proof, { review, isReplacementRequired }, lastSequenceNumber) {
+  if (review !== 'rejected') return { isReplacementRequired: true, rejectedAfterNumber: null };
+  if (proof.review === 'rejected') {
+    return { isReplacementRequired: isReplacementRequired ?? proof.isReplacementRequired };
+  }
+  return { isReplacementRequired: isReplacementRequired ?? true, rejectedAfterNumber: lastSequenceNumber };
+}
+
+export function getTicketChanges(proof, { ticketNo, isDuplicateTicketCleared }, currentTime) {
+  return {
+    ...(ticketNo !== undefined && getTicketFields(ticketNo, currentTime, toTicketKey(proof.ticketNo ?? ''))),
+    ...(isDuplicateTicketCleared && { duplicateClearedAt: currentTime }),
+  };
 }

@@ -1,5 +1,5 @@
 import { distance } from '@turf/distance';
-import { hasWeightShortfall, hasWeightVariance } from './weights.js';
+import { hasWeightShortfall, hasWeightSurplus, hasWeightVariance } from './weights.js';
 
 const MAX_SITE_DISTANCE_M = 1000;
 const SITE_FIELD_BY_PROOF_TYPE = { weighbridge_bill: 'loading', offloading_receipt: 'offloading' };
@@ -30,5 +30,7 @@ export function getProofWarnings(proof, sites) {
       type === 'weighbridge_bill' && hasWeightVariance({ plannedWeightT, loadedWeightT: weightT }),
     hasWeightShortfall:
       type === 'offloading_receipt' && hasWeightShortfall({ loadedWeightT, deliveredWeightT: weightT }),
+    hasWeightSurplus:
+      type === 'offloading_receipt' && hasWeightSurplus({ loadedWeightT, deliveredWeightT: weightT }),
   };
 }

@@ -1,5 +1,5 @@
 const MAX_VARIANCE_PERCENT = 10;
-const MAX_SHORTFALL_PERCENT = 0.5;
+const MAX_DELIVERY_DIFFERENCE_PERCENT = 0.5;
 
 // Whole kilograms keep the comparison exact: in floating point, 37.4 - 34 is not 10% of 34.
 function toKilograms(weightT) {
@@ -12,8 +12,16 @@ export function hasWeightVariance({ plannedWeightT, loadedWeightT }) {
   return differenceKg * 100 > toKilograms(plannedWeightT) * MAX_VARIANCE_PERCENT;
 }
 
-export function hasWeightShortfall({ loadedWeightT, deliveredWeightT }) {
+function hasDeliveryDifference({ loadedWeightT, deliveredWeightT }) {
   if (loadedWeightT === null || deliveredWeightT === null) return false;
-  const shortfallKg = toKilograms(loadedWeightT) - toKilograms(deliveredWeightT);
-  return shortfallKg * 100 > toKilograms(loadedWeightT) * MAX_SHORTFALL_PERCENT;
+  const differenceKg = Math.abs(toKilograms(loadedWeightT) - toKilograms(deliveredWeightT));
+  return differenceKg * 100 > toKilograms(loadedWeightT) * MAX_DELIVERY_DIFFERENCE_PERCENT;
+}
+
+export function hasWeightShortfall(weights) {
+  return hasDeliveryDifference(weights) && weights.deliveredWeightT < weights.loadedWeightT;
+}
+
+export function hasWeightSurplus(weights) {
+  return hasDeliveryDifference(weights) && weights.deliveredWeightT > weights.loadedWeightT;
 }

@@ -19,6 +19,9 @@ const AUTHORED_TEXT_COLUMNS = [
   { table: 'statusEvents', column: 'note', authorColumn: 'byUserId' },
   { table: 'proofs', column: 'note', authorColumn: 'uploadedBy' },
   { table: 'proofs', column: 'rejectReason', authorColumn: 'reviewedBy' },
+  { table: 'proofs', column: 'receivedBy', authorColumn: 'uploadedBy' },
+  { table: 'jobAssignments', column: 'declineReason', authorColumn: 'driverId' },
+  { table: 'jobs', column: 'manualDeliveryNote', authorColumn: 'manualDeliveryBy' },
   { table: 'documents', column: 'title', authorColumn: 'uploadedBy' },
 ];
 
@@ -32,6 +35,9 @@ const REDACTED_SITE_SQL = `:column: || jsonb_build_object(
   'contactRole', regexp_replace(:column: ->> 'contactRole', :identityPattern, :redactedText, 'gi'),
   'instructions', regexp_replace(:column: ->> 'instructions', :identityPattern, :redactedText, 'gi')
 )`;
+
+const REDACTED_CHANGE_SQL =
+  "to_jsonb(regexp_replace(:column: #>> '{}', :identityPattern, :redactedText, 'gi'))";
 
 function queryUsersDueForDeletion(db, deletionThreshold) {
   return db('users').where('deletionRequestedAt', '<=', deletionThreshold).whereNull('deletedAt');
@@ -53,7 +59,7 @@ export function lockUserDueForDeletion(transaction, userId, deletionThreshold) {
 async function deleteQuotingNotifications(transaction, rows, identityPattern) {
   await transaction('notifications')
     .whereRaw("(job_id = any(:jobIds) or target ->> 'id' = any(:rowIds))", {
-      jobIds: rows.map((row) => row.jobId),
+      jobIds: rows.map((row) => row.jobId ?? row.id),
       rowIds: rows.map((row) => row.id),
     })
     .whereRaw('parameters::text ~* ?', [identityPattern])
@@ -72,7 +78,7 @@ export async function redactAuthoredText(transaction, userId, identityPattern) {
       .where(authorColumn, userId)
       .where(column, '~*', identityPattern)
       .update(column, redactedText)
-      .returning(['id', 'jobId']);
+      .returning('*');
     if (rows.length > 0) await deleteQuotingNotifications(transaction, rows, identityPattern);
   }
 }
@@ -85,6 +91,13 @@ export async function redactSiteContacts(transaction, { orgId, phone }, identity
       .where({ orgId })
       .whereRaw('??::text ~* ?', [column, identityPattern])
       .update(column, transaction.raw(REDACTED_SITE_SQL, bindings));
+  }
+  for (const column of ['oldValue', 'newValue']) {
+    const bindings = { column, identityPattern, redactedText: REDACTED_TEXT };
+    await transaction('jobChanges')
+      .whereIn('jobId', transaction('jobs').where({ orgId }).select('id'))
+      .whereRaw("jsonb_typeof(:column:) = 'string' and :column: #>> '{}' ~* :identityPattern", bindings)
+      .update(column, transaction.raw(REDACTED_CHANGE_SQL, bindings));
   }
 }
 

@@ -25,12 +25,17 @@ function toSubstringPattern(text) {
 
 function buildDriverPickerFields(db) {
   const queryDriverJobs = () => db('jobs').where('jobs.driverId', db.ref('users.id'));
-  const selectFromLastJob = (column) =>
-    queryDriverJobs().orderBy('jobs.statusChangedAt', 'desc').select(column).limit(1);
+  const selectFromLastAssignment = (column) =>
+    db('jobAssignments')
+      .where('driverId', db.ref('users.id'))
+      .whereNotNull('vehicleReg')
+      .orderBy('startedAt', 'desc')
+      .select(column)
+      .limit(1);
   return {
     isOnJob: db.raw('exists ?', [queryDriverJobs().where('jobs.segment', 'in_progress')]),
-    lastVehicleReg: selectFromLastJob('jobs.vehicleReg'),
-    lastTrailerReg: selectFromLastJob('jobs.trailerReg'),
+    lastVehicleReg: selectFromLastAssignment('vehicleReg'),
+    lastTrailerReg: selectFromLastAssignment('trailerReg'),
   };
 }
 

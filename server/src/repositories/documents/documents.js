@@ -16,6 +16,7 @@ const DOCUMENT_FIELDS = [
   'expiresOn',
   'expirySortKey',
   'uploadedBy',
+  'managingTransporterId',
   'createdAt',
 ];
 const FILTER_FIELDS = ['scope', 'jobId', 'transporterId', 'driverId'];
@@ -30,7 +31,7 @@ export function queryVisibleDocuments(db, user) {
   }
 
   // Within an `or`, PostgreSQL uses an index for `= any(array(...))` but not for `in (...)`.
-  return query.where((owners) =>
+  return query.where('documents.managingTransporterId', user.transporterId).where((owners) =>
     owners
       .where('documents.transporterId', user.transporterId)
       .orWhere(getVisibilityFilter(user, 'documents'))
@@ -49,7 +50,8 @@ function selectVisibleDocuments(db, user) {
     .select('media.mime', 'media.sizeBytes')
     .select({
       jobRef: 'jobs.ref',
-      jobStatus: 'jobs.status',
+      // A transporter does not follow the progress of a job that it has lost.
+      jobStatus: queryVisibleJobs(db, user).where('jobs.id', db.ref('documents.jobId')).select('jobs.status'),
       transporterName: 'transporters.name',
       driverName: 'drivers.name',
     });
@@ -79,10 +81,11 @@ export async function insertDocument(db, document) {
   await db('documents').insert(document);
 }
 
-/** Call it whenever the job's transporter may have changed. */
-export async function transferJobDocuments(transaction, job) {
+/** The documents that admins added follow the job to its new transporter. The others stay with their own. */
+export async function transferAdminDocuments(transaction, job) {
   await transaction('documents')
     .where({ jobId: job.id })
+    .whereIn('uploadedBy', transaction('users').where({ orgId: job.orgId, role: 'admin' }).select('id'))
     .update({ managingTransporterId: job.transporterId });
 }
 

@@ -14,13 +14,14 @@ function queryDueRows(db, table, { orgId, firstDate, lastDate, thresholdDays }) 
     );
 }
 
-/** Leaves out completed jobs and deactivated drivers. `driverId` is null for a company document. */
+/** Omits completed jobs, jobs that another transporter has now, and deactivated drivers. `driverId` is null for a company document. */
 export function listDueDocuments(db, period) {
   return queryDueRows(db, 'documents', period)
     .leftJoin('jobs', 'jobs.id', 'documents.jobId')
     .leftJoin('transporters', 'transporters.id', 'documents.transporterId')
     .leftJoin('users as drivers', 'drivers.id', 'documents.driverId')
     .whereRaw("jobs.segment is distinct from 'completed' and drivers.active is not false")
+    .whereRaw('(jobs.transporter_id = documents.managing_transporter_id) is not false')
     .select('documents.id', 'documents.jobId', 'documents.title', 'documents.expiresOn')
     .select({
       subjectUserId: 'documents.driverId',

@@ -1,10 +1,12 @@
 import { NotFoundError } from '../../domain/errors.js';
+import { getOpenIssueColumn } from '../../domain/issues.js';
 import { EDITABLE_JOB_FIELDS } from '../../domain/jobs/fields.js';
 import { isStaff } from '../../domain/roles.js';
 import { getVisibilityFilter } from '../../domain/visibility.js';
 import { selectUserName } from '../accounts/userNames.js';
 import { queryUnreadMessages } from '../messages.js';
-import { selectDuplicateFileFlag } from '../proofs/duplicates.js';
+import { buildDuplicateFlags } from '../proofs/duplicates.js';
+import { joinCurrentAssignment } from './assignments.js';
 
 const JOB_FIELDS = [
   'id',
@@ -15,15 +17,24 @@ const JOB_FIELDS = [
   ...EDITABLE_JOB_FIELDS,
   'loadedWeightT',
   'deliveredWeightT',
+  'hasPendingProof',
   'hasRejectedProof',
-  'openIssue',
   'pickupAt',
   'status',
   'statusChangedAt',
+  'deliveredAt',
+  'manualDeliveryNote',
   'createdAt',
   'updatedAt',
 ];
-const STAFF_JOB_FIELDS = [...JOB_FIELDS, 'hasWeightWarning', 'hasWeightShortfall'];
+const STAFF_JOB_FIELDS = [
+  ...JOB_FIELDS,
+  'hasWeightWarning',
+  'hasWeightShortfall',
+  'hasWeightSurplus',
+  'hasDistantStep',
+  'hasEditAfterDeparture',
+];
 
 /** Every query for jobs on behalf of a user starts here. */
 export function queryVisibleJobs(db, user) {
@@ -45,14 +56,22 @@ export function selectVisibleJobs(db, user) {
   return queryVisibleJobs(db, user)
     .join('users as drivers', 'drivers.id', 'jobs.driverId')
     .join('transporters', 'transporters.id', 'jobs.transporterId')
+    .leftJoin('users as closers', 'closers.id', 'jobs.manualDeliveryBy')
+    .modify(joinCurrentAssignment)
+    .select('assignments.declinedAt', 'assignments.declineReason')
     .select(fields.map((field) => `jobs.${field}`))
-    .select(isStaff(user) ? { hasDuplicateFile: selectDuplicateFileFlag(db) } : [])
+    .select(isStaff(user) ? buildDuplicateFlags(db) : [])
     .select({
       driverName: selectUserName(db, user, 'drivers'),
       driverPhone: 'drivers.phone',
+      openIssue: getOpenIssueColumn(user),
+      isDriverActive: 'drivers.active',
+      isAwaitingTakeover: db.raw("jobs.segment = 'in_progress' and assignments.confirmed_at is null"),
+      isManuallyDelivered: db.raw('jobs.manual_delivery_at is not null'),
+      manualDeliveryByName: selectUserName(db, user, 'closers'),
       transporterName: 'transporters.name',
       transporterPhone: selectTransporterPhone(db),
-      unreadMessageCount: queryUnreadMessages(db, user.id, db.ref('jobs.id')).count(),
+      unreadMessageCount: queryUnreadMessages(db, user, db.ref('jobs.id')).count(),
     });
 }
 
@@ -70,6 +89,11 @@ export function getVisibleJob(db, user, jobId) {
 /** The plain `jobs` row, locked until the transaction ends. */
 export function lockVisibleJob(transaction, user, jobId) {
   return getJobRow(queryVisibleJobs(transaction, user).forNoKeyUpdate(), jobId);
+}
+
+/** For a caller that acts for no user, or checks access itself. Returns undefined for an unknown ID. */
+export function lockJob(transaction, jobId) {
+  return transaction('jobs').where({ id: jobId }).forNoKeyUpdate().first();
 }
 
 export function findVisibleJobRow(db, user, jobId) {

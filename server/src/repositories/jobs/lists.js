@@ -1,4 +1,5 @@
 import { orderRows, selectPage } from '../../database/pagination.js';
+import { getOpenIssueColumn } from '../../domain/issues.js';
 import {
   buildAlertCounts,
   buildTrackingFields,
@@ -13,21 +14,30 @@ const PICKUP_SORT = { table: 'jobs', field: 'pickupAt', direction: 'asc' };
 export const NEWEST_FIRST_SORT = { table: 'jobs', field: 'statusChangedAt', direction: 'desc' };
 const OPEN_SEGMENTS = ['assigned', 'in_progress'];
 const MAX_FILTER_COUNT = 1000;
-const INDEXED_FILTERS = ['problems', 'rejected_proof', 'weight_warning'];
+const INDEXED_FILTERS = ['problems', 'rejected_proof', 'weight_warning', 'route_warning', 'declined'];
 
-/** The contract's `JobFilter`. Each function receives `(query, currentTime)` and narrows a query on `jobs`. */
+/** The contract's `JobFilter`. Each function receives `(query, currentTime, user)` and narrows a query on `jobs`. */
 const JOB_FILTERS = {
-  problems: (query) => query.whereRaw('jobs.open_issue_count > 0'),
+  problems: (query, currentTime, user) =>
+    query.whereRaw('jobs.open_issue_count > 0').whereNotNull(getOpenIssueColumn(user)),
   late: filterLateJobs,
   no_signal: filterNoSignalJobs,
   rejected_proof: (query) => query.whereRaw('jobs.has_rejected_proof'),
-  weight_warning: (query) => query.whereRaw('(jobs.has_weight_warning or jobs.has_weight_shortfall)'),
+  weight_warning: (query) =>
+    query.whereRaw('(jobs.has_weight_warning or jobs.has_weight_shortfall or jobs.has_weight_surplus)'),
+  route_warning: (query) => query.whereRaw('(jobs.has_distant_step or jobs.has_edit_after_departure)'),
+  declined: (query) =>
+    query
+      .whereRaw("jobs.segment <> 'completed'")
+      .whereRaw(
+        'jobs.id in (select job_id from job_assignments where ended_at is null and declined_at is not null)',
+      ),
 };
 
-function filterJobs(query, { segment, driverId, filter }, currentTime) {
+function filterJobs(query, user, { segment, driverId, filter }, currentTime) {
   if (segment) query.where('jobs.segment', segment);
   if (driverId) query.where('jobs.driverId', driverId);
-  if (filter) query.modify(JOB_FILTERS[filter], currentTime);
+  if (filter) query.modify(JOB_FILTERS[filter], currentTime, user);
 }
 
 function getSort(segment) {
@@ -45,7 +55,7 @@ async function selectSearchPage(db, user, criteria, currentTime) {
   const isOpenSegment = OPEN_SEGMENTS.includes(criteria.segment);
   const matches = queryVisibleJobs(db, user)
     .modify(joinTracking)
-    .modify(filterJobs, criteria, currentTime)
+    .modify(filterJobs, user, criteria, currentTime)
     .where(await buildSearchCondition(db, user, criteria.query, { isOpenSegment }))
     .select('jobs.id', `jobs.${sort.field}`);
   const { items, nextCursor } = await selectPage(matches, sort, criteria);
@@ -60,7 +70,7 @@ async function selectSearchPage(db, user, criteria, currentTime) {
 export function selectJobPage(db, user, criteria, currentTime) {
   if (criteria.query?.trim()) return selectSearchPage(db, user, criteria, currentTime);
 
-  const query = selectJobListItems(db, user, currentTime).modify(filterJobs, criteria, currentTime);
+  const query = selectJobListItems(db, user, currentTime).modify(filterJobs, user, criteria, currentTime);
   return selectPage(query, getSort(criteria.segment), criteria);
 }
 
@@ -77,7 +87,7 @@ export function countOpenJobs(db, user) {
 async function countIndexedFilters(db, user, segment) {
   const countQueries = INDEXED_FILTERS.map((filter) => {
     const matches = queryVisibleJobs(db, user)
-      .modify(filterJobs, { segment, filter })
+      .modify(filterJobs, user, { segment, filter })
       .select('jobs.id')
       .limit(MAX_FILTER_COUNT);
     return db
@@ -93,7 +103,7 @@ async function countIndexedFilters(db, user, segment) {
 async function countAlertFilters(db, user, segment, currentTime) {
   const { lateCount, noSignalCount } = await queryVisibleJobs(db, user)
     .modify(joinTracking)
-    .modify(filterJobs, { segment })
+    .modify(filterJobs, user, { segment })
     .whereIn('jobs.segment', OPEN_SEGMENTS)
     .first(buildAlertCounts(db, currentTime));
   return {

@@ -3,11 +3,13 @@ import { selectUserName } from '../accounts/userNames.js';
 export function listStatusEvents(db, user, jobId) {
   return db('statusEvents as events')
     .join('users as authors', 'authors.id', 'events.byUserId')
+    .join('jobAssignments as assignments', 'assignments.id', 'events.assignmentId')
     .leftJoin('users as newDrivers', 'newDrivers.id', 'events.newDriverId')
     .where('events.jobId', jobId)
     .orderBy('events.sequenceNumber')
     .select('events.id', 'events.jobId', 'events.byUserId', 'events.at', 'events.receivedAt')
     .select('events.lat', 'events.lng', 'events.note', 'events.newDriverId')
+    .select('events.siteDistanceM', 'assignments.vehicleReg', 'assignments.transporterId')
     .select({
       from: 'events.fromStatus',
       to: 'events.toStatus',

@@ -1,29 +1,76 @@
 import { selectPage } from '../../database/pagination.js';
 import { NotFoundError } from '../../domain/errors.js';
-import { getVisibilityFilter } from '../../domain/visibility.js';
+import { isStaff } from '../../domain/roles.js';
+import { getRecordFilter, getVisibilityFilter } from '../../domain/visibility.js';
 import { selectUserName } from '../accounts/userNames.js';
-import { queryDuplicateProofs } from './duplicates.js';
-import { selectProofs } from './proofs.js';
+import { queryDuplicateFiles, queryDuplicateTickets } from './duplicates.js';
+import { getIsCountedSql, selectVisibleProofs } from './proofs.js';
 
 const OLDEST_FIRST_SORT = { table: 'proofs', field: 'createdAt', direction: 'asc' };
 const MAX_PENDING_COUNT = 10_000;
+const MAX_PUBLISHED_DUPLICATE_COUNT = 20;
+
+/** The job's other proofs of the same type, as a JSON array in order of arrival. */
+function selectRelatedProofs(db, user) {
+  const itemSql = `json_build_object(
+    'id', related.id, 'objectKey', related.object_key, 'mime', related_media.mime, 'weightT', related.weight_t,
+    'ticketNo', related.ticket_no, 'review', related.review, 'createdAt', related.created_at,
+    'isCounted', ${getIsCountedSql('related')}
+  )`;
+  return db('proofs as related')
+    .join('media as relatedMedia', 'relatedMedia.objectKey', 'related.objectKey')
+    .whereRaw('related.job_id = proofs.job_id and related.type = proofs.type and related.id <> proofs.id')
+    .where(getRecordFilter(user, 'related'))
+    .select(db.raw(`coalesce(json_agg(${itemSql} order by related.sequence_number), '[]')`));
+}
+
+function selectVisibleDuplicate(duplicatesQuery, user, column) {
+  return duplicatesQuery
+    .where({ ...getVisibilityFilter(user, 'duplicateJobs'), ...getRecordFilter(user, 'duplicates') })
+    .orderBy('duplicates.createdAt')
+    .select(`duplicateJobs.${column}`)
+    .limit(1);
+}
 
 function selectProofDetails(db, user) {
-  const visibleDuplicateRef = queryDuplicateProofs(db)
-    .join('jobs as duplicateJobs', 'duplicateJobs.id', 'duplicates.jobId')
-    .where(getVisibilityFilter(user, 'duplicateJobs'))
-    .min('duplicateJobs.ref');
-  return selectProofs(db, user)
-    .join('jobs', 'jobs.id', 'proofs.jobId')
-    .join('users as drivers', 'drivers.id', 'jobs.driverId')
-    .where(getVisibilityFilter(user, 'jobs'))
-    .select('jobs.vehicleReg', 'jobs.plannedWeightT', 'jobs.loadedWeightT', 'jobs.loading', 'jobs.offloading')
+  return selectVisibleProofs(db, user)
+    .join('jobAssignments as assignments', 'assignments.id', 'proofs.assignmentId')
+    .join('users as drivers', 'drivers.id', 'assignments.driverId')
+    .select(
+      'assignments.vehicleReg',
+      'jobs.plannedWeightT',
+      'jobs.loadedWeightT',
+      'jobs.loading',
+      'jobs.offloading',
+    )
     .select({
       jobRef: 'jobs.ref',
       driverName: selectUserName(db, user, 'drivers'),
-      hasDuplicateFile: db.raw('exists ?', [queryDuplicateProofs(db)]),
-      duplicateJobRef: visibleDuplicateRef,
-    });
+      relatedProofs: selectRelatedProofs(db, user),
+    })
+    .select(isStaff(user) ? buildDuplicateFields(db, user) : []);
+}
+
+function buildDuplicateFields(db, user) {
+  return {
+    hasDuplicateFile: db.raw('exists ?', [queryDuplicateFiles(db)]),
+    duplicateJobRef: selectVisibleDuplicate(queryDuplicateFiles(db), user, 'ref'),
+    hasDuplicateTicket: db.raw('exists ?', [queryDuplicateTickets(db)]),
+    duplicateTicketJobId: selectVisibleDuplicate(queryDuplicateTickets(db), user, 'id'),
+    duplicateTicketJobRef: selectVisibleDuplicate(queryDuplicateTickets(db), user, 'ref'),
+  };
+}
+
+/** The other jobs that the proof's ticket number currently flags. */
+export function listDuplicateTicketJobs(db, proofId) {
+  const duplicateJobs = queryDuplicateTickets(db)
+    .select('duplicateJobs.*')
+    .limit(MAX_PUBLISHED_DUPLICATE_COUNT);
+  return db('proofs')
+    .join('jobs', 'jobs.id', 'proofs.jobId')
+    .joinRaw('cross join lateral ? as flagged_jobs', [duplicateJobs])
+    .where('proofs.id', proofId)
+    .select('flaggedJobs.*');
 }
 
 function filterPendingProofs(query, orgId) {

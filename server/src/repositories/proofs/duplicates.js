@@ -1,17 +1,65 @@
-/** A subquery for the proofs, on the organisation's other jobs, with the same file as the outer `proofs` row. */
-export function queryDuplicateProofs(db) {
+import { DUPLICATE_TICKET_PERIOD_DAYS, DUPLICATE_TICKET_RADIUS_KM } from '../../domain/proofs/tickets.js';
+
+// The functions of this module are subqueries that refer to an outer `proofs` row and its `jobs` row.
+
+const KM_PER_DEGREE = 111.195;
+
+/** The SQL of one coordinate of the site at which the outer proof's ticket was issued. */
+function getSiteCoordinateSql(jobTable, axis) {
+  const siteSql = `case proofs.type when 'weighbridge_bill' then ${jobTable}.loading else ${jobTable}.offloading end`;
+  return `(${siteSql} ->> '${axis}')::float8`;
+}
+
+function getSiteOffsetSql(axis) {
+  return `(${getSiteCoordinateSql('jobs', axis)} - ${getSiteCoordinateSql('duplicate_jobs', axis)})`;
+}
+
+const SITE_DISTANCE_KM_SQL = `${KM_PER_DEGREE} * sqrt(
+  ${getSiteOffsetSql('lat')} ^ 2 + (${getSiteOffsetSql('lng')} * cosd(${getSiteCoordinateSql('jobs', 'lat')})) ^ 2
+)`;
+
+// Clearing either proof clears the pair, unless one of the two numbers was entered afterwards.
+const IS_PAIR_CLEARED_SQL = `greatest(proofs.duplicate_cleared_at, duplicates.duplicate_cleared_at)
+  >= greatest(proofs.ticket_set_at, duplicates.ticket_set_at)`;
+
+function queryOtherJobsProofs(db) {
   return db('proofs as duplicates')
+    .join('jobs as duplicateJobs', 'duplicateJobs.id', 'duplicates.jobId')
     .where('duplicates.orgId', db.ref('proofs.orgId'))
-    .where('duplicates.fileSha256', db.ref('proofs.fileSha256'))
     .whereNot('duplicates.jobId', db.ref('proofs.jobId'));
 }
 
-/** The contract's `hasDuplicateFile` for the outer `jobs` row. Rejecting the proof clears it. */
-export function selectDuplicateFileFlag(db) {
-  const duplicateCount = db('proofs')
-    .where('proofs.jobId', db.ref('jobs.id'))
-    .whereNot('proofs.review', 'rejected')
-    .whereExists(queryDuplicateProofs(db))
-    .count();
-  return db.raw('? > 0', [duplicateCount]);
+export function queryDuplicateFiles(db) {
+  return queryOtherJobsProofs(db).where('duplicates.fileSha256', db.ref('proofs.fileSha256'));
+}
+
+export function queryDuplicateTickets(db) {
+  const periodSql = `interval '${DUPLICATE_TICKET_PERIOD_DAYS} days'`;
+  return queryOtherJobsProofs(db)
+    .whereRaw(
+      '(duplicates.ticket_serial, duplicates.ticket_key, duplicates.type) = (proofs.ticket_serial, proofs.ticket_key, proofs.type)',
+    )
+    .whereRaw(
+      `duplicates.created_at between proofs.created_at - ${periodSql} and proofs.created_at + ${periodSql}`,
+    )
+    .whereRaw("'rejected' not in (proofs.review, duplicates.review)")
+    .whereRaw(`(${IS_PAIR_CLEARED_SQL}) is not true`)
+    .whereRaw(`${SITE_DISTANCE_KM_SQL} <= ${DUPLICATE_TICKET_RADIUS_KM}`);
+}
+
+/** The contract's `hasDuplicateFile` and `hasDuplicateTicket` for an outer `jobs` row, as an argument for `select`. */
+export function buildDuplicateFlags(db) {
+  function selectFlag(duplicatesQuery) {
+    const duplicateCount = db('proofs')
+      .where({ 'proofs.jobId': db.ref('jobs.id'), 'proofs.transporterId': db.ref('jobs.transporterId') })
+      .whereNot('proofs.review', 'rejected')
+      .whereExists(duplicatesQuery)
+      .count();
+    return db.raw('? > 0', [duplicateCount]);
+  }
+
+  return {
+    hasDuplicateFile: selectFlag(queryDuplicateFiles(db)),
+    hasDuplicateTicket: selectFlag(queryDuplicateTickets(db)),
+  };
 }

@@ -1,12 +1,20 @@
 import { NotFoundError } from '../../domain/errors.js';
-import { getVisibilityFilter } from '../../domain/visibility.js';
+import { toTicketKey } from '../../domain/proofs/tickets.js';
+import { getRecordFilter, getVisibilityFilter } from '../../domain/visibility.js';
 import { selectUserName } from '../accounts/userNames.js';
 
+const MAX_TICKET_MATCH_COUNT = 200;
 const PROOF_FIELDS = [
   'id',
   'sequenceNumber',
   'jobId',
+  'transporterId',
   'type',
+  'ticketNo',
+  'receivedBy',
+  'isHandedIn',
+  'isReplacementRequired',
+  'isAwaitingReplacement',
   'objectKey',
   'weightT',
   'originalWeightT',
@@ -23,9 +31,15 @@ const PROOF_FIELDS = [
   'receivedAt',
 ];
 
+/** The contract's `isCounted` for the proof with alias `table`, in a query that also has its `jobs` row. */
+export function getIsCountedSql(table) {
+  return `(${table}.weight_t is not null and ${table}.id in (jobs.loading_proof_id, jobs.offloading_proof_id)) is true`;
+}
+
 /** Selects rows in the shape of the contract's `Proof`. */
-export function selectProofs(db, user) {
+function selectProofs(db, user) {
   return db('proofs')
+    .join('jobs', 'jobs.id', 'proofs.jobId')
     .join('media', 'media.objectKey', 'proofs.objectKey')
     .join('users as uploaders', 'uploaders.id', 'proofs.uploadedBy')
     .leftJoin('users as reviewers', 'reviewers.id', 'proofs.reviewedBy')
@@ -36,34 +50,74 @@ export function selectProofs(db, user) {
       uploadedByName: selectUserName(db, user, 'uploaders'),
       reviewedByName: selectUserName(db, user, 'reviewers'),
       weightEditedByName: selectUserName(db, user, 'weightEditors'),
+      isCounted: db.raw(getIsCountedSql('proofs')),
       uploadState: db.raw("'done'"),
     });
 }
 
+export function selectVisibleProofs(db, user) {
+  return selectProofs(db, user).where({
+    ...getVisibilityFilter(user, 'jobs'),
+    ...getRecordFilter(user, 'proofs'),
+  });
+}
+
 /** Oldest first. */
 export function listProofs(db, user, jobId) {
-  return selectProofs(db, user)
+  return selectVisibleProofs(db, user)
     .where('proofs.jobId', jobId)
     .orderBy(['proofs.createdAt', 'proofs.sequenceNumber']);
 }
 
-/** The plain `proofs` rows, oldest first. */
-export function listProofRows(db, jobId) {
-  return db('proofs').where({ jobId }).orderBy(['createdAt', 'sequenceNumber']);
+/** The plain `proofs` rows that can count for `job`: those of its transporter, in order of arrival. */
+export function listProofRows(db, job) {
+  return db('proofs').where({ jobId: job.id, transporterId: job.transporterId }).orderBy('sequenceNumber');
 }
 
 export async function getVisibleProof(db, user, proofId) {
-  const proof = await selectProofs(db, user)
-    .join('jobs', 'jobs.id', 'proofs.jobId')
-    .where(getVisibilityFilter(user, 'jobs'))
-    .where('proofs.id', proofId)
-    .first();
+  const proof = await selectVisibleProofs(db, user).where('proofs.id', proofId).first();
   if (!proof) throw new NotFoundError('Proof', proofId);
   return proof;
 }
 
-export async function hasProof(db, jobId, proofId) {
-  return Boolean(await db('proofs').where({ id: proofId, jobId }).first('id'));
+/** The response to an upload, which a previous driver receives too. */
+export function getOwnProof(db, user, proofId) {
+  return selectProofs(db, user).where({ 'proofs.id': proofId, 'proofs.uploadedBy': user.id }).first();
+}
+
+export async function hasProof(db, filter) {
+  return Boolean(await db('proofs').where(filter).first('id'));
+}
+
+export async function getLastSequenceNumber(db, jobId) {
+  const { max } = await db('proofs').where({ jobId }).max('sequenceNumber').first();
+  return max;
+}
+
+/** The newest jobs with this ticket number, whose leading letters `searchText` may omit. */
+export async function listJobIdsByTicket(db, user, searchText) {
+  const ticketKey = toTicketKey(searchText);
+  if (!ticketKey) return [];
+  const rows = await db('proofs')
+    .where({
+      orgId: user.orgId,
+      ticketSerial: ticketKey.replace(/^\D+/, ''),
+      ...getRecordFilter(user, 'proofs'),
+    })
+    .whereLike('ticketKey', `%${ticketKey}`)
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_TICKET_MATCH_COUNT)
+    .select('jobId');
+  return rows.map((row) => row.jobId);
+}
+
+/** Sets `isAwaitingReplacement` for exactly the job's proofs that are in `proofIds`. */
+export async function setProofsAwaitingReplacement(db, jobId, proofIds) {
+  const isListed = db.raw('(id = any(?))', [proofIds]);
+  await db('proofs')
+    .where({ jobId })
+    .whereNot('isAwaitingReplacement', isListed)
+    .update({ isAwaitingReplacement: isListed });
 }
 
 export async function insertProof(db, proof) {

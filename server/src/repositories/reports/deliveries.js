@@ -2,7 +2,8 @@ import { selectPage } from '../../database/pagination.js';
 import { queryVisibleJobs } from '../jobs/jobs.js';
 import { NEWEST_FIRST_SORT, selectJobListItems } from '../jobs/lists.js';
 
-const EXPORT_ORDER = ['jobs.statusChangedAt', 'jobs.id'];
+const EXPORT_ORDER = ['jobs.deliveredAt', 'jobs.id'];
+const DELIVERY_SORT = { table: 'jobs', field: 'deliveredAt', direction: 'desc' };
 const EXPORT_PAGE_SIZE = 1000;
 
 /** The contract's `DeliveryGroup`, as conditions on `jobs`. */
@@ -11,11 +12,13 @@ export const DELIVERY_GROUPS = {
   unreviewed_proof: 'jobs.has_pending_proof',
   rejected_proof: 'jobs.has_rejected_proof',
   shortfall: 'jobs.has_weight_shortfall',
+  surplus: 'jobs.has_weight_surplus',
+  route_warning: '(jobs.has_distant_step or jobs.has_edit_after_departure)',
 };
 
 /**
  * Adds `steps` and `measures` to a query on `jobs`. The report, the CSV and the PDF all read these.
- * A measure is null when an input is missing, or when a phone's clock put a departure before its arrival.
+ * A measure is null when an input is missing, or when a phone's clock did not put a departure after its arrival.
  */
 export function joinDeliveryMeasures(query) {
   query.joinRaw(`
@@ -24,18 +27,18 @@ export function joinDeliveryMeasures(query) {
         min(at) filter (where to_status = 'at_loading') as loading_arrival_at,
         min(at) filter (where to_status = 'loaded') as loaded_at,
         min(at) filter (where to_status = 'at_offloading') as offloading_arrival_at,
-        min(at) filter (where to_status = 'delivered') as delivered_at
+        min(at) filter (where to_status = 'delivered') as offloaded_at
       from status_events
       where job_id = jobs.id and new_driver_id is null
     ) as steps
     cross join lateral (
       select
         offloading_arrival_at <= (jobs.offloading ->> 'windowEnd')::timestamptz as is_on_time,
-        case when loaded_at >= loading_arrival_at
+        case when loaded_at > loading_arrival_at
           then round(date_part('epoch', loaded_at - loading_arrival_at) / 60)::integer
         end as loading_minutes,
-        case when delivered_at >= offloading_arrival_at
-          then round(date_part('epoch', delivered_at - offloading_arrival_at) / 60)::integer
+        case when offloaded_at > offloading_arrival_at
+          then round(date_part('epoch', offloaded_at - offloading_arrival_at) / 60)::integer
         end as offloading_minutes,
         case when jobs.delivered_weight_t > jobs.loaded_weight_t
           then 0
@@ -44,18 +47,41 @@ export function joinDeliveryMeasures(query) {
     ) as measures`);
 }
 
-/** `delivered` is final, so `status_changed_at` is the time of delivery. */
+const PERIOD_START_SQL = '(cast(cast(:startDate as date) as timestamp) at time zone :timeZone)';
+const PERIOD_END_SQL = '(cast(cast(:endDate as date) + 1 as timestamp) at time zone :timeZone)';
+
+/** The loads that were delivered in the period, by their driver or by a manual delivery. */
 export function filterDeliveries(query, timeZone, { startDate, endDate }) {
+  query.whereRaw(`jobs.delivered_at >= ${PERIOD_START_SQL} and jobs.delivered_at < ${PERIOD_END_SQL}`, {
+    startDate,
+    endDate,
+    timeZone,
+  });
+}
+
+/** Cancelled jobs that have a receipt and do not count yet, in each period from the cancellation to its arrival. */
+export function filterCancelledWithReceipt(query, timeZone, { startDate, endDate }) {
   query
-    .where('jobs.status', 'delivered')
-    .whereRaw('jobs.status_changed_at >= ?::date::timestamp at time zone ?', [startDate, timeZone])
-    .whereRaw('jobs.status_changed_at < (?::date + 1)::timestamp at time zone ?', [endDate, timeZone]);
+    .whereRaw(
+      "jobs.status = 'cancelled' and jobs.delivered_at is null and jobs.receipt_received_at is not null",
+    )
+    .whereRaw(
+      `greatest(jobs.status_changed_at, jobs.receipt_received_at) >= ${PERIOD_START_SQL} and jobs.status_changed_at < ${PERIOD_END_SQL}`,
+      { startDate, endDate, timeZone },
+    );
 }
 
 export function selectDeliveryPage(db, user, { group, ...criteria }, currentTime) {
-  const query = selectJobListItems(db, user, currentTime).modify(filterDeliveries, user.timeZone, criteria);
+  const query = selectJobListItems(db, user, currentTime);
+  if (group === 'cancelled_with_receipt') {
+    return selectPage(
+      query.modify(filterCancelledWithReceipt, user.timeZone, criteria),
+      NEWEST_FIRST_SORT,
+      criteria,
+    );
+  }
   if (group) query.whereRaw(DELIVERY_GROUPS[group]);
-  return selectPage(query, NEWEST_FIRST_SORT, criteria);
+  return selectPage(query.modify(filterDeliveries, user.timeZone, criteria), DELIVERY_SORT, criteria);
 }
 
 export function getDeliveryMeasures(db, jobId) {
@@ -69,6 +95,8 @@ function selectExportRows(db, timeZone, jobsQuery) {
     .from(jobsQuery.as('jobs'))
     .orderBy(EXPORT_ORDER)
     .join('transporters', 'transporters.id', 'jobs.transporterId')
+    .leftJoin('proofs as bills', 'bills.id', 'jobs.loadingProofId')
+    .leftJoin('proofs as receipts', 'receipts.id', 'jobs.offloadingProofId')
     .modify(joinDeliveryMeasures)
     .select(...EXPORT_ORDER, 'jobs.ref', 'jobs.cargo', 'jobs.vehicleReg', 'jobs.trailerReg')
     .select('jobs.plannedWeightT', 'jobs.loadedWeightT', 'jobs.deliveredWeightT')
@@ -82,7 +110,11 @@ function selectExportRows(db, timeZone, jobsQuery) {
       offloadingName: db.raw("jobs.offloading ->> 'name'"),
       offloadingTown: db.raw("jobs.offloading ->> 'town'"),
       loadedAt: formatLocalTime('steps.loadedAt'),
-      deliveredAt: formatLocalTime('jobs.statusChangedAt'),
+      localDeliveredAt: formatLocalTime('jobs.deliveredAt'),
+      loadingTicketNo: 'bills.ticketNo',
+      offloadingTicketNo: 'receipts.ticketNo',
+      receivedBy: 'receipts.receivedBy',
+      isManuallyDelivered: db.raw('jobs.manual_delivery_at is not null'),
     });
 }
 
@@ -97,7 +129,7 @@ export async function* iterateExportPages(db, user, period) {
       .limit(EXPORT_PAGE_SIZE);
     const lastRow = rows.at(-1);
     if (lastRow) {
-      jobsQuery.whereRaw('(status_changed_at, id) > (?, ?)', [lastRow.statusChangedAt, lastRow.id]);
+      jobsQuery.whereRaw('(delivered_at, id) > (?, ?)', [lastRow.deliveredAt, lastRow.id]);
     }
 
     rows = await selectExportRows(db, user.timeZone, jobsQuery);

@@ -1,6 +1,11 @@
 import { selectUserName } from '../accounts/userNames.js';
 import { queryVisibleJobs } from '../jobs/jobs.js';
-import { DELIVERY_GROUPS, filterDeliveries, joinDeliveryMeasures } from './deliveries.js';
+import {
+  DELIVERY_GROUPS,
+  filterCancelledWithReceipt,
+  filterDeliveries,
+  joinDeliveryMeasures,
+} from './deliveries.js';
 
 const BREAKDOWNS = {
   transporter: { table: 'transporters', column: 'jobs.transporterId', selectName: () => 'parties.name' },
@@ -21,6 +26,8 @@ const TOTAL_COLUMNS = `
   count(*) filter (where ${DELIVERY_GROUPS.unreviewed_proof}) as unreviewed_proof_count,
   count(*) filter (where ${DELIVERY_GROUPS.rejected_proof}) as rejected_proof_count,
   count(*) filter (where ${DELIVERY_GROUPS.shortfall}) as shortfall_count,
+  count(*) filter (where ${DELIVERY_GROUPS.surplus}) as surplus_count,
+  count(*) filter (where ${DELIVERY_GROUPS.route_warning}) as route_warning_count,
   coalesce(sum(jobs.delivered_weight_t) filter (where ${DELIVERY_GROUPS.unreviewed_proof}), 0) as unreviewed_weight_t,
   coalesce(sum(measures.shortfall_t), 0) as shortfall_t,
   round(avg(measures.is_on_time::integer), 4) as on_time_share,
@@ -32,7 +39,7 @@ function queryDeliveries(db, user, period) {
 
 function selectDays(db, user, period) {
   return queryDeliveries(db, user, period)
-    .select({ date: db.raw('(jobs.status_changed_at at time zone ?)::date', [user.timeZone]) })
+    .select({ date: db.raw('(jobs.delivered_at at time zone ?)::date', [user.timeZone]) })
     .select(db.raw(LOAD_COLUMNS))
     .groupBy('date');
 }
@@ -63,7 +70,15 @@ export function selectDeliveryTotals(db, user, period, breakdownBy) {
         period,
         BREAKDOWNS[breakdownBy],
       );
-      return { totals, breakdown, days: await selectDays(transaction, user, period) };
+      const cancelledCounts = await queryVisibleJobs(transaction, user)
+        .modify(filterCancelledWithReceipt, user.timeZone, period)
+        .count({ cancelledWithReceiptCount: '*' })
+        .first();
+      return {
+        totals: { ...totals, ...cancelledCounts },
+        breakdown,
+        days: await selectDays(transaction, user, period),
+      };
     },
     { isolationLevel: 'repeatable read', readOnly: true },
   );

@@ -44,11 +44,6 @@ export async function claimRouteRequest(db, jobId, requestedAt, requestThreshold
   return rows.length > 0;
 }
 
-/** For the route task, which acts for no user. */
-export function lockRoutedJob(transaction, jobId) {
-  return transaction('jobs').where({ id: jobId }).forNoKeyUpdate().first();
-}
-
 export async function updateRoute(db, jobId, route) {
   await db('jobRoutes')
     .where({ jobId })

@@ -26,7 +26,18 @@ const FIND_TRACKING_SQL = `
       )
       from job_routes
       where job_id = jobs.id and leg_site is not null
-    ) as route
+    ) as route,
+    (
+      select json_agg(json_build_object(
+        'driverId', driver_id,
+        'startedAt', round(date_part('epoch', started_at) * 1000),
+        'endedAt', round(date_part('epoch', ended_at) * 1000),
+        'endStatus', end_status,
+        'isConfirmed', confirmed_at is not null
+      ) order by sequence_number)
+      from job_assignments
+      where job_id = jobs.id
+    ) as assignments
   from jobs
   left join job_tracking on job_tracking.job_id = jobs.id
   where jobs.id = any(array(select unnest(?::uuid[])))`;
@@ -69,9 +80,10 @@ const SAVE_TRACKING_SQL = `
 
 const NO_POSITION = { at: null, lat: null, lng: null, speedKmh: null, heading: null };
 
-function toTracking({ version, startedAt, lastPosition, positionTuples, route, ...job }) {
+function toTracking({ version, startedAt, lastPosition, positionTuples, route, assignments, ...job }) {
   return {
     job,
+    assignments,
     version,
     startedAt,
     route,
@@ -126,4 +138,15 @@ export async function saveTrackingBatch(db, writes) {
     const isSaved = isFirstOfJob(index) && insertedCountByJobId.has(jobId);
     return { isSaved, insertedCount: isSaved ? insertedCountByJobId.get(jobId) : 0 };
   });
+}
+
+/** Stores positions without changing the job's live state. Returns how many were new. */
+export async function insertPositions(db, jobId, driverId, positions) {
+  if (positions.length === 0) return 0;
+  const rows = await db('positions')
+    .insert(positions.map((position) => ({ ...position, jobId, driverId })))
+    .onConflict()
+    .ignore()
+    .returning('at');
+  return rows.length;
 }

@@ -1,4 +1,5 @@
-import { isStaff } from '../../domain/roles.js';
+import { getOpenIssueColumn } from '../../domain/issues.js';
+import { getVisibilityFilter } from '../../domain/visibility.js';
 import { queryVisibleJobs } from '../jobs/jobs.js';
 import { buildAlertFields, buildTrackingFields, joinTracking, LAST_POSITION_SQL } from './fields.js';
 
@@ -12,7 +13,7 @@ export function selectVisibleVehicles(db, user, currentTime) {
     .select('jobs.id as jobId', 'jobs.driverId', 'jobs.vehicleReg', 'jobs.status')
     .select({
       lastPosition: db.raw(LAST_POSITION_SQL),
-      hasOpenIssue: db.raw('jobs.open_issue_count > 0'),
+      hasOpenIssue: db.raw('?? is not null', [getOpenIssueColumn(user)]),
       ...buildAlertFields(db, currentTime),
     });
 }
@@ -33,10 +34,15 @@ export function selectPositionUpdates(db, jobIds, currentTime) {
     .select('jobs.id as jobId', 'jobs.orgId', 'jobs.transporterId', 'jobs.driverId', 'jobs.status');
 }
 
-/** Oldest first. A driver receives only their own positions, also of a job that had another driver. */
+/** Oldest first. Of a job with several drivers, a user receives only the positions of those whom they may see. */
 export function listVisiblePositions(db, user, jobId, startTime) {
+  const visibleDriverIds = db('jobAssignments')
+    .join('users', 'users.id', 'driverId')
+    .where({ jobId, ...getVisibilityFilter(user, 'users', { driverId: 'id' }) })
+    .select('driverId');
   return db('positions')
-    .where(isStaff(user) ? { jobId } : { jobId, driverId: user.id })
+    .where({ jobId })
+    .whereIn('driverId', visibleDriverIds)
     .where('at', '>=', startTime)
     .orderBy('at')
     .select('lat', 'lng', 'at', 'speedKmh', 'heading');

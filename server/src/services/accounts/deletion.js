@@ -17,12 +17,12 @@ import {
   redactSiteContacts,
 } from '../../repositories/accounts/personalData.js';
 import { deleteUserSessions } from '../../repositories/accounts/sessions.js';
-import { listTransporterUserIds, lockUser, updateUser } from '../../repositories/accounts/users.js';
+import { lockUser, updateUser } from '../../repositories/accounts/users.js';
 import { deleteDocuments } from '../../repositories/documents/documents.js';
 import { scheduleFileRemovals } from '../../repositories/media.js';
 import { publishJobAfterCommit } from '../jobs/modifyJob.js';
 import { removePendingFiles } from '../media/cleanup.js';
-import { notifyAboutJob } from '../notifications/notifications.js';
+import { notifyResponsibleStaff } from '../notifications/notifications.js';
 import { getProfile } from './profile.js';
 import { assertNotLastAdmin } from './users.js';
 
@@ -66,11 +66,15 @@ async function deletePersonalData(transaction, user, deletedAt) {
 }
 
 async function requestReassignment(dependencies, transaction, job) {
-  const staffIds = await listTransporterUserIds(transaction, job.transporterId, 'transporter');
-  await notifyAboutJob(dependencies, transaction, job, staffIds, {
-    kind: 'job_changed',
-    template: 'driverDeleted',
-  });
+  await notifyResponsibleStaff(
+    dependencies,
+    transaction,
+    { job },
+    {
+      kind: 'job_changed',
+      template: 'driverDeleted',
+    },
+  );
   publishJobAfterCommit(dependencies, transaction, job);
 }
 

@@ -1,5 +1,6 @@
 import { runAfterCommit } from '../../database/transactions.js';
 import { toUser } from '../../domain/accounts/users.js';
+import { mergeEdit } from '../../domain/edits.js';
 import { ConflictError } from '../../domain/errors.js';
 import { getLocalDate } from '../../domain/expiry.js';
 import { assertRole, STAFF_ROLES } from '../../domain/roles.js';
@@ -48,15 +49,21 @@ export async function assertNotLastAdmin(transaction, { id, orgId, role }) {
   }
 }
 
-export async function editUser({ db, clock }, user, userId, changes) {
+function normalizeUserFields({ name, licenceNo, licenceExpiry }) {
+  return { name: normalizeLine(name), licenceNo: normalizeOptionalText(licenceNo), licenceExpiry };
+}
+
+/** `original` holds the values that the editor started from. Without it, `changes` overwrite the current ones. */
+export async function editUser({ db, clock }, user, userId, { original, ...changes }) {
   await db.transaction(async (transaction) => {
     await getManagedUser(transaction, user, userId);
-    const { name, licenceNo, licenceExpiry } = { ...(await lockUser(transaction, userId)), ...changes };
-    await updateUser(transaction, userId, {
-      name: normalizeLine(name),
-      licenceNo: normalizeOptionalText(licenceNo),
-      licenceExpiry,
-    });
+    const current = await lockUser(transaction, userId);
+    const edited = normalizeUserFields({ ...current, ...changes });
+    const originalValues = Object.fromEntries(
+      Object.entries(original ?? {}).filter(([field]) => field in changes),
+    );
+    const values = mergeEdit({ original: { ...current, ...originalValues }, edited, current });
+    await updateUser(transaction, userId, normalizeUserFields(values));
   });
   return getUser({ db, clock }, user, userId);
 }

@@ -15,7 +15,7 @@ import {
   insertDocument,
   selectDocumentPage,
 } from '../../repositories/documents/documents.js';
-import { lockVisibleJob } from '../../repositories/jobs/jobs.js';
+import { lockJob, lockVisibleJob } from '../../repositories/jobs/jobs.js';
 import { scheduleFileRemovals } from '../../repositories/media.js';
 import { removePendingFiles } from '../media/cleanup.js';
 import { confirmUpload, prepareUpload, storeUpload } from '../media/media.js';
@@ -90,13 +90,23 @@ export async function addDocument(dependencies, user, { id = randomUUID(), ...in
   return document;
 }
 
+/** As `lockDocumentOwner`. A job's document can stay with a transporter that has lost the job. */
+async function lockStoredDocument(transaction, user, document) {
+  if (!document.jobId) return lockDocumentOwner(transaction, user, document);
+
+  const job = await lockJob(transaction, document.jobId);
+  const { managingTransporterId } = await getVisibleDocument(transaction, user, document.id);
+  const driverIds = managingTransporterId === job.transporterId ? [job.driverId] : [];
+  return { orgId: job.orgId, transporterId: managingTransporterId, driverIds };
+}
+
 export async function deleteDocument(dependencies, user, documentId) {
   const { db, eventPublisher } = dependencies;
   const document = await getVisibleDocument(db, user, documentId);
   assertRole(user, STAFF_ROLES);
 
   await db.transaction(async (transaction) => {
-    const viewers = await lockDocumentOwner(transaction, user, document);
+    const viewers = await lockStoredDocument(transaction, user, document);
     await scheduleFileRemovals(transaction, await deleteDocuments(transaction, { id: documentId }));
     runAfterCommit(transaction, () => eventPublisher.publishDocumentsUpdated(viewers));
   });

@@ -1,16 +1,15 @@
 import { runAfterCommit } from '../../database/transactions.js';
 import { NotFoundError, ValidationError } from '../../domain/errors.js';
-import { assertReassignmentAllowed, normalizeRegistration } from '../../domain/jobs/fields.js';
-import { assertRole, STAFF_ROLES } from '../../domain/roles.js';
+import { buildAssignment } from '../../domain/jobs/assignments.js';
 import { findVisibleUser } from '../../repositories/accounts/users.js';
-import { transferJobDocuments } from '../../repositories/documents/documents.js';
-import { updateJob } from '../../repositories/jobs/jobs.js';
+import { transferAdminDocuments } from '../../repositories/documents/documents.js';
+import { insertAssignment, updateCurrentAssignment } from '../../repositories/jobs/assignments.js';
 import { insertStatusEvent } from '../../repositories/jobs/statusEvents.js';
 import { deleteMessageNotifications } from '../../repositories/notifications/notifications.js';
-import { notifyDriver } from '../notifications/notifications.js';
+import { listResponsibleStaffIds } from '../../repositories/notifications/recipients.js';
+import { refreshIssueSummary } from '../issues.js';
+import { notifyAboutJob, notifyDriver } from '../notifications/notifications.js';
 import { restartTracking } from '../tracking/state.js';
-import { getJobDetail } from './jobs.js';
-import { modifyJob } from './modifyJob.js';
 
 export async function getAssignableDriver(db, user, driverId, path = 'driverId') {
   const driver = await findVisibleUser(db, user, driverId);
@@ -21,62 +20,63 @@ export async function getAssignableDriver(db, user, driverId, path = 'driverId')
   return driver;
 }
 
-/** Moves `currentJob`, which the caller has locked, to another driver. */
-export async function changeDriver(dependencies, transaction, user, currentJob, driverId) {
-  const driver = await getAssignableDriver(transaction, user, driverId);
-  assertReassignmentAllowed(currentJob, driver);
-  if (driver.id === currentJob.driverId) return currentJob;
+async function handOverToTransporter(dependencies, transaction, user, previousJob, job) {
+  await transferAdminDocuments(transaction, job);
+  await refreshIssueSummary(transaction, job, job.updatedAt);
 
-  const currentTime = dependencies.clock.getCurrentTime();
-  const job = await updateJob(transaction, currentJob.id, {
-    driverId: driver.id,
-    transporterId: driver.transporterId,
-    updatedAt: currentTime,
+  const newStaffIds = await listResponsibleStaffIds(transaction, job);
+  const previousStaffIds = await listResponsibleStaffIds(transaction, previousJob);
+  const recipientIdsByTemplate = {
+    transferredIn: newStaffIds,
+    transferredOut: previousStaffIds.filter((id) => !newStaffIds.includes(id)),
+  };
+  for (const [template, staffIds] of Object.entries(recipientIdsByTemplate)) {
+    const recipientIds = staffIds.filter((id) => id !== user.id);
+    await notifyAboutJob(dependencies, transaction, job, recipientIds, { kind: 'job_changed', template });
+  }
+  for (const { orgId, transporterId } of [previousJob, job]) {
+    runAfterCommit(transaction, () =>
+      dependencies.eventPublisher.publishDocumentsUpdated({ orgId, transporterId, driverIds: [] }),
+    );
+  }
+}
+
+async function handOverToDriver(dependencies, transaction, previousJob, job) {
+  await restartTracking(transaction, job.id, job.updatedAt);
+  await deleteMessageNotifications(transaction, job.id, [previousJob.driverId]);
+  await notifyDriver(dependencies, transaction, previousJob, {
+    kind: 'job_changed',
+    template: 'unassigned',
+    isUrgent: true,
   });
+  await notifyDriver(dependencies, transaction, job, {
+    kind: 'assigned',
+    template: job.status === 'assigned' ? 'assigned' : 'takeoverRequested',
+  });
+  runAfterCommit(transaction, () => dependencies.eventPublisher.revokeJobAccess(previousJob, job));
+}
+
+/** Ends the assignment of `previousJob` and starts that of `job`, which the caller has locked and updated. */
+export async function startNextAssignment(dependencies, transaction, user, previousJob, job) {
+  const previousAssignment = await updateCurrentAssignment(transaction, job.id, {
+    endedAt: job.updatedAt,
+    endStatus: job.status,
+  });
+  const assignment = await insertAssignment(transaction, buildAssignment(job, previousAssignment));
+  if (job.driverId === previousJob.driverId) return;
+
   await insertStatusEvent(transaction, {
     jobId: job.id,
+    assignmentId: assignment.id,
     fromStatus: job.status,
     toStatus: job.status,
-    newDriverId: driver.id,
+    newDriverId: job.driverId,
     byUserId: user.id,
-    at: currentTime,
-    receivedAt: currentTime,
+    at: job.updatedAt,
+    receivedAt: job.updatedAt,
   });
-  await transferJobDocuments(transaction, job);
-  await restartTracking(transaction, job.id, currentTime);
-  await deleteMessageNotifications(transaction, job.id, [currentJob.driverId]);
-  await notifyDriver(dependencies, transaction, currentJob, { kind: 'job_changed', template: 'unassigned' });
-  await notifyDriver(dependencies, transaction, job, { kind: 'assigned', template: 'assigned' });
-  runAfterCommit(transaction, () => dependencies.eventPublisher.revokeJobAccess(currentJob, job));
-  return job;
-}
-
-function hasOnlyVehicleChanged(previousJob, job) {
-  const isSameVehicle =
-    job.vehicleReg === previousJob.vehicleReg && job.trailerReg === previousJob.trailerReg;
-  return job.driverId === previousJob.driverId && !isSameVehicle;
-}
-
-export async function reassignJob(dependencies, user, jobId, { driverId, ...vehicleChanges }) {
-  const { clock } = dependencies;
-
-  await modifyJob(dependencies, user, jobId, async (transaction, currentJob) => {
-    assertRole(user, STAFF_ROLES);
-
-    await changeDriver(dependencies, transaction, user, currentJob, driverId);
-    const { vehicleReg, trailerReg } = { ...currentJob, ...vehicleChanges };
-    const changedJob = await updateJob(transaction, jobId, {
-      vehicleReg: normalizeRegistration(vehicleReg),
-      trailerReg: normalizeRegistration(trailerReg),
-      updatedAt: clock.getCurrentTime(),
-    });
-    if (hasOnlyVehicleChanged(currentJob, changedJob)) {
-      await notifyDriver(dependencies, transaction, changedJob, {
-        kind: 'job_changed',
-        template: 'jobChanged',
-      });
-    }
-    return changedJob;
-  });
-  return getJobDetail(dependencies, user, jobId);
+  await handOverToDriver(dependencies, transaction, previousJob, job);
+  if (job.transporterId !== previousJob.transporterId) {
+    await handOverToTransporter(dependencies, transaction, user, previousJob, job);
+  }
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { acquireAdvisoryLock } from '../../database/transactions.js';
+import { buildAssignment } from '../../domain/jobs/assignments.js';
 import { assertDistinctAssignments, formatJobRef } from '../../domain/jobs/fields.js';
 import { assertRole, STAFF_ROLES } from '../../domain/roles.js';
 import { allocateJobNumber } from '../../repositories/accounts/organisations.js';
+import { insertAssignment } from '../../repositories/jobs/assignments.js';
 import { upsertJobSites } from '../../repositories/jobs/dispatchHistory.js';
 import { findVisibleJobRow, insertJob } from '../../repositories/jobs/jobs.js';
 import { notifyDriver } from '../notifications/notifications.js';
@@ -33,10 +35,12 @@ async function insertAssignedJob(
     orgId: user.orgId,
     transporterId: driver.transporterId,
     driverId: driver.id,
+    createdBy: user.id,
     statusChangedAt: currentTime,
     createdAt: currentTime,
     updatedAt: currentTime,
   });
+  await insertAssignment(transaction, buildAssignment(job));
   await upsertJobSites(transaction, job.id);
   await notifyDriver(dependencies, transaction, job, { kind: 'assigned', template: 'assigned' });
   publishJobAfterCommit(dependencies, transaction, job);

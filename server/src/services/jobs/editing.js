@@ -1,47 +1,109 @@
-import { isDeepStrictEqual } from 'node:util';
-import { assertJobEditable } from '../../domain/jobs/fields.js';
-import { hasWeightVariance } from '../../domain/proofs/weights.js';
+import { EditConflictError } from '../../domain/errors.js';
+import { hasAssignmentChanged } from '../../domain/jobs/assignments.js';
+import {
+  hasScheduleChanged,
+  listFieldChanges,
+  mergeJobEdit,
+  VEHICLE_FIELDS,
+} from '../../domain/jobs/changes.js';
+import { assertJobEditable, assertReassignmentAllowed } from '../../domain/jobs/fields.js';
 import { assertRole, STAFF_ROLES } from '../../domain/roles.js';
 import { hasSameSiteLocations } from '../../domain/tracking/routes.js';
+import { insertJobChanges } from '../../repositories/jobs/changes.js';
 import { upsertJobSites } from '../../repositories/jobs/dispatchHistory.js';
 import { updateJob } from '../../repositories/jobs/jobs.js';
 import { notifyDriver } from '../notifications/notifications.js';
+import { refreshProofSummary } from '../proofs/proofs.js';
 import { rerouteJob } from '../tracking/state.js';
-import { changeDriver } from './assignments.js';
-import { resolveJobFields } from './fields.js';
+import { getAssignableDriver, startNextAssignment } from './assignments.js';
+import { resolveJobFields, resolveJobValues } from './fields.js';
 import { getJobDetail } from './jobs.js';
 import { modifyJob } from './modifyJob.js';
 
-export async function editJob(dependencies, user, jobId, changes) {
-  const { clock } = dependencies;
+/** The vehicle of one transporter never passes to another by default. `vehicleReg` is empty while unknown. */
+function getVehicleOfNewTransporter(driver, { vehicleReg, trailerReg }) {
+  if (vehicleReg) return { vehicleReg, trailerReg };
+  return {
+    vehicleReg: driver.lastVehicleReg,
+    trailerReg: trailerReg === undefined ? driver.lastTrailerReg : trailerReg,
+  };
+}
 
-  await modifyJob(dependencies, user, jobId, async (transaction, currentJob) => {
+async function notifyDriverOfChanges(dependencies, transaction, previousJob, job) {
+  const isUrgent = hasScheduleChanged(previousJob, job);
+  await notifyDriver(dependencies, transaction, job, {
+    kind: 'job_changed',
+    template: isUrgent ? 'scheduleChanged' : 'jobChanged',
+    isUrgent,
+  });
+}
+
+/**
+ * Stores the new `driverId` and EDITABLE_JOB_FIELDS of a locked job, with their history, assignment and notifications.
+ * @param {object} input The request, of which only the presence of `vehicleReg` and `trailerReg` matters.
+ */
+async function saveJobValues(dependencies, transaction, user, previousJob, values, input) {
+  const isNewDriver = values.driverId !== previousJob.driverId;
+  const driver = isNewDriver ? await getAssignableDriver(transaction, user, values.driverId) : null;
+  const transporterId = driver?.transporterId ?? previousJob.transporterId;
+  assertReassignmentAllowed(previousJob, transporterId);
+
+  const isNewTransporter = transporterId !== previousJob.transporterId;
+  const vehicle = isNewTransporter ? getVehicleOfNewTransporter(driver, input) : {};
+  const fields = await resolveJobFields(transaction, user, { ...values, ...vehicle });
+  const changes = listFieldChanges(previousJob, fields);
+  if (!isNewDriver && changes.length === 0) return previousJob;
+
+  const updatedAt = dependencies.clock.getCurrentTime();
+  const job = await updateJob(transaction, previousJob.id, {
+    ...fields,
+    driverId: values.driverId,
+    transporterId,
+    updatedAt,
+  });
+  await insertJobChanges(transaction, changes, {
+    jobId: job.id,
+    transporterId: isNewTransporter ? null : transporterId,
+    byUserId: user.id,
+    at: updatedAt,
+  });
+  if (hasAssignmentChanged(previousJob, job)) {
+    await startNextAssignment(dependencies, transaction, user, previousJob, job);
+  }
+  if (!hasSameSiteLocations(previousJob, job)) await rerouteJob(transaction, job.id, updatedAt);
+  if (!isNewDriver) await notifyDriverOfChanges(dependencies, transaction, previousJob, job);
+  if (changes.some(({ field }) => !VEHICLE_FIELDS.includes(field))) await upsertJobSites(transaction, job.id);
+  return refreshProofSummary(transaction, job, updatedAt);
+}
+
+/** `original` holds the values that the editor started from. Without it, `changes` overwrite the current ones. */
+export async function editJob(dependencies, user, jobId, { original, ...changes }) {
+  await modifyJob(dependencies, user, jobId, async (transaction, job) => {
     assertRole(user, STAFF_ROLES);
-    assertJobEditable(currentJob);
+    assertJobEditable(job);
 
-    const fields = await resolveJobFields(transaction, user, { ...currentJob, ...changes });
-    const editedJob = await updateJob(transaction, jobId, {
-      ...fields,
-      hasWeightWarning: hasWeightVariance({ ...currentJob, ...fields }),
-      updatedAt: clock.getCurrentTime(),
+    const resolveVersion = async (version) => ({
+      ...(await resolveJobValues(transaction, user, version)),
+      driverId: version.driverId.toLowerCase(),
     });
-    if (!hasSameSiteLocations(currentJob, editedJob)) {
-      await rerouteJob(transaction, jobId, editedJob.updatedAt);
+    const values = mergeJobEdit({
+      original: await resolveVersion({ ...job, ...original }),
+      edited: await resolveVersion({ ...job, ...original, ...changes }),
+      current: job,
+    });
+    return saveJobValues(dependencies, transaction, user, job, values, changes);
+  });
+  return getJobDetail(dependencies, user, jobId);
+}
+
+export async function reassignJob(dependencies, user, jobId, { originalDriverId, ...input }) {
+  const driverId = input.driverId.toLowerCase();
+  await modifyJob(dependencies, user, jobId, (transaction, job) => {
+    assertRole(user, STAFF_ROLES);
+    if (originalDriverId && ![originalDriverId.toLowerCase(), driverId].includes(job.driverId)) {
+      throw new EditConflictError(['driverId']);
     }
-    if (changes.driverId && changes.driverId !== currentJob.driverId) {
-      const reassignedJob = await changeDriver(dependencies, transaction, user, editedJob, changes.driverId);
-      // After the reassignment, so that a previous transporter does not learn the new sites.
-      await upsertJobSites(transaction, jobId);
-      return reassignedJob;
-    }
-    if (!isDeepStrictEqual({ ...currentJob, ...fields }, currentJob)) {
-      await upsertJobSites(transaction, jobId);
-      await notifyDriver(dependencies, transaction, editedJob, {
-        kind: 'job_changed',
-        template: 'jobChanged',
-      });
-    }
-    return editedJob;
+    return saveJobValues(dependencies, transaction, user, job, { ...job, ...input, driverId }, input);
   });
   return getJobDetail(dependencies, user, jobId);
 }

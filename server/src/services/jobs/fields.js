@@ -10,14 +10,19 @@ async function resolveSite(db, user, site, siteField) {
   return { ...site, contactPhone, town };
 }
 
-/** Normalises and validates the EDITABLE_JOB_FIELDS of `input`, and adds `pickupAt`. */
-export async function resolveJobFields(db, user, input) {
-  const fields = normalizeJobFields(input);
-  assertWindowsInOrder(fields);
+/** The EDITABLE_JOB_FIELDS of `input` as they would be stored. */
+export async function resolveJobValues(db, user, input) {
+  const values = normalizeJobFields(input);
   return {
-    ...fields,
-    loading: await resolveSite(db, user, fields.loading, 'loading'),
-    offloading: await resolveSite(db, user, fields.offloading, 'offloading'),
-    pickupAt: new Date(fields.loading.windowStart),
+    ...values,
+    loading: await resolveSite(db, user, values.loading, 'loading'),
+    offloading: await resolveSite(db, user, values.offloading, 'offloading'),
   };
+}
+
+/** Also validates the values against each other, and adds `pickupAt`. */
+export async function resolveJobFields(db, user, input) {
+  const values = await resolveJobValues(db, user, input);
+  assertWindowsInOrder(values);
+  return { ...values, pickupAt: new Date(values.loading.windowStart) };
 }

@@ -2,19 +2,23 @@ import { randomUUID } from 'node:crypto';
 import { NotFoundError } from '../../domain/errors.js';
 import { assertPhotoAllowed } from '../../domain/issues.js';
 import { IMAGE_TYPES } from '../../domain/media.js';
+import { canReferToRecord, getRecordScope } from '../../domain/visibility.js';
 import { findIssueRow, updateIssue } from '../../repositories/issues.js';
-import { lockVisibleJob } from '../../repositories/jobs/jobs.js';
-import { hasJobPhoto } from '../../repositories/media.js';
+import { findJobPhoto } from '../../repositories/media.js';
 import { publishJobAfterCommit } from '../jobs/modifyJob.js';
+import { lockRecordOwner } from '../jobs/records.js';
 import { confirmUpload, prepareUpload, storeUpload } from './media.js';
 
 async function attachPhotoToIssue(dependencies, transaction, user, job, { issueId, objectKey }) {
   const issue = await findIssueRow(transaction, job.id, issueId);
-  if (!issue) throw new NotFoundError('issueId', issueId);
+  if (!issue || !canReferToRecord(user, job, issue, issue.createdBy)) {
+    throw new NotFoundError('issueId', issueId);
+  }
   assertPhotoAllowed(issue, user);
 
   await updateIssue(transaction, issueId, { photoKeys: [...issue.photoKeys, objectKey] });
-  publishJobAfterCommit(dependencies, transaction, job);
+  publishJobAfterCommit(dependencies, transaction, getRecordScope(job, issue));
+  return issue;
 }
 
 /** Stores a photo for a message or an issue. Its `id` becomes its `objectKey`, which makes a replay detectable. */
@@ -24,11 +28,18 @@ export async function addJobPhoto(dependencies, user, { id = randomUUID(), jobId
   const upload = await prepareUpload(dependencies, uploadPath, IMAGE_TYPES);
 
   await dependencies.db.transaction(async (transaction) => {
-    const job = await lockVisibleJob(transaction, user, jobId);
-    if (await hasJobPhoto(transaction, jobId, objectKey)) return;
+    const { job, assignment } = await lockRecordOwner(dependencies, transaction, user, { jobId });
+    if ((await findJobPhoto(transaction, jobId, objectKey))?.uploadedBy === user.id) return;
 
-    if (issueId) await attachPhotoToIssue(dependencies, transaction, user, job, { issueId, objectKey });
-    await storeUpload(dependencies, transaction, { ...upload, objectKey }, { jobId, uploadedBy: user.id });
+    const { transporterId } = issueId
+      ? await attachPhotoToIssue(dependencies, transaction, user, job, { issueId, objectKey })
+      : assignment;
+    await storeUpload(
+      dependencies,
+      transaction,
+      { ...upload, objectKey },
+      { jobId, transporterId, uploadedBy: user.id },
+    );
   });
   await confirmUpload(dependencies, objectKey);
   return { objectKey };

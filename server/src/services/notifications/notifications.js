@@ -8,6 +8,7 @@ import {
   setNotificationsAcknowledged,
   setNotificationsRead,
 } from '../../repositories/notifications/notifications.js';
+import { listResponsibleStaffIds } from '../../repositories/notifications/recipients.js';
 import { scheduleSmsFallback } from './smsFallback.js';
 
 const URGENT_KINDS = ['assigned', 'cancelled'];
@@ -66,6 +67,13 @@ export function notifyAboutJob(dependencies, transaction, job, userIds, { parame
 
 export function notifyDriver(dependencies, transaction, job, content) {
   return notifyAboutJob(dependencies, transaction, job, [job.driverId], content);
+}
+
+/** Notifies the users of `listResponsibleStaffIds` about `job` or its `record`, except `actor`, who caused it. */
+export async function notifyResponsibleStaff(dependencies, transaction, { job, record, actor }, content) {
+  const staffIds = await listResponsibleStaffIds(transaction, job, record);
+  const recipientIds = staffIds.filter((id) => id !== actor?.id);
+  await notifyAboutJob(dependencies, transaction, job, recipientIds, content);
 }
 
 export async function listNotifications({ db }, user, page) {

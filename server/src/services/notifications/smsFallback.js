@@ -20,14 +20,12 @@ export function scheduleSmsFallback(transaction, { id, createdAt }) {
 }
 
 /** Whether the job has been reassigned or has ended, or a colleague has acknowledged the issue, in the meantime. */
-async function isObsolete(db, recipient, { kind, jobId, target }) {
+async function isObsolete(db, recipient, { kind, template, jobId, target }) {
+  if (target.type === 'issue') return (await findIssueRow(db, jobId, target.id)).status !== 'open';
+
   const job = await findVisibleJobRow(db, recipient, jobId);
-  if (!job) return true;
-  if (target.type === 'issue') {
-    const issue = await findIssueRow(db, jobId, target.id);
-    return issue.status !== 'open';
-  }
-  return kind === 'assigned' && isFinalStatus(job.status);
+  if (template === 'unassigned') return Boolean(job);
+  return !job || (kind !== 'cancelled' && isFinalStatus(job.status));
 }
 
 /** Sends an urgent notification that no device has acknowledged. A gateway error makes the task retry. */

@@ -1,55 +1,98 @@
 import { randomUUID } from 'node:crypto';
-import { resolveDeviceTime } from '../../domain/deviceTime.js';
 import { getOptionalLocation } from '../../domain/geography/geometry.js';
 import { IMAGE_AND_PDF_TYPES } from '../../domain/media.js';
-import { assertProofWeight, summarizeProofs } from '../../domain/proofs/proofs.js';
-import { hasWeightShortfall, hasWeightVariance } from '../../domain/proofs/weights.js';
-import { normalizeOptionalText } from '../../domain/text.js';
+import { assertProofWeight } from '../../domain/proofs/proofs.js';
+import { listIdsAwaitingReplacement, summarizeProofs } from '../../domain/proofs/summary.js';
+import { getTicketFields } from '../../domain/proofs/tickets.js';
+import { normalizeLine, normalizeOptionalText } from '../../domain/text.js';
+import { belongsToJobTransporter } from '../../domain/visibility.js';
 import { updateJob } from '../../repositories/jobs/jobs.js';
-import { getVisibleProof, hasProof, insertProof, listProofRows } from '../../repositories/proofs/proofs.js';
-import { modifyJob } from '../jobs/modifyJob.js';
+import { listDuplicateTicketJobs } from '../../repositories/proofs/details.js';
+import {
+  getOwnProof,
+  hasProof,
+  insertProof,
+  listProofRows,
+  setProofsAwaitingReplacement,
+} from '../../repositories/proofs/proofs.js';
+import { publishJobAfterCommit } from '../jobs/modifyJob.js';
+import { addJobRecord } from '../jobs/records.js';
 import { confirmUpload, prepareUpload, storeUpload } from '../media/media.js';
+import { notifyResponsibleStaff } from '../notifications/notifications.js';
 
-/** Recomputes the fields of a locked job that derive from its proofs. */
+/** Recomputes the fields of a locked job, and of its proofs, that derive from those proofs. */
 export async function refreshProofSummary(transaction, job, updatedAt) {
-  const summary = summarizeProofs(await listProofRows(transaction, job.id));
-  return updateJob(transaction, job.id, {
-    ...summary,
-    hasWeightWarning: hasWeightVariance({ ...job, ...summary }),
-    hasWeightShortfall: hasWeightShortfall(summary),
-    updatedAt,
-  });
+  const proofs = await listProofRows(transaction, job);
+  await setProofsAwaitingReplacement(transaction, job.id, listIdsAwaitingReplacement(proofs));
+  return updateJob(transaction, job.id, { ...summarizeProofs(job, proofs), updatedAt });
+}
+
+/** The flag of a duplicate ticket is computed on each read, so the other job changes without a write. */
+export async function publishDuplicateTicketJobs(dependencies, transaction, proofId) {
+  for (const job of await listDuplicateTicketJobs(transaction, proofId)) {
+    publishJobAfterCommit(dependencies, transaction, job);
+  }
+}
+
+/** The template for a proof that staff would not otherwise expect, or null. */
+function getArrivalTemplate(job, { type, isHandedIn }) {
+  if (isHandedIn) return `proofHandedIn.${type}`;
+  const isUncounted = job.status === 'cancelled' && !job.deliveredAt;
+  return isUncounted && type === 'offloading_receipt' ? 'receiptForCancelledJob' : null;
+}
+
+async function notifyOfArrival(dependencies, transaction, user, job, proof) {
+  const template = getArrivalTemplate(job, proof);
+  if (!template) return;
+  await notifyResponsibleStaff(
+    dependencies,
+    transaction,
+    { job, record: proof, actor: user },
+    {
+      kind: 'job_changed',
+      template,
+      parameters: { uploaderName: user.name },
+      subjectUserId: user.id,
+    },
+  );
 }
 
 export async function addProof(dependencies, user, input, uploadPath) {
-  const { db, clock } = dependencies;
   const { id = randomUUID(), jobId, type, weightT = null } = input;
   assertProofWeight({ type, weightT });
   const upload = await prepareUpload(dependencies, uploadPath, IMAGE_AND_PDF_TYPES);
-  const receivedAt = clock.getCurrentTime();
 
-  await modifyJob(dependencies, user, jobId, async (transaction, currentJob) => {
-    if (await hasProof(transaction, jobId, id)) return currentJob;
+  await addJobRecord(dependencies, user, { jobId, deviceTime: input.at }, async (transaction, owner) => {
+    const { job, assignment, handedOverAt, capturedAt, receivedAt } = owner;
+    if (await hasProof(transaction, { id, jobId, uploadedBy: user.id })) return;
 
-    await insertProof(transaction, {
+    const ownerFields = { jobId, transporterId: assignment.transporterId, uploadedBy: user.id };
+    const proof = {
+      ...ownerFields,
+      ...getOptionalLocation(input),
+      ...getTicketFields(input.ticketNo, receivedAt),
       id,
-      jobId,
       type,
       weightT,
-      orgId: currentJob.orgId,
+      orgId: job.orgId,
+      assignmentId: assignment.id,
+      isHandedIn: handedOverAt !== null,
       objectKey: upload.objectKey,
       fileSha256: upload.sha256,
       note: normalizeOptionalText(input.note),
-      uploadedBy: user.id,
-      createdAt: resolveDeviceTime(input.at, receivedAt),
+      receivedBy: normalizeLine(input.receivedBy ?? '') || null,
+      replacesProofId: input.replacesProofId,
+      createdAt: capturedAt,
       receivedAt,
-      ...getOptionalLocation(input),
-    });
-    const updatedJob = await refreshProofSummary(transaction, currentJob, receivedAt);
-    await storeUpload(dependencies, transaction, upload, { jobId, uploadedBy: user.id });
-    return updatedJob;
+    };
+    await insertProof(transaction, proof);
+    if (belongsToJobTransporter(proof, job)) await refreshProofSummary(transaction, job, receivedAt);
+    if (proof.ticketKey) await publishDuplicateTicketJobs(dependencies, transaction, id);
+    await notifyOfArrival(dependencies, transaction, user, job, proof);
+    await storeUpload(dependencies, transaction, upload, ownerFields);
   });
-  const proof = await getVisibleProof(db, user, id);
+
+  const proof = await getOwnProof(dependencies.db, user, id);
   await confirmUpload(dependencies, proof.objectKey);
   return proof;
 }

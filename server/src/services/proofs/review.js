@@ -2,25 +2,28 @@ import {
   assertExpectedReview,
   getDecisionChanges,
   getRejectReason,
+  getReplacementChanges,
+  getTicketChanges,
   getWeightChanges,
 } from '../../domain/proofs/review.js';
 import { getProofWarnings } from '../../domain/proofs/warnings.js';
 import { assertRole, isStaff } from '../../domain/roles.js';
+import { belongsToJobTransporter } from '../../domain/visibility.js';
 import { deleteProofNotifications } from '../../repositories/notifications/notifications.js';
 import {
   countPendingProofs,
   getVisibleProofDetail,
   selectPendingProofPage,
 } from '../../repositories/proofs/details.js';
-import { getVisibleProof, updateProof } from '../../repositories/proofs/proofs.js';
+import { getLastSequenceNumber, getVisibleProof, updateProof } from '../../repositories/proofs/proofs.js';
 import { modifyJob } from '../jobs/modifyJob.js';
 import { notifyDriver } from '../notifications/notifications.js';
-import { refreshProofSummary } from './proofs.js';
+import { publishDuplicateTicketJobs, refreshProofSummary } from './proofs.js';
 
 /** The contract's `ProofDetail`. */
-function toProofDetail({ loading, offloading, hasDuplicateFile, duplicateJobRef, ...proof }, user) {
+function toProofDetail({ loading, offloading, ...proof }, user) {
   if (!isStaff(user)) return proof;
-  return { ...proof, hasDuplicateFile, duplicateJobRef, ...getProofWarnings(proof, { loading, offloading }) };
+  return { ...proof, ...getProofWarnings(proof, { loading, offloading }) };
 }
 
 export async function getProofDetail({ db }, user, proofId) {
@@ -36,14 +39,14 @@ export async function listPendingProofs({ db }, user, page) {
   return { items: items.map((row) => toProofDetail(row, user)), nextCursor, pendingCount };
 }
 
-/** Withdraws the notification of an earlier rejection, and sends a new one unless `rejectReason` is null. */
-async function replaceRejectionNotification(dependencies, transaction, job, proof, rejectReason) {
+/** Withdraws the notification of an earlier rejection, and sends a new one if `proof` is rejected. */
+async function replaceRejectionNotification(dependencies, transaction, job, proof) {
   await deleteProofNotifications(transaction, proof.id);
-  if (rejectReason === null) return;
+  if (proof.review !== 'rejected' || !belongsToJobTransporter(proof, job)) return;
   await notifyDriver(dependencies, transaction, job, {
     kind: 'proof_rejected',
-    template: `proofRejected.${proof.type}`,
-    parameters: { reason: rejectReason },
+    template: proof.isReplacementRequired ? `proofRejected.${proof.type}` : 'proofDismissed',
+    parameters: { reason: proof.rejectReason },
     proofId: proof.id,
   });
 }
@@ -53,20 +56,29 @@ export async function reviewProof(dependencies, user, proofId, input) {
   const { jobId } = await getVisibleProof(db, user, proofId);
   assertRole(user, ['admin']);
   const rejectReason = getRejectReason(input);
-  const currentTime = clock.getCurrentTime();
 
-  await modifyJob(dependencies, user, jobId, async (transaction, currentJob) => {
+  await modifyJob(dependencies, user, jobId, async (transaction, job) => {
+    const currentTime = clock.getCurrentTime();
     const proof = await getVisibleProof(transaction, user, proofId);
     assertExpectedReview(proof, user, input);
-
-    await updateProof(transaction, proofId, {
+    const changes = {
       ...getDecisionChanges(proof, user, { review: input.review, rejectReason }, currentTime),
       ...getWeightChanges(proof, user, input.weightT),
-    });
-    if (rejectReason !== proof.rejectReason) {
-      await replaceRejectionNotification(dependencies, transaction, currentJob, proof, rejectReason);
+      ...getReplacementChanges(proof, input, await getLastSequenceNumber(transaction, jobId)),
+      ...getTicketChanges(proof, input, currentTime),
+    };
+
+    // The review can remove the flag from some jobs and add it to others.
+    await publishDuplicateTicketJobs(dependencies, transaction, proofId);
+    await updateProof(transaction, proofId, changes);
+    await publishDuplicateTicketJobs(dependencies, transaction, proofId);
+    if (
+      rejectReason !== proof.rejectReason ||
+      changes.isReplacementRequired !== proof.isReplacementRequired
+    ) {
+      await replaceRejectionNotification(dependencies, transaction, job, { ...proof, ...changes });
     }
-    return refreshProofSummary(transaction, currentJob, currentTime);
+    return refreshProofSummary(transaction, job, currentTime);
   });
   return getProofDetail(dependencies, user, proofId);
 }

@@ -8,12 +8,8 @@ import {
   ROUTE_REFRESH_INTERVAL_MS,
 } from '../../domain/tracking/routes.js';
 import { encodeSimplifiedPolyline } from '../../domain/tracking/simplifiedPolyline.js';
-import {
-  claimRouteRequest,
-  listJobIdsDueForRoute,
-  lockRoutedJob,
-  updateRoute,
-} from '../../repositories/tracking/routes.js';
+import { lockJob } from '../../repositories/jobs/jobs.js';
+import { claimRouteRequest, listJobIdsDueForRoute, updateRoute } from '../../repositories/tracking/routes.js';
 import { findTracking } from '../../repositories/tracking/state.js';
 import { refreshTracking } from './state.js';
 
@@ -53,7 +49,7 @@ async function refreshRoute({ db, clock, routeProvider, eventPublisher }, jobId)
   if (!legs) return;
 
   await db.transaction(async (transaction) => {
-    if (isRouteObsolete(job, await lockRoutedJob(transaction, jobId))) return;
+    if (isRouteObsolete(job, await lockJob(transaction, jobId))) return;
 
     await updateRoute(transaction, jobId, buildRoute(legs, legSite, requestedAt));
     await refreshTracking(transaction, jobId, clock.getCurrentTime());

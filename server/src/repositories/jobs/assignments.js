@@ -1,0 +1,53 @@
+import { getRecordFilter } from '../../domain/visibility.js';
+import { selectUserName } from '../accounts/userNames.js';
+
+function queryCurrentAssignment(db, jobId) {
+  return db('jobAssignments').where({ jobId, endedAt: null });
+}
+
+/** Adds the current assignment, as `assignments`, to a query on `jobs`. */
+export function joinCurrentAssignment(query) {
+  query.leftJoin('jobAssignments as assignments', (join) =>
+    join.on('assignments.jobId', 'jobs.id').onNull('assignments.endedAt'),
+  );
+}
+
+export function getCurrentAssignment(db, jobId) {
+  return queryCurrentAssignment(db, jobId).first();
+}
+
+/** Oldest first. */
+export function listAssignmentRows(db, jobId) {
+  return db('jobAssignments').where({ jobId }).orderBy('sequenceNumber');
+}
+
+/** The contract's `Assignment`, oldest first. */
+export function listAssignments(db, user, jobId) {
+  return db('jobAssignments as assignments')
+    .join('users as drivers', 'drivers.id', 'assignments.driverId')
+    .join('transporters', 'transporters.id', 'assignments.transporterId')
+    .where({ jobId, ...getRecordFilter(user, 'assignments') })
+    .orderBy('sequenceNumber')
+    .select('assignments.id', 'driverId', 'assignments.transporterId', 'vehicleReg', 'trailerReg')
+    .select('startedAt', 'endedAt', 'confirmedAt', 'declinedAt', 'declineReason')
+    .select({ driverName: selectUserName(db, user, 'drivers'), transporterName: 'transporters.name' });
+}
+
+export async function insertAssignment(db, assignment) {
+  const [row] = await db('jobAssignments').insert(assignment).returning('*');
+  return row;
+}
+
+export async function updateCurrentAssignment(db, jobId, changes) {
+  const [row] = await queryCurrentAssignment(db, jobId).update(changes).returning('*');
+  return row;
+}
+
+/** Keeps the time of an earlier confirmation, and withdraws a decline. Returns the assignment. */
+export function confirmCurrentAssignment(db, jobId, time) {
+  return updateCurrentAssignment(db, jobId, {
+    confirmedAt: db.raw('coalesce(confirmed_at, greatest(started_at, ?))', [time]),
+    declinedAt: null,
+    declineReason: null,
+  });
+}
