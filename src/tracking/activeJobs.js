@@ -11,7 +11,7 @@ import { applyPendingWrites } from '../offline/queue/pendingWrites';
 import { listCachedDetails, listCachedSegment } from '../queries/jobs';
 import { getDistanceM, SITE_RADIUS_M } from '../utils/geography';
 
-/** The jobs from `accepted` to `at_offloading` as the phone sees them: cached, with the queued steps applied. */
+/** The confirmed jobs from `accepted` to `at_offloading` as the phone sees them: cached, with the queued steps applied. */
 export function listActiveJobs(queryClient, queueItems) {
   const listedJobs = JOB_SEGMENTS.flatMap((segment) => listCachedSegment(queryClient, segment));
   const cachedJobs = [...listCachedDetails(queryClient), ...listedJobs];
@@ -24,7 +24,7 @@ export function listActiveJobs(queryClient, queueItems) {
     .map((copies) =>
       applyPendingWrites({ events: [], proofs: [], issues: [], ...findLeadingJob(copies) }, queueItems),
     )
-    .filter((job) => getJobSegment(job) === 'in_progress');
+    .filter((job) => getJobSegment(job) === 'in_progress' && !job.isAwaitingTakeover);
 }
 
 /** The system may deliver a cached fix from before the driver accepted the job. */
