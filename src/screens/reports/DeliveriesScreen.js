@@ -28,11 +28,14 @@ function DeliveryReport({ report, error, refetch }) {
   }
   if (report.jobCount === 0) {
     return (
-      <EmptyState
-        icon="bar-chart-outline"
-        title={t('reports.empty.title')}
-        message={t('reports.empty.message')}
-      />
+      <>
+        <DeliveryGroups report={report} />
+        <EmptyState
+          icon="bar-chart-outline"
+          title={t('reports.empty.title')}
+          message={t('reports.empty.message')}
+        />
+      </>
     );
   }
   return (

@@ -5,10 +5,18 @@ import { formatWeight } from '../../domain/weights';
 import { joinDetails } from '../../utils/text';
 
 const GROUPS = [
+  {
+    group: 'cancelled_with_receipt',
+    countField: 'cancelledWithReceiptCount',
+    icon: 'receipt-outline',
+    tone: 'error',
+  },
   { group: 'missing_weight', countField: 'missingWeightCount', icon: 'scale-outline', tone: 'warning' },
   { group: 'unreviewed_proof', countField: 'unreviewedProofCount', icon: 'hourglass-outline', tone: 'info' },
   { group: 'rejected_proof', countField: 'rejectedProofCount', icon: 'close-circle-outline', tone: 'error' },
   { group: 'shortfall', countField: 'shortfallCount', icon: 'trending-down', tone: 'warning' },
+  { group: 'surplus', countField: 'surplusCount', icon: 'trending-up', tone: 'warning' },
+  { group: 'route_warning', countField: 'routeWarningCount', icon: 'navigate-outline', tone: 'warning' },
 ];
 
 /** The jobs that the report counts apart. Each row opens its list. */

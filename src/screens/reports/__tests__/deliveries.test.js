@@ -83,6 +83,12 @@ test('says so when the period has no deliveries', async () => {
   expect(await screen.findByText('No deliveries in this period')).toBeOnTheScreen();
 });
 
+test('lists cancelled jobs with a receipt when the period has no deliveries', async () => {
+  await renderDeliveries({ ...REPORT, jobCount: 0, cancelledWithReceiptCount: 1 });
+
+  expect(await screen.findByText('Cancelled, but has a receipt')).toBeOnTheScreen();
+});
+
 test('loads the report on Retry after a failure', async () => {
   const { server } = await renderDeliveries(null);
   await screen.findByText('Could not load this');
