@@ -22,6 +22,21 @@ paths:
               schema: { $ref: '#/components/schemas/GeocodeResultPage' }
         default: { $ref: '#/components/responses/Error' }
 
+  /location-description:
+    get:
+      operationId: getLocationDescription
+      summary: Describe a location by its distance and direction from a town
+      parameters:
+        - { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+        - { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LocationDescription' }
+        default: { $ref: '#/components/responses/Error' }
+
   /basemap:
     get:
       operationId: getBasemap
@@ -61,6 +76,18 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/GeocodeResult' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    LocationDescription:
+      type: object
+      nullable: true
+      description: The parts of "18 km north of Ermelo". Null without a location, or without town data.
+      required: [town, distanceKm, direction]
+      properties:
+        town: { type: string }
+        distanceKm: { type: integer, description: From the centre of `town`. }
+        direction:
+          type: string
+          description: From `town` to the location; `near` under 3 km.
+          enum: [near, north, north_east, east, south_east, south, south_west, west, north_west]
     GeoJsonLine:
       type: array
       description: Pairs of longitude and latitude.

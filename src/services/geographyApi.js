@@ -28,5 +28,11 @@ export function createGeographyApi(httpClient) {
     return response.data;
   }
 
-  return { listUsedSites, geocodeQuery, getBasemap };
+  /** @returns {Promise<Schemas['LocationDescription']>} */
+  async function getLocationDescription({ lat, lng }) {
+    const response = await httpClient.get('/location-description', { params: { lat, lng } });
+    return response.data;
+  }
+
+  return { listUsedSites, geocodeQuery, getBasemap, getLocationDescription };
 }

@@ -25,3 +25,8 @@ export function formatDistance(distanceM) {
 export function formatCoordinates({ lat, lng }) {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
+
+/** "18 km north of Ermelo" or "Near Ermelo", from a `LocationDescription` of the API. */
+export function formatLocationDescription({ town, distanceKm, direction }) {
+  return i18n.t(`locations.${direction}`, { town, distanceKm });
+}

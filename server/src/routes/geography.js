@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { geocodeQuery, getBasemap } from '../services/geography.js';
+import { geocodeQuery, getBasemap, getLocationDescription } from '../services/geography.js';
 
 const BASEMAP_MAX_AGE_SECONDS = 7 * 24 * 60 * 60;
 
@@ -8,6 +8,10 @@ export function createGeographyRouter(dependencies) {
 
   router.get('/geocode', async (request, response) => {
     response.json(await geocodeQuery(dependencies, request.user, request.query.query));
+  });
+
+  router.get('/location-description', async (request, response) => {
+    response.json(await getLocationDescription(dependencies, request.query));
   });
 
   router.get('/basemap', async (request, response) => {
