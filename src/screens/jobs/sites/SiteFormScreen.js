@@ -14,10 +14,13 @@ import LocationSection from './LocationSection';
 import { buildSiteInput, getSiteValues, mergeFoundValues } from './siteValues';
 import WindowSection from './WindowSection';
 
-/** Edits a copy of one site of the job form. Params: `siteField`, and `foundValues` after a search. */
+/**
+ * Edits a copy of one site of the surrounding form. Params: `siteField`, `foundValues` after a search, and
+ * `hasWindow: false` for a site without a time window.
+ */
 export default function SiteFormScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { siteField, foundValues } = route.params;
+  const { siteField, foundValues, hasWindow = true } = route.params;
   const { country } = useCurrentUser();
   const jobForm = useFormContext();
   const form = useForm({
@@ -30,7 +33,8 @@ export default function SiteFormScreen({ navigation, route }) {
     if (foundValues) reset(mergeFoundValues(getValues(), foundValues));
   }, [foundValues, getValues, reset]);
 
-  const submitForm = form.handleSubmit((values) => {
+  const submitForm = form.handleSubmit(({ windowStart, windowEnd, ...otherValues }) => {
+    const values = hasWindow ? { ...otherValues, windowStart, windowEnd } : otherValues;
     setFormValues(jobForm, { [siteField]: buildSiteInput(values, country) });
     discardGuard.allowExit();
     navigation.goBack();
@@ -47,7 +51,7 @@ export default function SiteFormScreen({ navigation, route }) {
           control={control}
           onSearch={() => navigation.navigate('SiteSearch', { siteField })}
         />
-        <WindowSection form={form} />
+        {hasWindow && <WindowSection form={form} />}
         <ContactSection control={control} />
       </ScrollBody>
       <DiscardSheet guard={discardGuard} />
