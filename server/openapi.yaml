@@ -1035,7 +1035,7 @@ components:
     NullableInstant: { type: string, format: date-time, nullable: true }
     Date: { type: string, format: date, pattern: '^[12]\d{3}-' }
     NullableDate: { type: string, format: date, pattern: '^[12]\d{3}-', nullable: true }
-    Name: { type: string, pattern: '\S', maxLength: 120 }
+    Name: { type: string, pattern: '[^\s\p{Cc}\p{Cf}]', maxLength: 120 }
     PhoneInput: { type: string, maxLength: 40, description: As typed or pasted. Stored as E.164. }
     Country: { type: string, pattern: '^[A-Z]{2}$' }
     Language: { type: string, enum: [ en, hi ] }
@@ -1046,7 +1046,7 @@ components:
     LatitudeText: { type: string, pattern: '^(-?([0-8]?\d(\.\d+)?(e-\d+)?|90(\.0+)?))?$' }
     LongitudeText: { type: string, pattern: '^(-?((1[0-7]\d|\d?\d)(\.\d+)?(e-\d+)?|180(\.0+)?))?$' }
     WeightT: { type: number, minimum: 0.001, maximum: 200 }
-    VehicleReg: { type: string, pattern: '\S', maxLength: 20 }
+    VehicleReg: { type: string, pattern: '[^\s\p{Cc}\p{Cf}]', maxLength: 20 }
     TrailerReg: { type: string, maxLength: 20, nullable: true }
     Note: { type: string, maxLength: 500, nullable: true }
     NextCursor: { type: string, nullable: true }
@@ -1223,7 +1223,7 @@ components:
         transporterId: { $ref: '#/components/schemas/Id' }
         driverId: { $ref: '#/components/schemas/Id' }
         title: { $ref: '#/components/schemas/Name' }
-        type: { type: string, pattern: '\S', maxLength: 60, description: 'Free text, such as "Permit".' }
+        type: { type: string, pattern: '[^\s\p{Cc}\p{Cf}]', maxLength: 60, description: 'Free text, such as "Permit".' }
         expiresOn:
           description: The last valid day. Absent or empty when the document never expires.
           anyOf:
@@ -2052,6 +2052,29 @@ components:
                       id: { $ref: '#/components/schemas/Id' }
                       name: { type: string }
             cancelledWithReceiptCount: { type: integer, description: Cancelled jobs that have a receipt and add no tonnes. }
+    SpreadsheetColumnsText:
+      type: string
+      maxLength: 4000
+      description: >-
+        A JSON object from field to header, such as `{"phone":"Cell no"}`. It overrides the suggested columns; null
+        means that the file lacks the field.
+    SpreadsheetHeaders:
+      type: array
+      description: The file's columns. One without a header has its letter, and a repeated header has it appended.
+      items: { type: string }
+    SpreadsheetColumns:
+      type: object
+      description: For each field, the header that was read, or null.
+      additionalProperties: { type: string, nullable: true }
+
+    SheetNameText:
+      type: string
+      maxLength: 100
+      description: The sheet of a workbook to read. The default is the one whose header names the most fields.
+    SheetNames:
+      type: array
+      description: The sheets of a workbook that are not empty. CSV has none.
+      items: { type: string }
     PositionInput:
       type: object
       description: Declares no ranges, so that one bad value does not reject its batch.

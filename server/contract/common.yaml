@@ -69,7 +69,7 @@ components:
     NullableInstant: { type: string, format: date-time, nullable: true }
     Date: { type: string, format: date, pattern: '^[12]\d{3}-' }
     NullableDate: { type: string, format: date, pattern: '^[12]\d{3}-', nullable: true }
-    Name: { type: string, pattern: '\S', maxLength: 120 }
+    Name: { type: string, pattern: '[^\s\p{Cc}\p{Cf}]', maxLength: 120 }
     PhoneInput: { type: string, maxLength: 40, description: As typed or pasted. Stored as E.164. }
     Country: { type: string, pattern: '^[A-Z]{2}$' }
     Language: { type: string, enum: [en, hi] }
@@ -80,7 +80,7 @@ components:
     LatitudeText: { type: string, pattern: '^(-?([0-8]?\d(\.\d+)?(e-\d+)?|90(\.0+)?))?$' }
     LongitudeText: { type: string, pattern: '^(-?((1[0-7]\d|\d?\d)(\.\d+)?(e-\d+)?|180(\.0+)?))?$' }
     WeightT: { type: number, minimum: 0.001, maximum: 200 }
-    VehicleReg: { type: string, pattern: '\S', maxLength: 20 }
+    VehicleReg: { type: string, pattern: '[^\s\p{Cc}\p{Cf}]', maxLength: 20 }
     TrailerReg: { type: string, maxLength: 20, nullable: true }
     Note: { type: string, maxLength: 500, nullable: true }
     NextCursor: { type: string, nullable: true }

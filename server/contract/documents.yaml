@@ -76,7 +76,13 @@ components:
         transporterId: { $ref: '#/components/schemas/Id' }
         driverId: { $ref: '#/components/schemas/Id' }
         title: { $ref: '#/components/schemas/Name' }
-        type: { type: string, pattern: '\S', maxLength: 60, description: 'Free text, such as "Permit".' }
+        type:
+          {
+            type: string,
+            pattern: '[^\s\p{Cc}\p{Cf}]',
+            maxLength: 60,
+            description: 'Free text, such as "Permit".',
+          }
         expiresOn:
           description: The last valid day. Absent or empty when the document never expires.
           anyOf:

@@ -9,7 +9,7 @@ const DEFAULT_BASE_NAME = 'Haulnote';
 
 /** Other apps identify a shared file by its extension. */
 export function getFileName(baseName, mime) {
-  return `${baseName}.${EXTENSIONS[mime]}`;
+  return mime in EXTENSIONS ? `${baseName}.${EXTENSIONS[mime]}` : baseName;
 }
 
 export function getFileMime(fileName) {

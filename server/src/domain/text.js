@@ -1,11 +1,27 @@
+import anyAscii from 'any-ascii';
 import { ValidationError } from './errors.js';
 
 // Far above any request of the contract, and far below a stack overflow.
 const MAX_NESTING_DEPTH = 20;
 
-/** Trims a single-line value and collapses its runs of white space. */
+// Control and format characters, such as the direction marks around a number that was copied from a contact.
+const INVISIBLE_PATTERN = /(?![\t-\r]|\u200c|\u200d)[\p{Cc}\p{Cf}]/gu;
+// A joiner shapes Indic and Arabic letters and emoji. After any other character it has no effect.
+const UNUSED_JOINER_PATTERN = /(?<=^|[\s\p{ASCII}\p{Script=Latin}\p{Nd}])(?:\u200c|\u200d)+/gu;
+
+/** Trims a single-line value, collapses its white space, composes its accents and removes invisible characters. */
 export function normalizeLine(text) {
-  return text.trim().replace(/\s+/g, ' ');
+  return text
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(UNUSED_JOINER_PATTERN, '')
+    .normalize('NFC')
+    .trim()
+    .replace(/\s+/g, ' ');
+}
+
+/** Converts the decimal digits of every script to ASCII. */
+export function normalizeDigits(text) {
+  return text.replace(/(?!\d)\p{Nd}/gu, (digit) => anyAscii(digit));
 }
 
 /** Trims an optional value. Blank and absent both become null. */
@@ -30,9 +46,9 @@ export function assertStorableText(value, path = '', depth = 0) {
   }
 }
 
-/** Removes case, Latin accents, spaces and punctuation, so "Beit Bridge" and "Beitbridge" have one key. */
+/** Removes case, Latin accents, spaces and punctuation, so "Beit Bridge" and "Beitbridge" have one key. Digits become ASCII. */
 export function toSearchKey(name) {
-  return name
+  return normalizeDigits(name)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');

@@ -1,0 +1,82 @@
+import { ApiError } from '../errors.js';
+import { getCellText, isBlankText, isDamagedText, parseIdentifier } from './cells.js';
+import { createDateParser } from './dates.js';
+import { indexHeaders, resolveColumns, splitAtHeader } from './headers.js';
+import { MAX_COLUMN_COUNT, MAX_DATA_ROW_COUNT, SpreadsheetLimitError } from './limits.js';
+import { createWeightParser } from './weights.js';
+
+// By field type. Each takes a column's `{ header, texts }`, and returns a function from a text to `{ value }` or
+// `{ errorCode }`.
+const PARSER_FACTORIES = {
+  text: () => (value) => ({ value }),
+  identifier: () => parseIdentifier,
+  date: createDateParser,
+  weight: createWeightParser,
+};
+const TOTALS_LABEL_PATTERN = /^((grand|sub|daily|day)[ -]?)?(totals?|totaal|sum|कुल|योग)(?![\p{L}\p{M}])/iu;
+
+function parseCell(text, { isRequired, maxLength }, parseText) {
+  if (isBlankText(text)) return isRequired ? { errorCode: 'missing_value' } : {};
+  if (isDamagedText(text)) return { errorCode: 'damaged_value' };
+  if (text.length > maxLength) return { errorCode: 'value_too_long' };
+  return parseText(text);
+}
+
+/** A company can be called "Total", so a row that has all its required values is data. */
+function isTotalsRow({ cells }, requiredIndexes) {
+  const isLabel = (cell) => typeof cell === 'string' && TOTALS_LABEL_PATTERN.test(cell.trim());
+  return (
+    cells.some(isLabel) &&
+    requiredIndexes.some((index) => isLabel(cells[index]) || !getCellText(cells[index]))
+  );
+}
+
+/** A printed report repeats its header on each page. */
+function isRepeatedHeader({ cells }, headerCells) {
+  return headerCells.length > 0 && headerCells.every((cell, index) => cell === cells[index]);
+}
+
+/** In CSV, an unquoted separator within a value shifts the following values into other columns. */
+function listRowErrors({ cells }, headerCells) {
+  const text = headerCells.length > 0 && cells.slice(headerCells.length).map(getCellText).find(Boolean);
+  return text ? [{ field: null, code: 'extra_cells', text }] : [];
+}
+
+/** Converts a sheet's non-empty rows, each `{ rowNumber, cells }`, to the result of `readSpreadsheet`. */
+export function parseTable(sheetRows, fields, chosenColumns) {
+  if (sheetRows.length === 0) throw new ApiError(422, 'spreadsheet_empty', 'file has no rows');
+
+  const { headerCells, dataRows } = splitAtHeader(sheetRows, fields);
+  const indexByHeader = indexHeaders(headerCells, dataRows);
+  const headers = [...indexByHeader.keys()];
+  const columns = resolveColumns(headers, fields, chosenColumns);
+  const requiredIndexes = Object.keys(fields)
+    .filter((name) => fields[name].isRequired)
+    .map((name) => indexByHeader.get(columns[name]));
+  const recordRows = dataRows.filter(
+    (row) => !isTotalsRow(row, requiredIndexes) && !isRepeatedHeader(row, headerCells),
+  );
+  if (recordRows.length > MAX_DATA_ROW_COUNT) throw new SpreadsheetLimitError(MAX_DATA_ROW_COUNT, 'rows');
+
+  const rows = recordRows.map((row) => ({
+    rowNumber: row.rowNumber,
+    values: {},
+    errors: listRowErrors(row, headerCells),
+  }));
+  for (const [name, field] of Object.entries(fields)) {
+    const columnIndex = indexByHeader.get(columns[name]);
+    const texts = recordRows.map(({ cells }) => getCellText(cells[columnIndex]));
+    const parseText = PARSER_FACTORIES[field.type]({ header: columns[name] ?? '', texts });
+    texts.forEach((text, rowIndex) => {
+      const { value = null, errorCode } = parseCell(text, field, parseText);
+      rows[rowIndex].values[name] = value;
+      if (errorCode) rows[rowIndex].errors.push({ field: name, code: errorCode, text });
+    });
+  }
+  return { headers, columns, rows };
+}
+
+/** A row for `parseTable`, or null when `cells` has no value. */
+export function toSheetRow(cells, rowNumber) {
+  return cells.some(getCellText) ? { rowNumber, cells: cells.slice(0, MAX_COLUMN_COUNT) } : null;
+}
