@@ -3,6 +3,7 @@ import chat from './chat.json';
 import common from './common.json';
 import dispatch from './dispatch.json';
 import documents from './documents.json';
+import geography from './geography.json';
 import issues from './issues.json';
 import jobs from './jobs.json';
 import map from './map.json';
@@ -20,6 +21,7 @@ export default {
   ...common,
   ...dispatch,
   ...documents,
+  ...geography,
   ...issues,
   ...jobs,
   ...map,
