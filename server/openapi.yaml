@@ -2075,6 +2075,18 @@ components:
       type: array
       description: The sheets of a workbook that are not empty. CSV has none.
       items: { type: string }
+    PositionSubscription:
+      type: object
+      additionalProperties: false
+      description: The payload of the socket event `positions:subscribe`.
+      required: [ jobIds ]
+      properties:
+        jobIds:
+          type: array
+          nullable: true
+          maxItems: 200
+          description: The jobs that `positions:updated` is limited to. Null selects every job that the user may see.
+          items: { $ref: '#/components/schemas/Id' }
     PositionInput:
       type: object
       description: Declares no ranges, so that one bad value does not reject its batch.

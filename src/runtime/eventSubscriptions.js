@@ -6,6 +6,7 @@ function subscribeToServerEvents({
   jobSynchronizer,
   notificationService,
   positionFeed,
+  positionSubscription,
   pushGateway,
   queryClient,
   session,
@@ -15,6 +16,7 @@ function subscribeToServerEvents({
   socket.on('connect', session.synchronizeServices);
   socket.on('connect', documentSynchronizer.removeInactiveLists);
   socket.on('connect', chatService.resumeAfterConnect);
+  socket.on('connect', positionSubscription.resumeAfterConnect);
 
   socket.on('job:updated', jobSynchronizer.handleJobUpdate);
   // A driver gains and loses a job's documents together with the job.

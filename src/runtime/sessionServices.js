@@ -14,6 +14,7 @@ import { createItemSender } from '../offline/queue/kinds';
 import { createOfflineQueue } from '../offline/queue/offlineQueue';
 import { createProfileSynchronizer } from '../session/profileSynchronizer';
 import { createPositionFeed } from '../tracking/positionFeed';
+import { createPositionSubscription } from '../tracking/positionSubscription';
 import { createTracker } from '../tracking/tracker';
 
 /** The session controller starts these one after another. `tracker` reads the restored cache and the queue. */
@@ -123,6 +124,7 @@ export function createSessionServices(
     }),
     offlineQueue,
     positionFeed: createPositionFeed({ queryClient }),
+    positionSubscription: createPositionSubscription({ appStateMonitor, sessionStore, socket }),
     profileSynchronizer: createProfileSynchronizer({
       api,
       queryClient,

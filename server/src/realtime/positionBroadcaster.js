@@ -1,6 +1,6 @@
 import { listPositionUpdates } from '../services/tracking/vehicles.js';
 import { startIntervalTask } from './intervalTask.js';
-import { listViewerRooms } from './rooms.js';
+import { getPositionRoom, listViewerRooms, POSITION_FILTER_ROOM } from './rooms.js';
 
 const BROADCAST_INTERVAL_MS = 1000;
 const RELAY_EVENT = 'positions:changed';
@@ -11,16 +11,44 @@ function drainSet(set) {
   return values;
 }
 
-function groupUpdatesByRoom(rows, connectedRooms) {
-  const updatesByRoom = new Map();
+/** Without an unfiltered socket, only the jobs that some socket has subscribed to are read. */
+function selectRequestedJobIds(io, jobIds) {
+  const { rooms } = io.sockets.adapter;
+  const hasUnfilteredSocket = io.sockets.sockets.size > (rooms.get(POSITION_FILTER_ROOM)?.size ?? 0);
+  return hasUnfilteredSocket ? jobIds : jobIds.filter((jobId) => rooms.has(getPositionRoom(jobId)));
+}
+
+/** `listRecipients(row)` returns room names or socket IDs. */
+function groupUpdates(rows, listRecipients) {
+  const updatesByRecipient = new Map();
   for (const row of rows) {
     const { orgId, transporterId, ...update } = row;
-    for (const room of listViewerRooms(row).filter((name) => connectedRooms.has(name))) {
-      if (!updatesByRoom.has(room)) updatesByRoom.set(room, []);
-      updatesByRoom.get(room).push(update);
+    for (const recipient of listRecipients(row)) {
+      if (!updatesByRecipient.has(recipient)) updatesByRecipient.set(recipient, []);
+      updatesByRecipient.get(recipient).push(update);
     }
   }
-  return updatesByRoom;
+  return updatesByRecipient;
+}
+
+function emitUpdates(io, rows) {
+  const { rooms } = io.sockets.adapter;
+  const listConnectedRooms = (row) => listViewerRooms(row).filter((room) => rooms.has(room));
+  const listSubscriberIds = (row) =>
+    [...(rooms.get(getPositionRoom(row.jobId)) ?? [])].filter((socketId) =>
+      listConnectedRooms(row).some((room) => rooms.get(room).has(socketId)),
+    );
+
+  for (const [room, items] of groupUpdates(rows, listConnectedRooms)) {
+    // Socket.IO's `except` would copy the IDs of all filtered sockets once for each room.
+    const socketIds = [...rooms.get(room)].filter(
+      (socketId) => !rooms.get(POSITION_FILTER_ROOM)?.has(socketId),
+    );
+    if (socketIds.length > 0) io.local.to(socketIds).emit('positions:updated', { items });
+  }
+  for (const [socketId, items] of groupUpdates(rows, listSubscriberIds)) {
+    io.local.to(socketId).emit('positions:updated', { items });
+  }
 }
 
 /**
@@ -40,14 +68,8 @@ export function startPositionBroadcaster(io, dependencies) {
   async function broadcastPositions() {
     if (jobIdsToRelay.size > 0) io.serverSideEmit(RELAY_EVENT, drainSet(jobIdsToRelay));
 
-    const jobIds = drainSet(jobIdsToEmit);
-    const connectedRooms = io.sockets.adapter.rooms;
-    if (jobIds.length === 0 || connectedRooms.size === 0) return;
-
-    const rows = await listPositionUpdates(dependencies, jobIds);
-    for (const [room, items] of groupUpdatesByRoom(rows, connectedRooms)) {
-      io.local.to(room).emit('positions:updated', { items });
-    }
+    const jobIds = selectRequestedJobIds(io, drainSet(jobIdsToEmit));
+    if (jobIds.length > 0) emitUpdates(io, await listPositionUpdates(dependencies, jobIds));
   }
 
   io.on(RELAY_EVENT, (jobIds) => jobIds.forEach((jobId) => jobIdsToEmit.add(jobId)));

@@ -1,6 +1,10 @@
 import { getVisibilityScope, listJobScopes } from '../domain/visibility.js';
 
 const JOB_ROOM_PREFIX = 'job:';
+const POSITION_ROOM_PREFIX = 'positions:';
+
+/** The sockets that receive `positions:updated` only for the jobs whose position rooms they have joined. */
+export const POSITION_FILTER_ROOM = `${POSITION_ROOM_PREFIX}filtered`;
 
 export function getScopeRoom({ field, id }) {
   return `${field}:${id}`;
@@ -23,6 +27,15 @@ export function listJoinedJobIds(socket) {
   return [...socket.rooms]
     .filter((room) => room.startsWith(JOB_ROOM_PREFIX))
     .map((room) => room.slice(JOB_ROOM_PREFIX.length));
+}
+
+/** Membership grants no access: the broadcaster also requires one of the job's viewer rooms. */
+export function getPositionRoom(jobId) {
+  return POSITION_ROOM_PREFIX + jobId;
+}
+
+export function listJoinedPositionRooms(socket) {
+  return [...socket.rooms].filter((room) => room.startsWith(POSITION_ROOM_PREFIX));
 }
 
 /** The rooms that a socket joins when it connects. */
