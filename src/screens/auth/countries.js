@@ -1,5 +1,6 @@
 import { getCountries, getCountryCallingCode } from 'libphonenumber-js';
 import { getCountryName } from '../../utils/countries';
+import { matchesSearch, toSearchKey } from '../../utils/text';
 
 // Shown before the user has typed anything, after the selected country.
 const SUGGESTED_COUNTRY_CODES = ['ZA', 'IN', 'KE', 'ZM', 'ZW', 'MZ'];
@@ -20,12 +21,12 @@ export function getCountry(countryCode) {
 
 /** Matches a name or a calling code. */
 export function searchCountries(query, selectedCode) {
-  const searchText = query.trim().toLowerCase().replace(/^\+/, '');
+  const searchText = toSearchKey(query);
   if (!searchText) return [...new Set([selectedCode, ...SUGGESTED_COUNTRY_CODES])].map(getCountry);
 
   const prefixMatches = COUNTRIES.filter(
-    ({ name, callingCode }) => name.toLowerCase().startsWith(searchText) || callingCode === `+${searchText}`,
+    ({ name, callingCode }) => toSearchKey(name).startsWith(searchText) || callingCode === `+${searchText}`,
   );
-  const substringMatches = COUNTRIES.filter(({ name }) => name.toLowerCase().includes(searchText));
+  const substringMatches = COUNTRIES.filter(({ name }) => matchesSearch(query, [name]));
   return [...new Set([...prefixMatches, ...substringMatches])].slice(0, MAX_RESULT_COUNT);
 }
