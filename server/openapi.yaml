@@ -1428,7 +1428,7 @@ components:
       required: [ name, address, lat, lng, windowStart, windowEnd ]
       properties:
         name: { $ref: '#/components/schemas/Name' }
-        address: { type: string, pattern: '\S', maxLength: 300 }
+        address: { type: string, pattern: '[^\s\p{Cc}\p{Cf}]', maxLength: 300 }
         town: { type: string, maxLength: 120, description: The nearest town when omitted. }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
@@ -1690,7 +1690,7 @@ components:
       required: [ deliveredAt, note ]
       properties:
         deliveredAt: { $ref: '#/components/schemas/Instant' }
-        note: { type: string, pattern: '\S', maxLength: 500 }
+        note: { type: string, pattern: '[^\s\p{Cc}\p{Cf}]', maxLength: 500 }
     JobChange:
       type: object
       required: [ id, field, oldValue, newValue, byUserId, at ]
