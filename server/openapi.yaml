@@ -773,6 +773,10 @@ paths:
       operationId: listNotifications
       summary: List the caller's notifications, newest first
       parameters:
+        - name: excludeAcknowledged
+          in: query
+          description: Leaves out those that were read, or that a device has acknowledged.
+          schema: { type: boolean }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:

@@ -4,6 +4,10 @@ import { StartupError } from './domain/errors.js';
 
 // Longer than the app's 30-minute upload timeout. Node's default of 5 minutes needs 420 kbit/s for 15 MB.
 const REQUEST_TIMEOUT_MS = 35 * 60 * 1000;
+// Longer than nginx's 60 s, so that the proxy never sends a request on a connection that is being closed.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+// A fleet that reconnects at once would overflow Node's default of 511.
+const CONNECTION_BACKLOG = 4096;
 
 /** Replaces Node's handler, which responds to a timeout with 408. The app retries a closed connection, but no 4xx. */
 function closeFailedConnection(error, socket) {
@@ -14,8 +18,9 @@ function closeFailedConnection(error, socket) {
 
 export async function startListening(httpServer, { host, port }) {
   httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   httpServer.on('clientError', closeFailedConnection);
-  await once(httpServer.listen(port, host), 'listening').catch((error) => {
+  await once(httpServer.listen(port, host, CONNECTION_BACKLOG), 'listening').catch((error) => {
     throw new StartupError(`Cannot listen on ${host}:${port} (HOST, PORT): ${error.code}`);
   });
 }

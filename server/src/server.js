@@ -1,15 +1,17 @@
+import { createImageProcessor } from './adapters/imageProcessor.js';
 import { createMediaStorage } from './adapters/mediaStorage.js';
-import { createRecordRenderer } from './adapters/recordRenderer.js';
+import { createPdfWorkers } from './adapters/pdfWorkers.js';
 import { createValhallaRouteProvider } from './adapters/routeProvider.js';
 import { createApp } from './app.js';
 import { createBatchedQueries } from './database/batchedQueries.js';
-import { connectToDatabase } from './database/connection.js';
+import { connectToDatabase, LONG_RUNNING_POOL, REQUEST_POOL } from './database/connection.js';
 import { createHttpServer, disableKeepAlive, startListening } from './httpServer.js';
 import { createEventPublisher } from './realtime/eventPublisher.js';
 import { startPositionBroadcaster } from './realtime/positionBroadcaster.js';
 import { startReauthorisation } from './realtime/reauthorisation.js';
 import { registerSocketHandlers } from './realtime/socketHandlers.js';
 import { createSocketServer } from './realtime/socketServer.js';
+import { createExportLimit } from './services/exportLimit.js';
 
 /**
  * Composition root, shared by production, development and tests. `adapters` holds `config`, `logger`,
@@ -17,15 +19,19 @@ import { createSocketServer } from './realtime/socketServer.js';
  */
 export async function startServer(adapters) {
   const { config, logger } = adapters;
-  const db = await connectToDatabase(config.databaseUrl, logger);
+  const db = await connectToDatabase(config.databaseUrl, logger, REQUEST_POOL);
+  const longRunningDb = await connectToDatabase(config.databaseUrl, logger, LONG_RUNNING_POOL);
   const socketServer = createSocketServer(adapters);
   const positionBroadcaster = startPositionBroadcaster(socketServer.io, { db, ...adapters });
   const dependencies = {
     db,
+    longRunningDb,
     batchedQueries: createBatchedQueries(db),
     eventPublisher: createEventPublisher(socketServer.io, positionBroadcaster),
     mediaStorage: await createMediaStorage(config.mediaDirectory),
-    recordRenderer: createRecordRenderer(),
+    imageProcessor: createImageProcessor(),
+    pdfWorkers: createPdfWorkers(),
+    exportLimit: createExportLimit(),
     routeProvider: config.routeProviderUrl ? createValhallaRouteProvider(config.routeProviderUrl) : null,
     ...adapters,
   };
@@ -41,7 +47,8 @@ export async function startServer(adapters) {
     await positionBroadcaster.stop();
     await reauthorisation.stop();
     await socketServer.close();
-    await dependencies.recordRenderer.close();
+    await dependencies.pdfWorkers.close();
+    await longRunningDb.destroy();
     await db.destroy();
   }
 

@@ -2,12 +2,15 @@ import { createHash } from 'node:crypto';
 import { createReadStream, statSync } from 'node:fs';
 import { access, constants, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { fileTypeFromFile } from 'file-type';
-import sharp from 'sharp';
 import { StartupError } from '../domain/errors.js';
+import { PDF_TYPE } from '../domain/media.js';
 
 const OBJECT_KEY_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+// PDF readers accept a header anywhere in this range, such as after a line break or a byte order mark.
+const PDF_HEADER_RANGE_BYTES = 1024;
 
 async function createWritableDirectory(directory) {
   try {
@@ -35,15 +38,25 @@ async function flushToDisk(entryPath) {
   }
 }
 
-/** Identifies a file by its content. `mime` is null when the type is unknown. */
+/** Returns null when the type is unknown. */
+async function detectMimeType(filePath) {
+  const mime = (await fileTypeFromFile(filePath))?.mime ?? null;
+  // These formats can contain a PDF.
+  if (mime?.startsWith('image/') || mime === 'application/zip') return mime;
+  const head = await buffer(createReadStream(filePath, { end: PDF_HEADER_RANGE_BYTES - 1 }));
+  return head.includes('%PDF') ? PDF_TYPE : mime;
+}
+
+/** Identifies a file by its content. Also flushes it, so that `storeUpload` is quick within a transaction. */
 async function inspectUpload(uploadPath) {
   const hash = createHash('sha256');
-  const [fileType, { size }] = await Promise.all([
-    fileTypeFromFile(uploadPath),
+  const [mime, { size }] = await Promise.all([
+    detectMimeType(uploadPath),
     stat(uploadPath),
     pipeline(createReadStream(uploadPath), hash),
+    flushToDisk(uploadPath),
   ]);
-  return { mime: fileType?.mime ?? null, sizeBytes: size, sha256: hash.digest('hex') };
+  return { mime, sizeBytes: size, sha256: hash.digest('hex') };
 }
 
 /**
@@ -61,10 +74,9 @@ export async function createMediaStorage(mediaDirectory) {
     return path.join(mediaDirectory, objectKey.slice(0, 2), objectKey);
   }
 
-  /** Resolves once the file and its directory entry are durable. */
+  /** Follows `inspectUpload`. Resolves once the file and its directory entry are durable. */
   async function storeUpload(uploadPath, objectKey) {
     const filePath = getFilePath(objectKey);
-    await flushToDisk(uploadPath);
     await mkdir(path.dirname(filePath), { recursive: true });
     await writeFile(path.join(markerDirectory, objectKey), '');
     await rename(uploadPath, filePath);
@@ -87,13 +99,14 @@ export async function createMediaStorage(mediaDirectory) {
     }
   }
 
-  /** Returns an upright JPEG that fits in a square of `maxSidePx`. */
-  function resizeImage(objectKey, maxSidePx) {
-    return sharp(getFilePath(objectKey), { failOn: 'none', autoOrient: true })
-      .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg()
-      .toBuffer();
+  function hasFile(objectKey) {
+    return access(getFilePath(objectKey)).then(
+      () => true,
+      (error) => {
+        if (error.code === 'ENOENT') return false;
+        throw error;
+      },
+    );
   }
 
   return {
@@ -104,7 +117,7 @@ export async function createMediaStorage(mediaDirectory) {
     removeUnconfirmedMarker,
     listUnconfirmedKeysBefore,
     removeUploadsBefore,
-    resizeImage,
+    hasFile,
     removeUpload: (uploadPath) => rm(uploadPath, { force: true }),
     removeFile: (objectKey) => rm(getFilePath(objectKey), { force: true }),
   };

@@ -61,6 +61,18 @@ export class EditConflictError extends ConflictError {
   }
 }
 
+export class UnsupportedFileError extends ApiError {
+  /** @param {'type' | 'damaged' | 'password' | 'too_complex'} reason */
+  constructor(reason, message) {
+    super(415, 'unsupported_file', message);
+    this.reason = reason;
+  }
+
+  toJSON() {
+    return { ...super.toJSON(), reason: this.reason };
+  }
+}
+
 export class RateLimitError extends ApiError {
   constructor(message, retryAfterSeconds) {
     super(429, 'rate_limited', message);
@@ -73,6 +85,13 @@ export class UnavailableError extends ApiError {
 
   constructor(code, message, cause) {
     super(503, code, message, cause);
+  }
+}
+
+/** The gateway did not respond in time, so it may have sent the SMS. */
+export class SmsTimeoutError extends UnavailableError {
+  constructor(cause) {
+    super('sms_unavailable', 'The SMS gateway did not respond', cause);
   }
 }
 

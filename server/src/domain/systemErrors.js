@@ -15,14 +15,18 @@ const STORAGE_ERROR_CODES = [
 ];
 // Socket errors, and the SQLSTATE classes for connection (08), resource (53) and shutdown (57P) errors.
 const CONNECTION_ERROR_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08|53|57P)/;
-// pg reports a closed connection with a message and no code.
-const CONNECTION_ERROR_MESSAGE_PATTERN = /Connection terminated|is not queryable|timeout expired/;
+// The SQLSTATEs of `lock_timeout`, `statement_timeout` and a deadlock.
+const CONTENTION_ERROR_CODES = ['55P03', '57014', '40P01'];
+// pg reports a closed or unresponsive connection with a message and no code.
+const CONNECTION_ERROR_MESSAGE_PATTERN =
+  /Connection terminated|is not queryable|timeout expired|Query read timeout/;
 const CONNECTION_SYSTEM_CALLS = ['connect', 'getaddrinfo'];
 
 function isDatabaseUnavailable(error) {
   return (
     error.name === 'KnexTimeoutError' ||
     error.severity === 'FATAL' ||
+    CONTENTION_ERROR_CODES.includes(error.code) ||
     CONNECTION_SYSTEM_CALLS.includes(error.syscall) ||
     CONNECTION_ERROR_CODE_PATTERN.test(error.code) ||
     CONNECTION_ERROR_MESSAGE_PATTERN.test(error.message)

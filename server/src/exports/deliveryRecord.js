@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { createPdfDocument, drawFooters } from './pdfLayout.js';
+import { appendPages, prepareProofFiles } from './recordFiles.js';
 import { drawChanges, drawIssues, drawTimeline } from './recordHistory.js';
 import { drawProofs } from './recordProofs.js';
 import {
@@ -17,11 +18,12 @@ import { formatInstant } from './recordText.js';
  * and `createdAt`.
  * @param {object} record
  * @param {object} record.job The contract's `JobDetail`, as the reader may see it.
- * @param {{ filePath: string, image: Uint8Array | null }[]} record.proofFiles One for each of `job.proofs`.
- * @returns {Promise<Buffer>} A PDF.
+ * @param {import('./recordFiles.js').ProofFile[]} record.proofFiles One for each of `job.proofs`.
+ * @returns {Promise<Uint8Array>} A PDF.
  */
 export async function renderDeliveryRecord(record) {
   const { job, timeZone, createdAt } = record;
+  const { proofFiles, appendix } = await prepareProofFiles(record.proofFiles);
   const document = createPdfDocument(`Delivery record ${job.ref}`);
 
   drawHeader(document, record);
@@ -33,12 +35,12 @@ export async function renderDeliveryRecord(record) {
   drawTimeline(document, record);
   drawChanges(document, record);
   drawIssues(document, record);
-  drawProofs(document, record);
+  drawProofs(document, { ...record, proofFiles });
   drawFooters(
     document,
     `${job.ref} · Created ${formatInstant(createdAt, timeZone)} · Times are in ${timeZone}`,
   );
 
   document.end();
-  return buffer(document);
+  return appendPages(await buffer(document), appendix);
 }

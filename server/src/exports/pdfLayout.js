@@ -1,6 +1,7 @@
 import PdfDocument from 'pdfkit';
 import { normalizeLine } from '../domain/text.js';
-import { registerFonts, selectFontName, transliterateMissingGlyphs } from './pdfFonts.js';
+import { isMixedText, registerFonts, selectFontName, transliterateMissingGlyphs } from './pdfFonts.js';
+import { drawMixedLines, layOutMixedText, measureMixedLines } from './pdfMixedText.js';
 
 export const COLORS = {
   text: '#171C30',
@@ -55,18 +56,30 @@ export function createPdfDocument(title) {
   return document;
 }
 
-/** Sets the paragraph's font and colour on `document`, and returns its text as that font can print it. */
-function prepareParagraph(document, { text, variant = 'body', color }) {
+/**
+ * Sets the paragraph's style on `document`. Returns its `text` as the font can print it or, for a paragraph that
+ * pdfkit cannot lay out, its `mixedLines`.
+ */
+function prepareParagraph(document, { text, variant = 'body', color }, width = CONTENT_WIDTH) {
   const style = TEXT_VARIANTS[variant];
-  const fontName = selectFontName(text, style.weight);
-  document.font(fontName, style.size).fillColor(color ?? style.color);
-  return transliterateMissingGlyphs(normalizeLine(text), fontName);
+  const line = normalizeLine(text).normalize();
+  document.fontSize(style.size).fillColor(color ?? style.color);
+  if (isMixedText(line)) return { mixedLines: layOutMixedText(document, line, style, width) };
+
+  const fontName = selectFontName(line, style.weight);
+  document.font(fontName);
+  return { text: transliterateMissingGlyphs(line, fontName) };
+}
+
+function measureParagraph(document, paragraph, width) {
+  const { text, mixedLines } = prepareParagraph(document, paragraph, width);
+  return mixedLines ? measureMixedLines(mixedLines) : document.heightOfString(text, { width });
 }
 
 export function measureParagraphs(document, paragraphs, width) {
   return paragraphs
     .filter((paragraph) => paragraph.text)
-    .map((paragraph) => document.heightOfString(prepareParagraph(document, paragraph), { width }))
+    .map((paragraph) => measureParagraph(document, paragraph, width))
     .reduce((total, height) => total + height + PARAGRAPH_GAP, -PARAGRAPH_GAP);
 }
 
@@ -76,8 +89,11 @@ export function measureParagraphs(document, paragraphs, width) {
  */
 export function drawParagraphs(document, paragraphs, { x, y, ...textOptions }) {
   document.y = y;
-  for (const paragraph of paragraphs.filter(({ text }) => text)) {
-    document.text(prepareParagraph(document, paragraph), x, document.y, textOptions);
+  for (const paragraph of paragraphs) {
+    if (!paragraph.text) continue;
+    const { text, mixedLines } = prepareParagraph(document, paragraph, textOptions.width);
+    if (mixedLines) drawMixedLines(document, mixedLines, { x, ...textOptions });
+    else document.text(text, x, document.y, textOptions);
     document.y += PARAGRAPH_GAP;
   }
 }

@@ -60,22 +60,29 @@ function drawImageProof(document, details, image) {
   document.y = top + height + GAP;
 }
 
-function drawAttachedProof(document, details, { filePath, name, type }) {
-  document.file(filePath, { name, type });
-  drawRow(
-    document,
-    [DETAILS_WIDTH, FRAME_WIDTH],
-    [
-      details,
-      [
-        { text: name, variant: 'strong', color: COLORS.primary },
-        {
-          text: 'This file is attached. Open it from the attachments list of your PDF reader.',
-          variant: 'caption',
-        },
-      ],
-    ],
-  );
+function describePages({ firstPageNumber, printedPageCount, pageCount }) {
+  const lastPageNumber = firstPageNumber + printedPageCount - 1;
+  const range =
+    printedPageCount === 1 ? `page ${firstPageNumber}` : `pages ${firstPageNumber} to ${lastPageNumber}`;
+  const extent =
+    printedPageCount < pageCount ? ` These are the first ${printedPageCount} of its ${pageCount} pages.` : '';
+  return `Printed after this record, as ${range} of the appendix.${extent}`;
+}
+
+function listFileNotes({ isMissing, pages, attachment }) {
+  if (isMissing) return ['This file is missing from the server.'];
+  if (!pages && !attachment) return ['This file does not fit in the record. Open it in Haulnote.'];
+  return [
+    pages && describePages(pages),
+    attachment && 'The original is in the attachments list of your PDF reader.',
+  ];
+}
+
+function drawFileProof(document, details, proofFile, { name, type }) {
+  if (proofFile.attachment) document.file(proofFile.attachment, { name, type });
+  const title = { text: name, variant: 'strong', color: proofFile.isMissing ? COLORS.error : COLORS.primary };
+  const notes = listFileNotes(proofFile).map((text) => ({ text, variant: 'caption' }));
+  drawRow(document, [DETAILS_WIDTH, FRAME_WIDTH], [details, [title, ...notes]]);
 }
 
 export function drawProofs(document, { job, proofFiles, timeZone }) {
@@ -84,15 +91,12 @@ export function drawProofs(document, { job, proofFiles, timeZone }) {
 
   for (const [index, proof] of job.proofs.entries()) {
     const details = describeProof(proof, timeZone);
-    const { image, filePath } = proofFiles[index];
-    if (image) {
-      drawImageProof(document, details, Buffer.from(image));
+    const proofFile = proofFiles[index];
+    if (proofFile.image) {
+      drawImageProof(document, details, Buffer.from(proofFile.image));
     } else {
-      drawAttachedProof(document, details, {
-        filePath,
-        name: `${job.ref}-proof-${index + 1}.${proof.mime.split('/')[1]}`,
-        type: proof.mime,
-      });
+      const name = `${job.ref}-proof-${index + 1}.${proof.mime.split('/')[1]}`;
+      drawFileProof(document, details, proofFile, { name, type: proof.mime });
     }
   }
 }

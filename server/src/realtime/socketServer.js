@@ -3,6 +3,8 @@ import { Server } from 'socket.io';
 import { createRelayPool } from './relayPool.js';
 
 const MAX_EVENT_SIZE_BYTES = 64 * 1024;
+// PostgreSQL's limit. The adapter's default is one byte more.
+const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
 // The adapter tries to listen again every 1 to 3 s.
 const LISTENER_TIMEOUT_MS = 5000;
 
@@ -13,7 +15,10 @@ const LISTENER_TIMEOUT_MS = 5000;
 export function createSocketServer({ config, logger }) {
   const relayPool = createRelayPool({ config, logger }, closeLocalSockets);
   const io = new Server({
-    adapter: createAdapter(relayPool, { errorHandler: handleRelayError }),
+    adapter: createAdapter(relayPool, {
+      errorHandler: handleRelayError,
+      payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES,
+    }),
     allowRequest: async (request, callback) => {
       callback(null, await relayPool.waitUntilListening(LISTENER_TIMEOUT_MS));
     },

@@ -1,4 +1,5 @@
 import { createAccountRouters } from './accounts/index.js';
+import { createDeliveryRecordRouter } from './deliveryRecord.js';
 import { createDocumentsRouter } from './documents.js';
 import { createGeographyRouter } from './geography.js';
 import { createHealthRouter } from './health.js';
@@ -16,6 +17,7 @@ export function createRouters(dependencies) {
     // First, because position requests outnumber all others and Express tries the routers in order.
     createTrackingRouter(dependencies),
     ...createAccountRouters(dependencies),
+    createDeliveryRecordRouter(dependencies),
     createDocumentsRouter(dependencies),
     createGeographyRouter(dependencies),
     createHealthRouter(dependencies),

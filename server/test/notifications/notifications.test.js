@@ -79,3 +79,13 @@ test("returns 404 for someone else's notification", async () => {
 
   expect(response.status).toBe(404);
 });
+
+test('leaves out an acknowledged notification with excludeAcknowledged', async () => {
+  const { driver } = await createJobFixture(server, { status: 'cancelled' });
+  const [{ id }] = await fetchNotifications(driver, 'assigned');
+  await driver.client.post('/notifications/acknowledge').send({ ids: [id] });
+
+  const { body } = await driver.client.get('/notifications?excludeAcknowledged=true').expect(200);
+
+  expect(body.items.map(({ kind }) => kind)).toEqual(['cancelled']);
+});

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { expect, onTestFinished, test } from 'vitest';
 import { createKannelSmsGateway } from '../../src/adapters/smsGateway.js';
+import { SmsTimeoutError } from '../../src/domain/errors.js';
 
 const SMS = { to: '+27825550142', text: 'Job J-000001: 100% loaded & sealed #2' };
 const ACCEPTED_REPLY = { status: 202, body: '0: Accepted for delivery' };
@@ -28,12 +29,24 @@ test('adds the number and text to the configured query', async () => {
   expect(queries).toEqual([{ username: 'haulnote', password: 'secret', charset: 'UTF-8', ...SMS }]);
 });
 
-test.each(['Łódź to पुणे', 'King William`s Town'])('requests UCS-2 for "%s"', async (text) => {
+test.each(['Łódź to पुणे', 'Уголь'])('requests UCS-2 for "%s"', async (text) => {
   const { gateway, queries } = await startKannelStub(ACCEPTED_REPLY);
 
   await gateway.sendSms({ ...SMS, text });
 
   expect(queries).toMatchObject([{ text, coding: '2' }]);
+});
+
+test.each([
+  ['Gāndhīdhām to Łódź', 'Gandhidham to Lodz'],
+  ['King William`s Town – O’Neil', "King William's Town - O'Neil"],
+  ['André Müller', 'André Müller'],
+])('sends "%s" in the GSM alphabet as "%s"', async (text, expectedText) => {
+  const { gateway, queries } = await startKannelStub(ACCEPTED_REPLY);
+
+  await gateway.sendSms({ ...SMS, text });
+
+  expect([queries[0].text, queries[0].coding]).toEqual([expectedText, undefined]);
 });
 
 test('resolves when the gateway queues the message', async () => {
@@ -54,8 +67,8 @@ test.each([
   });
 });
 
-test('rejects with sms_unavailable when the gateway never responds', async () => {
+test('rejects with SmsTimeoutError when the gateway never responds', async () => {
   const { gateway } = await startKannelStub(null, { timeoutMs: 50 });
 
-  await expect(gateway.sendSms(SMS)).rejects.toMatchObject({ code: 'sms_unavailable' });
+  await expect(gateway.sendSms(SMS)).rejects.toBeInstanceOf(SmsTimeoutError);
 });

@@ -11,8 +11,10 @@ export function insertNotifications(db, notifications) {
     .select('inserted.*', 'users.language');
 }
 
-export function selectNotificationPage(db, userId, page) {
-  return selectPage(db('notifications').where({ userId }), NEWEST_FIRST_SORT, page);
+export function selectNotificationPage(db, userId, { excludeAcknowledged, ...page }) {
+  const query = db('notifications').where({ userId });
+  if (excludeAcknowledged) query.where({ read: false, acknowledgedAt: null });
+  return selectPage(query, NEWEST_FIRST_SORT, page);
 }
 
 export async function countUnreadNotifications(db, userId) {
@@ -36,11 +38,10 @@ export async function deleteMessageNotifications(db, jobId, userIds) {
   await db('notifications').where({ jobId, kind: 'message' }).whereIn('userId', userIds).delete();
 }
 
-/** Locks a notification that has reached its user by no channel yet. Returns undefined for any other. */
-export function lockUndeliveredNotification(transaction, notificationId) {
-  return transaction('notifications')
+/** Returns undefined for a notification that has reached its user by any channel. */
+export function findUndeliveredNotification(db, notificationId) {
+  return db('notifications')
     .where({ id: notificationId, read: false, acknowledgedAt: null, smsSentAt: null })
-    .forNoKeyUpdate()
     .first();
 }
 

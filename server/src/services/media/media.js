@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { acquireAdvisoryLock } from '../../database/transactions.js';
-import { ApiError } from '../../domain/errors.js';
-import { assertFileAllowed, IMAGE_TYPES } from '../../domain/media.js';
+import { NotFoundError } from '../../domain/errors.js';
+import { assertFileAllowed, IMAGE_TYPES, PDF_TYPE } from '../../domain/media.js';
 import { getVisibleMedia, insertMedia } from '../../repositories/media.js';
 
 const THUMBNAIL_SIDE_PX = 480;
 
 /** Validates an uploaded file by its content and assigns its `objectKey`. */
-export async function prepareUpload({ mediaStorage }, uploadPath, allowedTypes) {
+export async function prepareUpload({ imageProcessor, mediaStorage, pdfWorkers }, uploadPath, allowedTypes) {
   const file = await mediaStorage.inspectUpload(uploadPath);
   assertFileAllowed(file, allowedTypes);
+  if (file.mime === PDF_TYPE) await pdfWorkers.assertPdfReadable(uploadPath);
+  else await imageProcessor.assertImageReadable(uploadPath, file.sizeBytes);
   return { ...file, uploadPath, objectKey: randomUUID() };
 }
 
@@ -35,15 +37,9 @@ export async function getMediaFile({ db, mediaStorage }, user, objectKey) {
 }
 
 /** Returns a JPEG. */
-export async function getThumbnail({ db, mediaStorage }, user, objectKey) {
+export async function getThumbnail({ db, imageProcessor, mediaStorage }, user, objectKey) {
   const media = await getVisibleMedia(db, user, objectKey);
   assertFileAllowed(media, IMAGE_TYPES);
-  return mediaStorage.resizeImage(media.objectKey, THUMBNAIL_SIDE_PX).catch((error) => {
-    throw new ApiError(
-      415,
-      'unsupported_file',
-      `Media "${objectKey}" cannot be decoded as ${media.mime}`,
-      error,
-    );
-  });
+  if (!(await mediaStorage.hasFile(media.objectKey))) throw new NotFoundError('File', objectKey);
+  return imageProcessor.resizeImage(mediaStorage.getFilePath(media.objectKey), THUMBNAIL_SIDE_PX);
 }

@@ -9,7 +9,7 @@ import {
   setNotificationsRead,
 } from '../../repositories/notifications/notifications.js';
 import { listResponsibleStaffIds } from '../../repositories/notifications/recipients.js';
-import { scheduleSmsFallback } from './smsFallback.js';
+import { scheduleSmsFallbacks } from './smsFallback.js';
 
 const URGENT_KINDS = ['assigned', 'cancelled'];
 
@@ -33,26 +33,39 @@ function renderNotification(row, language) {
  * @param {string} [content.subjectUserId] The user that `parameters` names.
  * @param {boolean} [content.isUrgent] Falls back to the template's `sms` text. The default for URGENT_KINDS.
  */
-export async function notifyUsers({ clock, eventPublisher }, transaction, userIds, content) {
-  if (userIds.length === 0) return;
+export function notifyUsers(dependencies, transaction, userIds, content) {
+  return notifyEachUser(
+    dependencies,
+    transaction,
+    userIds.map((userId) => ({ ...content, userId })),
+  );
+}
 
-  const { isUrgent = URGENT_KINDS.includes(content.kind) } = content;
+/** As `notifyUsers`, where each of `notifications` is a `content` with its own `userId`. Runs two statements at most. */
+export async function notifyEachUser({ clock, eventPublisher }, transaction, notifications) {
+  if (notifications.length === 0) return;
+
   const createdAt = clock.getCurrentTime();
   const rows = await insertNotifications(
     transaction,
-    userIds.map((userId) => ({ ...content, userId, isUrgent, createdAt })),
+    notifications.map((content) => ({
+      ...content,
+      isUrgent: content.isUrgent ?? URGENT_KINDS.includes(content.kind),
+      createdAt,
+    })),
   );
-  if (isUrgent) {
-    for (const row of rows) await scheduleSmsFallback(transaction, row);
-  }
+  await scheduleSmsFallbacks(
+    transaction,
+    rows.filter((row) => row.isUrgent),
+  );
   runAfterCommit(transaction, () => {
     for (const row of rows) eventPublisher.publishNotification(renderNotification(row, row.language));
   });
 }
 
 /** The target defaults to the job. The template also receives `ref`, `loadingTown` and `offloadingTown`. */
-export function notifyAboutJob(dependencies, transaction, job, userIds, { parameters, ...content }) {
-  return notifyUsers(dependencies, transaction, userIds, {
+export function toJobContent(job, { parameters, ...content }) {
+  return {
     jobId: job.id,
     target: { type: 'job', id: job.id },
     ...content,
@@ -62,7 +75,11 @@ export function notifyAboutJob(dependencies, transaction, job, userIds, { parame
       offloadingTown: job.offloading.town,
       ...parameters,
     },
-  });
+  };
+}
+
+export function notifyAboutJob(dependencies, transaction, job, userIds, content) {
+  return notifyUsers(dependencies, transaction, userIds, toJobContent(job, content));
 }
 
 export function notifyDriver(dependencies, transaction, job, content) {

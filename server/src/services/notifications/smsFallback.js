@@ -1,22 +1,47 @@
-import { enqueueTask } from '../../database/tasks.js';
+import { enqueueTasks, TASK_PRIORITIES } from '../../database/tasks.js';
+import { acquireAdvisoryLock } from '../../database/transactions.js';
+import { SmsTimeoutError } from '../../domain/errors.js';
 import { isFinalStatus } from '../../domain/jobs/status.js';
 import { translateNotification } from '../../i18n/index.js';
 import { findIssueRow } from '../../repositories/issues.js';
 import { findVisibleJobRow } from '../../repositories/jobs/jobs.js';
 import {
   findActiveRecipient,
-  lockUndeliveredNotification,
+  findUndeliveredNotification,
   setSmsSent,
 } from '../../repositories/notifications/notifications.js';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 20_000;
 // With graphile-worker's exponential backoff, the last attempt is about 30 minutes after the first.
 const MAX_ATTEMPT_COUNT = 8;
+// No user waits for this request, so a slow gateway gets more time than at sign-in.
+const GATEWAY_TIMEOUT_MS = 20_000;
+// After a timeout the SMS may have been sent, so these retries are few and far apart.
+const TIMEOUT_RETRY_DELAYS_MS = [5 * 60 * 1000, 20 * 60 * 1000];
 
-export function scheduleSmsFallback(transaction, { id, createdAt }) {
-  const runAt = new Date(createdAt.getTime() + ACKNOWLEDGEMENT_TIMEOUT_MS);
-  const options = { runAt, taskKey: `sendFallbackSms:${id}`, maxAttempts: MAX_ATTEMPT_COUNT };
-  return enqueueTask(transaction, 'sendFallbackSms', { notificationId: id }, options);
+function buildTask(notification, runAtMs, timeoutCount = 0) {
+  return {
+    payload: { notificationId: notification.id, timeoutCount },
+    runAt: new Date(runAtMs),
+    taskKey: `sendFallbackSms:${notification.id}`,
+    maxAttempts: MAX_ATTEMPT_COUNT,
+    priority: notification.target.type === 'issue' ? TASK_PRIORITIES.high : TASK_PRIORITIES.normal,
+  };
+}
+
+export function scheduleSmsFallbacks(transaction, notifications) {
+  const tasks = notifications.map((notification) =>
+    buildTask(notification, notification.createdAt.getTime() + ACKNOWLEDGEMENT_TIMEOUT_MS),
+  );
+  return enqueueTasks(transaction, 'sendFallbackSms', tasks);
+}
+
+async function scheduleRetryAfterTimeout({ clock, logger }, transaction, notification, timeoutCount) {
+  const retryDelayMs = TIMEOUT_RETRY_DELAYS_MS[timeoutCount];
+  logger.warn({ notificationId: notification.id, retryDelayMs }, 'The SMS gateway did not respond');
+  if (!retryDelayMs) return;
+  const task = buildTask(notification, clock.getCurrentTime().getTime() + retryDelayMs, timeoutCount + 1);
+  await enqueueTasks(transaction, 'sendFallbackSms', [task]);
 }
 
 /** Whether the job has been reassigned or has ended, or a colleague has acknowledged the issue, in the meantime. */
@@ -29,17 +54,23 @@ async function isObsolete(db, recipient, { kind, template, jobId, target }) {
 }
 
 /** Sends an urgent notification that no device has acknowledged. A gateway error makes the task retry. */
-export function sendFallbackSms({ db, clock, smsGateway }, { notificationId }) {
+export function sendFallbackSms(dependencies, { notificationId, timeoutCount = 0 }) {
+  const { db, clock, smsGateway } = dependencies;
   return db.transaction(async (transaction) => {
-    const notification = await lockUndeliveredNotification(transaction, notificationId);
+    // A row lock would block the user's acknowledgement for as long as the gateway takes.
+    await acquireAdvisoryLock(transaction, notificationId);
+    const notification = await findUndeliveredNotification(transaction, notificationId);
     if (!notification) return;
     const recipient = await findActiveRecipient(transaction, notification);
     if (!recipient || (await isObsolete(transaction, recipient, notification))) return;
 
-    await setSmsSent(transaction, notificationId, clock.getCurrentTime());
-    await smsGateway.sendSms({
-      to: recipient.phone,
-      text: translateNotification(recipient.language, notification, 'sms'),
-    });
+    const text = translateNotification(recipient.language, notification, 'sms');
+    try {
+      await smsGateway.sendSms({ to: recipient.phone, text }, { timeoutMs: GATEWAY_TIMEOUT_MS });
+      await setSmsSent(transaction, notificationId, clock.getCurrentTime());
+    } catch (error) {
+      if (!(error instanceof SmsTimeoutError)) throw error;
+      await scheduleRetryAfterTimeout(dependencies, transaction, notification, timeoutCount);
+    }
   });
 }

@@ -1,0 +1,2 @@
+// The functions that `pdfWorkers.renderPdf` can call in its worker thread.
+export { renderDeliveryRecord } from './deliveryRecord.js';
