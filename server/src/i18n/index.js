@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import i18next from 'i18next';
 
-const LANGUAGES = ['en', 'hi'];
+export const LANGUAGES = ['en', 'hi'];
 
 const translator = i18next.createInstance();
 await translator.init({

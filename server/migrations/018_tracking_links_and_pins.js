@@ -1,0 +1,21 @@
+export async function up(knex) {
+  await knex.raw(`
+    -- The token derives from id and AUTH_SECRET, so a copy of the database opens no link.
+    create table tracking_links (
+      id uuid primary key,
+      job_id uuid not null unique references jobs,
+      token_hash text not null unique
+    );
+
+    -- When the site's lat and lng were chosen. Using the same pin again does not change it.
+    alter table sites add pinned_at timestamptz(3) not null default now();
+    update sites set pinned_at = last_used_at;
+  `);
+}
+
+export async function down(knex) {
+  await knex.raw(`
+    alter table sites drop pinned_at;
+    drop table tracking_links;
+  `);
+}
