@@ -1411,6 +1411,7 @@ components:
         resolvedByName: { type: string, nullable: true }
         resolvedAt: { $ref: '#/components/schemas/NullableInstant' }
         resolutionNote: { $ref: '#/components/schemas/Note' }
+        isHandedIn: { type: boolean, description: Its reporter is a driver who no longer has the job. }
         assignmentId: { $ref: '#/components/schemas/Id' }
         transporterId: { $ref: '#/components/schemas/Id' }
         driverId: { $ref: '#/components/schemas/Id' }

@@ -32,6 +32,7 @@ function selectIssues(db, user) {
     .select('issues.*', 'assignments.driverId', 'assignments.vehicleReg')
     .select({
       jobRef: 'jobs.ref',
+      isHandedIn: db.raw('issues.created_by = assignments.driver_id and issues.created_by <> jobs.driver_id'),
       loadingTown: db.raw("jobs.loading ->> 'town'"),
       offloadingTown: db.raw("jobs.offloading ->> 'town'"),
       transporterName: 'transporters.name',
