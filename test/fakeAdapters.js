@@ -80,7 +80,11 @@ export function createFakeAdapters(device) {
     },
     locationProvider: createFakeLocationProvider(),
     MapView: VectorMap,
-    mediaPicker: { pickFile: createAsyncMock(PHOTO_FILE), recoverPhoto: createAsyncMock(null) },
+    mediaPicker: {
+      pickFile: createAsyncMock(PHOTO_FILE),
+      pickSpreadsheet: createAsyncMock({ ...PHOTO_FILE, name: 'list.xlsx' }),
+      recoverPhoto: createAsyncMock(null),
+    },
     networkMonitor: createFakeMonitor(),
     PdfView: ({ uri }) => <View testID="pdf-view" uri={uri} />,
     tokenStore: {

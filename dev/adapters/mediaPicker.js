@@ -24,5 +24,10 @@ export const mediaPicker = {
     return { uri, mime: jpeg.type, sizeBytes: jpeg.size };
   },
 
+  async pickSpreadsheet() {
+    const file = await openFileDialog('');
+    return file && { uri: URL.createObjectURL(file), name: file.name, mime: file.type, sizeBytes: file.size };
+  },
+
   recoverPhoto: async () => null,
 };

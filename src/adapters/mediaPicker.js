@@ -58,13 +58,21 @@ async function convertPickerResult(result) {
   return { uri, mime: 'image/jpeg', sizeBytes: new File(uri).size };
 }
 
-/** Both methods resolve with `{ uri, mime, sizeBytes }` of a JPEG or PDF in the cache directory, or with null. */
+/** `pickFile` and `recoverPhoto` resolve with `{ uri, mime, sizeBytes }` of a JPEG or PDF in the cache directory, or with null. */
 export const mediaPicker = {
   /** @param {'camera' | 'gallery' | 'files'} source */
   async pickFile(source) {
     const result = await LAUNCHERS[source]();
     const [file] = await Promise.all([convertPickerResult(result), waitForPickerDismissal()]);
     return file;
+  },
+
+  /** Any file, as it is. The server identifies a spreadsheet, because apps save CSV under many MIME types. */
+  async pickSpreadsheet() {
+    const { assets } = await DocumentPicker.getDocumentAsync({ copyToCacheDirectory: true });
+    if (!assets) return null;
+    const [{ uri, name }] = assets;
+    return { uri, name, mime: 'application/octet-stream', sizeBytes: new File(uri).size };
   },
 
   /** The photo that was taken while Android killed the app. */
