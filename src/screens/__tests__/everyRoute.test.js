@@ -36,7 +36,12 @@ const ROOT_ROWS = [
   ['ChatPhoto', EVERY_ROLE, MESSAGE.senderName, { jobId, messageId: MESSAGE.id }],
   ['Proof', EVERY_ROLE, /34\.18/, { jobId, proofId: PROOF.id }],
   ['Issue', EVERY_ROLE, t('issues.category.breakdown'), { jobId, issueId: ISSUE.id }],
-  ['IssuePhoto', EVERY_ROLE, t('issues.photoTitle'), { jobId, photoId: ISSUE.photoKeys[0] }],
+  [
+    'IssuePhoto',
+    EVERY_ROLE,
+    t('issues.photoTitle'),
+    { jobId, issueId: ISSUE.id, photoId: ISSUE.photoKeys[0] },
+  ],
   ['UnsentItems', EVERY_ROLE, t('queue.empty.title')],
   ['LocationAccess', DRIVER, t('tracking.facts.scope.title')],
   ['UserList', STAFF, LISTED_USER.name],
