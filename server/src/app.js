@@ -1,6 +1,7 @@
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
+import { TRACKING_PAGE_PATH } from './domain/trackingLinks.js';
 import { authenticateRequests } from './middleware/authentication.js';
 import { validateContract } from './middleware/contractValidation.js';
 import { rejectUnknownRoute, sendErrorResponse } from './middleware/errorResponses.js';
@@ -9,6 +10,7 @@ import { logRequests } from './middleware/requestLogging.js';
 import { setSecurityHeaders } from './middleware/securityHeaders.js';
 import { parseUploads } from './middleware/uploadParsing.js';
 import { createRouters } from './routes/index.js';
+import { createTrackingPageRouter } from './routes/trackingPage.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
 // For 10,000 vehicles, the default level of 6 takes 70% longer and saves under 4% of the bytes.
@@ -28,6 +30,7 @@ export function createApp(dependencies) {
     app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Date', 'Retry-After', 'X-Request-Id'] }));
   }
   app.use(compression({ level: GZIP_LEVEL }));
+  app.use(TRACKING_PAGE_PATH, createTrackingPageRouter(dependencies));
 
   // Authentication precedes body parsing, so an anonymous request cannot write an upload to disk.
   app.use(authenticateRequests(dependencies));

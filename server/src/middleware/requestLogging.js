@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import pinoHttp from 'pino-http';
+import { redactLinkToken } from '../domain/trackingLinks.js';
 import { serializeError } from '../logger.js';
 
 /** Logs one line a request. Headers, queries and bodies hold personal data, so they are left out. */
@@ -9,7 +10,11 @@ export function logRequests(logger) {
     genReqId: () => randomUUID(),
     wrapSerializers: false,
     serializers: {
-      req: (request) => ({ id: request.id, method: request.method, path: request.url.split('?')[0] }),
+      req: (request) => ({
+        id: request.id,
+        method: request.method,
+        path: redactLinkToken(request.originalUrl.split('?')[0]),
+      }),
       res: (response) => ({ status: response.statusCode }),
       err: serializeError,
     },

@@ -11,6 +11,7 @@ import { createNotificationsRouter } from './notifications.js';
 import { createProofsRouter } from './proofs.js';
 import { createReportsRouter } from './reports.js';
 import { createTrackingRouter } from './tracking.js';
+import { createTrackingLinksRouter } from './trackingLinks.js';
 
 export function createRouters(dependencies) {
   return [
@@ -28,5 +29,6 @@ export function createRouters(dependencies) {
     createNotificationsRouter(dependencies),
     createProofsRouter(dependencies),
     createReportsRouter(dependencies),
+    createTrackingLinksRouter(dependencies),
   ];
 }
