@@ -90,6 +90,10 @@ components:
       properties:
         code: { type: string }
         message: { type: string }
+        reason:
+          type: string
+          enum: [type, damaged, password, too_complex]
+          description: Why a photo or PDF got `unsupported_file`.
         errors:
           type: array
           description: Present for `validation_failed`. `path` names the field, such as `loading.windowEnd`.
