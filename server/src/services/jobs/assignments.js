@@ -7,6 +7,7 @@ import { insertAssignment, updateCurrentAssignment } from '../../repositories/jo
 import { insertStatusEvent } from '../../repositories/jobs/statusEvents.js';
 import { deleteMessageNotifications } from '../../repositories/notifications/notifications.js';
 import { listResponsibleStaffIds } from '../../repositories/notifications/recipients.js';
+import { deleteTrackingLink } from '../../repositories/trackingLinks.js';
 import { refreshIssueSummary } from '../issues.js';
 import { notifyAboutJob, notifyDriver } from '../notifications/notifications.js';
 import { restartTracking } from '../tracking/state.js';
@@ -22,6 +23,7 @@ export async function getAssignableDriver(db, user, driverId, path = 'driverId')
 
 async function handOverToTransporter(dependencies, transaction, user, previousJob, job) {
   await transferAdminDocuments(transaction, job);
+  await deleteTrackingLink(transaction, job.id);
   await refreshIssueSummary(transaction, job, job.updatedAt);
 
   const newStaffIds = await listResponsibleStaffIds(transaction, job);
