@@ -50,7 +50,6 @@ test('a rejected proof and a replacement that the server refuses', async ({ serv
   await captureScreen(page, 'proof-form-discard', 'Discard your changes?');
   await pressButton(page, 'Keep editing');
 
-  await pressButton(page, 'Use 34.18 t');
   await pickFile(page, 'Choose file', { ...PDF_FILE, buffer: Buffer.from('Not a PDF') });
   await captureScreen(page, 'proof-form-pdf', 'PDF attached');
 

@@ -16,3 +16,7 @@ export function formatJobSubtitle(job) {
 export function formatPickup(job) {
   return i18n.t('jobs.pickup', { time: formatDayAndTime(job.pickupAt, { isInline: true }) });
 }
+
+export function formatJobStatus(job) {
+  return i18n.t(job.isManuallyDelivered ? 'jobs.manualDelivery.status' : `jobs.status.${job.status}`);
+}

@@ -1,3 +1,5 @@
+import { getDistanceM } from '../utils/geography';
+
 /** The driver's steps, in order. Each one moves a job to `status`. */
 export const JOB_STEPS = [
   { status: 'accepted', icon: 'checkmark-circle' },
@@ -12,7 +14,21 @@ export const JOB_STEPS = [
 export const OPEN_SEGMENTS = ['assigned', 'in_progress'];
 export const JOB_SEGMENTS = [...OPEN_SEGMENTS, 'completed'];
 
-export const JOB_FILTERS = ['problems', 'late', 'no_signal', 'rejected_proof', 'weight_warning'];
+export const JOB_FILTERS = [
+  'problems',
+  'declined',
+  'late',
+  'no_signal',
+  'rejected_proof',
+  'weight_warning',
+  'route_warning',
+];
+
+/** A step further than this from its site is queried with the driver and flagged for staff. */
+export const MAX_STEP_DISTANCE_M = 5000;
+
+/** The fields of a job whose driver has accepted it or taken it over. */
+export const CONFIRMED_JOB_FIELDS = { isAwaitingTakeover: false, declinedAt: null, declineReason: null };
 
 /** The number of steps that lead to `status`: 0 for `assigned` and `cancelled`, 7 for `delivered`. */
 export function countCompletedSteps(status) {
@@ -54,4 +70,52 @@ export function isAtSite(job) {
 export function findLeadingJob(jobs) {
   const maxStepCount = Math.max(...jobs.map((job) => countCompletedSteps(job.status)));
   return jobs.find((job) => countCompletedSteps(job.status) === maxStepCount);
+}
+
+export function isDeclined(job) {
+  return isJobOpen(job) && Boolean(job.declinedAt);
+}
+
+export function canDeclineJob(job) {
+  return (job.status === 'assigned' || Boolean(job.isAwaitingTakeover)) && !job.declinedAt;
+}
+
+export function isDistantStep(event) {
+  return event.siteDistanceM > MAX_STEP_DISTANCE_M;
+}
+
+/** What a proof or issue form needs of its job. It is stored with the draft, which can outlive access to the job. */
+export function toDraftJob({
+  id,
+  ref,
+  status,
+  plannedWeightT,
+  loadedWeightT,
+  vehicleReg,
+  transporterName,
+  transporterPhone,
+  loading,
+  offloading,
+}) {
+  return {
+    id,
+    ref,
+    status,
+    plannedWeightT,
+    loadedWeightT,
+    vehicleReg,
+    transporterName,
+    transporterPhone,
+    loading: { town: loading.town },
+    offloading: { town: offloading.town },
+    proofs: [],
+  };
+}
+
+/** `{ siteName, distanceM }` when an arrival or delivery at `position` is over MAX_STEP_DISTANCE_M from its site. */
+export function findDistantSite(job, status, position) {
+  const site = { at_loading: job.loading, at_offloading: job.offloading, delivered: job.offloading }[status];
+  if (!site || typeof position?.lat !== 'number') return undefined;
+  const distanceM = getDistanceM(position, site);
+  return distanceM > MAX_STEP_DISTANCE_M ? { siteName: site.name, distanceM } : undefined;
 }

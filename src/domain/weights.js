@@ -15,8 +15,8 @@ function roundToKilogram(weightT) {
 }
 
 /**
- * Reads a weight as users type it.
- * @returns {{ weightT?: number, issue?: 'invalid' | 'outOfRange' | 'kilograms', suggestedWeightT?: number }}
+ * Reads a weight as users type it. A value of 1,000 or more is in kilograms.
+ * @returns {{ weightT?: number, isKilograms?: true, errorCode?: 'invalid' | 'outOfRange' }}
  */
 export function parseWeight(text) {
   const compactText = normalizeDigits(text).toLowerCase().replace(/\s/g, '');
@@ -28,7 +28,7 @@ export function parseWeight(text) {
   const isKilograms = unit.startsWith('kg') || value >= KG_PER_TONNE;
   const weightT = roundToKilogram(isKilograms ? value / KG_PER_TONNE : value);
   if (weightT <= 0 || weightT > MAX_WEIGHT_T) return { errorCode: 'outOfRange' };
-  return isKilograms ? { errorCode: 'kilograms', suggestedWeightT: weightT } : { weightT };
+  return isKilograms ? { weightT, isKilograms } : { weightT };
 }
 
 /** "34.18 t" */
@@ -39,6 +39,23 @@ export function formatWeight(weightT) {
 export function describeShortfall(loadedWeightT, deliveredWeightT) {
   return i18n.t('jobs.notice.shortfall', {
     shortfall: formatWeight(loadedWeightT - deliveredWeightT),
+    loaded: formatWeight(loadedWeightT),
+  });
+}
+
+/**
+ * The weight that a proof's own weight is compared with.
+ * @returns {{ name: 'planned' | 'loaded', weightT: number }}
+ */
+export function getReferenceWeight({ type, plannedWeightT, loadedWeightT }) {
+  return type === 'offloading_receipt' && loadedWeightT
+    ? { name: 'loaded', weightT: loadedWeightT }
+    : { name: 'planned', weightT: plannedWeightT };
+}
+
+export function describeSurplus(loadedWeightT, deliveredWeightT) {
+  return i18n.t('jobs.notice.surplus', {
+    surplus: formatWeight(deliveredWeightT - loadedWeightT),
     loaded: formatWeight(loadedWeightT),
   });
 }

@@ -1,6 +1,5 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-import { getIssuesQuery } from '../queries/issues';
-import { updateCachedJob } from '../queries/jobs';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { getIssueQuery, getIssuesQuery, storeIssue } from '../queries/issues';
 import { usePagedQuery } from './usePagedQuery';
 import { useRuntime } from './useRuntime';
 import { useIsDriver } from './useSession';
@@ -8,6 +7,12 @@ import { useIsDriver } from './useSession';
 /** @param {'unresolved' | 'resolved'} status */
 export function useIssueList(status) {
   return usePagedQuery(getIssuesQuery(useRuntime().api, status));
+}
+
+/** For an issue whose job has moved to another transporter. Any other is part of its job. */
+export function useIssue(issueId) {
+  const { data, error, refetch } = useQuery(getIssueQuery(useRuntime().api, issueId));
+  return { issue: data, error, refetch };
 }
 
 function summarizeIssues({ pages: [{ items, unresolvedCount, unacknowledgedCriticalCount }] }) {
@@ -30,12 +35,9 @@ function useIssueMutation(sendRequest, onSaved) {
   const { api, queryClient } = useRuntime();
   return useMutation({
     mutationFn: (variables) => sendRequest(api, variables),
-    async onSuccess(changedIssue) {
-      await updateCachedJob(queryClient, changedIssue.jobId, (job) => ({
-        ...job,
-        issues: job.issues.map((issue) => (issue.id === changedIssue.id ? changedIssue : issue)),
-      }));
-      onSaved();
+    async onSuccess(changedIssue, variables) {
+      await storeIssue(queryClient, changedIssue);
+      onSaved(changedIssue, variables);
     },
   });
 }

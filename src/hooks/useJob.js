@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { applyPendingWrites } from '../offline/queue/pendingWrites';
-import { findListedJob, getJobDetailQuery, storeJob } from '../queries/jobs';
+import { findListedJob, getJobDetailQuery, invalidateJob, storeJob } from '../queries/jobs';
 import { useQueueItems } from './useQueue';
 import { useRuntime } from './useRuntime';
 import { useIsDriver } from './useSession';
@@ -24,14 +24,16 @@ export function useJob(jobId) {
 }
 
 /** A staff write, which needs a connection. `sendRequest(api, variables)` resolves with the changed job. */
-export function useJobMutation(sendRequest) {
+export function useJobMutation(jobId, sendRequest) {
   const { api, queryClient } = useRuntime();
   return useMutation({
     mutationFn: (variables) => sendRequest(api, variables),
     onSuccess: (job) => storeJob(queryClient, job),
+    // After a conflict or a lost response, the cached job is out of date.
+    onError: () => invalidateJob(queryClient, jobId),
   });
 }
 
 export function useCancelJob(jobId) {
-  return useJobMutation((api, note) => api.jobs.changeJobStatus(jobId, { to: 'cancelled', note }));
+  return useJobMutation(jobId, (api, note) => api.jobs.changeJobStatus(jobId, { to: 'cancelled', note }));
 }

@@ -47,9 +47,14 @@ export function useRequestLocationAccess() {
   return useMutation({ mutationFn: tracker.requestAccess, onError: showError });
 }
 
-/** The job whose next site the driver has reached without confirming it yet, or undefined. */
-export function useArrivingJob() {
+/** The job whose next site the driver has reached without confirming it yet, or undefined. `jobId` limits it to that job. */
+export function useArrivingJob(jobId) {
   return useTrackingState(({ access, activeJobs, position }) =>
-    canReadLocation(access) ? findArrivingJob(activeJobs, position) : undefined,
+    canReadLocation(access)
+      ? findArrivingJob(
+          activeJobs.filter(({ id }) => !jobId || id === jobId),
+          position,
+        )
+      : undefined,
   );
 }

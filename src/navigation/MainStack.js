@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import JobCancelledSheet from '../screens/queue/JobCancelledSheet';
+import QueueNoticeSheet from '../screens/queue/QueueNoticeSheet';
 import RoleTabs from './RoleTabs';
 import { ROUTES } from './routes';
 import { useCaptureRecovery } from './useCaptureRecovery';
@@ -29,7 +29,7 @@ export default function MainStack() {
           />
         ))}
       </Stack.Navigator>
-      <JobCancelledSheet />
+      <QueueNoticeSheet />
     </>
   );
 }

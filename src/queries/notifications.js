@@ -1,3 +1,4 @@
+import { invalidateAfterResponse } from './invalidation';
 import { getPagedQuery, TRANSIENT_QUERY_OPTIONS } from './pagination';
 
 const NOTIFICATIONS_KEY = ['notifications'];
@@ -15,7 +16,7 @@ export function getNotificationPermissionQuery(pushGateway) {
 }
 
 export function invalidateNotifications(queryClient) {
-  return queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
+  return invalidateAfterResponse(queryClient, NOTIFICATIONS_KEY);
 }
 
 /** Clears the dot and lowers the unread count ahead of the server's response. */

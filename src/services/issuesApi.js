@@ -39,5 +39,14 @@ export function createIssuesApi(httpClient) {
     return response.data;
   }
 
-  return { listIssues, reportIssue, acknowledgeIssue, resolveIssue };
+  /**
+   * @param {string} issueId
+   * @returns {Promise<Schemas['Issue']>}
+   */
+  async function getIssue(issueId) {
+    const response = await httpClient.get(`/issues/${issueId}`);
+    return response.data;
+  }
+
+  return { listIssues, getIssue, reportIssue, acknowledgeIssue, resolveIssue };
 }

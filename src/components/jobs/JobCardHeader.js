@@ -20,7 +20,11 @@ export default function JobCardHeader({ job, isOnFill = false }) {
           label={count}
         />
       )}
-      <JobStatusChip status={job.status} tone={isOnFill ? 'shaded' : undefined} />
+      <JobStatusChip
+        status={job.status}
+        isManuallyDelivered={job.isManuallyDelivered}
+        tone={isOnFill ? 'shaded' : undefined}
+      />
     </Row>
   );
 }

@@ -11,13 +11,20 @@ import { EmptyState, ErrorState, RowGroupSkeleton } from '../ui';
  *
  *   <JobLoader jobId={jobId} title="Job chat">{(job) => <ChatThread job={job} />}</JobLoader>
  */
-export default function JobLoader({ jobId, title, skeleton = <RowGroupSkeleton />, children }) {
+export default function JobLoader({
+  jobId,
+  title,
+  skeleton = <RowGroupSkeleton />,
+  unavailableScreen,
+  children,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { job, error, refetch } = useJob(jobId);
   if (job) return children(job, refetch);
 
   const isUnavailable = error?.code === 'not_found';
+  if (isUnavailable && unavailableScreen) return unavailableScreen;
   return (
     <Screen header={<NavigationBar title={title} />}>
       <ScrollBody>

@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { useLiveJob } from '../../hooks/useLiveJob';
+import { useIsDriver } from '../../hooks/useSession';
 import { Badge, Row } from '../ui';
-import { getIssueWarning, getLateWarning, getNoSignalWarning } from './warningBadges';
+import { getDriverWarning, getIssueWarning, getLateWarning, getNoSignalWarning } from './warningBadges';
 
 /** A badge for each thing about the job that needs attention. */
 export default function JobWarnings({ job }) {
   const { t } = useTranslation();
+  const isDriver = useIsDriver();
   const liveJob = useLiveJob(job);
   const warnings = [
     getIssueWarning(job),
-    getNoSignalWarning(liveJob),
+    getDriverWarning(job, isDriver),
+    !job.isAwaitingTakeover && getNoSignalWarning(liveJob),
     getLateWarning(liveJob),
     job.hasRejectedProof && {
       tone: 'error',
@@ -18,6 +21,18 @@ export default function JobWarnings({ job }) {
     },
     job.hasWeightWarning && { tone: 'warning', icon: 'scale-outline', label: t('jobs.warning.weight') },
     job.hasWeightShortfall && { tone: 'warning', icon: 'trending-down', label: t('jobs.warning.shortfall') },
+    job.hasWeightSurplus && { tone: 'warning', icon: 'trending-up', label: t('jobs.warning.surplus') },
+    job.hasDistantStep && { tone: 'warning', icon: 'location-outline', label: t('jobs.warning.distantStep') },
+    job.hasEditAfterDeparture && {
+      tone: 'warning',
+      icon: 'create-outline',
+      label: t('jobs.warning.editAfterDeparture'),
+    },
+    job.hasDuplicateTicket && {
+      tone: 'warning',
+      icon: 'copy-outline',
+      label: t('jobs.warning.duplicateTicket'),
+    },
     job.hasDuplicateFile && { tone: 'warning', icon: 'copy-outline', label: t('jobs.warning.duplicateFile') },
   ].filter(Boolean);
   if (warnings.length === 0) return null;

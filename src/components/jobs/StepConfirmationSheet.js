@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { findDistantSite } from '../../domain/jobs';
+import { formatJobSubtitle } from '../../domain/jobText';
 import { findValidProof, PROOF_ICONS } from '../../domain/proofs';
 import { formatWeight } from '../../domain/weights';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLocatedWrite } from '../../hooks/useLocatedWrite';
+import { useOwnPosition } from '../../hooks/useTracking';
 import { i18n } from '../../i18n';
 import { formatTime } from '../../utils/dates';
-import { getDistanceM, SITE_RADIUS_M } from '../../utils/geography';
+import { formatDistance, getDistanceM, SITE_RADIUS_M } from '../../utils/geography';
 import { joinDetails } from '../../utils/text';
-import { ConfirmSheet, Divider, IconTile, ItemRow } from '../ui';
+import { ConfirmSheet, Divider, IconTile, ItemRow, Notice } from '../ui';
 
 function describePosition(position, job) {
   if (position === undefined) return i18n.t('steps.position.pending');
@@ -30,6 +33,8 @@ export default function StepConfirmationSheet({ job, step, onClose }) {
   const { showSuccess, signalSuccess } = useFeedback();
   const currentTime = useCurrentTime(1000);
   const { position, submitWrite, isSaving, error } = useLocatedWrite();
+  const ownPosition = useOwnPosition();
+  const distantSite = findDistantSite(job, step.status, position ?? ownPosition);
   const proof = findValidProof(job.proofs, step.requiredProofType);
 
   function reportSavedStep() {
@@ -50,6 +55,7 @@ export default function StepConfirmationSheet({ job, step, onClose }) {
   return (
     <ConfirmSheet
       title={t(`steps.${step.status}.question`)}
+      message={formatJobSubtitle(job)}
       confirmButton={{
         icon: 'checkmark',
         label: t('common.confirm'),
@@ -77,6 +83,15 @@ export default function StepConfirmationSheet({ job, step, onClose }) {
           subtitle={joinDetails(formatTime(currentTime), describePosition(position, job))}
         />
       </View>
+      {distantSite && (
+        <Notice
+          tone="warning"
+          text={t('steps.position.distant', {
+            siteName: distantSite.siteName,
+            distance: formatDistance(distantSite.distanceM),
+          })}
+        />
+      )}
     </ConfirmSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { SEVERITY_APPEARANCES } from '../../domain/issues';
+import { isDeclined } from '../../domain/jobs';
 import { i18n } from '../../i18n';
 import { formatTimestamp } from '../../utils/dates';
 
@@ -21,4 +22,16 @@ export function getIssueWarning({ openIssue }) {
     ...SEVERITY_APPEARANCES[openIssue.severity],
     label: i18n.t(`issues.category.${openIssue.category}`),
   };
+}
+
+/** Badge props, or null while the job has a driver who has not declined it and need not take it over. */
+export function getDriverWarning(job, isDriver) {
+  if (isDeclined(job)) {
+    return { tone: 'error', icon: 'hand-left-outline', label: i18n.t('jobs.warning.declined') };
+  }
+  if (!job.isAwaitingTakeover) return null;
+  const label = isDriver
+    ? i18n.t('jobs.warning.takeOver')
+    : i18n.t('jobs.warning.awaitingTakeover', { name: job.driverName.split(' ')[0] });
+  return { tone: 'warning', icon: 'hourglass-outline', label };
 }

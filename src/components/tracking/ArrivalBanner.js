@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCurrentSiteField, getNextStep } from '../../domain/jobs';
@@ -8,7 +9,7 @@ import { Banner } from '../ui';
 /** Offers the arrival step near the next site. Only a tap opens the sheet, so it never opens over another sheet. */
 export default function ArrivalBanner() {
   const { t } = useTranslation();
-  const arrivingJob = useArrivingJob();
+  const arrivingJob = useArrivingJob(useRoute().params?.jobId);
   // Held in state, so that a fix outside the site's radius does not close the open sheet.
   const [selectedJob, setSelectedJob] = useState(null);
 
@@ -19,6 +20,7 @@ export default function ArrivalBanner() {
           background="primaryDeep"
           icon="flag"
           text={t('tracking.arrival.prompt', {
+            ref: arrivingJob.ref,
             siteName: arrivingJob[getCurrentSiteField(arrivingJob)].name,
           })}
           action={{ label: t('tracking.arrival.action'), onPress: () => setSelectedJob(arrivingJob) }}

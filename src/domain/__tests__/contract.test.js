@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse } from 'yaml';
 import { MAX_ISSUE_PHOTO_COUNT } from '../issues';
-import { JOB_SEGMENTS, JOB_STEPS } from '../jobs';
+import { JOB_SEGMENTS, JOB_STEPS, MAX_STEP_DISTANCE_M } from '../jobs';
 import {
   MAX_FILE_SIZE_BYTES,
   MAX_NAME_LENGTH,
@@ -10,7 +10,7 @@ import {
   MAX_PERIOD_DAYS,
   MAX_WEIGHT_T,
 } from '../limits';
-import { PROOF_TYPES } from '../proofs';
+import { MAX_TICKET_LENGTH, PROOF_TYPES } from '../proofs';
 import { DUE_SITE_BY_STATUS, NO_SIGNAL_TIMEOUT_MS, ROAD_DISTANCE_FACTOR } from '../tracking';
 
 const { schemas } = parse(
@@ -40,6 +40,12 @@ test.each([
   ['lateness rule', DUE_SITE_BY_STATUS, schemas.TrackingState['x-due-site-by-status']],
   ['road distance factor', ROAD_DISTANCE_FACTOR, schemas.TrackingState['x-road-distance-factor']],
   ['issue photo limit', MAX_ISSUE_PHOTO_COUNT, schemas.Issue.properties.photoKeys.maxItems],
+  [
+    'step distance limit',
+    MAX_STEP_DISTANCE_M,
+    schemas.StatusEvent.properties.siteDistanceM['x-warning-threshold'],
+  ],
+  ['ticket length limit', MAX_TICKET_LENGTH, schemas.TicketNo.maxLength],
   ['report period limit', MAX_PERIOD_DAYS, schemas.DeliveryReport['x-max-period-days']],
 ])('the app has the %s of openapi.yaml', (description, appValue, contractValue) => {
   expect(appValue).toEqual(contractValue);

@@ -6,6 +6,11 @@ import { createQueueStore } from './queueStore';
 import { createRejectionHandler, isRejectionOutdated } from './rejections';
 import { isContinuationOf } from './sendOrder';
 
+/** A correction has its own ID, because the server may already have stored the first one. */
+function inheritCapture(item, { sequenceNumber, at, payload: { lat, lng } }) {
+  return { ...item, sequenceNumber, at, payload: { ...item.payload, lat, lng } };
+}
+
 /** A session service and the one path of every driver write: persist, send, remove once acknowledged. */
 export function createOfflineQueue({
   cachePersistence,
@@ -39,12 +44,22 @@ export function createOfflineQueue({
   /**
    * Resolves with the item's ID once it is stored, without waiting for the network.
    * @param {{ kind: string, job: object, payload: object, sourceFile?: { uri: string, mime: string },
-   *   at?: string, isUrgent?: boolean, dependsOnId?: string }} write
+   *   at?: string, isUrgent?: boolean, dependsOnId?: string, correctedItemId?: string }} write
+   *   The write takes the position of `correctedItemId`, which is discarded if it is still queued.
    */
-  async function enqueueWrite({ job, sourceFile, at = serverClock.getTimestamp(), ...fields }) {
+  async function enqueueWrite({
+    job,
+    sourceFile,
+    correctedItemId,
+    at = serverClock.getTimestamp(),
+    ...fields
+  }) {
     if (!queueStore.getState().isLoaded) await loadQueue();
     const id = generateId();
-    await addItem({ id, jobId: job.id, jobRef: job.ref, at, ...fields }, sourceFile);
+    const correctedItem = queueStore.getState().items.find((item) => item.id === correctedItemId);
+    const item = { id, jobId: job.id, jobRef: job.ref, at, ...fields };
+    await addItem(correctedItem ? inheritCapture(item, correctedItem) : item, sourceFile);
+    if (correctedItem) await discardItem(correctedItem);
     if (fields.isUrgent) interruptSending();
     flushQueue();
     return id;

@@ -12,10 +12,11 @@ export function createQueueSender({
   queueStore,
   sendItem,
 }) {
-  const { updateItems, removeItems } = queueStore.getState();
+  const { addNotice, updateItems, removeItems } = queueStore.getState();
   let activeController = null;
   let retryTimeoutId;
   let retryCount = 0;
+  let retryAfterMs = 0;
 
   async function completeItem(item) {
     // Persist the query cache before removing the queue item, so that a restart finds one of them.
@@ -31,7 +32,8 @@ export function createQueueSender({
     queueStore.setState({ activeItemId: item.id, activeProgress: 0 });
     try {
       const onProgress = (activeProgress) => queueStore.setState({ activeProgress });
-      await sendItem(item, { signal: controller.signal, onProgress });
+      const result = await sendItem(item, { signal: controller.signal, onProgress });
+      if (result?.isHandedIn) await addNotice('handIns', item.jobRef);
       await completeItem(item);
       return 'acknowledged';
     } catch (error) {
@@ -40,6 +42,7 @@ export function createQueueSender({
         await handleRejection(item, error.code);
         return 'rejected';
       }
+      retryAfterMs = (error.retryAfterSeconds ?? 0) * 1000;
       logUnexpectedError(error);
       return 'failed';
     } finally {
@@ -69,7 +72,8 @@ export function createQueueSender({
       item = selectNextItem(queueStore.getState().items, failedIds);
     }
 
-    if (failedIds.size > 0) retryTimeoutId = setTimeout(flushQueue, getRetryDelayMs(retryCount));
+    if (failedIds.size > 0)
+      retryTimeoutId = setTimeout(flushQueue, retryAfterMs + getRetryDelayMs(retryCount));
     retryCount = failedIds.size > 0 ? retryCount + 1 : 0;
   });
 

@@ -33,10 +33,6 @@ function getStorageKey(item) {
   return getKeyPrefix(item.userId) + item.id;
 }
 
-function getCancellationsKey(userId) {
-  return `cancellations/${userId}`;
-}
-
 export function createQueueStorage({ keyValueStore, fileStore }) {
   /** Represents an entry that cannot be read, so that the user can share its file. It is never sent or stored. */
   async function buildUnreadableItem(userId, id) {
@@ -106,13 +102,13 @@ export function createQueueStorage({ keyValueStore, fileStore }) {
     if (item.file) await fileStore.removeFile(item.file.relativePath);
   }
 
-  async function loadCancelledJobRefs(userId) {
-    return JSON.parse(await keyValueStore.getItem(getCancellationsKey(userId)));
+  async function loadNoticeRefs(userId, noticeName) {
+    return JSON.parse(await keyValueStore.getItem(`${noticeName}/${userId}`));
   }
 
-  function saveCancelledJobRefs(userId, jobRefs) {
-    return keyValueStore.setItem(getCancellationsKey(userId), JSON.stringify(jobRefs));
+  function saveNoticeRefs(userId, noticeName, jobRefs) {
+    return keyValueStore.setItem(`${noticeName}/${userId}`, JSON.stringify(jobRefs));
   }
 
-  return { loadItems, insertItem, saveItem, deleteItem, loadCancelledJobRefs, saveCancelledJobRefs };
+  return { loadItems, insertItem, saveItem, deleteItem, loadNoticeRefs, saveNoticeRefs };
 }

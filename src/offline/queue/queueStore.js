@@ -6,8 +6,8 @@ const UNLOADED_STATE = {
   items: [],
   activeItemId: null,
   activeProgress: 0,
-  // Jobs whose queued steps were dropped, until the driver has been told.
-  cancelledJobRefs: [],
+  // The references of the jobs that the user has yet to see each notice about. The names are also storage keys.
+  jobRefsByNotice: { cancellations: [], manualDeliveries: [], handIns: [] },
 };
 
 function compareBySequence(first, second) {
@@ -24,9 +24,13 @@ export function createQueueStore(queueStorage) {
 
     async loadItems(userId) {
       const items = (await queueStorage.loadItems(userId)).sort(compareBySequence);
-      const cancelledJobRefs = await queueStorage.loadCancelledJobRefs(userId).catch(logUnexpectedError);
+      const jobRefsByNotice = {};
+      for (const noticeName of Object.keys(UNLOADED_STATE.jobRefsByNotice)) {
+        jobRefsByNotice[noticeName] =
+          (await queueStorage.loadNoticeRefs(userId, noticeName).catch(logUnexpectedError)) ?? [];
+      }
       lastSequenceNumber = items.at(-1)?.sequenceNumber ?? 0;
-      set({ isLoaded: true, userId, items, cancelledJobRefs: cancelledJobRefs ?? [] });
+      set({ isLoaded: true, userId, items, jobRefsByNotice });
     },
 
     /**
@@ -42,7 +46,7 @@ export function createQueueStore(queueStorage) {
       lastSequenceNumber += 1;
       const { userId } = get();
       const item = await queueStorage.insertItem(
-        { ...fields, userId, sequenceNumber: lastSequenceNumber },
+        { ...fields, userId, sequenceNumber: fields.sequenceNumber ?? lastSequenceNumber },
         sourceFile,
       );
       if (!get().isLoaded || get().userId !== userId) return;
@@ -65,9 +69,13 @@ export function createQueueStore(queueStorage) {
       await Promise.all(removedItems.map(queueStorage.deleteItem)).catch(logUnexpectedError);
     },
 
-    async setCancelledJobRefs(cancelledJobRefs) {
-      set({ cancelledJobRefs });
-      await queueStorage.saveCancelledJobRefs(get().userId, cancelledJobRefs).catch(logUnexpectedError);
+    async setNoticeRefs(noticeName, jobRefs) {
+      set({ jobRefsByNotice: { ...get().jobRefsByNotice, [noticeName]: jobRefs } });
+      await queueStorage.saveNoticeRefs(get().userId, noticeName, jobRefs).catch(logUnexpectedError);
+    },
+
+    addNotice(noticeName, jobRef) {
+      return get().setNoticeRefs(noticeName, [...new Set([...get().jobRefsByNotice[noticeName], jobRef])]);
     },
   }));
 }

@@ -2,10 +2,14 @@ import { getNextStep, hasReachedStatus } from '../../domain/jobs';
 import { isStepProofMissing } from '../../domain/proofs';
 import { invalidateJob, removeCachedJob, updateCachedJob } from '../../queries/jobs';
 import { isClientError } from '../../utils/errors';
-import { isContinuationOf, isStepGatedBy } from './sendOrder';
+import { isContinuationOf, isProgressItem, isStepGatedBy } from './sendOrder';
 
-// The other kinds can also get a 404 for their issue or photo.
-const JOB_ONLY_KINDS = ['status', 'proof', 'issue'];
+// These kinds can also get a 404 for their issue or photo.
+const RECORD_REFERRING_KINDS = ['issuePhoto', 'message'];
+const NOTICE_BY_REJECTION_CODE = {
+  job_cancelled: 'cancellations',
+  job_manually_delivered: 'manualDeliveries',
+};
 const STEP_REJECTION_CODES = ['proof_required', 'invalid_transition'];
 
 /** A 401 is not final: it ends the session, and the item is sent when its user signs in again. */
@@ -16,29 +20,30 @@ export function isFinalRejection(error) {
 /** Returns `handleRejection(item, rejectionCode)`, which updates the queue and the cache after a final rejection. */
 export function createRejectionHandler({ cachePersistence, queryClient, queueStore, toastStore }) {
   // Persist the status and the notice before removing the steps, because a background task can end at any point.
-  async function dropCancelledSteps({ jobId, jobRef }) {
-    const { cancelledJobRefs, setCancelledJobRefs, removeItems } = queueStore.getState();
+  async function dropCancelledSteps({ jobId, jobRef }, noticeName) {
+    const { addNotice, removeItems } = queueStore.getState();
     // A toast may still be confirming the dropped step.
     toastStore.setState({ toast: null });
     await updateCachedJob(queryClient, jobId, (job) => ({ ...job, status: 'cancelled' }));
     await cachePersistence.saveCache();
-    await setCancelledJobRefs([...new Set([...cancelledJobRefs, jobRef])]);
-    await removeItems((item) => item.jobId === jobId && item.kind === 'status');
+    await addNotice(noticeName, jobRef);
+    await removeItems((item) => item.jobId === jobId && isProgressItem(item));
   }
 
   return async function handleRejection(item, rejectionCode) {
-    const { updateItems } = queueStore.getState();
-
-    if (rejectionCode === 'job_cancelled' && item.kind === 'status') {
-      await dropCancelledSteps(item);
+    const { updateItems, removeItems } = queueStore.getState();
+    const noticeName = NOTICE_BY_REJECTION_CODE[rejectionCode];
+    if (noticeName && isProgressItem(item)) {
+      await dropCancelledSteps(item, noticeName);
       return;
     }
 
-    if (rejectionCode === 'not_found') {
-      await updateItems(({ jobId }) => jobId === item.jobId, { rejectionCode });
+    await updateItems(({ id }) => id === item.id, { rejectionCode });
+    // The driver has lost the job. The server still takes their proofs, issues and earlier messages.
+    if (rejectionCode === 'not_found' && !RECORD_REFERRING_KINDS.includes(item.kind)) {
+      await updateItems(({ jobId, kind }) => jobId === item.jobId && kind === 'status', { rejectionCode });
+      await removeItems(({ jobId, kind }) => jobId === item.jobId && kind === 'response');
       removeCachedJob(queryClient, item.jobId);
-    } else {
-      await updateItems(({ id }) => id === item.id, { rejectionCode });
     }
     invalidateJob(queryClient, item.jobId);
   };
@@ -54,7 +59,7 @@ export function isReleasedBy(item, acknowledgedItem) {
 export function isRejectionOutdated({ jobId, kind, payload, rejectionCode }, job) {
   if (jobId !== job.id) return false;
   // The job has been assigned back to this driver.
-  if (rejectionCode === 'not_found') return JOB_ONLY_KINDS.includes(kind);
+  if (rejectionCode === 'not_found') return !RECORD_REFERRING_KINDS.includes(kind);
   if (!STEP_REJECTION_CODES.includes(rejectionCode)) return false;
   if (job.status === 'cancelled' || hasReachedStatus(job, payload.to)) return true;
 

@@ -20,13 +20,22 @@ export function isStepGatedBy(item, proofItem) {
   );
 }
 
-// A refused proof is never going to arrive, and the job may have another one, so its step is sent for the server to validate.
+/** True for the writes that only the current driver of an open job can make. */
+export function isProgressItem({ kind }) {
+  return kind === 'status' || kind === 'response';
+}
+
+/** A job's messages keep their order, and so do its assignment responses and the steps after them. */
+function isOrderedAfter(item, earlierItem) {
+  if (item.jobId !== earlierItem.jobId) return false;
+  if (earlierItem.kind === 'response') return isProgressItem(item);
+  return earlierItem.kind === 'message' ? item.kind === 'message' : isStepGatedBy(item, earlierItem);
+}
+
+// An item that the server has refused is never going to arrive, so it blocks only its continuations.
 function mustWaitFor(item, otherItem) {
-  const isAwaitedProof =
-    isStepGatedBy(item, otherItem) &&
-    otherItem.sequenceNumber < item.sequenceNumber &&
-    !otherItem.rejectionCode;
-  return isAwaitedProof || isContinuationOf(item, otherItem);
+  const isEarlierAndPending = otherItem.sequenceNumber < item.sequenceNumber && !otherItem.rejectionCode;
+  return (isEarlierAndPending && isOrderedAfter(item, otherItem)) || isContinuationOf(item, otherItem);
 }
 
 /**

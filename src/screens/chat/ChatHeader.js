@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import NavigationBar from '../../components/NavigationBar';
 import { Icon, IconButton, Text, Touchable } from '../../components/ui';
+import { formatJobStatus } from '../../domain/jobText';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useTheme } from '../../hooks/useTheme';
@@ -10,7 +11,6 @@ import { sizes, spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
 
 function JobStatusBanner({ job }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
 
@@ -24,7 +24,7 @@ function JobStatusBanner({ job }) {
     <Touchable onPress={openJobDetail} style={[styles.banner, { backgroundColor: colors.infoBackground }]}>
       <Icon name="cube" size={18} color="info" />
       <Text variant="smallStrong" color="info" aria-live="polite" style={styles.bannerText}>
-        {joinDetails(job.ref, t(`jobs.status.${job.status}`))}
+        {joinDetails(job.ref, formatJobStatus(job))}
       </Text>
       <Icon name="chevron-forward" size={18} color="info" />
     </Touchable>

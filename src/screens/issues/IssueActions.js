@@ -1,19 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ErrorNotice, Row } from '../../components/ui';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAcknowledgeIssue } from '../../hooks/useIssues';
-import ResolveIssueSheet from './ResolveIssueSheet';
 
 /** What staff do with an unresolved issue. */
-export default function IssueActions({ issue }) {
+export default function IssueActions({ issue, onResolve }) {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   const { mutate, isPending, error } = useAcknowledgeIssue(issue.id, () =>
     showSuccess(t('issues.acknowledge.saved')),
   );
-  const [isResolving, setIsResolving] = useState(false);
   const isOpen = issue.status === 'open';
 
   return (
@@ -24,7 +21,7 @@ export default function IssueActions({ issue }) {
           variant={isOpen ? 'secondary' : 'primary'}
           icon={isOpen ? undefined : 'checkmark-done'}
           label={t('issues.resolve.action')}
-          onPress={() => setIsResolving(true)}
+          onPress={onResolve}
           style={styles.button}
         />
         {isOpen && (
@@ -37,7 +34,6 @@ export default function IssueActions({ issue }) {
           />
         )}
       </Row>
-      {isResolving && <ResolveIssueSheet issue={issue} onClose={() => setIsResolving(false)} />}
     </>
   );
 }

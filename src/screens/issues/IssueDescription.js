@@ -8,7 +8,7 @@ import { Card, Column, Row, Text, Touchable } from '../../components/ui';
 import { listIssuePhotos, MAX_ISSUE_PHOTO_COUNT } from '../../domain/issues';
 import { spacing } from '../../theme/tokens';
 
-function IssuePhotos({ jobId, files }) {
+function IssuePhotos({ issue, files }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [rowWidth, setRowWidth] = useState(250);
@@ -20,7 +20,9 @@ function IssuePhotos({ jobId, files }) {
         <Touchable
           key={file.id}
           aria-label={t('issues.photo', { number: index + 1 })}
-          onPress={() => navigation.navigate('IssuePhoto', { jobId, photoId: file.id })}
+          onPress={() =>
+            navigation.navigate('IssuePhoto', { jobId: issue.jobId, issueId: issue.id, photoId: file.id })
+          }
         >
           <Thumbnail file={file} size={size} />
         </Touchable>
@@ -44,7 +46,7 @@ export default function IssueDescription({ issue }) {
       )}
       {files.length > 0 && (
         <Column gap="sm" style={styles.section}>
-          <IssuePhotos jobId={issue.jobId} files={files} />
+          <IssuePhotos issue={issue} files={files} />
           {issue.photoItems && (
             <Text variant="small" color="textMuted">
               {t('issues.unsentPhotos', { count: issue.photoItems.length })}

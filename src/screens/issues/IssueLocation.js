@@ -14,7 +14,7 @@ const REGION_ZOOM = 8;
 function IssueMap({ lat, lng }) {
   const mapCamera = useMapCamera({ positions: [] });
   const camera = mapCamera.viewport && { lat, lng, zoom: REGION_ZOOM };
-  const markers = [{ id: 'issue', kind: 'vehicle', condition: 'problem', lat, lng }];
+  const markers = [{ id: 'issue', kind: 'vehicle', condition: 'issue', lat, lng }];
 
   return (
     <View aria-hidden style={styles.map}>
@@ -23,7 +23,7 @@ function IssueMap({ lat, lng }) {
   );
 }
 
-export default function IssueLocation({ job, issue }) {
+export default function IssueLocation({ issue }) {
   const { t } = useTranslation();
   const { openMaps } = useExternalApps();
   if (!hasLocation(issue)) {
@@ -42,7 +42,7 @@ export default function IssueLocation({ job, issue }) {
             icon="navigate-outline"
             tone="info"
             label={t('jobs.site.openInMaps')}
-            onPress={() => openMaps({ name: job.vehicleReg, ...position })}
+            onPress={() => openMaps({ name: issue.vehicleReg ?? t('issues.title'), ...position })}
           />
         }
       />

@@ -1,40 +1,42 @@
 import { useTranslation } from 'react-i18next';
-import JobLoader from '../../components/jobs/JobLoader';
-import MissingJobRecord from '../../components/jobs/MissingJobRecord';
 import FileViewer from '../../components/media/FileViewer';
 import ShareFileButton from '../../components/media/ShareFileButton';
 import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
+import { EmptyState } from '../../components/ui';
 import { listIssuePhotos } from '../../domain/issues';
-import { formatJobSubtitle } from '../../domain/jobText';
 import { joinDetails } from '../../utils/text';
+import IssueLoader from './IssueLoader';
 
-/** Params: `jobId` and `photoId`. */
+/** Params: `jobId`, `issueId` and `photoId`. */
 export default function IssuePhotoScreen({ route }) {
   const { t } = useTranslation();
-  const { jobId, photoId } = route.params;
+  const { jobId, issueId, photoId } = route.params;
   const title = t('issues.photoTitle');
 
-  function renderPhoto(job) {
-    const file = job.issues.flatMap(listIssuePhotos).find(({ id }) => id === photoId);
-    const shareButton = file && <ShareFileButton file={file} title={joinDetails(job.ref, title)} />;
-
+  function renderPhoto(issue, job) {
+    const file = listIssuePhotos(issue).find(({ id }) => id === photoId);
+    const jobRef = job?.ref ?? issue.jobRef;
+    const shareButton = file && <ShareFileButton file={file} title={joinDetails(jobRef, title)} />;
     return (
-      <Screen
-        header={<NavigationBar title={title} subtitle={formatJobSubtitle(job)} actions={shareButton} />}
-      >
+      <Screen header={<NavigationBar title={title} subtitle={jobRef} actions={shareButton} />}>
         {file ? (
           <FileViewer file={file} label={title} />
         ) : (
-          <MissingJobRecord jobId={jobId} icon="image-outline" title={t('issues.photoMissing')} />
+          <EmptyState
+            icon="image-outline"
+            tone="neutral"
+            title={t('issues.photoMissing')}
+            message={t('errors.not_found')}
+          />
         )}
       </Screen>
     );
   }
 
   return (
-    <JobLoader jobId={jobId} title={title}>
+    <IssueLoader jobId={jobId} issueId={issueId} title={title}>
       {renderPhoto}
-    </JobLoader>
+    </IssueLoader>
   );
 }

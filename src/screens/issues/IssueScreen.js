@@ -1,7 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import UnsentIssueAlert from '../../components/issues/UnsentIssueAlert';
-import JobLoader from '../../components/jobs/JobLoader';
-import MissingJobRecord from '../../components/jobs/MissingJobRecord';
 import NavigationBar from '../../components/NavigationBar';
 import QueueItemStatus from '../../components/queue/QueueItemStatus';
 import Screen from '../../components/Screen';
@@ -15,7 +14,9 @@ import IssueActions from './IssueActions';
 import IssueDescription from './IssueDescription';
 import IssueHistory from './IssueHistory';
 import IssueJob from './IssueJob';
+import IssueLoader from './IssueLoader';
 import IssueLocation from './IssueLocation';
+import ResolveIssueSheet from './ResolveIssueSheet';
 
 function IssueSections({ job, issue }) {
   const { t } = useTranslation();
@@ -34,42 +35,42 @@ function IssueSections({ job, issue }) {
         />
       )}
       <IssueDescription issue={issue} />
-      <IssueJob job={job} />
-      <IssueLocation job={job} issue={issue} />
+      <IssueJob job={job} issue={issue} />
+      <IssueLocation issue={issue} />
       {!queueItem && <IssueHistory issue={issue} />}
     </>
+  );
+}
+
+/** `job` is undefined when it has moved to another transporter. */
+function IssueDetail({ job, issue, onRefresh }) {
+  const { t } = useTranslation();
+  const canAct = !useIsDriver() && issue.status !== 'resolved';
+  const [isResolving, setIsResolving] = useState(false);
+
+  return (
+    <Screen
+      header={
+        <NavigationBar title={t('issues.title')} subtitle={job ? formatJobSubtitle(job) : issue.jobRef} />
+      }
+      footer={canAct && <IssueActions issue={issue} onResolve={() => setIsResolving(true)} />}
+    >
+      <ScrollBody onRefresh={onRefresh}>
+        <IssueSections job={job} issue={issue} />
+      </ScrollBody>
+      {isResolving && <ResolveIssueSheet issue={issue} job={job} onClose={() => setIsResolving(false)} />}
+    </Screen>
   );
 }
 
 /** Params: `jobId` and `issueId`. */
 export default function IssueScreen({ route }) {
   const { t } = useTranslation();
-  const isDriver = useIsDriver();
   const { jobId, issueId } = route.params;
 
-  function renderIssue(job, refetch) {
-    const issue = job.issues.find(({ id }) => id === issueId);
-    const canAct = !isDriver && issue && issue.status !== 'resolved';
-
-    return (
-      <Screen
-        header={<NavigationBar title={t('issues.title')} subtitle={formatJobSubtitle(job)} />}
-        footer={canAct && <IssueActions key={issue.id} issue={issue} />}
-      >
-        <ScrollBody onRefresh={refetch}>
-          {issue ? (
-            <IssueSections job={job} issue={issue} />
-          ) : (
-            <MissingJobRecord jobId={jobId} icon="warning-outline" title={t('issues.missingTitle')} />
-          )}
-        </ScrollBody>
-      </Screen>
-    );
-  }
-
   return (
-    <JobLoader jobId={jobId} title={t('issues.title')}>
-      {renderIssue}
-    </JobLoader>
+    <IssueLoader jobId={jobId} issueId={issueId} title={t('issues.title')}>
+      {(issue, job, refetch) => <IssueDetail key={issue.id} job={job} issue={issue} onRefresh={refetch} />}
+    </IssueLoader>
   );
 }

@@ -5,11 +5,12 @@ import { Keyboard } from 'react-native';
 import DiscardSheet from '../../components/forms/DiscardSheet';
 import FormTextField from '../../components/forms/FormTextField';
 import UnsentIssueAlert from '../../components/issues/UnsentIssueAlert';
-import JobLoader from '../../components/jobs/JobLoader';
+import DraftJobLoader from '../../components/jobs/DraftJobLoader';
 import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import { Button, ErrorNotice, Notice } from '../../components/ui';
+import { toDraftJob } from '../../domain/jobs';
 import { formatJobSubtitle } from '../../domain/jobText';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -31,7 +32,7 @@ function PositionNotice({ position }) {
   return <Notice tone="info" icon="location-outline" text={t('issues.form.position.pending')} />;
 }
 
-function IssueForm({ job, defaultValues }) {
+function IssueForm({ job, isJobLost, defaultValues }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
@@ -41,7 +42,10 @@ function IssueForm({ job, defaultValues }) {
   const discardGuard = useDiscardGuard(Boolean(values.text) || values.photos.length > 0);
 
   const picker = useFilePicker({
-    getResumeRoute: () => ({ name: 'ReportIssue', params: { jobId: job.id, draft: getValues() } }),
+    getResumeRoute: () => ({
+      name: 'ReportIssue',
+      params: { jobId: job.id, draftJob: toDraftJob(job), draft: getValues() },
+    }),
     onPicked: (file) => setValue('photos', [...getValues('photos'), file]),
   });
 
@@ -50,7 +54,8 @@ function IssueForm({ job, defaultValues }) {
     // The driver may have closed the form while the report waited for the GPS fix.
     if (navigation.isFocused()) navigation.goBack();
     // "Saved" could be read as sent. The Issue screen shows whether the report has reached the server.
-    if (isCritical) navigation.navigate('Issue', { jobId: job.id, issueId });
+    if (isCritical && isJobLost) navigation.navigate('UnsentItems');
+    else if (isCritical) navigation.navigate('Issue', { jobId: job.id, issueId });
     else showSuccess(t('issues.form.saved'));
   });
 
@@ -80,6 +85,7 @@ function IssueForm({ job, defaultValues }) {
       footer={footer}
     >
       <ScrollBody>
+        {isJobLost && <Notice tone="info" text={t('jobs.unavailable.handIn')} />}
         <IssuePickers control={control} />
         <FormTextField
           control={control}
@@ -104,12 +110,12 @@ function IssueForm({ job, defaultValues }) {
 /** Params: `jobId`, and optionally `draft` (form values) and `capturedFile`. */
 export default function ReportIssueScreen({ route }) {
   const { t } = useTranslation();
-  const { jobId, draft = EMPTY_DRAFT, capturedFile } = route.params;
+  const { jobId, draftJob, draft = EMPTY_DRAFT, capturedFile } = route.params;
   const photos = capturedFile ? [...draft.photos, capturedFile] : draft.photos;
 
   return (
-    <JobLoader jobId={jobId} title={t('issues.form.title')}>
-      {(job) => <IssueForm job={job} defaultValues={{ ...draft, photos }} />}
-    </JobLoader>
+    <DraftJobLoader jobId={jobId} draftJob={draftJob} title={t('issues.form.title')}>
+      {(job, isJobLost) => <IssueForm job={job} isJobLost={isJobLost} defaultValues={{ ...draft, photos }} />}
+    </DraftJobLoader>
   );
 }

@@ -1,18 +1,24 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../components/forms/FormTextField';
 import { ConfirmSheet } from '../../components/ui';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useResolveIssue } from '../../hooks/useIssues';
+import { useCurrentUser } from '../../hooks/useSession';
+import { useSupersededNote } from '../../hooks/useSupersededNote';
 
-export default function ResolveIssueSheet({ issue, onClose }) {
+export default function ResolveIssueSheet({ issue, job, onClose }) {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   const { control, handleSubmit } = useForm({ defaultValues: { note: '' } });
-  const { mutate, isPending, error } = useResolveIssue(issue.id, () =>
-    showSuccess(t('issues.resolve.saved')),
-  );
+  const getSupersededProps = useSupersededNote({ job, note: useWatch({ control, name: 'note' }), onClose });
+  const userId = useCurrentUser().id;
+  const { mutate, isPending, error } = useResolveIssue(issue.id, ({ resolvedBy, resolutionNote }, note) => {
+    if (resolvedBy !== userId || (resolutionNote ?? '') !== note) return;
+    showSuccess(t('issues.resolve.saved'));
+    onClose();
+  });
 
   return (
     <ConfirmSheet
@@ -26,6 +32,12 @@ export default function ResolveIssueSheet({ issue, onClose }) {
       }}
       error={error}
       onClose={onClose}
+      {...(issue.status === 'resolved' &&
+        !isPending &&
+        getSupersededProps(
+          t('issues.resolve.superseded', { name: issue.resolvedByName }),
+          issue.resolutionNote,
+        ))}
     >
       <FormTextField
         control={control}

@@ -70,9 +70,17 @@ export function useCreateJobs() {
 }
 
 export function useEditJob(jobId) {
-  return useJobMutation((api, changes) => api.jobs.editJob(jobId, changes));
+  return useJobMutation(jobId, (api, changes) => api.jobs.editJob(jobId, changes));
 }
 
 export function useReassignJob(jobId) {
-  return useJobMutation((api, reassignment) => api.jobs.reassignJob(jobId, reassignment));
+  return useJobMutation(jobId, (api, reassignment) => api.jobs.reassignJob(jobId, reassignment));
+}
+
+export function useRecordManualDelivery(jobId) {
+  return useJobMutation(jobId, (api, manualDelivery) => api.jobs.recordManualDelivery(jobId, manualDelivery));
+}
+
+export function useWithdrawManualDelivery(jobId) {
+  return useJobMutation(jobId, (api) => api.jobs.withdrawManualDelivery(jobId));
 }

@@ -18,6 +18,10 @@ const DESCRIBERS = {
   issuePhoto: () => ({ icon: 'image-outline', title: i18n.t('issues.photoTitle') }),
   message: ({ text }) => ({ icon: 'chatbubble-outline', title: text || i18n.t('chat.photo') }),
   proof: ({ type }) => ({ icon: PROOF_ICONS[type], title: i18n.t(`proofs.type.${type}`) }),
+  response: ({ decision }) => ({
+    icon: 'swap-horizontal',
+    title: i18n.t(`jobs.response.${decision}.action`),
+  }),
   status: ({ to }) => ({ icon: 'flag-outline', title: i18n.t(`steps.${to}.button`) }),
   unreadable: () => ({ icon: 'help-circle-outline', title: i18n.t('queue.unreadableTitle') }),
 };

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import NavigationBar from '../../components/NavigationBar';
 import PagedList from '../../components/PagedList';
+import DiscardItemSheet from '../../components/queue/DiscardItemSheet';
 import Screen from '../../components/Screen';
-import { ConfirmSheet, EmptyState, Notice } from '../../components/ui';
+import { EmptyState, Notice } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useQueueActions, useQueueItems } from '../../hooks/useQueue';
 import UnsentItemCard from './UnsentItemCard';
@@ -45,16 +46,9 @@ export default function UnsentItemsScreen() {
         }
       />
       {itemToDiscard && (
-        <ConfirmSheet
-          title={t('queue.discard.title')}
-          message={t(itemToDiscard.kind === 'status' ? 'queue.discard.stepMessage' : 'queue.discard.message')}
-          confirmButton={{
-            variant: 'danger',
-            icon: 'trash-outline',
-            label: t('queue.discard.confirm'),
-            onPress: discardItem,
-          }}
-          cancelLabel={t('queue.discard.keep')}
+        <DiscardItemSheet
+          item={itemToDiscard}
+          onDiscard={discardItem}
           onClose={() => setDiscardItemId(null)}
         />
       )}

@@ -83,15 +83,15 @@ describe('job_cancelled', () => {
   test('reports the job once, after a restart too', async () => {
     const { runtime, job } = await createCancellationFixture();
 
-    expect(getQueueState(await restartRuntime(runtime)).cancelledJobRefs).toEqual([job.ref]);
+    expect(getQueueState(await restartRuntime(runtime)).jobRefsByNotice.cancellations).toEqual([job.ref]);
   });
 
   test('does not repeat a dismissed report after a restart', async () => {
     const { runtime } = await createCancellationFixture();
 
-    await getQueueState(runtime).setCancelledJobRefs([]);
+    await getQueueState(runtime).setNoticeRefs('cancellations', []);
 
-    expect(getQueueState(await restartRuntime(runtime)).cancelledJobRefs).toEqual([]);
+    expect(getQueueState(await restartRuntime(runtime)).jobRefsByNotice.cancellations).toEqual([]);
   });
 
   test('stores the cancelled status before the steps leave the queue', async () => {

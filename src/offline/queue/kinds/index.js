@@ -2,12 +2,13 @@ import { issueKind } from './issueKind';
 import { issuePhotoKind } from './issuePhotoKind';
 import { messageKind } from './messageKind';
 import { proofKind } from './proofKind';
+import { responseKind } from './responseKind';
 import { statusKind } from './statusKind';
 
 /**
  * What the queue needs to know about each kind of write:
  * - `sendItem(dependencies, item, { signal, onProgress })` sends it and stores the response in the query cache. It
- *   throws unless the API has acknowledged this very item.
+ *   throws unless the API has acknowledged this very item. It may resolve with `{ isHandedIn }`.
  * - `applyToJob(job, item)` returns the job as it will be after the write. It is pure.
  */
 export const ITEM_KINDS = {
@@ -15,6 +16,7 @@ export const ITEM_KINDS = {
   issuePhoto: issuePhotoKind,
   message: messageKind,
   proof: proofKind,
+  response: responseKind,
   status: statusKind,
 };
 

@@ -21,6 +21,7 @@ export const issueKind = {
     const issue = await api.issues.reportIssue(jobId, { id, at, ...payload }, { signal });
     assertAcknowledged(issue.id, id);
     await updateCachedJob(queryClient, jobId, (job) => addIssueToJob(job, issue));
+    return { isHandedIn: issue.isHandedIn };
   },
 
   applyToJob(job, item) {

@@ -23,3 +23,9 @@ export async function uploadQueuedFile({ fileStore, mediaCache }, { relativePath
   await mediaCache.keepUploadedFile(uri, { objectKey: record.objectKey, mime }).catch(logUnexpectedError);
   return record;
 }
+
+/** The API also responds with `job_cancelled` after a manual delivery, of which the driver is told differently. */
+export async function refineCancellationError(api, jobId, error) {
+  if (error.code !== 'job_cancelled' || !(await api.jobs.getJob(jobId)).isManuallyDelivered) return error;
+  return new AppError('job_manually_delivered', error.message, { status: error.status });
+}

@@ -112,7 +112,10 @@ describe('an edit', () => {
     await fillField('Cargo', 'Chrome ore');
     await pressButton('Save changes');
 
-    expect(server.listRequests(`PATCH /jobs/${job.id}`)[0].body).toEqual({ cargo: 'Chrome ore' });
+    expect(server.listRequests(`PATCH /jobs/${job.id}`)[0].body).toEqual({
+      cargo: 'Chrome ore',
+      original: { cargo: job.cargo, driverId: job.driverId },
+    });
   });
 
   test('explains the refusal of a job that has departed', async () => {

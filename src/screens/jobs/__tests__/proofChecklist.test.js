@@ -3,7 +3,12 @@ import { buildJob, buildProof } from '../../../../test/builders';
 import { pressButton, renderJobDetail } from '../../../../test/renderApp';
 
 function buildRejectedProof(fields) {
-  return buildProof({ review: 'rejected', rejectReason: 'Not readable.', ...fields });
+  return buildProof({
+    review: 'rejected',
+    rejectReason: 'Not readable.',
+    isAwaitingReplacement: true,
+    ...fields,
+  });
 }
 
 test("leads from a rejection's reason to a new proof of that type", async () => {
@@ -11,7 +16,7 @@ test("leads from a rejection's reason to a new proof of that type", async () => 
 
   await pressButton('Not readable. Retake');
 
-  expect(await screen.findByRole('radio', { name: 'Seal photo' })).toBeChecked();
+  expect(await screen.findByRole('button', { name: 'Save photo' })).toBeOnTheScreen();
 });
 
 test('shows one row for a rejected bill', async () => {
@@ -21,7 +26,10 @@ test('shows one row for a rejected bill', async () => {
 });
 
 test('offers Retake only for the last of two rejected bills', async () => {
-  const proofs = [buildRejectedProof(), buildRejectedProof({ rejectReason: 'Cut off.' })];
+  const proofs = [
+    buildRejectedProof({ isAwaitingReplacement: false }),
+    buildRejectedProof({ rejectReason: 'Cut off.' }),
+  ];
 
   await renderJobDetail(buildJob({ status: 'at_loading', proofs }));
 

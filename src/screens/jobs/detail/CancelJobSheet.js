@@ -1,10 +1,16 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../../components/forms/FormTextField';
 import { ConfirmSheet } from '../../../components/ui';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useCancelJob } from '../../../hooks/useJob';
+import { useCurrentUser } from '../../../hooks/useSession';
+import { useSupersededNote } from '../../../hooks/useSupersededNote';
+
+function findCancellation(job) {
+  return job.events.find((event) => event.to === 'cancelled');
+}
 
 /** It stays mounted while it is closed, so that a stray tap on the scrim keeps the typed reason. */
 export default function CancelJobSheet({ job, isOpen, onClose }) {
@@ -12,11 +18,17 @@ export default function CancelJobSheet({ job, isOpen, onClose }) {
   const { showSuccess } = useFeedback();
   const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
   const { mutate: cancelJob, isPending, error } = useCancelJob(job.id);
+  const getSupersededProps = useSupersededNote({ job, note: useWatch({ control, name: 'reason' }), onClose });
+  const userId = useCurrentUser().id;
   if (!isOpen) return null;
+
+  const cancellation = findCancellation(job);
 
   const submitForm = handleSubmit(({ reason }) =>
     cancelJob(reason, {
-      onSuccess() {
+      onSuccess(cancelledJob) {
+        const { byUserId, note } = findCancellation(cancelledJob);
+        if (byUserId !== userId || note !== reason.trim()) return;
         showSuccess(t('jobs.cancel.saved', { ref: job.ref }));
         onClose();
       },
@@ -37,6 +49,12 @@ export default function CancelJobSheet({ job, isOpen, onClose }) {
       cancelLabel={t('jobs.cancel.keep')}
       error={error}
       onClose={onClose}
+      {...(cancellation &&
+        !isPending &&
+        getSupersededProps(
+          t('jobs.cancel.superseded', { name: cancellation.byUserName }),
+          cancellation.note,
+        ))}
     >
       <FormTextField
         control={control}

@@ -1,41 +1,80 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui';
-import { describeShortfall, formatWeight } from '../../../domain/weights';
+import { isDeclined, isDistantStep } from '../../../domain/jobs';
+import { describeShortfall, describeSurplus, formatWeight } from '../../../domain/weights';
+import { useIsDriver } from '../../../hooks/useSession';
+import { i18n } from '../../../i18n';
+import { formatDayAndTime } from '../../../utils/dates';
+import { formatDistance } from '../../../utils/geography';
 import { joinDetails } from '../../../utils/text';
 
-export default function JobNotices({ job }) {
-  const { t } = useTranslation();
-  const cancellationReason = job.events.find((event) => event.to === 'cancelled')?.note;
-
+function getStateNotice(job, reader) {
+  const { t } = i18n;
+  if (job.isManuallyDelivered) {
+    const time = formatDayAndTime(job.deliveredAt, { isInline: true });
+    return {
+      tone: 'success',
+      text: t('jobs.notice.manualDelivery', {
+        name: job.manualDeliveryByName,
+        time,
+        note: job.manualDeliveryNote,
+      }),
+    };
+  }
+  if (job.status === 'cancelled') {
+    const reason = job.events.find((event) => event.to === 'cancelled')?.note;
+    return {
+      tone: 'error',
+      icon: 'close-circle-outline',
+      text: joinDetails(t('errors.job_cancelled'), reason),
+    };
+  }
+  if (isDeclined(job)) {
+    return {
+      tone: 'error',
+      icon: 'hand-left-outline',
+      text: t(`jobs.notice.declined.${reader}`, { name: job.driverName, reason: job.declineReason }),
+    };
+  }
   return (
-    <>
-      {job.status === 'cancelled' && (
-        <Notice
-          tone="error"
-          icon="close-circle-outline"
-          text={joinDetails(t('errors.job_cancelled'), cancellationReason)}
-        />
-      )}
-      {job.hasWeightWarning && (
-        <Notice
-          tone="warning"
-          icon="scale-outline"
-          text={t('jobs.notice.weightVariance', {
-            loaded: formatWeight(job.loadedWeightT),
-            planned: formatWeight(job.plannedWeightT),
-          })}
-        />
-      )}
-      {job.hasWeightShortfall && (
-        <Notice
-          tone="warning"
-          icon="trending-down"
-          text={describeShortfall(job.loadedWeightT, job.deliveredWeightT)}
-        />
-      )}
-      {job.hasDuplicateFile && (
-        <Notice tone="warning" icon="copy-outline" text={t('jobs.notice.duplicateFile')} />
-      )}
-    </>
+    job.isAwaitingTakeover && {
+      icon: 'hourglass-outline',
+      text: t(`jobs.notice.takeover.${reader}`, { name: job.driverName }),
+    }
   );
+}
+
+/** The API sends these flags only to staff. */
+function listWarnings(job) {
+  const { t } = i18n;
+  const { plannedWeightT, loadedWeightT, deliveredWeightT } = job;
+  const distantStep = job.hasDistantStep && job.events.findLast(isDistantStep);
+  return [
+    job.hasEditAfterDeparture && { icon: 'create-outline', text: t('jobs.notice.editAfterDeparture') },
+    distantStep && {
+      icon: 'location-outline',
+      text: t('jobs.notice.distantStep', {
+        step: t(`jobs.status.${distantStep.to}`),
+        distance: formatDistance(distantStep.siteDistanceM),
+      }),
+    },
+    job.hasWeightWarning && {
+      icon: 'scale-outline',
+      text: t('jobs.notice.weightVariance', {
+        loaded: formatWeight(loadedWeightT),
+        planned: formatWeight(plannedWeightT),
+      }),
+    },
+    job.hasWeightShortfall && {
+      icon: 'trending-down',
+      text: describeShortfall(loadedWeightT, deliveredWeightT),
+    },
+    job.hasWeightSurplus && { icon: 'trending-up', text: describeSurplus(loadedWeightT, deliveredWeightT) },
+    job.hasDuplicateTicket && { icon: 'copy-outline', text: t('jobs.notice.duplicateTicket') },
+    job.hasDuplicateFile && { icon: 'copy-outline', text: t('jobs.notice.duplicateFile') },
+  ];
+}
+
+export default function JobNotices({ job }) {
+  const notices = [getStateNotice(job, useIsDriver() ? 'driver' : 'staff'), ...listWarnings(job)];
+  return notices.filter(Boolean).map((notice) => <Notice key={notice.text} tone="warning" {...notice} />);
 }

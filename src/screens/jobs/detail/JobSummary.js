@@ -1,22 +1,20 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import JobProgress from '../../../components/jobs/JobProgress';
 import RouteTitle from '../../../components/jobs/RouteTitle';
 import { GradientPanel, Row, Text } from '../../../components/ui';
+import { formatJobStatus } from '../../../domain/jobText';
 import { formatWeight } from '../../../domain/weights';
 import { spacing } from '../../../theme/tokens';
 import { joinDetails } from '../../../utils/text';
 
 export default function JobSummary({ job }) {
-  const { t } = useTranslation();
-
   return (
     <GradientPanel style={styles.panel}>
       <RouteTitle job={job} variant="heading" color="onFill" />
       <JobProgress status={job.status} isOnFill />
       <Row justify="space-between" canWrap>
         <Text testID="job-status" variant="bodyStrong" color="onFill">
-          {t(`jobs.status.${job.status}`)}
+          {formatJobStatus(job)}
         </Text>
         <Text variant="small" color="onFillMuted" numberOfLines={2}>
           {joinDetails(job.cargo, formatWeight(job.loadedWeightT ?? job.plannedWeightT), job.vehicleReg)}

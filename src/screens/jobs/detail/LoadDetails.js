@@ -16,7 +16,7 @@ export default function LoadDetails({ job }) {
       {WEIGHT_FIELDS.filter((field) => job[field]).map((field) => (
         <ValueRow key={field} label={t(`jobs.details.${field}`)} value={formatWeight(job[field])} />
       ))}
-      <ValueRow label={t('jobs.details.vehicle')} value={job.vehicleReg} />
+      <ValueRow label={t('jobs.details.vehicle')} value={job.vehicleReg || '–'} />
       {job.trailerReg && <ValueRow label={t('jobs.details.trailer')} value={job.trailerReg} />}
     </RowGroup>
   );

@@ -3,14 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Button, IconTile, ItemRow, RowGroup } from '../../../components/ui';
 import { getNextStep, hasReachedStatus, JOB_STEPS } from '../../../domain/jobs';
 import { isStepProofMissing, PROOF_ICONS } from '../../../domain/proofs';
+import { getDraftForType, getRetakeDraft } from '../../proofs/capture/proofValues';
 import ProofRow from './ProofRow';
-
-/** True when a later proof of the same type has reached the server, or is still going to. */
-function isProofReplaced(proof, proofs) {
-  return proofs
-    .slice(proofs.indexOf(proof) + 1)
-    .some((laterProof) => laterProof.type === proof.type && !laterProof.queueItem?.rejectionCode);
-}
 
 function needsMissingProofRow(job, step) {
   if (job.status === 'cancelled' || !isStepProofMissing(job, step)) return false;
@@ -19,7 +13,7 @@ function needsMissingProofRow(job, step) {
   // A completed step lacks its proof only while the phone has just the job's list row.
   if (invalidProofs.length === 0) return !hasReachedStatus(job, step.status);
   // The row of a rejected proof offers Retake.
-  return !invalidProofs.some((proof) => proof.review === 'rejected');
+  return !invalidProofs.some((proof) => proof.isAwaitingReplacement);
 }
 
 function MissingProofRow({ job, step, onPress }) {
@@ -46,8 +40,8 @@ export default function ProofChecklist({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  function addProof(type) {
-    navigation.navigate('AddProof', { jobId: job.id, draft: type && { type } });
+  function addProof(draft) {
+    navigation.navigate('AddProof', { jobId: job.id, draft });
   }
 
   return (
@@ -74,7 +68,10 @@ export default function ProofChecklist({ job }) {
         <ProofRow
           key={proof.id}
           proof={proof}
-          onRetake={isProofReplaced(proof, job.proofs) ? undefined : () => addProof(proof.type)}
+          hasAlternatives={job.proofs.some(
+            (other) => other !== proof && other.type === proof.type && other.weightT,
+          )}
+          onRetake={proof.isAwaitingReplacement ? () => addProof(getRetakeDraft(proof)) : undefined}
         />
       ))}
       {JOB_STEPS.filter((step) => needsMissingProofRow(job, step)).map((step) => (
@@ -82,7 +79,7 @@ export default function ProofChecklist({ job }) {
           key={step.status}
           job={job}
           step={step}
-          onPress={() => addProof(step.requiredProofType)}
+          onPress={() => addProof(getDraftForType(job, step.requiredProofType))}
         />
       ))}
     </RowGroup>

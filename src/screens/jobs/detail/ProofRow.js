@@ -11,7 +11,8 @@ import { spacing } from '../../../theme/tokens';
 import { formatTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
-export default function ProofRow({ proof, onRetake }) {
+/** `hasAlternatives` is true when another proof of the same type has a weight. */
+export default function ProofRow({ proof, hasAlternatives, onRetake }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queueActions = useQueueActions();
@@ -22,7 +23,12 @@ export default function ProofRow({ proof, onRetake }) {
       <ItemRow
         leading={<Thumbnail file={proof} />}
         title={t(`proofs.type.${proof.type}`)}
-        subtitle={joinDetails(proof.weightT && formatWeight(proof.weightT), formatTimestamp(proof.createdAt))}
+        subtitle={joinDetails(
+          proof.weightT && formatWeight(proof.weightT),
+          hasAlternatives && proof.isCounted && t('proofs.counted'),
+          proof.ticketNo && t('proofs.ticket', { ticketNo: proof.ticketNo }),
+          formatTimestamp(proof.createdAt),
+        )}
         trailing={<ProofStateBadge proof={proof} />}
         onPress={() => navigation.navigate('Proof', { jobId: proof.jobId, proofId: proof.id })}
       />
@@ -33,6 +39,9 @@ export default function ProofRow({ proof, onRetake }) {
             action={{ label: t('common.retry'), onPress: () => queueActions.retryItem(queueItem) }}
           />
         </View>
+      )}
+      {proof.isHandedIn && proof.review === 'pending' && (
+        <Notice text={t('proofs.handedIn', { name: proof.uploadedByName })} style={styles.detail} />
       )}
       {proof.review === 'rejected' && (
         <Notice

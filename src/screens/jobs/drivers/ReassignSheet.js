@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import OfflineNotice from '../../../components/forms/OfflineNotice';
 import { Chip, ConfirmSheet, Row } from '../../../components/ui';
-import { isBeforeDeparture } from '../../../domain/jobs';
+import { hasReachedStatus, isBeforeDeparture } from '../../../domain/jobs';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useReassignJob } from '../useDispatch';
 import VehicleFields from './VehicleFields';
@@ -20,11 +20,18 @@ export default function ReassignSheet({ job: currentJob, driver, onClose }) {
   const { mutate: reassignJob, isPending, error } = useReassignJob(job.id);
 
   const isSameDriver = driver.id === job.driverId;
+  const isSameTransporter = driver.transporterId === job.transporterId;
   const vehicles = { same: getJobVehicle(job), last: getLastVehicle(driver) };
+  // The load stays in its trailer.
+  if (hasReachedStatus(job, 'loaded')) vehicles.last.trailerReg = vehicles.same.trailerReg;
   const hasOtherVehicle =
-    !isSameDriver && Boolean(driver.lastVehicleReg) && driver.lastVehicleReg !== job.vehicleReg;
+    isSameTransporter &&
+    !isSameDriver &&
+    Boolean(driver.lastVehicleReg) &&
+    driver.lastVehicleReg !== job.vehicleReg;
   // After departure the new driver usually takes over the vehicle that is already on the road.
-  const vehicle = hasOtherVehicle && isBeforeDeparture(job) ? vehicles.last : vehicles.same;
+  const vehicle =
+    !isSameTransporter || (hasOtherVehicle && isBeforeDeparture(job)) ? vehicles.last : vehicles.same;
   const { control, handleSubmit, setValue } = useForm({ defaultValues: { vehicle } });
   const vehicleReg = useWatch({ control, name: 'vehicle.vehicleReg' });
 
@@ -32,13 +39,16 @@ export default function ReassignSheet({ job: currentJob, driver, onClose }) {
   const textValues = { ref: job.ref, name: driver.name, previousName: job.driverName };
 
   const submitForm = handleSubmit((values) =>
-    reassignJob(buildAssignment(driver, values.vehicle), {
-      onSuccess() {
-        showSuccess(t(`${textPrefix}.saved`, textValues));
-        onClose();
-        navigation.goBack();
+    reassignJob(
+      { ...buildAssignment(driver, values.vehicle), originalDriverId: job.driverId },
+      {
+        onSuccess() {
+          showSuccess(t(`${textPrefix}.saved`, textValues));
+          onClose();
+          navigation.goBack();
+        },
       },
-    }),
+    ),
   );
 
   return (

@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import NavigationBar from '../../../components/NavigationBar';
 import OfflineNotice from '../../../components/forms/OfflineNotice';
+import NavigationBar from '../../../components/NavigationBar';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import { Button, ErrorNotice, Notice } from '../../../components/ui';
@@ -11,10 +11,11 @@ import RecentRoutesSection from './RecentRoutesSection';
 import RouteSection from './RouteSection';
 
 /** Why the form cannot be saved. It is in the footer because the field at fault may be scrolled out of view. */
-function SubmitNotice({ error, isEditing }) {
+function SubmitNotice({ error, conflictText, isEditing }) {
   const { t } = useTranslation();
   const { errors } = useFormContext().formState;
 
+  if (conflictText) return <Notice tone="warning" text={conflictText} />;
   if (Object.keys(errors).length > 0) return <Notice tone="error" text={t('dispatch.form.hasErrors')} />;
   if (error?.code === 'unreachable' && !isEditing) {
     return <Notice tone="error" text={t('dispatch.form.unconfirmed')} />;
@@ -22,7 +23,7 @@ function SubmitNotice({ error, isEditing }) {
   return error ? <ErrorNotice error={error} /> : <OfflineNotice />;
 }
 
-export default function JobFieldsScreen({ mode, subtitle, mutation, onSubmit }) {
+export default function JobFieldsScreen({ mode, subtitle, mutation, conflictText, onSubmit }) {
   const { t } = useTranslation();
   const { control } = useFormContext();
   const jobCount = Math.max(1, useWatch({ control, name: 'drivers' }).length);
@@ -30,10 +31,14 @@ export default function JobFieldsScreen({ mode, subtitle, mutation, onSubmit }) 
 
   const footer = (
     <>
-      <SubmitNotice error={mutation.error} isEditing={isEditing} />
+      <SubmitNotice error={mutation.error} conflictText={conflictText} isEditing={isEditing} />
       <Button
         icon={isEditing ? 'checkmark' : 'paper-plane'}
-        label={isEditing ? t('dispatch.form.save') : t('dispatch.form.assign', { count: jobCount })}
+        label={
+          isEditing
+            ? t(conflictText ? 'dispatch.form.overwrite' : 'dispatch.form.save')
+            : t('dispatch.form.assign', { count: jobCount })
+        }
         isLoading={mutation.isPending}
         onPress={onSubmit}
       />

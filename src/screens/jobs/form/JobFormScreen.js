@@ -6,10 +6,11 @@ import { formatJobSubtitle } from '../../../domain/jobText';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { joinDetails } from '../../../utils/text';
 import { useCreateJobs, useEditJob } from '../useDispatch';
+import { adoptFields, buildJobChanges, describeConflict } from './jobChanges';
 import JobFormStack from './JobFormStack';
 import {
   buildJobBatch,
-  buildJobChanges,
+  buildJobInput,
   EMPTY_JOB_VALUES,
   getJobValues,
   getRepeatedLoadValues,
@@ -58,6 +59,16 @@ function EditJobForm({ job }) {
   const { showSuccess } = useFeedback();
   const mutation = useEditJob(job.id);
   const [initialValues] = useState(() => getJobValues(job));
+  const [originalInput, setOriginalInput] = useState(() => buildJobInput(initialValues));
+  const conflictingFields =
+    mutation.error?.code === 'edit_conflict' ? mutation.error.fieldErrors.map(({ path }) => path) : [];
+
+  // Saving again after a conflict replaces the values that the notice has shown.
+  function buildRequest(values) {
+    const knownInput = adoptFields(originalInput, buildJobInput(getJobValues(job)), conflictingFields);
+    setOriginalInput(knownInput);
+    return buildJobChanges(knownInput, buildJobInput(values));
+  }
 
   function showEditedJob() {
     showSuccess(t('dispatch.form.edited', { ref: job.ref }));
@@ -70,7 +81,8 @@ function EditJobForm({ job }) {
       subtitle={formatJobSubtitle(job)}
       initialValues={initialValues}
       mutation={mutation}
-      buildRequest={(values) => buildJobChanges(initialValues, values)}
+      buildRequest={buildRequest}
+      conflictText={describeConflict(job, conflictingFields)}
       onSaved={showEditedJob}
     />
   );

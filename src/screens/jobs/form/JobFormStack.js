@@ -14,7 +14,15 @@ const Stack = createNativeStackNavigator();
  * Owns the job form, which its screens share through FormProvider. `mode` is 'newJob', 'repeatJob' or 'editJob'.
  * `buildRequest(values)` returns the variables of `mutation`.
  */
-export default function JobFormStack({ mode, subtitle, initialValues, mutation, buildRequest, onSaved }) {
+export default function JobFormStack({
+  mode,
+  subtitle,
+  initialValues,
+  mutation,
+  conflictText,
+  buildRequest,
+  onSaved,
+}) {
   const form = useForm({ defaultValues: initialValues });
   const discardGuard = useDiscardGuard(form.formState.isDirty);
 
@@ -24,7 +32,8 @@ export default function JobFormStack({ mode, subtitle, initialValues, mutation, 
         discardGuard.allowExit();
         onSaved(result);
       },
-      onError({ fieldErrors = [] }) {
+      onError({ code, fieldErrors = [] }) {
+        if (code === 'edit_conflict') return;
         const formErrors = fieldErrors.map(({ path }) => toFormError(path, values.drivers)).filter(Boolean);
         for (const { name, message } of formErrors) form.setError(name, { message });
       },
@@ -36,7 +45,13 @@ export default function JobFormStack({ mode, subtitle, initialValues, mutation, 
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="JobFields">
           {() => (
-            <JobFieldsScreen mode={mode} subtitle={subtitle} mutation={mutation} onSubmit={submitForm} />
+            <JobFieldsScreen
+              mode={mode}
+              subtitle={subtitle}
+              mutation={mutation}
+              conflictText={conflictText}
+              onSubmit={submitForm}
+            />
           )}
         </Stack.Screen>
         <Stack.Screen name="SiteSearch" component={SiteSearchScreen} />

@@ -39,18 +39,9 @@ export function buildJobBatch({ cargo, plannedWeightT, loading, offloading, driv
   };
 }
 
-function buildJobInput(values) {
+export function buildJobInput(values) {
   const { assignments, ...sharedInput } = buildJobBatch(values);
   return { ...sharedInput, ...assignments[0] };
-}
-
-/** Only the edited fields, so that a save does not undo what a colleague changed while the form was open. */
-export function buildJobChanges(initialValues, values) {
-  const initialInput = buildJobInput(initialValues);
-  const changedEntries = Object.entries(buildJobInput(values)).filter(
-    ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialInput[field]),
-  );
-  return Object.fromEntries(changedEntries);
 }
 
 /** Sets fields from outside their inputs. As with typing, they are validated again only after a first submit. */

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, RowGroup, ValueRow } from '../../../components/ui';
+import { findDistantSite } from '../../../domain/jobs';
 import { formatWeight } from '../../../domain/weights';
 import { formatDuration, formatTimestamp } from '../../../utils/dates';
 
@@ -14,7 +15,10 @@ export default function DeliverySummary({ job }) {
   const { t } = useTranslation();
   const departedAt = findStepTime(job, 'en_route_to_load');
   const arrivedAt = findStepTime(job, 'at_offloading');
-  const isOnTime = Date.parse(arrivedAt) <= Date.parse(job.offloading.windowEnd);
+  const isAwayFromSite = job.events.some(
+    (event) => ['at_offloading', 'delivered'].includes(event.to) && findDistantSite(job, event.to, event),
+  );
+  const isOnTime = !isAwayFromSite && Date.parse(arrivedAt) <= Date.parse(job.offloading.windowEnd);
 
   return (
     <RowGroup

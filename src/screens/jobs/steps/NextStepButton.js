@@ -7,6 +7,7 @@ import { getNextStep } from '../../../domain/jobs';
 import { isStepProofMissing } from '../../../domain/proofs';
 import { useJob } from '../../../hooks/useJob';
 import ProofGateSheet from './ProofGateSheet';
+import TakeOverButton from './TakeOverButton';
 
 /** Opens the next step's confirmation, by way of capturing its proof when that is missing. */
 export default function NextStepButton({ jobId, variant }) {
@@ -18,6 +19,7 @@ export default function NextStepButton({ jobId, variant }) {
   const [request, setRequest] = useState(null);
   const step = job && getNextStep(job);
   if (!step) return null;
+  if (job.isAwaitingTakeover) return <TakeOverButton job={job} variant={variant} />;
 
   const isRequested = isFocused && request?.step === step;
   const isProofMissing = isStepProofMissing(job, step);

@@ -1,4 +1,5 @@
-import { formatWeightDifference, getReferenceWeight } from '../review/reviewText';
+import { getReferenceWeight } from '../../../domain/weights';
+import { formatWeightDifference } from '../review/reviewText';
 
 test.each([
   [34.18, '+0.5%'],

@@ -1,59 +1,80 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import DiscardSheet from '../../../components/forms/DiscardSheet';
-import FormTextField from '../../../components/forms/FormTextField';
-import JobLoader from '../../../components/jobs/JobLoader';
+import DraftJobLoader from '../../../components/jobs/DraftJobLoader';
 import FileInput from '../../../components/media/FileInput';
 import NavigationBar from '../../../components/NavigationBar';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
-import { Button, ErrorNotice } from '../../../components/ui';
+import { Button, ConfirmSheet, ErrorNotice, Notice } from '../../../components/ui';
 import { formatJobSubtitle } from '../../../domain/jobText';
-import { MAX_NOTE_LENGTH } from '../../../domain/limits';
-import { findValidProof, WEIGHED_PROOF_TYPES } from '../../../domain/proofs';
-import { parseWeight } from '../../../domain/weights';
+import { WEIGHED_PROOF_TYPES } from '../../../domain/proofs';
+import { formatWeight, getReferenceWeight, parseWeight } from '../../../domain/weights';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useLocatedWrite } from '../../../hooks/useLocatedWrite';
+import { useIsDriver } from '../../../hooks/useSession';
+import ProofTextFields from './ProofTextFields';
 import ProofTypeChips from './ProofTypeChips';
+import { buildProofPayload, getDefaultProofValues, isWeightUnusual } from './proofValues';
 import ProofWeightField from './ProofWeightField';
 import { useProofCapture } from './useProofCapture';
 
-function getDefaultValues(job, draft) {
-  const missingType = WEIGHED_PROOF_TYPES.find((type) => !findValidProof(job.proofs, type));
-  return { type: missingType ?? 'delivery_note', file: null, weight: '', note: '', ...draft };
+function UnusualWeightSheet({ job, values, onConfirm, onClose }) {
+  const { t } = useTranslation();
+  const reference = getReferenceWeight({ ...job, type: values.type });
+  return (
+    <ConfirmSheet
+      icon="scale-outline"
+      tone="warning"
+      title={t('proofs.form.unusual.title', { weight: formatWeight(parseWeight(values.weight).weightT) })}
+      message={t(`proofs.form.unusual.${reference.name}`, { weight: formatWeight(reference.weightT) })}
+      confirmButton={{ icon: 'checkmark', label: t('proofs.form.unusual.confirm'), onPress: onConfirm }}
+      cancelLabel={t('proofs.form.unusual.change')}
+      onClose={onClose}
+    />
+  );
 }
 
-function buildPayload({ type, weight, note }) {
-  const { weightT = null } = WEIGHED_PROOF_TYPES.includes(type) ? parseWeight(weight) : {};
-  return { type, weightT, note: note.trim() || null };
-}
-
-function ProofForm({ job, draft }) {
+function ProofForm({ job, isJobLost, draft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const { submitWrite, isSaving, error } = useLocatedWrite();
-  const form = useForm({ defaultValues: getDefaultValues(job, draft) });
+  const [isWeightQueried, setIsWeightQueried] = useState(false);
+  const form = useForm({ defaultValues: getDefaultProofValues(job, draft, useIsDriver()) });
   const { control } = form;
-  const { type, file, weight, note } = useWatch({ control });
+  const values = useWatch({ control });
+  const { type, isTypeFixed, file, weight, ticketNo, note } = values;
   const fileInput = useController({ control, name: 'file', rules: { required: t('files.required') } });
-  const { picker, closeDraft } = useProofCapture(
-    job.id,
-    { type, file, weight, note },
-    fileInput.field.onChange,
+  const { picker, closeDraft } = useProofCapture(job, values, fileInput.field.onChange);
+  const isEdited = form.formState.isDirty || !(values.replacesProofId || values.correctedItemId);
+  const discardGuard = useDiscardGuard(
+    Boolean(file) || (isEdited && Boolean(weight || ticketNo || note)),
+    closeDraft,
   );
-  const discardGuard = useDiscardGuard(Boolean(file || weight || note), closeDraft);
 
-  const submitForm = form.handleSubmit((values) => {
-    submitWrite({ kind: 'proof', job, payload: buildPayload(values), sourceFile: values.file }, () => {
-      showSuccess(t('proofs.form.saved'));
-      discardGuard.allowExit();
-      navigation.goBack();
-    });
+  function saveProof(validValues) {
+    setIsWeightQueried(false);
+    const { file: sourceFile, correctedItemId } = validValues;
+    submitWrite(
+      { kind: 'proof', job, payload: buildProofPayload(validValues), sourceFile, correctedItemId },
+      () => {
+        showSuccess(t('proofs.form.saved'));
+        discardGuard.allowExit();
+        navigation.goBack();
+      },
+    );
+  }
+
+  const submitForm = form.handleSubmit((validValues) => {
+    if (isWeightUnusual(job, buildProofPayload(validValues))) setIsWeightQueried(true);
+    else saveProof(validValues);
   });
 
+  const title = t(isTypeFixed ? `proofs.type.${type}` : 'proofs.form.title');
   const footer = (
     <>
       <ErrorNotice error={error} />
@@ -68,12 +89,15 @@ function ProofForm({ job, draft }) {
 
   return (
     <Screen
-      header={<NavigationBar isForm title={t('proofs.form.title')} subtitle={formatJobSubtitle(job)} />}
+      header={<NavigationBar isForm title={title} subtitle={formatJobSubtitle(job)} />}
       banners={null}
       footer={footer}
     >
       <ScrollBody>
-        <ProofTypeChips value={type} onChange={(newType) => form.setValue('type', newType)} />
+        {isJobLost && <Notice tone="info" text={t('jobs.unavailable.handIn')} />}
+        {!isTypeFixed && (
+          <ProofTypeChips value={type} onChange={(newType) => form.setValue('type', newType)} />
+        )}
         <FileInput
           file={file}
           picker={picker}
@@ -82,27 +106,35 @@ function ProofForm({ job, draft }) {
           onRemove={() => fileInput.field.onChange(null)}
         />
         {WEIGHED_PROOF_TYPES.includes(type) && <ProofWeightField form={form} job={job} type={type} />}
-        <FormTextField
-          control={control}
-          name="note"
-          label={t('proofs.form.note')}
-          placeholder={t('proofs.form.notePlaceholder')}
-          maxLength={MAX_NOTE_LENGTH}
-        />
+        <ProofTextFields control={control} type={type} hasNote={Boolean(note)} />
       </ScrollBody>
       <DiscardSheet guard={discardGuard} />
+      {isWeightQueried && (
+        <UnusualWeightSheet
+          job={job}
+          values={values}
+          onConfirm={() => saveProof(values)}
+          onClose={() => setIsWeightQueried(false)}
+        />
+      )}
     </Screen>
   );
 }
 
-/** Params: `jobId`, and optionally `draft` (form values) and `capturedFile`. */
+/** Params: `jobId`, and optionally `draft` (form values), `draftJob` and `capturedFile`. */
 export default function AddProofScreen({ route }) {
   const { t } = useTranslation();
-  const { jobId, draft, capturedFile } = route.params;
+  const { jobId, draft, draftJob, capturedFile } = route.params;
 
   return (
-    <JobLoader jobId={jobId} title={t('proofs.form.title')}>
-      {(job) => <ProofForm job={job} draft={capturedFile ? { ...draft, file: capturedFile } : draft} />}
-    </JobLoader>
+    <DraftJobLoader jobId={jobId} draftJob={draftJob} title={t('proofs.form.title')}>
+      {(job, isJobLost) => (
+        <ProofForm
+          job={job}
+          isJobLost={isJobLost}
+          draft={capturedFile ? { ...draft, file: capturedFile } : draft}
+        />
+      )}
+    </DraftJobLoader>
   );
 }

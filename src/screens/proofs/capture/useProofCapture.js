@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
+import { toDraftJob } from '../../../domain/jobs';
 import { useFilePicker } from '../../../hooks/useFilePicker';
 import { useRuntime } from '../../../hooks/useRuntime';
 
@@ -6,11 +7,12 @@ import { useRuntime } from '../../../hooks/useRuntime';
  * The proof form's `picker`. A form that has a file reopens after a kill, until `closeDraft()`: the driver may
  * already have handed the paper over.
  */
-export function useProofCapture(jobId, { type, file, weight, note }, onPicked) {
+export function useProofCapture(job, draft, onPicked) {
   const { saveDraft, clearDraft } = useRuntime().captureRecovery;
+  const { file } = draft;
   const resumeRoute = useMemo(
-    () => ({ name: 'AddProof', params: { jobId, draft: { type, file, weight, note } } }),
-    [jobId, type, file, weight, note],
+    () => ({ name: 'AddProof', params: { jobId: job.id, draftJob: toDraftJob(job), draft } }),
+    [job, draft],
   );
   const picker = useFilePicker({ getResumeRoute: () => resumeRoute, onPicked });
   const isClosed = useRef(false);

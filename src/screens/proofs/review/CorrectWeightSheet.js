@@ -2,9 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormWeightField from '../../../components/forms/FormWeightField';
 import { ConfirmSheet, Text } from '../../../components/ui';
-import { formatWeight, parseWeight } from '../../../domain/weights';
+import { formatWeight, getReferenceWeight, parseWeight } from '../../../domain/weights';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { getReferenceWeight } from './reviewText';
 import { useReviewProof } from './useProofDecisions';
 
 /** Changes or adds the weight, and leaves the review as it is. */

@@ -17,9 +17,9 @@ export default function DecisionButtons({ proof, failure, isDisabled = false, on
   // The sheet keeps its own proof, because a failed request can replace `proof` while it is open.
   const [proofToReject, setProofToReject] = useState(null);
 
-  function rejectProof(rejectReason) {
+  function rejectProof(rejection) {
     setProofToReject(null);
-    onDecide(proofToReject, { review: 'rejected', rejectReason });
+    onDecide(proofToReject, { review: 'rejected', ...rejection });
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Card, Notice, Row, Text, Touchable } from '../../../components/ui';
+import { Badge, Button, Card, Notice, Row, Text, Touchable } from '../../../components/ui';
 import { WEIGHED_PROOF_TYPES } from '../../../domain/proofs';
 import { sizes, spacing } from '../../../theme/tokens';
 import { formatTimestamp } from '../../../utils/dates';
@@ -25,7 +25,31 @@ function SiteDistanceBadge({ proof: { siteDistanceM, isFarFromSite } }) {
   );
 }
 
-export default function ProofFacts({ proof, onCorrectWeight }) {
+function TicketRow({ proof: { ticketNo, receivedBy }, onCorrect }) {
+  const { t } = useTranslation();
+  const text = joinDetails(
+    ticketNo ? t('proofs.ticket', { ticketNo }) : t('review.ticket.missing'),
+    receivedBy && t('proofs.receivedBy', { name: receivedBy }),
+  );
+  return (
+    <Row justify="space-between">
+      <Text variant="small" color={ticketNo ? 'text' : 'textMuted'}>
+        {text}
+      </Text>
+      {onCorrect && (
+        <Button
+          variant="link"
+          size="inline"
+          label={t(ticketNo ? 'review.ticket.action' : 'common.add')}
+          aria-label={t('review.ticket.title')}
+          onPress={onCorrect}
+        />
+      )}
+    </Row>
+  );
+}
+
+export default function ProofFacts({ proof, onCorrectWeight, onCorrectTicket }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -48,6 +72,7 @@ export default function ProofFacts({ proof, onCorrectWeight }) {
         </Text>
       </Touchable>
       {WEIGHED_PROOF_TYPES.includes(proof.type) && <ProofWeights proof={proof} onCorrect={onCorrectWeight} />}
+      {WEIGHED_PROOF_TYPES.includes(proof.type) && <TicketRow proof={proof} onCorrect={onCorrectTicket} />}
       {proof.note && <Notice icon="chatbox-outline" text={proof.note} />}
     </Card>
   );

@@ -6,9 +6,11 @@ import { IconButton } from '../../../components/ui';
 import { useBottomMargin } from '../../../hooks/useBottomInset';
 import { useCanReviewProofs } from '../../../hooks/useProofReview';
 import { radii, spacing } from '../../../theme/tokens';
+import CorrectTicketSheet from './CorrectTicketSheet';
 import CorrectWeightSheet from './CorrectWeightSheet';
 import ProofFacts from './ProofFacts';
 import ProofWarnings from './ProofWarnings';
+import RelatedProofs from './RelatedProofs';
 import ReviewOutcome from './ReviewOutcome';
 import { listProofWarnings } from './reviewText';
 
@@ -28,11 +30,14 @@ export default function ProofInspector({
   const bottomMargin = useBottomMargin();
   const paddingBottom = hasFooter ? spacing.sm : bottomMargin;
   const [proofToCorrect, setProofToCorrect] = useState(null);
+  const [ticketProof, setTicketProof] = useState(null);
   const scrollViewRef = useRef(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const warnings = listProofWarnings(proof);
-  const hasClippedWarnings = warnings.length > 0 && contentHeight - paddingBottom > viewportHeight;
+  const hasClippedWarnings =
+    (warnings.length > 0 || proof.relatedProofs?.length > 0) &&
+    contentHeight - paddingBottom > viewportHeight;
 
   return (
     <>
@@ -59,9 +64,15 @@ export default function ProofInspector({
           )}
           <View style={styles.viewerAction}>{viewerAction}</View>
         </View>
-        <ProofFacts proof={proof} onCorrectWeight={canReview ? () => setProofToCorrect(proof) : undefined} />
+        <ProofFacts
+          proof={proof}
+          onCorrectWeight={canReview ? () => setProofToCorrect(proof) : undefined}
+          onCorrectTicket={canReview ? () => setTicketProof(proof) : undefined}
+        />
         <ProofWarnings warnings={warnings} />
+        <RelatedProofs proof={proof} />
       </ScrollView>
+      {ticketProof && <CorrectTicketSheet proof={ticketProof} onClose={() => setTicketProof(null)} />}
       {proofToCorrect && (
         <CorrectWeightSheet proof={proofToCorrect} onClose={() => setProofToCorrect(null)} />
       )}

@@ -14,6 +14,7 @@ import { useCanReviewProofs } from '../../../hooks/useProofReview';
 import { useIsDriver } from '../../../hooks/useSession';
 import { formatDayAndTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import UnsentProofActions from '../capture/UnsentProofActions';
 import DecisionButtons from './DecisionButtons';
 import ProofInspector from './ProofInspector';
 import { useProofDecisions, useProofDetail } from './useProofDecisions';
@@ -38,11 +39,16 @@ function ProofViewer({ job, proof }) {
     <>
       <ItemRow
         title={proof.weightT ? formatWeight(proof.weightT) : title}
-        subtitle={joinDetails(formatDayAndTime(proof.createdAt), proof.uploadedByName)}
+        subtitle={joinDetails(
+          proof.ticketNo && t('proofs.ticket', { ticketNo: proof.ticketNo }),
+          formatDayAndTime(proof.createdAt),
+          proof.uploadedByName,
+        )}
         trailing={<ProofStateBadge proof={proof} />}
       />
       {proof.note && <Notice icon="chatbox-outline" text={proof.note} />}
       {proof.rejectReason && <Notice tone="error" text={proof.rejectReason} />}
+      {proof.queueItem && <UnsentProofActions proof={proof} />}
     </>
   );
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Figure, FigureText, Icon, Row, Text, Touchable } from '../../../components/ui';
-import { formatWeight } from '../../../domain/weights';
+import { formatWeight, getReferenceWeight } from '../../../domain/weights';
 import { sizes, spacing } from '../../../theme/tokens';
 import { joinDetails } from '../../../utils/text';
-import { formatWeightDifference, getReferenceWeight } from './reviewText';
+import { formatWeightDifference } from './reviewText';
 
 function EnteredWeight({ weightT, onCorrect }) {
   const { t } = useTranslation();

@@ -1,12 +1,14 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../../components/forms/FormTextField';
-import { ConfirmSheet, ItemRow, RowGroup } from '../../../components/ui';
+import { ConfirmSheet, Icon, ItemRow, RowGroup } from '../../../components/ui';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 
 function listPresetKeys(proof) {
   return [
     proof.hasDuplicateFile && 'duplicate',
+    proof.hasDuplicateTicket && 'duplicateTicket',
     'unreadable',
     'cropped',
     'wrongDocument',
@@ -14,27 +16,44 @@ function listPresetKeys(proof) {
   ].filter(Boolean);
 }
 
-/** A tap on a preset calls `onReject(reason)` at once. */
+/** A tap on a preset calls `onReject({ rejectReason, isReplacementRequired })` at once. */
 export default function RejectProofSheet({ proof, defaultReason, onReject, onClose }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({ defaultValues: { reason: defaultReason } });
+  const [isReplacementRequired, setIsReplacementRequired] = useState(true);
+  const rejectWithReason = (rejectReason) => onReject({ rejectReason, isReplacementRequired });
   const presetReasons = listPresetKeys(proof).map((key) => t(`review.reject.preset.${key}`));
 
   return (
     <ConfirmSheet
       title={t('review.reject.title')}
-      message={t('review.reject.message', { name: proof.driverName })}
+      message={t(isReplacementRequired ? 'review.reject.message' : 'review.reject.noReplacementMessage', {
+        name: proof.driverName,
+      })}
       confirmButton={{
         variant: 'danger',
         icon: 'close',
         label: t('review.reject.confirm'),
-        onPress: handleSubmit(({ reason }) => onReject(reason.trim())),
+        onPress: handleSubmit(({ reason }) => rejectWithReason(reason.trim())),
       }}
       onClose={onClose}
     >
+      <ItemRow
+        role="checkbox"
+        aria-checked={!isReplacementRequired}
+        title={t('review.reject.noReplacement')}
+        trailing={
+          isReplacementRequired ? (
+            <Icon name="square-outline" size={24} color="textMuted" />
+          ) : (
+            <Icon name="checkbox" size={24} color="info" />
+          )
+        }
+        onPress={() => setIsReplacementRequired(!isReplacementRequired)}
+      />
       <RowGroup>
         {presetReasons.map((reason) => (
-          <ItemRow key={reason} title={reason} onPress={() => onReject(reason)} />
+          <ItemRow key={reason} title={reason} onPress={() => rejectWithReason(reason)} />
         ))}
       </RowGroup>
       <FormTextField

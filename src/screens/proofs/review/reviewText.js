@@ -1,16 +1,6 @@
-import { describeShortfall, formatWeight } from '../../../domain/weights';
+import { describeShortfall, describeSurplus, formatWeight } from '../../../domain/weights';
 import { i18n } from '../../../i18n';
 import { formatDistance } from '../../../utils/geography';
-
-/**
- * The weight that a proof's own weight is compared with.
- * @returns {{ name: 'planned' | 'loaded', weightT: number }}
- */
-export function getReferenceWeight({ type, plannedWeightT, loadedWeightT }) {
-  return type === 'offloading_receipt' && loadedWeightT
-    ? { name: 'loaded', weightT: loadedWeightT }
-    : { name: 'planned', weightT: plannedWeightT };
-}
 
 /** "+0.5%", "−1.2%" or "0%" */
 export function formatWeightDifference(weightT, referenceWeightT) {
@@ -22,11 +12,26 @@ export function formatWeightDifference(weightT, referenceWeightT) {
 /** @returns {{ icon: string, text: string }[]} */
 export function listProofWarnings(proof) {
   return [
+    proof.hasDuplicateTicket && {
+      icon: 'ticket-outline',
+      text: proof.duplicateTicketJobRef
+        ? i18n.t('review.warning.duplicateTicketOnJob', { ref: proof.duplicateTicketJobRef })
+        : i18n.t('review.warning.duplicateTicket'),
+    },
     proof.hasDuplicateFile && {
       icon: 'copy-outline',
       text: proof.duplicateJobRef
         ? i18n.t('review.warning.duplicateOnJob', { ref: proof.duplicateJobRef })
         : i18n.t('review.warning.duplicate'),
+    },
+    proof.isHandedIn &&
+      proof.review === 'pending' && {
+        icon: 'swap-horizontal',
+        text: i18n.t('proofs.handedIn', { name: proof.uploadedByName }),
+      },
+    proof.hasWeightSurplus && {
+      icon: 'trending-up',
+      text: describeSurplus(proof.loadedWeightT, proof.weightT),
     },
     proof.hasWeightShortfall && {
       icon: 'trending-down',

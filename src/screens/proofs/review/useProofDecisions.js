@@ -36,8 +36,11 @@ export function useProofDecisions({ onUndone } = {}) {
     setFailures((currentFailures) => ({ ...currentFailures, [proof.id]: failure }));
   }
 
-  async function undoDecision(request, { review, rejectReason }) {
-    const restoredProof = await reviewProof({ proof: await request, changes: { review, rejectReason } });
+  async function undoDecision(request, { review, rejectReason, isReplacementRequired }) {
+    const restoredProof = await reviewProof({
+      proof: await request,
+      changes: { review, rejectReason, isReplacementRequired },
+    });
     onUndone?.(restoredProof);
   }
 

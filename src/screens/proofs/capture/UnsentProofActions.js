@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import DiscardItemSheet from '../../../components/queue/DiscardItemSheet';
+import { Button, Row } from '../../../components/ui';
+import { useFileUri } from '../../../hooks/useMedia';
+import { useQueueActions } from '../../../hooks/useQueue';
+import { getCorrectionDraft } from './proofValues';
+
+/** Corrects or removes a proof that is still in the queue. */
+export default function UnsentProofActions({ proof }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { discardItem } = useQueueActions();
+  const { uri } = useFileUri(proof);
+  const [isRemoving, setIsRemoving] = useState(false);
+
+  function removeProof() {
+    setIsRemoving(false);
+    navigation.goBack();
+    discardItem(proof.queueItem);
+  }
+
+  return (
+    <Row>
+      <Button
+        variant="dangerSecondary"
+        size="medium"
+        icon="trash-outline"
+        label={t('proofs.remove')}
+        onPress={() => setIsRemoving(true)}
+        style={styles.button}
+      />
+      <Button
+        variant="secondary"
+        size="medium"
+        icon="create-outline"
+        label={t('proofs.correct')}
+        isDisabled={!uri}
+        onPress={() =>
+          navigation.replace('AddProof', { jobId: proof.jobId, draft: getCorrectionDraft(proof, uri) })
+        }
+        style={styles.button}
+      />
+      {isRemoving && (
+        <DiscardItemSheet
+          item={proof.queueItem}
+          onDiscard={removeProof}
+          onClose={() => setIsRemoving(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});
