@@ -6,7 +6,7 @@ const globals = require('globals');
 const INTERFACE_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context'].map(
   (name) => `./src/${name}`,
 );
-const STATE_LAYERS = ['session', 'stores', 'queries', 'offline', 'messaging', 'tracking'].map(
+const STATE_LAYERS = ['session', 'stores', 'queries', 'offline', 'messaging', 'tracking', 'diagnostics'].map(
   (name) => `./src/${name}`,
 );
 const LOGIC_LAYERS = ['./src/runtime', ...STATE_LAYERS, './src/services'];

@@ -7,7 +7,13 @@ import { createFakePushGateway } from './fakePushGateway';
 
 /** What a phone keeps across restarts. Pass the same device to a second runtime to restart the app. */
 export function createFakeDevice() {
-  return { storedValues: new Map(), files: new Map(), token: null, documentDirectory: 'file:///documents/' };
+  return {
+    storedValues: new Map(),
+    files: new Map(),
+    token: null,
+    endedTokens: [],
+    documentDirectory: 'file:///documents/',
+  };
 }
 
 function createFakeMonitor() {
@@ -40,6 +46,7 @@ function createFakeFileStore(device) {
         .filter((path) => path.startsWith(`${directory}/`))
         .map((path) => path.slice(directory.length + 1)),
     getFileInfo: jest.fn(async () => ({ sizeBytes: PHOTO_FILE.sizeBytes, modifiedAtMs: Date.now() })),
+    getFreeSpaceBytes: jest.fn(async () => 8_000_000_000),
     removeFile: async (relativePath) => files.delete(relativePath),
     async removeDirectory(directory) {
       for (const relativePath of files.keys()) {
@@ -61,7 +68,12 @@ export function createFakeAdapters(device) {
     createPushGateway: createFakePushGateway,
     // A test picks a date with `fireEvent(screen.getByLabelText(label), 'change', date)`.
     DateTimeInput: ({ label, ...props }) => <View aria-label={label} {...props} />,
-    deviceInfo: { getAppVersion: () => '1.0.0', getCountry: () => 'ZA', listLanguages: () => ['en'] },
+    deviceInfo: {
+      getAppVersion: () => '1.0.0',
+      describeSystem: () => 'android 34',
+      getCountry: () => 'ZA',
+      listLanguages: () => ['en'],
+    },
     fileStore: createFakeFileStore(device),
     generateId: randomUUID,
     haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },
@@ -77,6 +89,7 @@ export function createFakeAdapters(device) {
       callPhone: createAsyncMock(),
       composeSms: createAsyncMock(),
       openSettings: createAsyncMock(),
+      openBatterySettings: createAsyncMock(),
     },
     locationProvider: createFakeLocationProvider(),
     MapView: VectorMap,
@@ -91,6 +104,8 @@ export function createFakeAdapters(device) {
       getToken: async () => device.token,
       setToken: async (token) => Object.assign(device, { token }),
       removeToken: async () => Object.assign(device, { token: null }),
+      getEndedTokens: async () => device.endedTokens,
+      setEndedTokens: async (endedTokens) => Object.assign(device, { endedTokens }),
     },
   };
 }

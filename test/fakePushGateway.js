@@ -15,6 +15,8 @@ export function createFakePushGateway() {
       if (gateway.isPermitted) gateway.shownNotifications.set(getNotificationTag(notification), notification);
       return gateway.isPermitted;
     }),
+    scheduleReminder: async () => {},
+    cancelReminder: async () => {},
     dismissNotification: async (notification) =>
       gateway.shownNotifications.delete(getNotificationTag(notification)),
     dismissAllNotifications: async () => gateway.shownNotifications.clear(),

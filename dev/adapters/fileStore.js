@@ -56,6 +56,11 @@ export const fileStore = {
     return { sizeBytes: response ? (await response.blob()).size : 0, modifiedAtMs: Date.now() };
   },
 
+  async getFreeSpaceBytes() {
+    const { quota, usage } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+
   async removeFile(relativePath) {
     await (await openStorage()).delete(`/${relativePath}`);
   },

@@ -5,4 +5,5 @@ export const linkOpener = {
   openMaps: async ({ name, lat, lng }) =>
     window.alert(`A phone opens its maps app at ${name} (${lat}, ${lng}).`),
   openSettings: async () => window.alert("A phone opens Haulnote's page in its settings."),
+  openBatterySettings: async () => window.alert('An Android phone opens its battery settings.'),
 };

@@ -1,4 +1,4 @@
-import { convertToJpeg } from '../../src/adapters/imageConverter';
+import { convertImage } from '../../src/adapters/imageConverter';
 import { PDF_MIME } from '../../src/utils/files';
 
 function openFileDialog(accept) {
@@ -19,9 +19,9 @@ export const mediaPicker = {
       return { uri: URL.createObjectURL(file), mime: PDF_MIME, sizeBytes: file.size };
     }
 
-    const uri = await convertToJpeg(URL.createObjectURL(file));
-    const jpeg = await (await fetch(uri)).blob();
-    return { uri, mime: jpeg.type, sizeBytes: jpeg.size };
+    const header = String.fromCharCode(...new Uint8Array(await file.slice(0, 1024).arrayBuffer()));
+    const image = await convertImage(URL.createObjectURL(file), header);
+    return { ...image, sizeBytes: (await (await fetch(image.uri)).blob()).size };
   },
 
   async pickSpreadsheet() {

@@ -39,6 +39,10 @@ export function createPushGateway(socket) {
       return true;
     },
 
+    // A closed browser tab cannot show a reminder.
+    scheduleReminder: async () => {},
+    cancelReminder: async () => {},
+
     dismissNotification: async (notification) => removeBanner(getNotificationTag(notification)),
     dismissAllNotifications: async () => removeBanner(),
   };

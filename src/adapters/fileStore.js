@@ -73,6 +73,8 @@ export const fileStore = {
     return { sizeBytes: file.size, modifiedAtMs: file.lastModified };
   },
 
+  getFreeSpaceBytes: async () => Paths.availableDiskSpace,
+
   async removeFile(relativePath) {
     const file = getFile(relativePath);
     if (file.exists) file.delete();

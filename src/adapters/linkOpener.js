@@ -22,4 +22,9 @@ export const linkOpener = {
   composeSms: (phone, text) =>
     openUrl(`sms:${phone}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`),
   openSettings: () => Linking.openSettings(),
+  /** Android only. Some manufacturers remove this page, and the app's own page also has a Battery entry. */
+  openBatterySettings: () =>
+    Linking.sendIntent('android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS').catch(() =>
+      Linking.openSettings(),
+    ),
 };

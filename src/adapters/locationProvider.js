@@ -6,7 +6,10 @@ import { canPromptForLocation } from '../domain/locationSharing';
 import { LIGHT_COLORS } from '../theme/palettes';
 
 const TASK_NAME = 'haulnote-location';
-const UPDATE_INTERVAL_MS = 5000;
+// The longest interval in which a vehicle at 120 km/h stays within the sampling distance of 200 m.
+const UPDATE_INTERVAL_MS = 6000;
+// The first fix after this interval, the fifth on Android, delivers a batch: one task in 30 s.
+const DEFERRAL_INTERVAL_MS = 27_000;
 const KMH_PER_METRE_PER_SECOND = 3.6;
 
 const UPDATE_OPTIONS = {
@@ -15,6 +18,8 @@ const UPDATE_OPTIONS = {
   // Android waits for both intervals and iOS ignores `timeInterval`, so the tracker does its own sampling.
   timeInterval: UPDATE_INTERVAL_MS,
   distanceInterval: 0,
+  // Applies in the background only.
+  deferredUpdatesInterval: DEFERRAL_INTERVAL_MS,
   // The native default is true, and iOS does not resume by itself after the vehicle has been parked.
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,

@@ -1,10 +1,11 @@
 import * as DocumentPicker from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { AppError } from '../utils/errors';
 import { PDF_MIME } from '../utils/files';
-import { convertToJpeg } from './imageConverter';
+import { getElapsedMs } from '../utils/timing';
+import { convertImage } from './imageConverter';
 
 const IMAGE_OPTIONS = { mediaTypes: ['images'], quality: 1 };
 // Mail and chat apps save some PDFs with the generic type, and the picker disables any type that is not listed.
@@ -13,13 +14,37 @@ const DOCUMENT_OPTIONS = {
   copyToCacheDirectory: true,
 };
 const PDF_SIGNATURE = '%PDF-';
+// A PDF may have other bytes before its signature, within this length.
+const HEADER_LENGTH_BYTES = 1024;
+// Android's camera app writes into this directory, to a file that the library creates empty at launch.
+const PICKER_DIRECTORY_NAME = 'ImagePicker';
+// Some file systems store whole seconds.
+const FILE_TIME_RESOLUTION_MS = 1000;
+const MIN_CANCELLATION_DELAY_MS = 600;
 const IOS_DISMISSAL_DURATION_MS = 600;
+
+/**
+ * After Android has destroyed the activity under an open picker, the library cancels every launch at once until the
+ * process ends. No user cancels within MIN_CANCELLATION_DELAY_MS.
+ */
+async function launchImagePicker(launchPicker) {
+  const launchTimeMs = Date.now();
+  const result = await launchPicker(IMAGE_OPTIONS);
+  if (
+    Platform.OS === 'android' &&
+    result.canceled &&
+    getElapsedMs(launchTimeMs) < MIN_CANCELLATION_DELAY_MS
+  ) {
+    throw new AppError('picker_unavailable', 'The image picker was cancelled before it opened');
+  }
+  return result;
+}
 
 async function launchCamera() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new AppError('camera_denied', 'Camera permission is not granted');
 
-  return ImagePicker.launchCameraAsync(IMAGE_OPTIONS).catch((error) => {
+  return launchImagePicker(ImagePicker.launchCameraAsync).catch((error) => {
     if (error.code !== 'ERR_USER_REJECTED_PERMISSIONS') throw error;
     // Before Android 10, launching the camera also requests the storage permission.
     throw new AppError('camera_denied', 'Storage permission is not granted', { cause: error });
@@ -28,7 +53,7 @@ async function launchCamera() {
 
 const LAUNCHERS = {
   camera: launchCamera,
-  gallery: () => ImagePicker.launchImageLibraryAsync(IMAGE_OPTIONS),
+  gallery: () => launchImagePicker(ImagePicker.launchImageLibraryAsync),
   files: () => DocumentPicker.getDocumentAsync(DOCUMENT_OPTIONS),
 };
 
@@ -37,33 +62,40 @@ async function waitForPickerDismissal() {
   if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
 }
 
-function hasPdfSignature(file) {
+function readHeader(file) {
   const fileHandle = file.open(FileMode.ReadOnly);
   try {
-    return new TextDecoder().decode(fileHandle.readBytes(PDF_SIGNATURE.length)) === PDF_SIGNATURE;
+    return String.fromCharCode(...fileHandle.readBytes(Math.min(file.size, HEADER_LENGTH_BYTES)));
   } finally {
     fileHandle.close();
   }
 }
 
-async function convertPickerResult(result) {
-  const asset = result?.assets?.[0];
-  if (!asset) return null;
-
-  const file = new File(asset.uri);
+async function convertFile(sourceUri) {
+  if (!sourceUri) return null;
+  const file = new File(sourceUri);
   if (file.size === 0) throw new AppError('file_empty', 'The picked file is empty');
-  if (hasPdfSignature(file)) return { uri: asset.uri, mime: PDF_MIME, sizeBytes: file.size };
+  const header = readHeader(file);
+  if (header.includes(PDF_SIGNATURE)) return { uri: sourceUri, mime: PDF_MIME, sizeBytes: file.size };
 
-  const uri = await convertToJpeg(asset.uri);
-  return { uri, mime: 'image/jpeg', sizeBytes: new File(uri).size };
+  const image = await convertImage(sourceUri, header);
+  return { ...image, sizeBytes: new File(image.uri).size };
 }
 
-/** `pickFile` and `recoverPhoto` resolve with `{ uri, mime, sizeBytes }` of a JPEG or PDF in the cache directory, or with null. */
+/** The newest non-empty file that the camera has written since `launchTimeMs`, or undefined. */
+function findCapturedFile(launchTimeMs) {
+  const directory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
+  return (directory.exists ? directory.list() : [])
+    .filter((file) => file.size > 0 && file.lastModified > launchTimeMs - FILE_TIME_RESOLUTION_MS)
+    .sort((first, second) => second.lastModified - first.lastModified)[0];
+}
+
+/** `pickFile` and `recoverPhoto` resolve with `{ uri, mime, sizeBytes }` of a cached image or PDF, or with null. */
 export const mediaPicker = {
   /** @param {'camera' | 'gallery' | 'files'} source */
   async pickFile(source) {
     const result = await LAUNCHERS[source]();
-    const [file] = await Promise.all([convertPickerResult(result), waitForPickerDismissal()]);
+    const [file] = await Promise.all([convertFile(result.assets?.[0].uri), waitForPickerDismissal()]);
     return file;
   },
 
@@ -75,6 +107,9 @@ export const mediaPicker = {
     return { uri, name, mime: 'application/octet-stream', sizeBytes: new File(uri).size };
   },
 
-  /** The photo that was taken while Android killed the app. */
-  recoverPhoto: async () => convertPickerResult(await ImagePicker.getPendingResultAsync()),
+  /** The photo of an interrupted `pickFile`. The library has a result after a destroyed activity, but not after a kill. */
+  async recoverPhoto(launchTimeMs) {
+    const result = await ImagePicker.getPendingResultAsync();
+    return convertFile(result?.assets?.[0].uri ?? findCapturedFile(launchTimeMs)?.uri);
+  },
 };

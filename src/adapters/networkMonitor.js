@@ -5,6 +5,9 @@ export function createNetworkMonitor(apiUrl) {
   configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
+    // Only iOS sends these requests, by default each minute, and every 5 s after a failure.
+    reachabilityLongTimeout: 5 * 60_000,
+    reachabilityShortTimeout: 15_000,
     reachabilityTest: async (response) => response.status === 200,
   });
 

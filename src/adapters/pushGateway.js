@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { getNotificationTag } from '../domain/notifications';
 import { i18n } from '../i18n';
@@ -7,12 +8,18 @@ import { generateId } from './generateId';
 const URGENT_CHANNEL_ID = 'urgent';
 const GENERAL_CHANNEL_ID = 'general';
 const URGENT_VIBRATION_PATTERN_MS = [0, 600, 250, 600, 250, 600];
-const FOREGROUND_BEHAVIOR = {
-  shouldShowBanner: true,
-  shouldShowList: true,
-  shouldPlaySound: true,
-  shouldSetBadge: false,
-};
+const REMINDER_ID = 'resume-tracking';
+
+/** The reminder asks the user to open the app, so it is not shown in the foreground. */
+async function getForegroundBehavior({ request }) {
+  const isShown = request.identifier !== REMINDER_ID;
+  return {
+    shouldShowBanner: isShown,
+    shouldShowList: isShown,
+    shouldPlaySound: isShown,
+    shouldSetBadge: false,
+  };
+}
 
 /** Idempotent: Android keeps the user's own settings for a channel that exists. */
 async function createAndroidChannels() {
@@ -44,8 +51,9 @@ async function hasPermission() {
 async function registerDevice() {
   // Android 13 shows its permission prompt only once a channel exists.
   if (Platform.OS === 'android') await createAndroidChannels();
-  const { granted } = await Notifications.requestPermissionsAsync();
-  return granted ? `local:${generateId()}` : null;
+  // Requesting a granted permission still pauses and resumes Android's activity, which would cause the next request.
+  const isGranted = (await hasPermission()) || (await Notifications.requestPermissionsAsync()).granted;
+  return isGranted ? `local:${generateId()}` : null;
 }
 
 /** Resolves with false when the phone's settings prevent the notification from being shown. */
@@ -62,6 +70,25 @@ async function presentNotification(notification) {
     trigger: { channelId },
   });
   return true;
+}
+
+async function cancelReminder() {
+  await Notifications.cancelScheduledNotificationAsync(REMINDER_ID);
+  await Notifications.dismissNotificationAsync(REMINDER_ID);
+}
+
+/** Replaces the one reminder. The system presents it after `delayMs`, also when the app is no longer running. */
+async function scheduleReminder({ title, body }, delayMs) {
+  await cancelReminder();
+  if (!(await hasPermission())) return;
+  if (Platform.OS === 'android') await createAndroidChannels();
+
+  const delay = { type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds: delayMs / 1000 };
+  await Notifications.scheduleNotificationAsync({
+    identifier: REMINDER_ID,
+    content: { title, body, sound: true },
+    trigger: { channelId: URGENT_CHANNEL_ID, ...(delayMs > 0 && delay) },
+  });
 }
 
 /** Calls `handler` for each tap, starting with the one that launched the app. Returns a function that unsubscribes. */
@@ -83,7 +110,10 @@ function onNotificationPress(handler) {
 /** Push with no vendor: notifications arrive on the app's own socket, and are shown as local notifications. */
 export function createPushGateway(socket) {
   // Without a handler, nothing is shown while the app is in the foreground.
-  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
+
+  // A cancellation must not precede the last step of an earlier `scheduleReminder`.
+  const runInOrder = pLimit(1);
 
   return {
     register: registerDevice,
@@ -91,6 +121,8 @@ export function createPushGateway(socket) {
     onNotification: (handler) => socket.on('notification:new', handler),
     onNotificationPress,
     presentNotification,
+    scheduleReminder: (content, delayMs) => runInOrder(scheduleReminder, content, delayMs),
+    cancelReminder: () => runInOrder(cancelReminder),
     dismissNotification: (notification) =>
       Notifications.dismissNotificationAsync(getNotificationTag(notification)),
     dismissAllNotifications: () => Notifications.dismissAllNotificationsAsync(),

@@ -1,6 +1,7 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../hooks/useTheme';
+import { describeError, formatStack, log } from '../utils/logging';
 import { Column, EmptyState } from './ui';
 
 function CrashScreen({ onRestart }) {
@@ -28,7 +29,8 @@ export default class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
-  componentDidCatch() {
+  componentDidCatch(error, { componentStack }) {
+    log.error(`Screen crashed: ${describeError(error)}\n${formatStack(componentStack)}`);
     this.props.onError?.();
   }
 

@@ -3,6 +3,7 @@ export const SHARING_APPEARANCES = {
   idle: { icon: 'location-outline', tone: 'neutral' },
   paused: { icon: 'pause-circle', tone: 'error' },
   approximate: { icon: 'warning-outline', tone: 'warning' },
+  unavailable: { icon: 'alert-circle-outline', tone: 'error' },
   searching: { icon: 'locate-outline', tone: 'warning' },
   buffering: { icon: 'cloud-offline-outline', tone: 'info' },
   sharing: { icon: 'location', tone: 'success' },

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useContext } from 'react';
 import { useStore } from 'zustand';
 import { UserContext } from '../context/UserContext';
-import { logUnexpectedError } from '../utils/logging';
 import { useRuntime } from './useRuntime';
 import { useLanguage } from './useSettings';
 
@@ -21,20 +20,23 @@ export function useRequestCode() {
 }
 
 export function useVerifyCode() {
-  const { api, session } = useRuntime();
+  const { api, profileSynchronizer, session } = useRuntime();
   return useMutation({
-    mutationFn: async (verification) => session.beginSession(await api.auth.verifyCode(verification)),
+    async mutationFn(verification) {
+      const { user, token } = await api.auth.verifyCode(verification);
+      profileSynchronizer.selectSignInLanguage(user);
+      await session.beginSession({ user, token });
+    },
   });
 }
 
 export function useSignOut() {
-  const { api, session, sessionStore } = useRuntime();
+  const { session, sessionStore, tokenRevoker } = useRuntime();
 
-  // Signing out works offline; the server then expires the unused token by itself.
   return function signOut() {
     const { token } = sessionStore.getState();
+    if (token) tokenRevoker.revokeToken(token);
     session.endSession();
-    api.auth.revokeToken(token).catch(logUnexpectedError);
   };
 }
 

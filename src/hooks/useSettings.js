@@ -6,7 +6,15 @@ import { useRuntime } from './useRuntime';
 export function useSetting(settingName) {
   const { settingsStore } = useRuntime();
   const value = useStore(settingsStore, (settings) => settings[settingName]);
-  return [value, (newValue) => settingsStore.setState({ [settingName]: newValue })];
+
+  function setValue(newValue) {
+    settingsStore.setState({
+      [settingName]: newValue,
+      ...(settingName === 'language' && { isLanguageChosen: true }),
+    });
+  }
+
+  return [value, setValue];
 }
 
 /** The current language code. It re-renders the component when the language changes. */

@@ -7,3 +7,9 @@ export async function invalidateAfterResponse(queryClient, queryKey) {
   if (query?.state.fetchStatus === 'fetching') await Promise.allSettled([query.promise]);
   await queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
 }
+
+/** `invalidateAfterResponse` for each query that matches `filters`. */
+export function invalidateAllAfterResponse(queryClient, filters) {
+  const queries = queryClient.getQueryCache().findAll(filters);
+  return Promise.all(queries.map(({ queryKey }) => invalidateAfterResponse(queryClient, queryKey)));
+}

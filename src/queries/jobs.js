@@ -66,7 +66,7 @@ export function findListedJob(queryClient, jobId) {
 }
 
 /** Removes a job from every cached segment, then adds `replacement`, if any, to the segment of its status. */
-function replaceListedJob(queryClient, jobId, replacement) {
+export function replaceListedJob(queryClient, jobId, replacement) {
   for (const segment of JOB_SEGMENTS) {
     queryClient.setQueryData(jobKeys.segment(segment), (data) => {
       if (!data) return undefined;

@@ -1,3 +1,4 @@
+import { createDiagnosticLog } from '../diagnostics/diagnosticLog';
 import { createServerClock } from '../offline/serverClock';
 import { createQueryClient } from '../queries/queryClient';
 import { createApi } from '../services/createApi';
@@ -6,13 +7,22 @@ import { createSocketClient } from '../services/socketClient';
 import { createSessionController } from '../session/sessionController';
 import { createSessionStorage } from '../session/sessionStorage';
 import { createSessionStore } from '../session/sessionStore';
+import { createTokenRevoker } from '../session/tokenRevoker';
 import { createConnectionStore } from '../stores/connectionStore';
 import { createSettingsStore } from '../stores/settingsStore';
 import { createToastStore } from '../stores/toastStore';
 import { subscribeToEvents } from './eventSubscriptions';
 import { createSessionServices, START_ORDER } from './sessionServices';
 
-function createClients({ apiUrl, connectionStore, serverClock, session, sessionStore }) {
+function createClients({
+  apiUrl,
+  appStateMonitor,
+  connectionStore,
+  diagnosticLog,
+  serverClock,
+  session,
+  sessionStore,
+}) {
   const { recordApiResponse, recordRequestFailure } = connectionStore.getState();
   const httpClient = createHttpClient({
     apiUrl,
@@ -21,26 +31,42 @@ function createClients({ apiUrl, connectionStore, serverClock, session, sessionS
     onUnreachable: recordRequestFailure,
     onApiResponse(response) {
       recordApiResponse();
+      diagnosticLog.recordContact();
       serverClock.recordServerDate(response.headers, response.config.requestedAtMs);
     },
   });
-  const socketClient = createSocketClient({ apiUrl, sessionStore, onUnauthorized: session.expireToken });
+  const socketClient = createSocketClient({
+    apiUrl,
+    appStateMonitor,
+    sessionStore,
+    onUnauthorized: session.expireToken,
+  });
   return { httpClient, api: createApi(httpClient), socketClient, socket: socketClient.socket };
 }
 
 /** The stores and clients that the session services are built from. */
-function createCore({ apiUrl, createPushGateway, deviceInfo, keyValueStore, tokenStore }) {
+function createCore({ apiUrl, appStateMonitor, createPushGateway, deviceInfo, keyValueStore, tokenStore }) {
+  const diagnosticLog = createDiagnosticLog({ keyValueStore });
   const connectionStore = createConnectionStore();
   const sessionStore = createSessionStore();
   const sessionStorage = createSessionStorage({ keyValueStore, tokenStore });
   const settingsStore = createSettingsStore({ deviceInfo, keyValueStore });
   const serverClock = createServerClock(settingsStore);
-  const session = createSessionController({ sessionStore, sessionStorage, settingsStore });
-  const clients = createClients({ apiUrl, connectionStore, serverClock, session, sessionStore });
+  const session = createSessionController({ appStateMonitor, sessionStore, sessionStorage, settingsStore });
+  const clients = createClients({
+    apiUrl,
+    appStateMonitor,
+    connectionStore,
+    diagnosticLog,
+    serverClock,
+    session,
+    sessionStore,
+  });
 
   return {
     ...clients,
     connectionStore,
+    diagnosticLog,
     pushGateway: createPushGateway(clients.socket),
     queryClient: createQueryClient(connectionStore),
     serverClock,
@@ -48,6 +74,7 @@ function createCore({ apiUrl, createPushGateway, deviceInfo, keyValueStore, toke
     sessionStore,
     settingsStore,
     toastStore: createToastStore(),
+    tokenRevoker: createTokenRevoker({ api: clients.api, tokenStore }),
   };
 }
 

@@ -1,6 +1,12 @@
 import { storeMessage } from '../queries/messages';
 
+/** In the background only urgent work is done. The return to the foreground refetches everything. */
+function resumeServices({ appStateMonitor, session }) {
+  return appStateMonitor.isForeground() ? session.synchronizeServices() : session.pollServices();
+}
+
 function subscribeToServerEvents({
+  appStateMonitor,
   chatService,
   documentSynchronizer,
   jobSynchronizer,
@@ -13,14 +19,12 @@ function subscribeToServerEvents({
   socket,
 }) {
   // The server does not replay the events that a disconnected socket has missed.
-  socket.on('connect', session.synchronizeServices);
+  socket.on('connect', () => resumeServices({ appStateMonitor, session }));
   socket.on('connect', documentSynchronizer.removeInactiveLists);
   socket.on('connect', chatService.resumeAfterConnect);
   socket.on('connect', positionSubscription.resumeAfterConnect);
 
   socket.on('job:updated', jobSynchronizer.handleJobUpdate);
-  // A driver gains and loses a job's documents together with the job.
-  socket.on('job:updated', documentSynchronizer.prefetchOfflineDocuments);
   socket.on('job:updated', positionFeed.scheduleVehicleRefresh);
   socket.on('positions:updated', positionFeed.storeUpdates);
   socket.on('documents:updated', documentSynchronizer.handleDocumentsUpdate);
@@ -31,14 +35,29 @@ function subscribeToServerEvents({
 }
 
 /** Any server event may have been missed while the app was offline or in the background. */
-function subscribeToDeviceEvents({ appStateMonitor, connectionStore, networkMonitor, session }) {
+function subscribeToDeviceEvents({
+  appStateMonitor,
+  connectionStore,
+  networkMonitor,
+  serverClock,
+  session,
+  tokenRevoker,
+  tracker,
+}) {
   appStateMonitor.subscribe((isForeground) => {
-    if (isForeground) session.restoreSession().then(session.synchronizeServices);
+    if (!isForeground) return;
+    serverClock.applyClockCorrection();
+    tokenRevoker.sendRevocations();
+    session.restoreSession().then(session.synchronizeServices);
   });
+  // The monitor also reports the state at launch.
   networkMonitor.subscribe((isOnline) => {
     const hasReconnected = isOnline && !connectionStore.getState().isReportedOnline;
     connectionStore.getState().recordNetworkState(isOnline);
-    if (hasReconnected) session.synchronizeServices();
+    if (isOnline) tokenRevoker.sendRevocations();
+    if (!hasReconnected) return;
+    tracker.retryPositions();
+    resumeServices({ appStateMonitor, session });
   });
 }
 

@@ -1,3 +1,4 @@
+import { createPhoneCheck } from '../diagnostics/phoneCheck';
 import { createChatService } from '../messaging/chatService';
 import { createNotificationInbox } from '../messaging/notificationInbox';
 import { createNotificationService } from '../messaging/notificationService';
@@ -12,6 +13,7 @@ import { createMediaCache } from '../offline/media/mediaCache';
 import { createMediaSynchronizer } from '../offline/media/mediaSynchronizer';
 import { createItemSender } from '../offline/queue/kinds';
 import { createOfflineQueue } from '../offline/queue/offlineQueue';
+import { createBackgroundPoller } from '../session/backgroundPoller';
 import { createProfileSynchronizer } from '../session/profileSynchronizer';
 import { createPositionFeed } from '../tracking/positionFeed';
 import { createPositionSubscription } from '../tracking/positionSubscription';
@@ -21,6 +23,7 @@ import { createTracker } from '../tracking/tracker';
 export const START_ORDER = [
   'cachePersistence',
   'offlineQueue',
+  'backgroundPoller',
   'tracker',
   'socketClient',
   'profileSynchronizer',
@@ -35,6 +38,7 @@ export const START_ORDER = [
   'pushRegistration',
   'notificationInbox',
   'notificationService',
+  'phoneCheck',
 ];
 
 /** Each call names everything that its service depends on. */
@@ -42,6 +46,7 @@ export function createSessionServices(
   {
     apiUrl,
     appStateMonitor,
+    deviceInfo,
     fileStore,
     generateId,
     isBasemapRequired,
@@ -52,6 +57,7 @@ export function createSessionServices(
   {
     api,
     connectionStore,
+    diagnosticLog,
     pushGateway,
     queryClient,
     serverClock,
@@ -60,6 +66,7 @@ export function createSessionServices(
     settingsStore,
     socket,
     toastStore,
+    tokenRevoker,
   },
 ) {
   const cachePersistence = createCachePersistence({ keyValueStore, queryClient });
@@ -95,54 +102,89 @@ export function createSessionServices(
     sessionStore,
     toastStore,
   });
+  const documentSynchronizer = createDocumentSynchronizer({
+    api,
+    cachePersistence,
+    mediaSynchronizer,
+    queryClient,
+    sessionStore,
+  });
+  const jobSynchronizer = createJobSynchronizer({
+    api,
+    cachePersistence,
+    documentSynchronizer,
+    queryClient,
+    sessionStore,
+  });
+  const profileSynchronizer = createProfileSynchronizer({
+    api,
+    queryClient,
+    session,
+    sessionStore,
+    settingsStore,
+  });
+  const backgroundPoller = createBackgroundPoller({
+    appStateMonitor,
+    cachePersistence,
+    keyValueStore,
+    session,
+    sessionStore,
+    tokenRevoker,
+  });
+  const tracker = createTracker({
+    api,
+    appStateMonitor,
+    backgroundPoller,
+    fileStore,
+    generateId,
+    keyValueStore,
+    locationProvider,
+    offlineQueue,
+    pushGateway,
+    queryClient,
+    serverClock,
+    session,
+  });
 
   return {
+    backgroundPoller,
     basemapCache: createBasemapCache({ api, isBasemapRequired, keyValueStore, queryClient, sessionStore }),
     cachePersistence,
     captureRecovery: createCaptureRecovery({ keyValueStore, mediaPicker, sessionStore }),
     chatService,
-    documentSynchronizer: createDocumentSynchronizer({
-      api,
-      cachePersistence,
-      mediaSynchronizer,
-      queryClient,
-      sessionStore,
-    }),
+    documentSynchronizer,
     exportFiles: createExportFiles({ fileStore, mediaCache }),
-    jobSynchronizer: createJobSynchronizer({ api, cachePersistence, queryClient, sessionStore }),
+    jobSynchronizer,
     mediaCache,
     mediaSynchronizer,
     notificationInbox: createNotificationInbox({ api, keyValueStore, pushGateway, queryClient }),
     notificationService: createNotificationService({
       api,
       chatService,
+      jobSynchronizer,
       keyValueStore,
+      profileSynchronizer,
       pushGateway,
       queryClient,
       serverClock,
       sessionStore,
+      socket,
     }),
     offlineQueue,
-    positionFeed: createPositionFeed({ queryClient }),
-    positionSubscription: createPositionSubscription({ appStateMonitor, sessionStore, socket }),
-    profileSynchronizer: createProfileSynchronizer({
-      api,
-      queryClient,
-      session,
+    phoneCheck: createPhoneCheck({
+      deviceInfo,
+      diagnosticLog,
+      fileStore,
+      offlineQueue,
+      pushGateway,
       sessionStore,
       settingsStore,
+      tracker,
     }),
+    positionFeed: createPositionFeed({ queryClient }),
+    positionSubscription: createPositionSubscription({ appStateMonitor, sessionStore, socket }),
+    profileSynchronizer,
     pushRegistration: createPushRegistration({ api, appStateMonitor, pushGateway }),
-    tracker: createTracker({
-      api,
-      appStateMonitor,
-      fileStore,
-      generateId,
-      locationProvider,
-      offlineQueue,
-      queryClient,
-      serverClock,
-      session,
-    }),
+    tracker,
   };
 }

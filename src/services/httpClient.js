@@ -1,5 +1,6 @@
 import { create } from 'axios';
 import { AppError } from '../utils/errors';
+import { log } from '../utils/logging';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -24,6 +25,12 @@ function convertRequestError(error) {
   });
 }
 
+/** A failed read is logged only when the server answered it, because reads fail in bulk while offline. */
+function logFailedRequest({ code, config: { method, url }, response }, error) {
+  if (method === 'get' && !response) return;
+  log.warn(`${method.toUpperCase()} ${url} failed: ${error.code} (${response?.status ?? code})`);
+}
+
 /** The one axios client. Every rejection is an AppError. */
 export function createHttpClient({ apiUrl, getToken, onApiResponse, onUnreachable, onUnauthorized }) {
   const httpClient = create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
@@ -43,6 +50,7 @@ export function createHttpClient({ apiUrl, getToken, onApiResponse, onUnreachabl
     },
     (requestError) => {
       const error = convertRequestError(requestError);
+      if (requestError.config) logFailedRequest(requestError, error);
       if (error.status) onApiResponse(requestError.response);
       else onUnreachable();
       if (error.status === 401) onUnauthorized(requestError.config.token);

@@ -12,11 +12,11 @@ async function callService(service, methodName, ...methodArguments) {
 /**
  * Begins and ends sessions, and runs the session services. A session service has any of these methods:
  * - `start(user)` loads local state. It never waits on the network, because the first screen waits for it.
- * - `synchronize()` sends and refetches: after start, on reconnect, in the foreground and in background tasks.
- * - `poll()` does only urgent work while the app is in the background. The location task calls it.
+ * - `synchronize()` sends and refetches: in the foreground after start and on reconnect, and hourly otherwise.
+ * - `poll()` only sends, and fetches missed notifications. It takes the place of `synchronize` in the background.
  * - `stop()` releases whatever belongs to the user.
  */
-export function createSessionController({ sessionStore, sessionStorage, settingsStore }) {
+export function createSessionController({ appStateMonitor, sessionStore, sessionStorage, settingsStore }) {
   const services = [];
   let restoration = null;
   let teardown = null;
@@ -49,7 +49,8 @@ export function createSessionController({ sessionStore, sessionStorage, settings
       if (!isCurrentUser(user)) return;
     }
     sessionStore.setState({ status: 'signedIn' });
-    callRunningServices('synchronize');
+    // Android can start a new runtime for every location update.
+    if (appStateMonitor.isForeground()) callRunningServices('synchronize');
   }
 
   async function loadStoredSession() {

@@ -28,9 +28,10 @@ export function listActiveJobs(queryClient, queueItems) {
 }
 
 /** The system may deliver a cached fix from before the driver accepted the job. */
-export function isCapturedDuringJob(position, job) {
-  const acceptance = job.events.find((event) => event.to === 'accepted');
-  return !acceptance || Date.parse(position.at) >= Date.parse(acceptance.at);
+export function isCapturedBeforeJob(position, job, currentTimeMs) {
+  const acceptanceTimeMs = Date.parse(job.events.find((event) => event.to === 'accepted')?.at);
+  // An acceptance after `currentTimeMs` was timed by a clock that has since changed, and cannot be compared.
+  return acceptanceTimeMs <= currentTimeMs && Date.parse(position.at) < acceptanceTimeMs;
 }
 
 /** The job whose next step is to arrive at a site near `position`, or undefined. */

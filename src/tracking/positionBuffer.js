@@ -23,37 +23,43 @@ export function createPositionBuffer({ fileStore, generateId }, userId) {
   let chunks = [];
   const runExclusively = pLimit(1);
 
-  function createChunk(fileName, freeCount) {
+  function createChunk(fileName) {
     return {
       relativePath: `${directory}/${fileName}`,
       jobId: fileName.split('_')[1],
-      freeCount,
+      positionCount: 0,
       unwrittenPositions: [],
     };
   }
 
-  /** Nothing is appended to a stored chunk, because its last line may be incomplete. */
+  /** Resolves with `{ jobId, positions }` of each stored chunk. */
   async function loadChunks() {
-    const fileNames = await fileStore.listFileNames(directory);
-    chunks = fileNames.sort().map((fileName) => createChunk(fileName, 0));
+    chunks = (await fileStore.listFileNames(directory)).sort().map(createChunk);
+    const batches = [];
+    for (const chunk of chunks) {
+      const positions = await readPositions(chunk);
+      chunk.positionCount = positions.length;
+      batches.push({ jobId: chunk.jobId, positions });
+    }
+    return batches;
   }
 
   async function writeChunk(chunk) {
-    const lines = chunk.unwrittenPositions.map((position) => `${JSON.stringify(position)}\n`);
-    await fileStore.appendText(chunk.relativePath, lines.join(''));
+    const lines = chunk.unwrittenPositions.map((position) => JSON.stringify(position));
+    // The first line break ends a line that an interrupted write may have left incomplete.
+    await fileStore.appendText(chunk.relativePath, `\n${lines.join('\n')}\n`);
     chunk.unwrittenPositions = [];
   }
 
   async function appendPosition(jobId, position) {
-    let chunk = chunks.find((candidate) => candidate.jobId === jobId && candidate.freeCount > 0);
+    let chunk = chunks.find(
+      (candidate) => candidate.jobId === jobId && candidate.positionCount < MAX_CHUNK_POSITION_COUNT,
+    );
     if (!chunk) {
-      chunk = createChunk(
-        `${Date.parse(position.at)}_${jobId}_${generateId()}.jsonl`,
-        MAX_CHUNK_POSITION_COUNT,
-      );
+      chunk = createChunk(`${Date.parse(position.at)}_${jobId}_${generateId()}.jsonl`);
       chunks.push(chunk);
     }
-    chunk.freeCount -= 1;
+    chunk.positionCount += 1;
     chunk.unwrittenPositions.push(position);
     // With the phone's storage full, positions stay in memory and are sent from there.
     await writeChunk(chunk).catch(logUnexpectedError);
@@ -61,16 +67,15 @@ export function createPositionBuffer({ fileStore, generateId }, userId) {
 
   async function readPositions(chunk) {
     const text = (await fileStore.readText(chunk.relativePath)) ?? '';
-    const storedPositions = text.trimEnd().split('\n').map(parseLine).filter(Boolean);
+    const storedPositions = text.split('\n').map(parseLine).filter(Boolean);
     return [...storedPositions, ...chunk.unwrittenPositions];
   }
 
   /** Positions appended after the first `sentCount` move to a new chunk. */
   async function removeChunk(chunk, sentCount) {
-    chunk.freeCount = 0;
     const unsentPositions = (await readPositions(chunk)).slice(sentCount);
-    for (const position of unsentPositions) await appendPosition(chunk.jobId, position);
     chunks = chunks.filter((candidate) => candidate !== chunk);
+    for (const position of unsentPositions) await appendPosition(chunk.jobId, position);
     await fileStore.removeFile(chunk.relativePath);
   }
 
@@ -80,5 +85,6 @@ export function createPositionBuffer({ fileStore, generateId }, userId) {
     readPositions: (chunk) => runExclusively(() => readPositions(chunk)),
     removeChunk: (chunk, sentCount) => runExclusively(() => removeChunk(chunk, sentCount)),
     listChunks: () => chunks,
+    countPositions: () => chunks.reduce((count, chunk) => count + chunk.positionCount, 0),
   };
 }

@@ -1,15 +1,10 @@
-import { isCapturedDuringJob } from './activeJobs';
+import { isCapturedBeforeJob } from './activeJobs';
 import { createPosition, hasCoordinates, selectSamples } from './sampling';
 
 const TRACK_DURATION_MS = 12 * 60 * 60 * 1000;
-// 12 hours of driving are about 3,500 samples.
-const MAX_RESTORED_CHUNK_COUNT = 40;
 
-/** The path of one driver's positions during one session: sample, buffer, send. */
-export function createPositionRecorder({ positionBuffer, positionSender, serverClock, trackingStore }) {
-  const { flushPositions, stopSending } = positionSender;
-  const lastSampleByJobId = new Map();
-
+/** Samples one driver's fixes into `positionBuffer`, and publishes them for the driver's own map. */
+export function createPositionRecorder({ positionBuffer, progressStore, serverClock, trackingStore }) {
   // A vehicle at a standstill has no heading, and its marker keeps the previous one.
   function publishPosition(position) {
     const heading = position.heading ?? trackingStore.getState().position?.heading ?? null;
@@ -27,34 +22,37 @@ export function createPositionRecorder({ positionBuffer, positionSender, serverC
   }
 
   async function loadBuffer() {
-    await positionBuffer.loadChunks();
-    for (const chunk of positionBuffer.listChunks().slice(-MAX_RESTORED_CHUNK_COUNT)) {
-      extendTrack(chunk.jobId, await positionBuffer.readPositions(chunk));
-    }
+    for (const { jobId, positions } of await positionBuffer.loadChunks()) extendTrack(jobId, positions);
+    trackingStore.setState({ unsentPositionCount: positionBuffer.countPositions() });
   }
 
   /** Returns one pending write for each sample. */
   function bufferSamples(job, positions) {
-    const jobPositions = positions.filter((position) => isCapturedDuringJob(position, job));
-    const samples = selectSamples(jobPositions, lastSampleByJobId.get(job.id));
-    if (samples.length > 0) lastSampleByJobId.set(job.id, samples.at(-1));
+    const { lastSampleByJobId } = progressStore.getState();
+    const currentTimeMs = Date.parse(serverClock.getTimestamp());
+    const jobPositions = positions.filter((position) => !isCapturedBeforeJob(position, job, currentTimeMs));
+    const samples = selectSamples(jobPositions, lastSampleByJobId[job.id]);
+    if (samples.length === 0) return [];
+
+    progressStore.setState({ lastSampleByJobId: { ...lastSampleByJobId, [job.id]: samples.at(-1) } });
     extendTrack(job.id, samples);
     return samples.map((sample) => positionBuffer.appendPosition(job.id, sample));
   }
 
+  /** Resolves with the number of samples, once they are stored. */
   async function recordFixes(fixes) {
+    serverClock.applyClockCorrection();
     const positions = fixes
       .filter(hasCoordinates)
       .map((fix) => createPosition(fix, serverClock))
       .sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
-    if (positions.length === 0) return;
+    if (positions.length === 0) return 0;
     publishPosition(positions.at(-1));
 
     const writes = trackingStore.getState().activeJobs.flatMap((job) => bufferSamples(job, positions));
-    if (writes.length === 0) return;
     await Promise.all(writes);
-    await flushPositions();
+    return writes.length;
   }
 
-  return { loadBuffer, recordFixes, flushPositions, stopSending };
+  return { loadBuffer, recordFixes };
 }

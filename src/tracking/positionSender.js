@@ -4,11 +4,22 @@ import { invalidateJob, removeCachedJob, updateCachedJob } from '../queries/jobs
 import { AppError } from '../utils/errors';
 import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
+import { getBackoffDelayMs, getElapsedMs } from '../utils/timing';
 
-const RETRY_DELAY_MS = 30_000;
+const BACKOFF = { initialDelayMs: 30_000, maxDelayMs: 120_000 };
+// About 1.3 KB. An overloaded API refuses larger batches first.
+const MAX_LIVE_POSITION_COUNT = 10;
 
 /** Sends one user's `positionBuffer`, newest chunk first, so that the current position precedes the backlog. */
-export function createPositionSender({ api, offlineQueue, positionBuffer, queryClient, trackingStore }) {
+export function createPositionSender({
+  api,
+  offlineQueue,
+  positionBuffer,
+  progressStore,
+  queryClient,
+  trackingStore,
+  onFlushed,
+}) {
   let isStopped = false;
   let retryTimeoutId;
 
@@ -46,7 +57,17 @@ export function createPositionSender({ api, offlineQueue, positionBuffer, queryC
     }
   }
 
+  /** The position stays in its chunk, and the API stores it once. */
+  async function sendNewestPosition() {
+    const chunk = positionBuffer.listChunks().findLast(isSendable);
+    if (!chunk || chunk.positionCount <= MAX_LIVE_POSITION_COUNT) return;
+    const positions = await positionBuffer.readPositions(chunk);
+    if (!isStopped) await sendBatch(chunk.jobId, positions.slice(-1));
+  }
+
   async function sendChunks() {
+    if (progressStore.getState().backoff?.isApiError) await sendNewestPosition();
+
     let chunk = positionBuffer.listChunks().findLast(isSendable);
     while (chunk) {
       const positions = await positionBuffer.readPositions(chunk);
@@ -58,18 +79,47 @@ export function createPositionSender({ api, offlineQueue, positionBuffer, queryC
     }
   }
 
+  function recordFailure(error) {
+    logUnexpectedError(error);
+    if (isStopped) return;
+    const retryCount = (progressStore.getState().backoff?.retryCount ?? -1) + 1;
+    const delayMs = getBackoffDelayMs({ ...BACKOFF, retryCount, retryAfterSeconds: error.retryAfterSeconds });
+    progressStore.setState({
+      backoff: { startTimeMs: Date.now(), delayMs, retryCount, isApiError: Boolean(error.status) },
+    });
+  }
+
+  function getRemainingDelayMs() {
+    const { backoff } = progressStore.getState();
+    return backoff ? Math.max(0, backoff.delayMs - getElapsedMs(backoff.startTimeMs)) : 0;
+  }
+
+  function clearBackoff() {
+    if (progressStore.getState().backoff) progressStore.setState({ backoff: null });
+  }
+
+  /** Sends nothing during a backoff. */
   const flushPositions = serializeRuns(async () => {
     clearTimeout(retryTimeoutId);
-    await sendChunks().catch(logUnexpectedError);
-    if (isStopped || positionBuffer.listChunks().length === 0) return;
-    trackingStore.setState({ uploadResult: 'deferred' });
-    retryTimeoutId = setTimeout(flushPositions, RETRY_DELAY_MS);
+    if (getRemainingDelayMs() === 0) await sendChunks().then(clearBackoff, recordFailure);
+    if (isStopped) return;
+
+    trackingStore.setState({ unsentPositionCount: positionBuffer.countPositions() });
+    if (positionBuffer.listChunks().length > 0) trackingStore.setState({ uploadResult: 'deferred' });
+    if (progressStore.getState().backoff) retryTimeoutId = setTimeout(flushPositions, getRemainingDelayMs());
+    onFlushed();
   });
+
+  /** For a connection that works again. The backoff after an error of the API still applies. */
+  function retryPositions() {
+    if (!progressStore.getState().backoff?.isApiError) clearBackoff();
+    return flushPositions();
+  }
 
   function stopSending() {
     isStopped = true;
     clearTimeout(retryTimeoutId);
   }
 
-  return { flushPositions, stopSending };
+  return { flushPositions, retryPositions, stopSending };
 }

@@ -2,6 +2,12 @@ import { getDistanceM } from '../utils/geography';
 
 const SAMPLE_INTERVAL_MS = 30_000;
 const SAMPLE_DISTANCE_M = 200;
+// 11 cm. A receiver reports up to 15 decimals, and a driver pays for each.
+const COORDINATE_DECIMAL_COUNT = 6;
+
+function roundCoordinate(degrees) {
+  return Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
+}
 
 /** A receiver without a fix can report 0,0. */
 export function hasCoordinates({ lat, lng }) {
@@ -9,12 +15,12 @@ export function hasCoordinates({ lat, lng }) {
 }
 
 /** Converts a fix of the location provider to the API's position. */
-export function createPosition({ timestampMs, ...measurements }, serverClock) {
+export function createPosition({ lat, lng, timestampMs, ...measurements }, serverClock) {
   // A fix is timed by the phone's clock or by the satellites. Only the phone's clock needs the server's offset.
   const serverTimeMs = Date.parse(serverClock.getTimestamp());
   const isSatelliteTime = Math.abs(timestampMs - serverTimeMs) < Math.abs(timestampMs - Date.now());
   const at = isSatelliteTime ? new Date(timestampMs).toISOString() : serverClock.getTimestamp(timestampMs);
-  return { ...measurements, at };
+  return { lat: roundCoordinate(lat), lng: roundCoordinate(lng), ...measurements, at };
 }
 
 function isSampleDue(position, previousSample) {

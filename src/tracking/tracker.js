@@ -1,14 +1,16 @@
 import { getCurrentSiteField } from '../domain/jobs';
+import { resetPersistedStore } from '../stores/persistedStore';
 import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
 import { listActiveJobs } from './activeJobs';
+import { hasUnsentEndedJob, recordEndedJobs } from './endedJobs';
 import { createPositionBuffer } from './positionBuffer';
 import { createPositionRecorder } from './positionRecorder';
 import { createPositionSender } from './positionSender';
+import { createProgressStore } from './progressStore';
+import { createResumeReminder } from './resumeReminder';
 import { createTrackingStore } from './trackingStore';
 import { createUpdateSupervisor } from './updateSupervisor';
-
-const POLL_INTERVAL_MS = 30_000;
 
 function serializeTrackedFields(jobs) {
   return JSON.stringify(
@@ -20,37 +22,66 @@ function serializeTrackedFields(jobs) {
 export function createTracker({
   api,
   appStateMonitor,
+  backgroundPoller,
   fileStore,
   generateId,
+  keyValueStore,
   locationProvider,
   offlineQueue,
+  pushGateway,
   queryClient,
   serverClock,
   session,
 }) {
   const trackingStore = createTrackingStore();
+  const progressStore = createProgressStore(keyValueStore);
+  const resumeReminder = createResumeReminder({ appStateMonitor, progressStore, pushGateway });
   const { checkUpdates, recordActivity } = createUpdateSupervisor({
     appStateMonitor,
     locationProvider,
+    resumeReminder,
+    serverClock,
     trackingStore,
   });
-  // Null unless a driver is signed in.
-  let recorder = null;
-  let lastPollTimeMs = 0;
+  // `{ buffer, recorder, sender }`, or null unless a driver is signed in.
+  let pipeline = null;
+
+  function selectTrackedWork() {
+    if (!pipeline) return { activeJobs: [], isSendingAfterJob: false };
+    const { items } = offlineQueue.queueStore.getState();
+    const activeJobs = listActiveJobs(queryClient, items);
+    const previousJobIds = trackingStore.getState().activeJobs.map((job) => job.id);
+    recordEndedJobs(
+      progressStore,
+      previousJobIds.filter((jobId) => !activeJobs.some((job) => job.id === jobId)),
+    );
+    const isSendingAfterJob =
+      activeJobs.length === 0 &&
+      hasUnsentEndedJob(progressStore.getState(), items, pipeline.buffer.listChunks());
+    return { activeJobs, isSendingAfterJob };
+  }
 
   function refreshActiveJobs() {
-    const activeJobs = recorder ? listActiveJobs(queryClient, offlineQueue.queueStore.getState().items) : [];
-    if (serializeTrackedFields(activeJobs) === serializeTrackedFields(trackingStore.getState().activeJobs)) {
-      return;
-    }
+    const previousState = trackingStore.getState();
+    const { activeJobs, isSendingAfterJob } = selectTrackedWork();
+    if (activeJobs.length === 0 && progressStore.getState().reminder) resumeReminder.cancelReminder();
+    const hasChanged =
+      isSendingAfterJob !== previousState.isSendingAfterJob ||
+      serializeTrackedFields(activeJobs) !== serializeTrackedFields(previousState.activeJobs);
+    if (!hasChanged) return;
 
-    trackingStore.setState({ activeJobs });
-    if (activeJobs.length === 0) trackingStore.setState({ position: null, uploadResult: null });
+    trackingStore.setState({ activeJobs, isSendingAfterJob });
+    if (activeJobs.length === 0)
+      trackingStore.setState({ position: null, searchStartedAt: null, uploadResult: null });
     checkUpdates();
   }
 
   // Deferred, because a job that moves between two cached lists is briefly in neither.
   const requestJobRefresh = serializeRuns(refreshActiveJobs);
+
+  function retryPositions() {
+    return pipeline?.sender.retryPositions();
+  }
 
   queryClient.getQueryCache().subscribe(({ type }) => {
     if (type === 'updated') requestJobRefresh();
@@ -58,27 +89,30 @@ export function createTracker({
   offlineQueue.queueStore.subscribe(({ items }, { items: previousItems }) => {
     if (items !== previousItems) requestJobRefresh();
     // An acknowledged `accepted` step releases the positions of its job.
-    if (items.length < previousItems.length) recorder?.flushPositions();
+    if (items.length < previousItems.length) retryPositions();
   });
 
-  // Android stops timers in the background, which leaves the location task as the only periodic trigger.
-  async function pollInBackground() {
-    if (appStateMonitor.isForeground() || Math.abs(Date.now() - lastPollTimeMs) < POLL_INTERVAL_MS) return;
-    lastPollTimeMs = Date.now();
-    await session.pollServices();
+  async function recordFixes(fixes) {
+    const { recorder, sender } = pipeline;
+    const [sampleCount] = await Promise.all([recorder.recordFixes(fixes), resumeReminder.postponeReminder()]);
+    // In the background the next poll sends them together, because a request costs six times as much as a position.
+    if (sampleCount > 0 && appStateMonitor.isForeground()) await sender.flushPositions();
   }
 
   /** The body of the location task. A fix is `{ lat, lng, speedKmh, heading, accuracyM, timestampMs }`. */
   async function handleFixes(fixes) {
     // The system may have launched the app for this task alone.
     await session.restoreSession();
-    if (trackingStore.getState().activeJobs.length === 0) {
-      await checkUpdates();
-      return;
-    }
-
     if (fixes.length > 0) recordActivity();
-    await Promise.all([recorder.recordFixes(fixes), pollInBackground()]);
+
+    const { activeJobs, isSendingAfterJob } = trackingStore.getState();
+    const hasActiveJob = activeJobs.length > 0;
+    if (hasActiveJob) await recordFixes(fixes);
+    if ((hasActiveJob || isSendingAfterJob) && !appStateMonitor.isForeground())
+      await backgroundPoller.pollIfDue();
+    if (trackingStore.getState().activeJobs.length > 0) return;
+    await requestJobRefresh();
+    await checkUpdates();
   }
 
   async function requestAccess() {
@@ -89,23 +123,27 @@ export function createTracker({
   async function startTracking(user) {
     if (user.role !== 'driver') return;
     const positionBuffer = createPositionBuffer({ fileStore, generateId }, user.id);
-    const positionSender = createPositionSender({
+    const stores = { positionBuffer, progressStore, trackingStore };
+    const recorder = createPositionRecorder({ ...stores, serverClock });
+    const sender = createPositionSender({
+      ...stores,
       api,
       offlineQueue,
-      positionBuffer,
       queryClient,
-      trackingStore,
+      onFlushed: requestJobRefresh,
     });
-    recorder = createPositionRecorder({ positionBuffer, positionSender, serverClock, trackingStore });
+    pipeline = { buffer: positionBuffer, recorder, sender };
+    await progressStore.persist.rehydrate();
     await recorder.loadBuffer().catch(logUnexpectedError);
     refreshActiveJobs();
   }
 
   function stopTracking() {
-    recorder?.stopSending();
-    recorder = null;
-    trackingStore.setState({ track: [] });
+    pipeline?.sender.stopSending();
+    pipeline = null;
+    trackingStore.setState({ track: [], unsentPositionCount: 0 });
     refreshActiveJobs();
+    resetPersistedStore(progressStore);
   }
 
   return {
@@ -113,8 +151,10 @@ export function createTracker({
     handleFixes,
     requestAccess,
     checkUpdates,
+    retryPositions,
     start: startTracking,
-    synchronize: () => Promise.all([checkUpdates(), recorder?.flushPositions()]),
+    synchronize: () => Promise.all([requestJobRefresh().then(checkUpdates), retryPositions()]),
+    poll: () => Promise.all([resumeReminder.remindIfStalled(), pipeline?.sender.flushPositions()]),
     stop: stopTracking,
   };
 }

@@ -71,6 +71,7 @@ export function createCachePersistence({ queryClient, keyValueStore }) {
     dehydrateOptions: { shouldDehydrateQuery },
   };
   let subscription = null;
+  let hasUnsavedChanges = false;
 
   function createPersister(userId) {
     return createAsyncStoragePersister({
@@ -87,17 +88,22 @@ export function createCachePersistence({ queryClient, keyValueStore }) {
     subscription = {
       userId: user.id,
       persister,
-      unsubscribe: subscribeToDataChanges(queryClient, () =>
-        persistQueryClientSave({ ...options, persister }),
-      ),
+      unsubscribe: subscribeToDataChanges(queryClient, () => {
+        hasUnsavedChanges = true;
+        persistQueryClientSave({ ...options, persister });
+      }),
     };
   }
 
   /** Saves at once. It takes a new persister, because the subscribed one delays writes by up to a second. */
   async function saveCache() {
-    if (subscription) {
-      await persistQueryClientSave({ ...options, persister: createPersister(subscription.userId) });
-    }
+    if (!subscription) return;
+    hasUnsavedChanges = false;
+    await persistQueryClientSave({ ...options, persister: createPersister(subscription.userId) });
+  }
+
+  async function saveChanges() {
+    if (hasUnsavedChanges) await saveCache();
   }
 
   async function clearCache() {
@@ -111,6 +117,7 @@ export function createCachePersistence({ queryClient, keyValueStore }) {
 
   return {
     saveCache,
+    saveChanges,
     start: restoreCache,
     synchronize: () => queryClient.invalidateQueries(),
     stop: clearCache,

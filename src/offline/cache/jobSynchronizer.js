@@ -1,26 +1,57 @@
 import { isJobOpen, JOB_SEGMENTS, OPEN_SEGMENTS } from '../../domain/jobs';
+import { invalidateAllAfterResponse } from '../../queries/invalidation';
+import { getIssuesQuery } from '../../queries/issues';
 import {
   getJobDetailQuery,
   getJobSegmentQuery,
   jobKeys,
   listCachedDetails,
   listCachedSegment,
+  replaceListedJob,
 } from '../../queries/jobs';
+import { logUnexpectedError } from '../../utils/logging';
 import { serializeRuns } from '../../utils/promises';
+import { createListRefresher } from './listRefresher';
 
 const MAX_OPEN_PAGE_COUNT = 10;
-// An admin of a large fleet receives several events a second.
-const LIST_REFRESH_INTERVAL_MS = 1000;
 
 /** A session service that keeps cached jobs current, and downloads a driver's open jobs ahead. */
-export function createJobSynchronizer({ api, cachePersistence, queryClient, sessionStore }) {
-  let listRefreshTimeoutId = null;
+export function createJobSynchronizer({
+  api,
+  cachePersistence,
+  documentSynchronizer,
+  queryClient,
+  sessionStore,
+}) {
+  // The unresolved issues feed the banner of a critical one.
+  const listRefresher = createListRefresher(queryClient, [getIssuesQuery(api, 'unresolved').queryKey]);
+  // A background task ends before the cache's own delayed write.
+  const saveCache = serializeRuns(() => cachePersistence.saveCache().catch(logUnexpectedError));
 
-  // Cached details count too: the 404 for a job that left the lists is what removes it from the phone.
-  function listOpenJobIds() {
-    const listedJobs = OPEN_SEGMENTS.flatMap((segment) => listCachedSegment(queryClient, segment));
-    const detailedJobs = listCachedDetails(queryClient).filter(isJobOpen);
-    return [...new Set([...listedJobs, ...detailedJobs].map((job) => job.id))];
+  function isDriver() {
+    return sessionStore.getState().user?.role === 'driver';
+  }
+
+  function listOpenRows() {
+    return OPEN_SEGMENTS.flatMap((segment) => listCachedSegment(queryClient, segment));
+  }
+
+  function isListedAsOpen(jobId) {
+    return listOpenRows().some((job) => job.id === jobId);
+  }
+
+  function hasCurrentDetail({ id, updatedAt }) {
+    return Date.parse(queryClient.getQueryData(jobKeys.detail(id))?.updatedAt) >= Date.parse(updatedAt);
+  }
+
+  // The 404 for the detail of a job that has left the lists is what removes it from the phone.
+  function listOutdatedJobIds() {
+    const rows = listOpenRows();
+    const listedIds = new Set(rows.map((job) => job.id));
+    const unlistedJobs = listCachedDetails(queryClient).filter(
+      (job) => isJobOpen(job) && !listedIds.has(job.id),
+    );
+    return [...rows.filter((row) => !hasCurrentDetail(row)), ...unlistedJobs].map((job) => job.id);
   }
 
   function prefetchSegment(segment) {
@@ -33,29 +64,38 @@ export function createJobSynchronizer({ api, cachePersistence, queryClient, sess
   }
 
   const prefetchOpenJobs = serializeRuns(async () => {
-    if (sessionStore.getState().user?.role !== 'driver') return;
+    if (!isDriver()) return;
     await Promise.all(JOB_SEGMENTS.map(prefetchSegment));
-    await Promise.all(listOpenJobIds().map(prefetchJob));
-    // A background task ends before the cache's own delayed write.
-    await cachePersistence.saveCache();
+    await Promise.all(listOutdatedJobIds().map(prefetchJob));
+    await saveCache();
   });
 
-  function refreshLists() {
-    listRefreshTimeoutId = null;
-    queryClient.invalidateQueries({ queryKey: jobKeys.lists });
-    prefetchOpenJobs();
+  /** Copies the job's detail into the lists. Without one, as after a reassignment, it refetches the lists. */
+  async function refreshDriverLists(jobId) {
+    await prefetchJob(jobId);
+    const { data: job, status } = queryClient.getQueryState(jobKeys.detail(jobId)) ?? {};
+    if (!job || status !== 'success') {
+      await invalidateAllAfterResponse(queryClient, { queryKey: jobKeys.lists });
+      await prefetchOpenJobs();
+      return;
+    }
+
+    replaceListedJob(queryClient, jobId, job);
+    // A response in flight may predate the change.
+    invalidateAllAfterResponse(queryClient, { queryKey: jobKeys.lists, fetchStatus: 'fetching' });
+    await saveCache();
   }
 
-  function handleJobUpdate({ jobId }) {
-    queryClient.invalidateQueries({ queryKey: jobKeys.job(jobId) });
-    if (sessionStore.getState().user?.role === 'driver') refreshLists();
-    else listRefreshTimeoutId ??= setTimeout(refreshLists, LIST_REFRESH_INTERVAL_MS);
+  async function handleJobUpdate({ jobId }) {
+    if (!isDriver()) listRefresher.refreshLists(jobId);
+    const wasOpen = isListedAsOpen(jobId);
+    await invalidateAllAfterResponse(queryClient, { queryKey: jobKeys.job(jobId) });
+    if (!isDriver()) return;
+
+    await refreshDriverLists(jobId);
+    // A driver gains and loses a job's documents together with the job.
+    if (!wasOpen || !isListedAsOpen(jobId)) await documentSynchronizer.prefetchOfflineDocuments();
   }
 
-  function cancelListRefresh() {
-    clearTimeout(listRefreshTimeoutId);
-    listRefreshTimeoutId = null;
-  }
-
-  return { handleJobUpdate, synchronize: prefetchOpenJobs, stop: cancelListRefresh };
+  return { handleJobUpdate, synchronize: prefetchOpenJobs, stop: listRefresher.cancelRefreshes };
 }

@@ -1,4 +1,4 @@
-import { logUnexpectedError } from '../../utils/logging';
+import { log, logUnexpectedError } from '../../utils/logging';
 
 /**
  * Keeps the route that resumes an open form, because Android may kill the app while the camera is open. A draft
@@ -28,7 +28,7 @@ export function createCaptureRecovery({ keyValueStore, mediaPicker, sessionStore
    * @param {{ name: string, params: object }} resumeRoute
    */
   async function pickFile(source, resumeRoute) {
-    await saveDraft(resumeRoute);
+    await saveDraft({ ...resumeRoute, launchTimeMs: Date.now() });
     try {
       return await mediaPicker.pickFile(source);
     } finally {
@@ -42,7 +42,10 @@ export function createCaptureRecovery({ keyValueStore, mediaPicker, sessionStore
     if (!route) return null;
 
     await clearDraft();
-    return { ...route, params: { ...route.params, capturedFile: await mediaPicker.recoverPhoto() } };
+    // A photo that the camera left incomplete must not cost the rest of the form.
+    const capturedFile = await mediaPicker.recoverPhoto(route.launchTimeMs).catch(logUnexpectedError);
+    log.info(`Form ${route.name} restored ${capturedFile ? 'with' : 'without'} a recovered photo`);
+    return { name: route.name, params: { ...route.params, capturedFile } };
   }
 
   return { pickFile, saveDraft, clearDraft, recoverRoute };

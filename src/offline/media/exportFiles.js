@@ -1,6 +1,6 @@
 import { AppError } from '../../utils/errors';
 
-const EXPORT_DIRECTORY = 'exports';
+export const EXPORT_DIRECTORY = 'exports';
 
 /** A session service for exports. A file stays until sign-out, because the receiving app may read it late. */
 export function createExportFiles({ fileStore, mediaCache }) {

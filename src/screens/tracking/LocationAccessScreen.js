@@ -7,7 +7,12 @@ import { Button, Column, Text } from '../../components/ui';
 import { canPromptForLocation, SHARING_APPEARANCES } from '../../domain/locationSharing';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useCurrentUser } from '../../hooks/useSession';
-import { useLocationAccess, useRequestLocationAccess, useSharingStatus } from '../../hooks/useTracking';
+import {
+  useIsSendingAfterJob,
+  useLocationAccess,
+  useRequestLocationAccess,
+  useSharingStatus,
+} from '../../hooks/useTracking';
 import RoadIllustration from './RoadIllustration';
 import SettingsSteps from './SettingsSteps';
 import SharingFacts from './SharingFacts';
@@ -17,7 +22,9 @@ function isAccessIncomplete(access) {
 }
 
 /** The illustration's `icon` and `tone`, and the key of the title and message. */
-function describeState(access, status) {
+function describeState(access, status, isSendingAfterJob) {
+  if (isSendingAfterJob && !isAccessIncomplete(access))
+    return { icon: 'cloud-upload-outline', tone: 'info', textKey: 'tracking.status.sending' };
   if (!isAccessIncomplete(access)) {
     return { ...SHARING_APPEARANCES[status], textKey: `tracking.status.${status}` };
   }
@@ -49,7 +56,7 @@ export default function LocationAccessScreen({ navigation }) {
   const { t } = useTranslation();
   const { transporterName } = useCurrentUser();
   const access = useLocationAccess();
-  const { icon, tone, textKey } = describeState(access, useSharingStatus());
+  const { icon, tone, textKey } = describeState(access, useSharingStatus(), useIsSendingAfterJob());
   const { mutate: requestAccess, isPending } = useRequestLocationAccess();
   const needsSettings = isAccessIncomplete(access) && !canPromptForLocation(access);
   useCloseOnceGranted(navigation, access);
