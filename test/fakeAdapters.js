@@ -88,6 +88,8 @@ export function createFakeAdapters(device) {
       openMaps: createAsyncMock(),
       callPhone: createAsyncMock(),
       composeSms: createAsyncMock(),
+      openUrl: createAsyncMock(),
+      shareText: createAsyncMock(),
       openSettings: createAsyncMock(),
       openBatterySettings: createAsyncMock(),
     },

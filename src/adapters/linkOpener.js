@@ -1,5 +1,5 @@
 import * as Linking from 'expo-linking';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { AppError } from '../utils/errors';
 
 async function openUrl(url) {
@@ -21,6 +21,8 @@ export const linkOpener = {
   callPhone: (phone) => openUrl(`tel:${phone}`),
   composeSms: (phone, text) =>
     openUrl(`sms:${phone}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`),
+  openUrl,
+  shareText: (text) => Share.share({ message: text }),
   openSettings: () => Linking.openSettings(),
   /** Android only. Some manufacturers remove this page, and the app's own page also has a Battery entry. */
   openBatterySettings: () =>

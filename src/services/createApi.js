@@ -11,6 +11,7 @@ import { createProfileApi } from './profileApi';
 import { createProofsApi } from './proofsApi';
 import { createReportsApi } from './reportsApi';
 import { createTrackingApi } from './trackingApi';
+import { createTrackingLinksApi } from './trackingLinksApi';
 
 export function createApi(httpClient) {
   return {
@@ -27,5 +28,6 @@ export function createApi(httpClient) {
     proofs: createProofsApi(httpClient),
     reports: createReportsApi(httpClient),
     tracking: createTrackingApi(httpClient),
+    trackingLinks: createTrackingLinksApi(httpClient),
   };
 }

@@ -7,12 +7,8 @@ import { Button, Column, Text } from '../../components/ui';
 import { canPromptForLocation, SHARING_APPEARANCES } from '../../domain/locationSharing';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useCurrentUser } from '../../hooks/useSession';
-import {
-  useIsSendingAfterJob,
-  useLocationAccess,
-  useRequestLocationAccess,
-  useSharingStatus,
-} from '../../hooks/useTracking';
+import { useLocationAccess, useRequestLocationAccess, useSharingStatus } from '../../hooks/useTracking';
+import { useIsSendingAfterJob } from '../../hooks/useUnsentWork';
 import RoadIllustration from './RoadIllustration';
 import SettingsSteps from './SettingsSteps';
 import SharingFacts from './SharingFacts';
