@@ -13,6 +13,7 @@ import JobSearchScreen from '../screens/jobs/list/JobSearchScreen';
 import DeliveryCompleteScreen from '../screens/jobs/steps/DeliveryCompleteScreen';
 import JobRouteScreen from '../screens/map/JobRouteScreen';
 import DataDeletionScreen from '../screens/profile/DataDeletionScreen';
+import PhoneCheckScreen from '../screens/profile/phoneCheck/PhoneCheckScreen';
 import PrivacyScreen from '../screens/profile/PrivacyScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
 import AddProofScreen from '../screens/proofs/capture/AddProofScreen';
@@ -54,6 +55,7 @@ export const ROUTES = [
   { name: 'UserList', component: UserListScreen },
   { name: 'User', component: UserScreen },
   { name: 'StaffProfile', component: ProfileScreen },
+  { name: 'PhoneCheck', component: PhoneCheckScreen },
   { name: 'Privacy', component: PrivacyScreen },
   { name: 'DataDeletion', component: DataDeletionScreen },
   { name: 'Invite', component: InviteScreen, isForm: true },

@@ -51,6 +51,7 @@ const ROOT_ROWS = [
   ['Deliveries', STAFF, t('reports.empty.title')],
   ['DeliveryGroup', STAFF, DELIVERED_JOB.ref, { period: PERIOD, group: 'shortfall' }],
   ['StaffProfile', STAFF, t('profile.signOut.action')],
+  ['PhoneCheck', EVERY_ROLE, t('phoneCheck.storage.title')],
   ['Privacy', EVERY_ROLE, t('privacy.work.title')],
   ['DataDeletion', EVERY_ROLE, t('deletion.removedTitle')],
   ['AddProof', EVERY_ROLE, t('proofs.form.prompt'), { jobId }],

@@ -4,7 +4,6 @@ import ScrollBody from '../../components/ScrollBody';
 import { Button, IconTile, ItemRow, Notice, RowGroup, Text } from '../../components/ui';
 import UserDetails from '../../components/users/UserDetails';
 import { useDeviceInfo } from '../../hooks/useAdapters';
-import { useQueueState } from '../../hooks/useQueue';
 import { useCurrentUser, useIsDriver } from '../../hooks/useSession';
 import { formatDate } from '../../utils/dates';
 import AppearanceRow from './AppearanceRow';
@@ -12,6 +11,7 @@ import LanguageRow from './LanguageRow';
 import LocationSharingRow from './LocationSharingRow';
 import ProfileBanner from './ProfileBanner';
 import SignOutButton from './SignOutButton';
+import UnsentWorkRow from './UnsentWorkRow';
 import { useRefreshProfile } from './useProfile';
 
 /** A driver's tab, and the StaffProfile route. */
@@ -20,7 +20,7 @@ export default function ProfileScreen({ navigation }) {
   const deviceInfo = useDeviceInfo();
   const user = useCurrentUser();
   const isDriver = useIsDriver();
-  const unsentCount = useQueueState((queue) => queue.items.length);
+
   const openDeletion = () => navigation.navigate('DataDeletion');
   const refreshProfile = useRefreshProfile();
 
@@ -38,17 +38,12 @@ export default function ProfileScreen({ navigation }) {
         <UserDetails user={user} />
         <RowGroup>
           {isDriver && <LocationSharingRow />}
+          <UnsentWorkRow />
           <ItemRow
-            leading={
-              unsentCount > 0 ? (
-                <IconTile icon="cloud-upload-outline" tone="warning" />
-              ) : (
-                <IconTile icon="cloud-done-outline" />
-              )
-            }
-            title={t('queue.title')}
-            subtitle={unsentCount > 0 ? t('profile.unsent', { count: unsentCount }) : t('queue.empty.title')}
-            onPress={() => navigation.navigate('UnsentItems')}
+            leading={<IconTile icon="pulse-outline" />}
+            title={t('phoneCheck.title')}
+            subtitle={t('phoneCheck.subtitle')}
+            onPress={() => navigation.navigate('PhoneCheck')}
           />
           <LanguageRow />
           <AppearanceRow />
@@ -59,7 +54,7 @@ export default function ProfileScreen({ navigation }) {
             onPress={() => navigation.navigate('Privacy')}
           />
         </RowGroup>
-        <SignOutButton unsentCount={unsentCount} />
+        <SignOutButton />
         {!user.deletionScheduledAt && (
           <Button variant="dangerLink" size="medium" label={t('deletion.action')} onPress={openDeletion} />
         )}

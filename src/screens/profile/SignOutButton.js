@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, Notice } from '../../components/ui';
 import { useSignOut } from '../../hooks/useSession';
+import { useUnsentWork } from '../../hooks/useUnsentWork';
 
-export default function SignOutButton({ unsentCount }) {
+export default function SignOutButton() {
   const { t } = useTranslation();
   const signOut = useSignOut();
+  const { itemCount, positionCount } = useUnsentWork();
   const [isConfirming, setIsConfirming] = useState(false);
   const buttonProps = { icon: 'log-out-outline', label: t('profile.signOut.action') };
 
@@ -20,9 +22,10 @@ export default function SignOutButton({ unsentCount }) {
           cancelLabel={t('profile.signOut.stay')}
           onClose={() => setIsConfirming(false)}
         >
-          {unsentCount > 0 && (
-            <Notice tone="warning" text={t('profile.signOut.unsent', { count: unsentCount })} />
+          {itemCount > 0 && (
+            <Notice tone="warning" text={t('profile.signOut.unsent', { count: itemCount })} />
           )}
+          {positionCount > 0 && <Notice tone="warning" text={t('profile.signOut.unsentRoute')} />}
         </ConfirmSheet>
       )}
     </>
