@@ -24,7 +24,7 @@ await runCommand(async () => {
     process.once('SIGINT', () => resolve({ reason: 'SIGINT', exitCode: 0 }));
     taskRunner.completion.then(() => resolve({ reason: 'The task runner has stopped', exitCode: 1 }));
   });
-  logger.info({ url: server.url }, 'Listening');
+  logger.info({ url: server.url, metricsUrl: server.metricsUrl }, 'Listening');
 
   const { reason, exitCode } = await stopRequest;
   logger[exitCode === 0 ? 'info' : 'error']({ reason }, 'Shutting down');

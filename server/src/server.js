@@ -6,6 +6,7 @@ import { createApp } from './app.js';
 import { createBatchedQueries } from './database/batchedQueries.js';
 import { connectToDatabase, LONG_RUNNING_POOL, REQUEST_POOL } from './database/connection.js';
 import { createHttpServer, disableKeepAlive, startListening } from './httpServer.js';
+import { countSmsFailures, createMetrics, startMetricsServer } from './metrics.js';
 import { createEventPublisher } from './realtime/eventPublisher.js';
 import { startPositionBroadcaster } from './realtime/positionBroadcaster.js';
 import { startReauthorisation } from './realtime/reauthorisation.js';
@@ -23,6 +24,7 @@ export async function startServer(adapters) {
   const longRunningDb = await connectToDatabase(config.databaseUrl, logger, LONG_RUNNING_POOL);
   const socketServer = createSocketServer(adapters);
   const positionBroadcaster = startPositionBroadcaster(socketServer.io, { db, ...adapters });
+  const metrics = createMetrics({ db, longRunningDb, io: socketServer.io });
   const dependencies = {
     db,
     longRunningDb,
@@ -33,17 +35,22 @@ export async function startServer(adapters) {
     pdfWorkers: createPdfWorkers(),
     exportLimit: createExportLimit(),
     routeProvider: config.routeProviderUrl ? createValhallaRouteProvider(config.routeProviderUrl) : null,
+    metrics,
     ...adapters,
+    smsGateway: countSmsFailures(adapters.smsGateway, metrics),
   };
 
   const httpServer = createHttpServer(createApp(dependencies));
   socketServer.io.attach(httpServer);
   registerSocketHandlers(socketServer.io, dependencies);
   await startListening(httpServer, config);
+  const metricsServer =
+    config.metricsPort === undefined ? null : await startMetricsServer(metrics.registry, config.metricsPort);
   const reauthorisation = startReauthorisation(socketServer.io, dependencies);
 
   async function stopServer() {
     disableKeepAlive(httpServer);
+    metricsServer?.close();
     await positionBroadcaster.stop();
     await reauthorisation.stop();
     await socketServer.close();
@@ -52,5 +59,10 @@ export async function startServer(adapters) {
     await db.destroy();
   }
 
-  return { dependencies, url: `http://${config.host}:${httpServer.address().port}`, stop: stopServer };
+  return {
+    dependencies,
+    url: `http://${config.host}:${httpServer.address().port}`,
+    metricsUrl: metricsServer?.url,
+    stop: stopServer,
+  };
 }

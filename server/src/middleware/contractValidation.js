@@ -1,8 +1,11 @@
-import path from 'node:path';
+import { Router } from 'express';
 import OpenApiValidator from 'express-openapi-validator';
 import { assertStorableText } from '../domain/text.js';
+import { CONTRACT_PATH, getSchemaValidator } from './contractSchemas.js';
+import { isPositionRequest, skipWhen } from './positionRequests.js';
 
-export const CONTRACT_PATH = path.join(import.meta.dirname, '../../openapi.yaml');
+const validateId = getSchemaValidator('Id');
+const validatePositionBatch = getSchemaValidator('PositionBatch');
 
 function rejectUnstorableText(request, response, next) {
   assertStorableText(request.query);
@@ -17,6 +20,16 @@ function serializeBeforeValidation(request, response, next) {
   next();
 }
 
+/** Applies the same schemas as the general validator, at a fraction of its cost. That one words the errors. */
+function isValidPositionRequest(request) {
+  return (
+    isPositionRequest(request) &&
+    !request.url.includes('?') &&
+    validateId(request.positionJobId) &&
+    validatePositionBatch(request.body)
+  );
+}
+
 /** Validates requests against openapi.yaml, and responses too when `config.shouldValidateResponses`. */
 export function validateContract({ config }) {
   const validators = OpenApiValidator.middleware({
@@ -27,6 +40,6 @@ export function validateContract({ config }) {
     // The validator's own uploader drops the `code` and `field` of an error, so `parseUploads` replaces it.
     fileUploader: false,
   });
-  const responseMiddleware = config.shouldValidateResponses ? [serializeBeforeValidation] : [];
-  return [...validators, rejectUnstorableText, ...responseMiddleware];
+  if (config.shouldValidateResponses) return [...validators, rejectUnstorableText, serializeBeforeValidation];
+  return [skipWhen(isValidPositionRequest, Router().use(validators)), rejectUnstorableText];
 }

@@ -1,14 +1,6 @@
-import { readFileSync } from 'node:fs';
-import Ajv from 'ajv';
-import addFormats from 'ajv-formats';
-import YAML from 'yaml';
 import { ValidationError } from '../domain/errors.js';
 import { assertStorableText } from '../domain/text.js';
-import { CONTRACT_PATH } from '../middleware/contractValidation.js';
-
-const { components } = YAML.parse(readFileSync(CONTRACT_PATH, 'utf8'));
-// Strict mode rejects OpenAPI's own keywords, such as `components`.
-const ajv = addFormats(new Ajv({ strict: false })).addSchema({ components }, 'contract');
+import { getSchemaValidator } from '../middleware/contractSchemas.js';
 
 function toFieldError({ instancePath, params, message }) {
   const path = params.missingProperty ?? params.additionalProperty ?? instancePath.slice(1);
@@ -17,7 +9,7 @@ function toFieldError({ instancePath, params, message }) {
 
 /** Validates a socket event's payload against a schema of openapi.yaml. */
 export function assertPayloadValid(schemaName, payload) {
-  const validatePayload = ajv.getSchema(`contract#/components/schemas/${schemaName}`);
+  const validatePayload = getSchemaValidator(schemaName);
   if (!validatePayload(payload)) throw new ValidationError(...validatePayload.errors.map(toFieldError));
   assertStorableText(payload);
 }

@@ -3,6 +3,7 @@ import { NotFoundError } from '../domain/errors.js';
 import { getRecordFilter, getVisibilityFilter } from '../domain/visibility.js';
 import { selectUserName } from './accounts/userNames.js';
 
+const MAX_POSITION_AGE_MS = 10 * 60 * 1000;
 const URGENCY_SORT = { table: 'issues', field: 'urgencyKey', direction: 'desc', type: 'text' };
 const RESOLUTION_SORT = { table: 'issues', field: 'resolvedAt', direction: 'desc' };
 
@@ -100,4 +101,15 @@ export async function insertIssue(db, issue) {
 
 export async function updateIssue(db, issueId, changes) {
   await db('issues').where({ id: issueId }).update(changes);
+}
+
+/** Where the issue was reported or, without that, the position of its vehicle if that is as recent. */
+export async function findIssueLocation(db, issue) {
+  if (issue.lat !== null) return { lat: issue.lat, lng: issue.lng };
+  const position = await db('jobTracking')
+    .where({ jobId: issue.jobId })
+    .where('positionAt', '>', new Date(issue.createdAt - MAX_POSITION_AGE_MS))
+    .whereExists(db('jobAssignments').where({ id: issue.assignmentId, endedAt: null }))
+    .first('lat', 'lng');
+  return position ?? null;
 }

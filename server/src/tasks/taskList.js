@@ -7,7 +7,8 @@ import { refreshRoutes } from '../services/tracking/routeRefresh.js';
 
 /**
  * `runTask(dependencies, payload)` is a service function, and must be safe to run twice. A task with a
- * `schedule` (cron, in UTC) runs by itself; the others are added with `enqueueTask`.
+ * `schedule` (cron, in UTC) runs by itself; the others are added with `enqueueTask`. Urgent tasks have
+ * their own workers, so that no long task delays them.
  */
 export const TASKS = [
   { name: 'sendExpiryNotices', runTask: sendExpiryNotices, schedule: '7 * * * *' },
@@ -15,6 +16,6 @@ export const TASKS = [
   { name: 'removeAbandonedUploads', runTask: removeAbandonedUploads, schedule: '47 * * * *' },
   { name: 'removePendingFiles', runTask: removePendingFiles, schedule: '57 * * * *' },
   { name: 'purgeExpiredCredentials', runTask: purgeExpiredCredentials, schedule: '17 * * * *' },
-  { name: 'sendFallbackSms', runTask: sendFallbackSms },
+  { name: 'sendFallbackSms', runTask: sendFallbackSms, isUrgent: true },
   { name: 'refreshRoutes', runTask: refreshRoutes, schedule: '* * * * *' },
 ];

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import YAML from 'yaml';
-import { CONTRACT_PATH } from '../../src/middleware/contractValidation.js';
+import { CONTRACT_PATH } from '../../src/middleware/contractSchemas.js';
 
 export const CONTRACT = YAML.parse(readFileSync(CONTRACT_PATH, 'utf8'));
 

@@ -6,10 +6,13 @@ function queryOwnConnections({ dependencies: { db } }) {
   return db('pgStatActivity').whereRaw('datname = current_database() and pid <> pg_backend_pid()');
 }
 
-/** Makes writes to `tableName` wait, which holds a request in flight. Returns a function that releases the lock. */
-export async function lockTable(server, tableName) {
+/**
+ * Makes writes to `tableName` wait, which holds a request in flight. Returns a function that releases the lock.
+ * @param {'exclusive' | 'access exclusive'} [mode] The second makes reads wait too.
+ */
+export async function lockTable(server, tableName, mode = 'exclusive') {
   const transaction = await server.dependencies.db.transaction();
-  await transaction.raw('lock table ?? in exclusive mode', [tableName]);
+  await transaction.raw(`lock table ?? in ${mode} mode`, [tableName]);
 
   async function releaseLock() {
     if (!transaction.isCompleted()) await transaction.rollback();
@@ -19,8 +22,13 @@ export async function lockTable(server, tableName) {
   return releaseLock;
 }
 
-export function waitForBlockedQuery(server) {
-  return waitUntil(() => queryOwnConnections(server).where({ waitEventType: 'Lock' }).first('pid'));
+export function waitForBlockedQuery(server, queryCount = 1) {
+  return waitUntil(() =>
+    queryOwnConnections(server)
+      .where({ waitEventType: 'Lock' })
+      .offset(queryCount - 1)
+      .first('pid'),
+  );
 }
 
 /** Terminates only the connections on which the server's processes receive each other's socket events. */

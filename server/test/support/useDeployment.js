@@ -14,10 +14,10 @@ import { spawnServerProcess } from './serverProcess.js';
 
 /** An SMS inbox behind a loopback stand-in for Kannel's `sendsms`. */
 async function startSmsGateway() {
-  const gateway = { ...createSmsInbox(), isResponding: true };
+  const gateway = { ...createSmsInbox(), isResponding: true, responseDelayMs: 0 };
   const httpServer = http.createServer((request, response) => {
     gateway.sendSms(Object.fromEntries(new URL(request.url, gateway.url).searchParams));
-    if (gateway.isResponding) response.writeHead(202).end();
+    if (gateway.isResponding) setTimeout(() => response.writeHead(202).end(), gateway.responseDelayMs);
   });
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
 
@@ -48,8 +48,8 @@ export function useDeployment() {
   /** Resolves with a listening process, which the fixtures accept as a `server`. */
   async function startProcess(settings, options) {
     const serverProcess = spawnProcess(settings, options);
-    const { url } = await serverProcess.waitForLogEntry('Listening');
-    return { ...serverProcess, url, dependencies: deployment.dependencies };
+    const { url, metricsUrl } = await serverProcess.waitForLogEntry('Listening');
+    return { ...serverProcess, url, metricsUrl, dependencies: deployment.dependencies };
   }
 
   async function killProcesses() {

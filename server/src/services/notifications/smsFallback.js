@@ -2,14 +2,16 @@ import { enqueueTasks, TASK_PRIORITIES } from '../../database/tasks.js';
 import { acquireAdvisoryLock } from '../../database/transactions.js';
 import { SmsTimeoutError } from '../../domain/errors.js';
 import { isFinalStatus } from '../../domain/jobs/status.js';
-import { translateNotification } from '../../i18n/index.js';
-import { findIssueRow } from '../../repositories/issues.js';
+import { translateNotification, translateText } from '../../i18n/index.js';
+import { formatLocationDescription } from '../../i18n/locationText.js';
+import { findIssueLocation, findIssueRow, getVisibleIssue } from '../../repositories/issues.js';
 import { findVisibleJobRow } from '../../repositories/jobs/jobs.js';
 import {
   findActiveRecipient,
   findUndeliveredNotification,
   setSmsSent,
 } from '../../repositories/notifications/notifications.js';
+import { describeLocations } from '../geography.js';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 20_000;
 // With graphile-worker's exponential backoff, the last attempt is about 30 minutes after the first.
@@ -53,6 +55,27 @@ async function isObsolete(db, recipient, { kind, template, jobId, target }) {
   return !job || (kind !== 'cancelled' && isFinalStatus(job.status));
 }
 
+/** Read when the SMS is sent, so that a notification stores no phone number or location. */
+async function readIssueParameters(db, recipient, issueId) {
+  const issue = await getVisibleIssue(db, recipient, issueId);
+  const [description] = await describeLocations(db, [await findIssueLocation(db, issue)]);
+  return {
+    driver: [issue.driverName, issue.driverPhone].filter(Boolean).join(' '),
+    location: description
+      ? formatLocationDescription(recipient.language, description)
+      : translateText(recipient.language, 'unknownIssueLocation'),
+  };
+}
+
+async function composeSms(db, recipient, { template, parameters, target }) {
+  const issueParameters = target.type === 'issue' ? await readIssueParameters(db, recipient, target.id) : {};
+  return translateNotification(
+    recipient.language,
+    { template, parameters: { ...parameters, ...issueParameters } },
+    'sms',
+  );
+}
+
 /** Sends an urgent notification that no device has acknowledged. A gateway error makes the task retry. */
 export function sendFallbackSms(dependencies, { notificationId, timeoutCount = 0 }) {
   const { db, clock, smsGateway } = dependencies;
@@ -64,7 +87,7 @@ export function sendFallbackSms(dependencies, { notificationId, timeoutCount = 0
     const recipient = await findActiveRecipient(transaction, notification);
     if (!recipient || (await isObsolete(transaction, recipient, notification))) return;
 
-    const text = translateNotification(recipient.language, notification, 'sms');
+    const text = await composeSms(transaction, recipient, notification);
     try {
       await smsGateway.sendSms({ to: recipient.phone, text }, { timeoutMs: GATEWAY_TIMEOUT_MS });
       await setSmsSent(transaction, notificationId, clock.getCurrentTime());

@@ -1,0 +1,94 @@
+import { OverloadError } from '../domain/errors.js';
+import { isPositionRequest } from './positionRequests.js';
+
+// About 12 positions. A larger body is the backlog of a phone that was offline.
+const MAX_LIVE_BODY_BYTES = 2048;
+// Few requests run at once, so that each turn of the event loop stays short for the requests that users wait for.
+const LIVE_LIMITS = { maxRunningCount: 64, maxWaitMs: 1000 };
+const BACKLOG_LIMITS = { maxRunningCount: 6, maxWaitMs: 250 };
+const MAX_UNSHED_COUNT = 64;
+// A request whose body is still arriving after this time costs no CPU, so it gives up its slot.
+const BODY_ARRIVAL_TIMEOUT_MS = 100;
+const RETRY_AFTER_SECONDS = 5;
+const LOG_INTERVAL_MS = 10_000;
+const OVERLOAD_BODY = JSON.stringify(
+  new OverloadError('The server has more position requests than it can process'),
+);
+
+/** Starts requests in order of arrival. `onTimeout` decides whether one that has waited `maxWaitMs` is refused. */
+function createAdmissionQueue({ maxRunningCount, maxWaitMs }, onTimeout) {
+  const runningEntries = new Set();
+  const waitingEntries = new Set();
+
+  function startWaitingRequests() {
+    for (const entry of waitingEntries) {
+      if (runningEntries.size >= maxRunningCount) return;
+      waitingEntries.delete(entry);
+      runningEntries.add(entry);
+      clearTimeout(entry.timer);
+      entry.timer = setTimeout(releaseSlowSender, BODY_ARRIVAL_TIMEOUT_MS, entry);
+      entry.next();
+    }
+  }
+
+  function removeEntry(entry) {
+    clearTimeout(entry.timer);
+    waitingEntries.delete(entry);
+    if (runningEntries.delete(entry)) startWaitingRequests();
+  }
+
+  function releaseSlowSender(entry) {
+    // `readableFlowing` means that the body parser is waiting for data.
+    if (entry.request.readableFlowing && !entry.request.complete) removeEntry(entry);
+    else entry.timer.refresh();
+  }
+
+  function expireEntry(entry) {
+    if (onTimeout(entry.response)) removeEntry(entry);
+    else entry.timer.refresh();
+  }
+
+  function addRequest(request, response, next) {
+    const entry = { request, response, next, timer: null };
+    entry.timer = setTimeout(expireEntry, maxWaitMs, entry);
+    waitingEntries.add(entry);
+    response.on('close', () => removeEntry(entry));
+    startWaitingRequests();
+  }
+
+  return { addRequest, countRequests: () => runningEntries.size + waitingEntries.size };
+}
+
+/**
+ * Limits position requests before they are authenticated or parsed, and refuses the surplus with 503. No other request
+ * is shed: a phone keeps its positions and sends them again, and no user waits for them.
+ */
+export function shedPositionRequests({ logger, metrics }) {
+  const liveQueue = createAdmissionQueue(LIVE_LIMITS, shedRequest);
+  const backlogQueue = createAdmissionQueue(BACKLOG_LIMITS, shedRequest);
+  let nextLogTimeMs = 0;
+
+  /** Returns whether it has responded. It throws no error, whose stack trace and log line would add to the load. */
+  function shedRequest(response) {
+    if (liveQueue.countRequests() + backlogQueue.countRequests() <= MAX_UNSHED_COUNT) return false;
+
+    response.writeHead(503, {
+      'Content-Type': 'application/json',
+      'Content-Length': OVERLOAD_BODY.length,
+      'Retry-After': RETRY_AFTER_SECONDS,
+    });
+    response.end(OVERLOAD_BODY);
+    metrics.shedRequests.inc();
+    if (performance.now() >= nextLogTimeMs) {
+      nextLogTimeMs = performance.now() + LOG_INTERVAL_MS;
+      logger.warn('Shedding position requests');
+    }
+    return true;
+  }
+
+  return (request, response, next) => {
+    if (!isPositionRequest(request)) return next();
+    const isLive = Number(request.headers['content-length']) <= MAX_LIVE_BODY_BYTES;
+    (isLive ? liveQueue : backlogQueue).addRequest(request, response, next);
+  };
+}

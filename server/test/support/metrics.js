@@ -1,0 +1,4 @@
+export async function fetchMetrics({ metricsUrl }) {
+  const response = await fetch(metricsUrl);
+  return response.text();
+}
