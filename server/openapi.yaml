@@ -477,13 +477,18 @@ paths:
       operationId: listJobs
       summary: List jobs, open segments by pickup time and otherwise newest first
       description: >-
-        `query` matches a reference, driver, registration or town, ignoring letter case, accents, spaces and
-        punctuation. Outside the open segments, fewer than 3 characters match only a driver or a whole job number.
+        `query` matches a reference, driver, registration, town or ticket number, ignoring letter case, accents, spaces
+        and punctuation. Outside the open segments, fewer than 3 characters match only a driver or a whole number.
+        `startDate` and `endDate` limit the pickup date, in the organisation's time zone.
       parameters:
         - { name: segment, in: query, schema: { $ref: '#/components/schemas/JobSegment' } }
         - { name: filter, in: query, schema: { $ref: '#/components/schemas/JobFilter' } }
         - $ref: '#/components/parameters/Query'
         - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: orderId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: startDate, in: query, schema: { $ref: '#/components/schemas/Date' } }
+        - { name: endDate, in: query, schema: { $ref: '#/components/schemas/Date' } }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -496,6 +501,9 @@ paths:
     post:
       operationId: createJob
       summary: Create a job with status `assigned` (staff)
+      description: >-
+        With `orderId`, the job needs an allocation for its driver's transporter, the order's cargo, and sites within 2
+        km of the order's. So does every later edit. 409 `order_closed`.
       requestBody:
         required: true
         content:
@@ -638,6 +646,7 @@ paths:
     delete:
       operationId: withdrawManualDelivery
       summary: Stop counting a load as delivered (admins)
+      description: '409 `statement_closed`.'
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -820,6 +829,219 @@ paths:
         '204':
           description: No content
         default: { $ref: '#/components/responses/Error' }
+  /office-summary:
+    get:
+      operationId: getOfficeSummary
+      summary: Get today's figures, the open orders that end first, and counts (staff)
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OfficeSummary' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /orders:
+    get:
+      operationId: listOrders
+      summary: List orders, open ones by end date and otherwise newest first (staff)
+      description: >-
+        `query` matches the reference, customer, customer's reference, cargo or a town.
+      parameters:
+        - { name: status, in: query, schema: { type: string, enum: [ open, closed ] } }
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OrderPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createOrder
+      summary: Create an order with its allocations (admins)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OrderInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Order' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /orders/{id}:
+    get:
+      operationId: getOrder
+      summary: Get an order with its totals (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Order' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: editOrder
+      summary: Edit an order and its allocations (admins)
+      description: >-
+        409 `edit_conflict`; 409 `order_has_jobs` when the cargo or a site would no longer fit the order's jobs; 409
+        `allocation_in_use` when a removed allocation has jobs.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OrderChanges' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Order' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /orders/{id}/close:
+    post:
+      operationId: closeOrder
+      summary: Close an order to new jobs (admins)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OrderClosure' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Order' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /orders/{id}/reopen:
+    post:
+      operationId: reopenOrder
+      summary: Reopen a closed order (admins)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Order' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /orders/{id}/self-assignment:
+    put:
+      operationId: setSelfAssignment
+      summary: Let the caller's drivers take the next load, or not (transporters)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SelfAssignment' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Order' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /orders/{id}/tickets.zip:
+    get:
+      operationId: exportOrderTickets
+      summary: Download the bills and receipts of an order's loads, with an index (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/zip:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/order:
+    put:
+      operationId: linkJobToOrder
+      summary: Link a job to an order, or unlink it with null (admins)
+      description: >-
+        409 `statement_closed`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OrderLink' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/linkable-orders:
+    get:
+      operationId: listLinkableOrders
+      summary: List the orders that a job fits, among its transporter's newest 200 (admins)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OrderPage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/next-load:
+    post:
+      operationId: takeNextLoad
+      summary: Create the next job on a delivered job's order (its driver)
+      description: >-
+        409 `job_not_delivered`, `self_assignment_disabled`, `order_closed`, `open_job_exists` or `order_filled`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NextLoadInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /next-load-offer:
+    get:
+      operationId: getNextLoadOffer
+      summary: Find out whether the driver's latest delivery has a next load (drivers)
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NextLoadOffer' }
+        default: { $ref: '#/components/responses/Error' }
   /proofs:
     get:
       operationId: listPendingProofs
@@ -870,7 +1092,7 @@ paths:
     post:
       operationId: reviewProof
       summary: Accept or reject a proof, undo that with `pending`, or correct its weight (admin)
-      description: '409 `proof_already_reviewed`.'
+      description: '409 `proof_already_reviewed`; 409 `statement_closed`.'
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -892,6 +1114,10 @@ paths:
       parameters:
         - $ref: '#/components/parameters/StartDate'
         - $ref: '#/components/parameters/EndDate'
+        - { name: orderId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/Query'
       responses:
         '200':
           description: OK
@@ -907,6 +1133,10 @@ paths:
       parameters:
         - $ref: '#/components/parameters/StartDate'
         - $ref: '#/components/parameters/EndDate'
+        - { name: orderId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/Query'
         - { name: group, in: query, schema: { $ref: '#/components/schemas/DeliveryGroup' } }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
@@ -925,12 +1155,28 @@ paths:
       parameters:
         - $ref: '#/components/parameters/StartDate'
         - $ref: '#/components/parameters/EndDate'
+        - { name: orderId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/Query'
       responses:
         '200':
           description: OK
           content:
             text/csv:
               schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
+  /reports/driver-month:
+    get:
+      operationId: getDriverMonth
+      summary: Total the caller's deliveries of the current month (drivers)
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DriverMonth' }
         default: { $ref: '#/components/responses/Error' }
 
   /jobs/{id}/delivery-record.pdf:
@@ -945,6 +1191,266 @@ paths:
           content:
             application/pdf:
               schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+  /statement-drafts:
+    get:
+      operationId: listStatementDrafts
+      summary: List the transporters whose orders have delivered loads in no statement (staff)
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StatementDraftPage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /statement-drafts/{id}:
+    get:
+      operationId: getStatementDraft
+      summary: Compute a transporter's next statement (staff)
+      description: >-
+        `id` is the transporter's.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: endDate, in: query, required: true, schema: { $ref: '#/components/schemas/Date' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StatementDraft' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /statement-drafts/{id}/lines:
+    get:
+      operationId: listDraftLines
+      summary: List the loads that a draft would pay, oldest first (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: endDate, in: query, required: true, schema: { $ref: '#/components/schemas/Date' } }
+        - { name: hasStandingTime, in: query, schema: { type: boolean, enum: [ true ] } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StatementLinePage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /statement-drafts/{id}/excluded-jobs:
+    get:
+      operationId: listExcludedJobs
+      summary: List the loads that a draft leaves out for one reason, newest first (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: endDate, in: query, required: true, schema: { $ref: '#/components/schemas/Date' } }
+        - { name: reason, in: query, required: true, schema: { $ref: '#/components/schemas/ExclusionReason' } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/JobPage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /jobs/{id}/standing-waiver:
+    put:
+      operationId: setStandingWaiver
+      summary: Waive a load's standing time at one site, or restore it (admins)
+      description: >-
+        409 `statement_closed`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StandingWaiver' }
+      responses:
+        '204':
+          description: Done
+        default: { $ref: '#/components/responses/Error' }
+
+  /statements:
+    get:
+      operationId: listStatements
+      summary: List closed and void statements, newest first (staff)
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StatementPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: closeStatement
+      summary: Close a draft, which copies its figures and freezes its loads (admins)
+      description: >-
+        409 `statement_changed` when the total differs from `expectedTotalAmount`; 409 `statement_empty`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StatementInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Statement' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /statements/{id}:
+    get:
+      operationId: getStatement
+      summary: Get a statement (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Statement' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /statements/{id}/lines:
+    get:
+      operationId: listStatementLines
+      summary: List a statement's loads, oldest first (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: hasStandingTime, in: query, schema: { type: boolean, enum: [ true ] } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StatementLinePage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /statements/{id}/void:
+    post:
+      operationId: voidStatement
+      summary: Void a statement, which returns its loads to the draft (admins)
+      description: >-
+        A second request has no effect.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StatementVoiding' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Statement' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /statements/{id}/statement.pdf:
+    get:
+      operationId: exportStatementPdf
+      summary: Download a statement as a PDF (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+
+  /statements/{id}/statement.csv:
+    get:
+      operationId: exportStatementCsv
+      summary: Download one row for each load of a statement (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            text/csv:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
+  /statements/{id}/tickets.zip:
+    get:
+      operationId: exportStatementTickets
+      summary: Download the bills and receipts of a statement's loads, with an index (staff)
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/zip:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+  /ticket-sites:
+    get:
+      operationId: listTicketSites
+      summary: List the sites of pending and recent tickets, most pending first (admins)
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketSitePage' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /ticket-reconciliations:
+    post:
+      operationId: reconcileTickets
+      summary: Compare a weighbridge's export with a site's proofs, and store nothing (admins)
+      description: >-
+        The period selects the proofs, not the file's rows. The fields of `columns` are `ticketNo`, `weightT`,
+        `vehicleReg`, `firstWeightT` and `secondWeightT`. Without `weightT`, the net weight is the difference of the
+        last two. 413 `file_too_large`; 415 `unsupported_file`; 422 `spreadsheet_empty`, `unclosed_quote` or
+        `too_many_tickets`.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/TicketReconciliationInput' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketReconciliation' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /proof-acceptances:
+    post:
+      operationId: acceptProofs
+      summary: Accept up to 200 pending proofs (admins)
+      description: >-
+        A proof is skipped when it is rejected or frozen, or no longer has the given weight and ticket number.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProofAcceptanceInput' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ProofAcceptance' }
         default: { $ref: '#/components/responses/Error' }
   /jobs/{id}/positions:
     post:
@@ -1476,6 +1982,7 @@ components:
       required: [ driverId, cargo, plannedWeightT, vehicleReg, loading, offloading ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
+        orderId: { $ref: '#/components/schemas/NullableId' }
         driverId: { $ref: '#/components/schemas/Id' }
         cargo: { $ref: '#/components/schemas/Name' }
         plannedWeightT: { $ref: '#/components/schemas/WeightT' }
@@ -1488,6 +1995,7 @@ components:
       additionalProperties: false
       required: [ cargo, plannedWeightT, loading, offloading, assignments ]
       properties:
+        orderId: { $ref: '#/components/schemas/NullableId' }
         cargo: { $ref: '#/components/schemas/Name' }
         plannedWeightT: { $ref: '#/components/schemas/WeightT' }
         loading: { $ref: '#/components/schemas/Site' }
@@ -1630,6 +2138,8 @@ components:
         isManuallyDelivered: { type: boolean, description: 'The status is `cancelled`, but the load counts as delivered.' }
         manualDeliveryNote: { $ref: '#/components/schemas/Note' }
         manualDeliveryByName: { type: string, nullable: true }
+        orderId: { $ref: '#/components/schemas/NullableId' }
+        statementId: { $ref: '#/components/schemas/NullableId' }
     JobDetail:
       allOf:
         - $ref: '#/components/schemas/Job'
@@ -1876,6 +2386,202 @@ components:
       required: [ ids ]
       properties:
         ids: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Id' } }
+    Rate:
+      type: string
+      nullable: true
+      pattern: '^\d{1,9}(\.\d{1,4})?$'
+      description: A decimal string in the organisation's currency.
+    CustomerRef: { type: string, maxLength: 60, nullable: true }
+    OrderWeightT: { type: number, minimum: 0.001, maximum: 10000000 }
+    PaidWeightBasis: { type: string, enum: [ loaded, delivered ] }
+    OrderSite:
+      type: object
+      additionalProperties: false
+      required: [ name, address, lat, lng ]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        address: { type: string, pattern: '[^\s\p{Cc}\p{Cf}]', maxLength: 300 }
+        town: { type: string, maxLength: 120, description: The nearest town when omitted. }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        contactRole: { type: string, maxLength: 120 }
+        contactPhone: { type: string, maxLength: 40, nullable: true }
+        instructions: { type: string, maxLength: 1000 }
+    AllocationInputs:
+      type: array
+      maxItems: 100
+      items:
+        type: object
+        additionalProperties: false
+        required: [ transporterId, targetWeightT ]
+        properties:
+          transporterId: { $ref: '#/components/schemas/Id' }
+          targetWeightT: { $ref: '#/components/schemas/OrderWeightT' }
+          ratePerT: { $ref: '#/components/schemas/Rate' }
+          freeSiteMinutes: { type: integer, minimum: 0, maximum: 10080, nullable: true }
+          standingRatePerHour: { $ref: '#/components/schemas/Rate' }
+          canSelfAssign: { type: boolean }
+    OrderInput:
+      type: object
+      additionalProperties: false
+      required: [ customerName, cargo, targetWeightT, plannedWeightT, startDate, endDate, loading, offloading, allocations ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        customerName: { $ref: '#/components/schemas/Name' }
+        customerRef: { $ref: '#/components/schemas/CustomerRef' }
+        cargo: { $ref: '#/components/schemas/Name' }
+        targetWeightT: { $ref: '#/components/schemas/OrderWeightT' }
+        plannedWeightT: { $ref: '#/components/schemas/WeightT' }
+        paidWeightBasis: { $ref: '#/components/schemas/PaidWeightBasis' }
+        startDate: { $ref: '#/components/schemas/Date' }
+        endDate: { $ref: '#/components/schemas/Date' }
+        loading: { $ref: '#/components/schemas/OrderSite' }
+        offloading: { $ref: '#/components/schemas/OrderSite' }
+        allocations: { $ref: '#/components/schemas/AllocationInputs' }
+    OrderValues:
+      type: object
+      additionalProperties: false
+      properties:
+        customerName: { $ref: '#/components/schemas/Name' }
+        customerRef: { $ref: '#/components/schemas/CustomerRef' }
+        cargo: { $ref: '#/components/schemas/Name' }
+        targetWeightT: { $ref: '#/components/schemas/OrderWeightT' }
+        plannedWeightT: { $ref: '#/components/schemas/WeightT' }
+        paidWeightBasis: { $ref: '#/components/schemas/PaidWeightBasis' }
+        startDate: { $ref: '#/components/schemas/Date' }
+        endDate: { $ref: '#/components/schemas/Date' }
+        loading: { $ref: '#/components/schemas/OrderSite' }
+        offloading: { $ref: '#/components/schemas/OrderSite' }
+        allocations: { $ref: '#/components/schemas/AllocationInputs' }
+    OrderChanges:
+      type: object
+      additionalProperties: false
+      description: >-
+        `allocations` replaces the whole list. `original` holds the values that the editor started from. With it, a
+        field or an allocation that another user has changed meanwhile is kept, or is 409 `edit_conflict`.
+      properties:
+        customerName: { $ref: '#/components/schemas/Name' }
+        customerRef: { $ref: '#/components/schemas/CustomerRef' }
+        cargo: { $ref: '#/components/schemas/Name' }
+        targetWeightT: { $ref: '#/components/schemas/OrderWeightT' }
+        plannedWeightT: { $ref: '#/components/schemas/WeightT' }
+        paidWeightBasis: { $ref: '#/components/schemas/PaidWeightBasis' }
+        startDate: { $ref: '#/components/schemas/Date' }
+        endDate: { $ref: '#/components/schemas/Date' }
+        loading: { $ref: '#/components/schemas/OrderSite' }
+        offloading: { $ref: '#/components/schemas/OrderSite' }
+        allocations: { $ref: '#/components/schemas/AllocationInputs' }
+        original: { $ref: '#/components/schemas/OrderValues' }
+        retroactiveTransporterIds:
+          type: array
+          maxItems: 100
+          description: The rates of these allocations also apply to earlier deliveries that are in no statement.
+          items: { $ref: '#/components/schemas/Id' }
+    OrderClosure:
+      type: object
+      additionalProperties: false
+      properties:
+        isCancellationRequested: { type: boolean, description: Cancels the jobs that have not departed. }
+    SelfAssignment:
+      type: object
+      additionalProperties: false
+      required: [ canSelfAssign ]
+      properties:
+        canSelfAssign: { type: boolean }
+    OrderLink:
+      type: object
+      additionalProperties: false
+      required: [ orderId ]
+      properties:
+        orderId: { $ref: '#/components/schemas/NullableId' }
+    NextLoadInput:
+      type: object
+      additionalProperties: false
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+    NextLoadOffer:
+      type: object
+      required: [ jobId ]
+      properties:
+        jobId: { $ref: '#/components/schemas/NullableId' }
+    OrderTotals:
+      type: object
+      description: The last four weights add up to `targetWeightT`, so `remainingWeightT` can be negative.
+      required: [ targetWeightT, deliveredWeightT, inTransitWeightT, assignedWeightT, remainingWeightT ]
+      properties:
+        targetWeightT: { type: number }
+        deliveredWeightT: { type: number }
+        inTransitWeightT: { type: number }
+        assignedWeightT: { type: number }
+        remainingWeightT: { type: number }
+        deliveredCount: { type: integer }
+        inTransitCount: { type: integer }
+        assignedCount: { type: integer }
+        undepartedCount: { type: integer, description: The part of `assignedCount` before `en_route_to_load`. }
+    Allocation:
+      allOf:
+        - $ref: '#/components/schemas/OrderTotals'
+        - type: object
+          required: [ transporterId, transporterName, ratePerT, freeSiteMinutes, standingRatePerHour, canSelfAssign ]
+          properties:
+            transporterId: { $ref: '#/components/schemas/Id' }
+            transporterName: { type: string }
+            ratePerT: { $ref: '#/components/schemas/Rate' }
+            freeSiteMinutes: { type: integer, nullable: true }
+            standingRatePerHour: { $ref: '#/components/schemas/Rate' }
+            canSelfAssign: { type: boolean }
+    Currency:
+      type: object
+      required: [ currency, currencySymbol ]
+      properties:
+        currency: { type: string, description: ISO 4217. }
+        currencySymbol: { type: string }
+    Order:
+      description: A transporter receives only their own allocation, and its totals and pace as the order's.
+      allOf:
+        - $ref: '#/components/schemas/OrderTotals'
+        - $ref: '#/components/schemas/Currency'
+        - type: object
+          required: [ id, ref, status, customerName, cargo, plannedWeightT, loading, offloading, allocations, pace ]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            ref: { type: string }
+            status: { type: string, enum: [ open, closed ] }
+            customerName: { type: string }
+            customerRef: { $ref: '#/components/schemas/CustomerRef' }
+            cargo: { type: string }
+            plannedWeightT: { type: number }
+            paidWeightBasis: { $ref: '#/components/schemas/PaidWeightBasis' }
+            startDate: { $ref: '#/components/schemas/Date' }
+            endDate: { $ref: '#/components/schemas/Date' }
+            loading: { $ref: '#/components/schemas/OrderSite' }
+            offloading: { $ref: '#/components/schemas/OrderSite' }
+            allocations: { type: array, items: { $ref: '#/components/schemas/Allocation' } }
+            pace: { type: string, enum: [ unknown, on_track, behind, complete ] }
+            estimatedEndDate: { $ref: '#/components/schemas/NullableDate' }
+            closedAt: { $ref: '#/components/schemas/NullableInstant' }
+            createdAt: { $ref: '#/components/schemas/Instant' }
+    OrderPage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Order' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    OfficeSummary:
+      allOf:
+        - $ref: '#/components/schemas/Currency'
+        - type: object
+          required: [ date, deliveredWeightT, inTransitWeightT, vehicleCount, openOrders, hasOrders ]
+          properties:
+            date: { $ref: '#/components/schemas/Date' }
+            deliveredWeightT: { type: number, description: Delivered on `date`. }
+            inTransitWeightT: { type: number }
+            vehicleCount: { type: integer, description: The vehicles with a job that has departed. }
+            openOrders: { type: array, maxItems: 3, items: { $ref: '#/components/schemas/Order' } }
+            hasOrders: { type: boolean }
+            driverCount: { type: integer }
+            expiringDocumentCount: { type: integer, description: 'Expired, or expiring within 30 days.' }
+            unsettledLoadCount: { type: integer, description: Delivered loads of orders that are in no statement. }
     ProofType: { type: string, enum: [ weighbridge_bill, offloading_receipt, delivery_note, seal_photo, other ] }
     ProofReview: { type: string, enum: [ pending, accepted, rejected ] }
     File:
@@ -1995,6 +2701,10 @@ components:
         isHandedIn: { type: boolean, description: 'From a previous driver. It satisfies no gate and sets no weight until it is accepted.' }
         isReplacementRequired: { type: boolean }
         isAwaitingReplacement: { type: boolean }
+        isFrozen: { type: boolean, description: 'Its job is in a closed statement, so it cannot be reviewed.' }
+        isAfterStatement:
+          type: boolean
+          description: It arrived after that statement was closed. It counts for nothing and awaits no review.
     TicketNo: { type: string, maxLength: 40, nullable: true }
     RelatedProof:
       type: object
@@ -2052,6 +2762,15 @@ components:
           description: Arrival to `loaded` plus arrival to `delivered`, averaged over the jobs.
         surplusCount: { type: integer, description: Jobs with `hasWeightSurplus`. }
         routeWarningCount: { type: integer, description: Jobs with `hasDistantStep` or `hasEditAfterDeparture`. }
+    DriverMonth:
+      type: object
+      required: [ startDate, endDate, jobCount, deliveredWeightT, onTimeShare ]
+      properties:
+        startDate: { $ref: '#/components/schemas/Date' }
+        endDate: { $ref: '#/components/schemas/Date' }
+        jobCount: { type: integer }
+        deliveredWeightT: { type: number }
+        onTimeShare: { type: number, nullable: true }
     DeliveryReport:
       x-max-period-days: 366
       allOf:
@@ -2108,6 +2827,158 @@ components:
       type: array
       description: The sheets of a workbook that are not empty. CSV has none.
       items: { type: string }
+    Amount:
+      type: string
+      pattern: '^\d{1,20}(\.\d{1,4})?$'
+      description: A decimal string with the currency's number of decimals.
+    ExclusionReason:
+      type: string
+      description: A load has the first reason that applies.
+      enum:
+        [
+          no_order,
+          no_rate,
+          rejected_proof,
+          unreviewed_proof,
+          missing_proof,
+          missing_weight,
+          duplicate_ticket,
+          duplicate_file
+        ]
+    StandingWaiver:
+      type: object
+      additionalProperties: false
+      required: [ site, isWaived ]
+      properties:
+        site: { type: string, enum: [ loading, offloading ] }
+        isWaived: { type: boolean }
+    StatementInput:
+      type: object
+      additionalProperties: false
+      required: [ transporterId, endDate, expectedTotalAmount ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/Id' }
+        endDate: { $ref: '#/components/schemas/Date' }
+        expectedTotalAmount: { $ref: '#/components/schemas/Amount' }
+    StatementVoiding:
+      type: object
+      additionalProperties: false
+      required: [ reason ]
+      properties:
+        reason: { type: string, pattern: '[^\s\p{Cc}\p{Cf}]', maxLength: 500 }
+    StatementCharge:
+      type: object
+      description: The loads at one rate, with `weightT` for haulage and `minutes` for standing time.
+      required: [ kind, rate, amount ]
+      properties:
+        kind: { type: string, enum: [ haulage, standing ] }
+        rate: { $ref: '#/components/schemas/Rate' }
+        weightT: { type: number }
+        minutes: { type: integer }
+        amount: { $ref: '#/components/schemas/Amount' }
+    StatementFigures:
+      allOf:
+        - $ref: '#/components/schemas/Currency'
+        - type: object
+          required: [ transporterId, transporterName, endDate, loadCount, paidWeightT, charges, totalAmount ]
+          properties:
+            transporterId: { $ref: '#/components/schemas/Id' }
+            transporterName: { type: string }
+            endDate: { $ref: '#/components/schemas/Date' }
+            loadCount: { type: integer }
+            paidWeightT: { type: number }
+            charges: { type: array, items: { $ref: '#/components/schemas/StatementCharge' } }
+            totalAmount: { $ref: '#/components/schemas/Amount' }
+    StatementDraft:
+      allOf:
+        - $ref: '#/components/schemas/StatementFigures'
+        - type: object
+          required: [ exclusions ]
+          properties:
+            exclusions:
+              type: array
+              items:
+                type: object
+                required: [ reason, loadCount, weightT ]
+                properties:
+                  reason: { $ref: '#/components/schemas/ExclusionReason' }
+                  loadCount: { type: integer }
+                  weightT: { type: number }
+    StatementDraftSummary:
+      type: object
+      required: [ transporterId, transporterName, loadCount, weightT, firstDeliveredAt ]
+      properties:
+        transporterId: { $ref: '#/components/schemas/Id' }
+        transporterName: { type: string }
+        loadCount: { type: integer, description: Includes the loads that the draft leaves out. }
+        weightT: { type: number }
+        firstDeliveredAt: { $ref: '#/components/schemas/Instant' }
+    StatementDraftPage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StatementDraftSummary' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    Statement:
+      allOf:
+        - $ref: '#/components/schemas/StatementFigures'
+        - type: object
+          required: [ id, ref, status, closedAt ]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            ref: { type: string }
+            status: { type: string, enum: [ closed, void ] }
+            organisationName: { type: string }
+            transporterRegistrationNo: { type: string }
+            closedAt: { $ref: '#/components/schemas/Instant' }
+            closedByName: { type: string }
+            voidedAt: { $ref: '#/components/schemas/NullableInstant' }
+            voidedByName: { type: string, nullable: true }
+            voidReason: { $ref: '#/components/schemas/Note' }
+    StatementPage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Statement' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    StatementLine:
+      type: object
+      description: '`id` is the ID of the job. `haulageAmount` and `standingAmount` add up to `amount`.'
+      required: [ id, jobRef, orderRef, deliveredAt, paidWeightT, ratePerT, haulageAmount, standingAmount, amount ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        jobRef: { type: string }
+        orderRef: { type: string }
+        customerName: { type: string }
+        customerRef: { $ref: '#/components/schemas/CustomerRef' }
+        cargo: { type: string }
+        loadingName: { type: string }
+        offloadingName: { type: string }
+        vehicleReg: { type: string }
+        deliveredAt: { $ref: '#/components/schemas/Instant' }
+        loadingTicketNo: { $ref: '#/components/schemas/TicketNo' }
+        offloadingTicketNo: { $ref: '#/components/schemas/TicketNo' }
+        loadedWeightT: { type: number }
+        deliveredWeightT: { type: number, nullable: true }
+        paidWeightBasis: { $ref: '#/components/schemas/PaidWeightBasis' }
+        paidWeightT: { type: number }
+        ratePerT: { $ref: '#/components/schemas/Rate' }
+        standingRatePerHour: { $ref: '#/components/schemas/Rate' }
+        loadingStandingMinutes: { type: integer, description: 'Beyond the free time, before any waiver.' }
+        offloadingStandingMinutes: { type: integer }
+        isLoadingStandingWaived: { type: boolean }
+        isOffloadingStandingWaived: { type: boolean }
+        paidStandingMinutes: { type: integer }
+        haulageAmount: { $ref: '#/components/schemas/Amount' }
+        standingAmount: { $ref: '#/components/schemas/Amount' }
+        amount: { $ref: '#/components/schemas/Amount' }
+    StatementLinePage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StatementLine' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
     PositionSubscription:
       type: object
       additionalProperties: false
@@ -2120,6 +2991,99 @@ components:
           maxItems: 200
           description: The jobs that `positions:updated` is limited to. Null selects every job that the user may see.
           items: { $ref: '#/components/schemas/Id' }
+    TicketType: { type: string, enum: [ weighbridge_bill, offloading_receipt ] }
+    TicketSite:
+      type: object
+      required: [ siteName, type, pendingCount, firstPendingAt ]
+      properties:
+        siteName: { type: string }
+        type: { $ref: '#/components/schemas/TicketType' }
+        pendingCount: { type: integer }
+        firstPendingAt: { $ref: '#/components/schemas/NullableInstant' }
+    TicketSitePage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/TicketSite' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    TicketReconciliationInput:
+      type: object
+      additionalProperties: false
+      required: [ file, type, siteName, startDate, endDate ]
+      properties:
+        file: { type: string, format: binary, description: CSV in UTF-8 or XLSX. }
+        type: { $ref: '#/components/schemas/TicketType' }
+        siteName: { $ref: '#/components/schemas/Name' }
+        startDate: { $ref: '#/components/schemas/Date' }
+        endDate: { $ref: '#/components/schemas/Date' }
+        columns: { $ref: '#/components/schemas/SpreadsheetColumnsText' }
+        sheetName: { $ref: '#/components/schemas/SheetNameText' }
+    TicketRow:
+      type: object
+      description: For `only_in_app`, `rowNumber` is null and the values are the proof's.
+      required: [ rowNumber, ticketNo, weightT, proofId, status ]
+      properties:
+        status: { type: string, enum: [ matched, different, only_in_file, only_in_app, invalid ] }
+        rowNumber: { type: integer, nullable: true }
+        ticketNo: { type: string, nullable: true }
+        weightT: { type: number, nullable: true }
+        vehicleReg: { type: string, nullable: true }
+        proofId: { $ref: '#/components/schemas/NullableId' }
+        difference:
+          type: string
+          description: For `different`. `several_proofs` means that the row agrees with more than one.
+          enum: [ weight, vehicle, weight_and_vehicle, several_proofs ]
+        error:
+          type: object
+          description: For `invalid`.
+          properties:
+            field: { type: string, nullable: true }
+            code: { type: string }
+            text: { type: string }
+        proof:
+          type: object
+          properties:
+            jobId: { $ref: '#/components/schemas/Id' }
+            jobRef: { type: string }
+            driverName: { type: string }
+            vehicleReg: { type: string, nullable: true }
+            ticketNo: { $ref: '#/components/schemas/TicketNo' }
+            weightT: { type: number, nullable: true }
+            review: { $ref: '#/components/schemas/ProofReview' }
+            isFrozen: { type: boolean }
+            objectKey: { $ref: '#/components/schemas/Id' }
+            mime: { type: string }
+    TicketReconciliation:
+      type: object
+      required: [ headers, columns, rows ]
+      properties:
+        headers: { $ref: '#/components/schemas/SpreadsheetHeaders' }
+        columns: { $ref: '#/components/schemas/SpreadsheetColumns' }
+        sheetName: { type: string, nullable: true }
+        sheetNames: { $ref: '#/components/schemas/SheetNames' }
+        rows: { type: array, items: { $ref: '#/components/schemas/TicketRow' } }
+    ProofAcceptanceInput:
+      type: object
+      additionalProperties: false
+      required: [ proofs ]
+      properties:
+        proofs:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items:
+            type: object
+            additionalProperties: false
+            required: [ id, ticketNo, weightT ]
+            properties:
+              id: { $ref: '#/components/schemas/Id' }
+              ticketNo: { $ref: '#/components/schemas/TicketNo' }
+              weightT: { $ref: '#/components/schemas/WeightT' }
+    ProofAcceptance:
+      type: object
+      required: [ acceptedIds ]
+      properties:
+        acceptedIds: { type: array, description: Includes those that were accepted already., items: { $ref: '#/components/schemas/Id' } }
     PositionInput:
       type: object
       description: Declares no ranges, so that one bad value does not reject its batch.

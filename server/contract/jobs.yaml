@@ -4,13 +4,18 @@ paths:
       operationId: listJobs
       summary: List jobs, open segments by pickup time and otherwise newest first
       description: >-
-        `query` matches a reference, driver, registration or town, ignoring letter case, accents, spaces and
-        punctuation. Outside the open segments, fewer than 3 characters match only a driver or a whole job number.
+        `query` matches a reference, driver, registration, town or ticket number, ignoring letter case, accents, spaces
+        and punctuation. Outside the open segments, fewer than 3 characters match only a driver or a whole number.
+        `startDate` and `endDate` limit the pickup date, in the organisation's time zone.
       parameters:
         - { name: segment, in: query, schema: { $ref: '#/components/schemas/JobSegment' } }
         - { name: filter, in: query, schema: { $ref: '#/components/schemas/JobFilter' } }
         - $ref: '#/components/parameters/Query'
         - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: orderId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: startDate, in: query, schema: { $ref: '#/components/schemas/Date' } }
+        - { name: endDate, in: query, schema: { $ref: '#/components/schemas/Date' } }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -23,6 +28,9 @@ paths:
     post:
       operationId: createJob
       summary: Create a job with status `assigned` (staff)
+      description: >-
+        With `orderId`, the job needs an allocation for its driver's transporter, the order's cargo, and sites within
+        2 km of the order's. So does every later edit. 409 `order_closed`.
       requestBody:
         required: true
         content:
@@ -164,6 +172,7 @@ paths:
     delete:
       operationId: withdrawManualDelivery
       summary: Stop counting a load as delivered (admins)
+      description: '409 `statement_closed`.'
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -260,6 +269,7 @@ components:
       required: [driverId, cargo, plannedWeightT, vehicleReg, loading, offloading]
       properties:
         id: { $ref: '#/components/schemas/Id' }
+        orderId: { $ref: '#/components/schemas/NullableId' }
         driverId: { $ref: '#/components/schemas/Id' }
         cargo: { $ref: '#/components/schemas/Name' }
         plannedWeightT: { $ref: '#/components/schemas/WeightT' }
@@ -272,6 +282,7 @@ components:
       additionalProperties: false
       required: [cargo, plannedWeightT, loading, offloading, assignments]
       properties:
+        orderId: { $ref: '#/components/schemas/NullableId' }
         cargo: { $ref: '#/components/schemas/Name' }
         plannedWeightT: { $ref: '#/components/schemas/WeightT' }
         loading: { $ref: '#/components/schemas/Site' }
@@ -434,6 +445,8 @@ components:
           { type: boolean, description: 'The status is `cancelled`, but the load counts as delivered.' }
         manualDeliveryNote: { $ref: '#/components/schemas/Note' }
         manualDeliveryByName: { type: string, nullable: true }
+        orderId: { $ref: '#/components/schemas/NullableId' }
+        statementId: { $ref: '#/components/schemas/NullableId' }
     JobDetail:
       allOf:
         - $ref: '#/components/schemas/Job'

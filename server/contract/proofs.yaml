@@ -49,7 +49,7 @@ paths:
     post:
       operationId: reviewProof
       summary: Accept or reject a proof, undo that with `pending`, or correct its weight (admin)
-      description: '409 `proof_already_reviewed`.'
+      description: '409 `proof_already_reviewed`; 409 `statement_closed`.'
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -196,6 +196,11 @@ components:
           }
         isReplacementRequired: { type: boolean }
         isAwaitingReplacement: { type: boolean }
+        isFrozen:
+          { type: boolean, description: 'Its job is in a closed statement, so it cannot be reviewed.' }
+        isAfterStatement:
+          type: boolean
+          description: It arrived after that statement was closed. It counts for nothing and awaits no review.
     TicketNo: { type: string, maxLength: 40, nullable: true }
     RelatedProof:
       type: object

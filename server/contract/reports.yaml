@@ -6,6 +6,10 @@ paths:
       parameters:
         - $ref: '#/components/parameters/StartDate'
         - $ref: '#/components/parameters/EndDate'
+        - { name: orderId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/Query'
       responses:
         '200':
           description: OK
@@ -21,6 +25,10 @@ paths:
       parameters:
         - $ref: '#/components/parameters/StartDate'
         - $ref: '#/components/parameters/EndDate'
+        - { name: orderId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/Query'
         - { name: group, in: query, schema: { $ref: '#/components/schemas/DeliveryGroup' } }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
@@ -39,12 +47,28 @@ paths:
       parameters:
         - $ref: '#/components/parameters/StartDate'
         - $ref: '#/components/parameters/EndDate'
+        - { name: orderId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/Query'
       responses:
         '200':
           description: OK
           content:
             text/csv:
               schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
+  /reports/driver-month:
+    get:
+      operationId: getDriverMonth
+      summary: Total the caller's deliveries of the current month (drivers)
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DriverMonth' }
         default: { $ref: '#/components/responses/Error' }
 
   /jobs/{id}/delivery-record.pdf:
@@ -116,6 +140,15 @@ components:
         surplusCount: { type: integer, description: Jobs with `hasWeightSurplus`. }
         routeWarningCount:
           { type: integer, description: Jobs with `hasDistantStep` or `hasEditAfterDeparture`. }
+    DriverMonth:
+      type: object
+      required: [startDate, endDate, jobCount, deliveredWeightT, onTimeShare]
+      properties:
+        startDate: { $ref: '#/components/schemas/Date' }
+        endDate: { $ref: '#/components/schemas/Date' }
+        jobCount: { type: integer }
+        deliveredWeightT: { type: number }
+        onTimeShare: { type: number, nullable: true }
     DeliveryReport:
       x-max-period-days: 366
       allOf:

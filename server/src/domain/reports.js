@@ -1,8 +1,10 @@
 import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
 import { ValidationError } from './errors.js';
 
 dayjs.extend(utc);
+dayjs.extend(timezone);
 
 export const MAX_PERIOD_DAYS = 366;
 
@@ -10,15 +12,26 @@ function countDays({ startDate, endDate }) {
   return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day') + 1;
 }
 
+/** The first instant of `date` in `timeZone`. */
+export function getDayStart(date, timeZone) {
+  return dayjs.tz(date, timeZone).toDate();
+}
+
+/** The first instant after `date` in `timeZone`. */
+export function getDayEnd(date, timeZone) {
+  return getDayStart(dayjs.utc(date).add(1, 'day').format('YYYY-MM-DD'), timeZone);
+}
+
+export function assertDatesInOrder({ startDate, endDate }) {
+  if (endDate < startDate) {
+    throw new ValidationError({ path: 'endDate', message: `must not be before startDate (${startDate})` });
+  }
+}
+
 /** @param {{ startDate: string, endDate: string }} period Both dates are inclusive. */
 export function assertValidPeriod(period) {
+  assertDatesInOrder(period);
   const dayCount = countDays(period);
-  if (dayCount < 1) {
-    throw new ValidationError({
-      path: 'endDate',
-      message: `must not be before startDate (${period.startDate})`,
-    });
-  }
   if (dayCount > MAX_PERIOD_DAYS) {
     throw new ValidationError({
       path: 'endDate',

@@ -1,4 +1,4 @@
-import { stringify } from 'csv-stringify/sync';
+import { renderCsv } from './csv.js';
 
 const COLUMNS = {
   ref: 'Reference',
@@ -26,28 +26,16 @@ const COLUMNS = {
   offloadingTicketNo: 'Offloading ticket',
   receivedBy: 'Received by',
   isManuallyDelivered: 'Closed by office',
-};
-
-// Where the list separator is ";", Excel starts a cell after each ";" or line break, even inside these quotes.
-const INNER_FORMULA_PATTERN = /[;\r\n](?="*[=+\-@])/g;
-
-const CSV_OPTIONS = {
-  columns: COLUMNS,
-  record_delimiter: 'windows',
-  escape_formulas: true,
-  quoted_match: /[\r\n\t;]/,
-  cast: {
-    boolean: (value) => (value ? 'Yes' : 'No'),
-    string: (value) => value.replace(INNER_FORMULA_PATTERN, (separator) => `${separator}'`),
-  },
+  orderRef: 'Order',
+  customerName: 'Customer',
+  customerRef: 'Customer reference',
 };
 
 /** Yields one chunk a page, because compressing a chunk for each row is slow. An unknown value is an empty cell. */
 export async function* renderDeliveriesCsv(pages) {
   let isFirstPage = true;
   for await (const rows of pages) {
-    // Without a byte order mark, Excel does not read the file as UTF-8.
-    yield stringify(rows, { ...CSV_OPTIONS, header: isFirstPage, bom: isFirstPage });
+    yield renderCsv(COLUMNS, rows, { hasHeader: isFirstPage });
     isFirstPage = false;
   }
 }

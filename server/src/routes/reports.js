@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { exportDeliveries, getDeliveryReport, listDeliveries } from '../services/reports.js';
+import { exportDeliveries, getDeliveryReport, getDriverMonth, listDeliveries } from '../services/reports.js';
 import { handleExport, sendFile } from './exports.js';
 
 export function createReportsRouter(dependencies) {
@@ -13,10 +13,14 @@ export function createReportsRouter(dependencies) {
     response.json(await listDeliveries(dependencies, request.user, request.query));
   });
 
+  router.get('/reports/driver-month', async (request, response) => {
+    response.json(await getDriverMonth(dependencies, request.user));
+  });
+
   router.get(
     '/reports/deliveries.csv',
-    handleExport(dependencies, (request, response) =>
-      sendFile(response, exportDeliveries(dependencies, request.user, request.query)),
+    handleExport(dependencies, async (request, response) =>
+      sendFile(response, await exportDeliveries(dependencies, request.user, request.query)),
     ),
   );
 

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
-import { createOrganisationFixture, createTransporterFixture } from '../support/accountFixtures.js';
+import { expect, test, vi } from 'vitest';
+import {
+  createOrganisationFixture,
+  createTransporterFixture,
+  createUserFixture,
+} from '../support/accountFixtures.js';
 import { buildJobInput, fetchJob } from '../support/jobFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 
@@ -84,4 +88,58 @@ test('returns 403 for a driver', async () => {
   const { driver } = await createOrganisationFixture(server);
 
   expect((await postBatch(driver, buildBatch([driver]))).status).toBe(403);
+});
+
+async function createLargeBatchFixture(driverCount) {
+  const { admin, transporter } = await createOrganisationFixture(server);
+  const drivers = await Promise.all(
+    Array.from({ length: driverCount }, () => createUserFixture(server, transporter)),
+  );
+  return { admin, drivers };
+}
+
+async function countQueries(request) {
+  const { db } = server.dependencies;
+  const listener = vi.fn();
+  db.on('query', listener);
+  await request.expect(201);
+  db.removeListener('query', listener);
+  return listener.mock.calls.filter(([{ sql }]) => /^(insert|with|update)/.test(sql)).length;
+}
+
+test('writes a batch of any size with the same number of queries', async () => {
+  const { admin, drivers } = await createLargeBatchFixture(5);
+  const singleJobQueryCount = await countQueries(postBatch(admin, buildBatch([drivers[0]])));
+
+  const queryCount = await countQueries(postBatch(admin, buildBatch(drivers)));
+
+  expect(singleJobQueryCount).toBeGreaterThan(0);
+  expect(queryCount).toBe(singleJobQueryCount);
+});
+
+test("opens one transaction at a time for an organisation's concurrent batches", async () => {
+  const { admin, drivers } = await createLargeBatchFixture(1);
+  const { db } = server.dependencies;
+  const statements = [];
+  const recordStatement = ({ sql }) => statements.push(sql);
+  db.on('query', recordStatement);
+
+  await Promise.all(Array.from({ length: 15 }, () => postBatch(admin, buildBatch(drivers)).expect(201)));
+
+  db.removeListener('query', recordStatement);
+  expect(statements.filter((sql) => /^(BEGIN|COMMIT)/.test(sql)).join('')).toBe('BEGIN;COMMIT;'.repeat(15));
+});
+
+test('lists the jobs of a batch by reference across pages', async () => {
+  const { admin, drivers } = await createLargeBatchFixture(6);
+  const { body: batch } = await postBatch(admin, buildBatch(drivers)).expect(201);
+  const fetchPage = async (cursor) =>
+    (await admin.client.get('/jobs').query({ segment: 'assigned', limit: 3, cursor })).body;
+
+  const firstPage = await fetchPage();
+  const secondPage = await fetchPage(firstPage.nextCursor);
+
+  expect([...firstPage.items, ...secondPage.items].map(({ ref }) => ref)).toEqual(
+    batch.items.map(({ ref }) => ref),
+  );
 });

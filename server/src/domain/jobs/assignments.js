@@ -1,4 +1,4 @@
-import { ConflictError } from '../errors.js';
+import { ConflictError, NotFoundError, ValidationError } from '../errors.js';
 
 /** For this long after losing a job, a driver can still hand in what they captured for it. */
 export const HAND_IN_PERIOD_MS = 7 * 24 * 60 * 60 * 1000;
@@ -44,4 +44,14 @@ export function assertDeclineAllowed(job, assignment) {
       `Cannot decline job "${job.id}" after accepting it or taking it over`,
     );
   }
+}
+
+/** Finds `driverId` among `users`, the users that the caller may see. `path` is the request field that holds it. */
+export function getAssignableDriver(users, driverId, path = 'driverId') {
+  const driver = users.find(({ id }) => id === driverId.toLowerCase());
+  if (!driver) throw new NotFoundError(path, driverId);
+  if (driver.role !== 'driver' || !driver.active) {
+    throw new ValidationError({ path, message: 'must be the ID of an active driver' });
+  }
+  return driver;
 }

@@ -2,8 +2,12 @@ import { ConflictError, ValidationError } from '../errors.js';
 import { normalizeLine, normalizeOptionalText } from '../text.js';
 import { isBeforeDeparture, isFinalStatus } from './status.js';
 
+export function formatReference(prefix, number) {
+  return `${prefix}-${String(number).padStart(6, '0')}`;
+}
+
 export function formatJobRef(jobNumber) {
-  return `J-${String(jobNumber).padStart(6, '0')}`;
+  return formatReference('J', jobNumber);
 }
 
 /** Reads a search key such as "4821" or "j004821" as a reference. Returns null for any other key. */
@@ -15,6 +19,27 @@ export function parseJobRef(searchKey) {
 /** Returns null for a blank registration. */
 function normalizeRegistration(registration) {
   return normalizeLine(registration ?? '').toUpperCase() || null;
+}
+
+export function normalizeVehicle({ vehicleReg, trailerReg }) {
+  return {
+    vehicleReg: normalizeRegistration(vehicleReg) ?? '',
+    trailerReg: normalizeRegistration(trailerReg),
+  };
+}
+
+/** Every field of a site but its window. */
+export function normalizeSiteDetails(site) {
+  return {
+    name: normalizeLine(site.name),
+    address: normalizeLine(site.address),
+    town: normalizeOptionalText(site.town),
+    lat: site.lat,
+    lng: site.lng,
+    contactRole: normalizeLine(site.contactRole ?? ''),
+    contactPhone: normalizeOptionalText(site.contactPhone),
+    instructions: site.instructions?.trim() ?? '',
+  };
 }
 
 /** @param {'loading' | 'offloading'} siteField */
@@ -29,16 +54,9 @@ function normalizeSite(site, siteField) {
   }
 
   return {
-    name: normalizeLine(site.name),
-    address: normalizeLine(site.address),
-    town: normalizeOptionalText(site.town),
-    lat: site.lat,
-    lng: site.lng,
+    ...normalizeSiteDetails(site),
     windowStart: windowStart.toISOString(),
     windowEnd: windowEnd.toISOString(),
-    contactRole: normalizeLine(site.contactRole ?? ''),
-    contactPhone: normalizeOptionalText(site.contactPhone),
-    instructions: site.instructions?.trim() ?? '',
   };
 }
 

@@ -2,7 +2,7 @@ const MAX_VARIANCE_PERCENT = 10;
 const MAX_DELIVERY_DIFFERENCE_PERCENT = 0.5;
 
 // Whole kilograms keep the comparison exact: in floating point, 37.4 - 34 is not 10% of 34.
-function toKilograms(weightT) {
+export function toKilograms(weightT) {
   return Math.round(weightT * 1000);
 }
 

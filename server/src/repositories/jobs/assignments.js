@@ -1,4 +1,4 @@
-import { getRecordFilter } from '../../domain/visibility.js';
+import { getRecordFilter, getVisibilityFilter } from '../../domain/visibility.js';
 import { selectUserName } from '../accounts/userNames.js';
 
 function queryCurrentAssignment(db, jobId) {
@@ -33,9 +33,16 @@ export function listAssignments(db, user, jobId) {
     .select({ driverName: selectUserName(db, user, 'drivers'), transporterName: 'transporters.name' });
 }
 
-export async function insertAssignment(db, assignment) {
-  const [row] = await db('jobAssignments').insert(assignment).returning('*');
-  return row;
+/** Those of `userIds` that `staffUser` may see, with the fields that `getAssignableDriver` reads. */
+export function listAssignableUsers(db, staffUser, userIds) {
+  return db('users')
+    .where({ ...getVisibilityFilter(staffUser, 'users'), deletedAt: null })
+    .whereIn('id', userIds)
+    .select('id', 'role', 'active', 'transporterId');
+}
+
+export function insertAssignments(db, assignments) {
+  return db('jobAssignments').insert(assignments).returning('*');
 }
 
 export async function updateCurrentAssignment(db, jobId, changes) {

@@ -1,6 +1,6 @@
 import { NotFoundError } from '../../domain/errors.js';
 import { getOpenIssueColumn } from '../../domain/issues.js';
-import { EDITABLE_JOB_FIELDS } from '../../domain/jobs/fields.js';
+import { EDITABLE_JOB_FIELDS, formatJobRef } from '../../domain/jobs/fields.js';
 import { isStaff } from '../../domain/roles.js';
 import { getVisibilityFilter } from '../../domain/visibility.js';
 import { selectUserName } from '../accounts/userNames.js';
@@ -34,6 +34,8 @@ const STAFF_JOB_FIELDS = [
   'hasWeightSurplus',
   'hasDistantStep',
   'hasEditAfterDeparture',
+  'orderId',
+  'statementId',
 ];
 
 /** Every query for jobs on behalf of a user starts here. */
@@ -100,14 +102,26 @@ export function findVisibleJobRow(db, user, jobId) {
   return queryVisibleJobs(db, user).where({ id: jobId }).first();
 }
 
+export function listVisibleJobRows(db, user, jobIds) {
+  return queryVisibleJobs(db, user).whereIn('id', jobIds);
+}
+
 /** The fields that decide who may see each job. */
 export function selectJobScopes(db, jobIds) {
   return db('jobs').whereRaw('id = any(?)', [jobIds]).select('id', 'orgId', 'transporterId', 'driverId');
 }
 
-export async function insertJob(db, job) {
-  const [row] = await db('jobs').insert(job).returning('*');
-  return row;
+/** The next `count` references. Locks the organisation's row until the transaction ends, so that they are unique. */
+export async function allocateJobRefs(transaction, orgId, count) {
+  const [{ lastJobNumber }] = await transaction('organisations')
+    .where({ id: orgId })
+    .increment('lastJobNumber', count)
+    .returning('lastJobNumber');
+  return Array.from({ length: count }, (value, index) => formatJobRef(lastJobNumber - count + 1 + index));
+}
+
+export function insertJobs(db, jobs) {
+  return db('jobs').insert(jobs).returning('*');
 }
 
 export async function updateJob(db, jobId, changes) {

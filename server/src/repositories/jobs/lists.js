@@ -7,11 +7,18 @@ import {
   filterNoSignalJobs,
   joinTracking,
 } from '../tracking/fields.js';
+import { filterByIds, filterPeriod } from './filters.js';
 import { queryVisibleJobs, selectVisibleJobs } from './jobs.js';
 import { buildSearchCondition } from './search.js';
 
-const PICKUP_SORT = { table: 'jobs', field: 'pickupAt', direction: 'asc' };
-export const NEWEST_FIRST_SORT = { table: 'jobs', field: 'statusChangedAt', direction: 'desc' };
+// The jobs of a batch have the same times.
+const PICKUP_SORT = { table: 'jobs', field: 'pickupAt', tieBreakField: 'ref', direction: 'asc' };
+export const NEWEST_FIRST_SORT = {
+  table: 'jobs',
+  field: 'statusChangedAt',
+  tieBreakField: 'ref',
+  direction: 'desc',
+};
 const OPEN_SEGMENTS = ['assigned', 'in_progress'];
 const MAX_FILTER_COUNT = 1000;
 const INDEXED_FILTERS = ['problems', 'rejected_proof', 'weight_warning', 'route_warning', 'declined'];
@@ -34,9 +41,10 @@ const JOB_FILTERS = {
       ),
 };
 
-function filterJobs(query, user, { segment, driverId, filter }, currentTime) {
+function filterJobs(query, user, { segment, filter, ...criteria }, currentTime) {
+  query.modify(filterByIds, criteria).modify(filterPeriod, 'jobs.pickupAt', user.timeZone, criteria);
   if (segment) query.where('jobs.segment', segment);
-  if (driverId) query.where('jobs.driverId', driverId);
+
   if (filter) query.modify(JOB_FILTERS[filter], currentTime, user);
 }
 

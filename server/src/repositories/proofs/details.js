@@ -74,7 +74,7 @@ export function listDuplicateTicketJobs(db, proofId) {
 }
 
 function filterPendingProofs(query, orgId) {
-  query.where({ 'proofs.orgId': orgId, 'proofs.review': 'pending' });
+  query.where({ 'proofs.orgId': orgId, 'proofs.review': 'pending', 'proofs.isAfterStatement': false });
 }
 
 export async function getVisibleProofDetail(db, user, proofId) {

@@ -26,7 +26,8 @@ function queryOtherJobsProofs(db) {
   return db('proofs as duplicates')
     .join('jobs as duplicateJobs', 'duplicateJobs.id', 'duplicates.jobId')
     .where('duplicates.orgId', db.ref('proofs.orgId'))
-    .whereNot('duplicates.jobId', db.ref('proofs.jobId'));
+    .whereNot('duplicates.jobId', db.ref('proofs.jobId'))
+    .whereRaw('not proofs.is_after_statement and not duplicates.is_after_statement');
 }
 
 export function queryDuplicateFiles(db) {
@@ -47,19 +48,20 @@ export function queryDuplicateTickets(db) {
     .whereRaw(`${SITE_DISTANCE_KM_SQL} <= ${DUPLICATE_TICKET_RADIUS_KM}`);
 }
 
+/** Whether `duplicatesQuery` has a row for any proof of an outer `jobs` row that is not rejected. */
+export function selectDuplicateFlag(db, duplicatesQuery) {
+  const duplicateCount = db('proofs')
+    .where({ 'proofs.jobId': db.ref('jobs.id'), 'proofs.transporterId': db.ref('jobs.transporterId') })
+    .whereNot('proofs.review', 'rejected')
+    .whereExists(duplicatesQuery)
+    .count();
+  return db.raw('? > 0', [duplicateCount]);
+}
+
 /** The contract's `hasDuplicateFile` and `hasDuplicateTicket` for an outer `jobs` row, as an argument for `select`. */
 export function buildDuplicateFlags(db) {
-  function selectFlag(duplicatesQuery) {
-    const duplicateCount = db('proofs')
-      .where({ 'proofs.jobId': db.ref('jobs.id'), 'proofs.transporterId': db.ref('jobs.transporterId') })
-      .whereNot('proofs.review', 'rejected')
-      .whereExists(duplicatesQuery)
-      .count();
-    return db.raw('? > 0', [duplicateCount]);
-  }
-
   return {
-    hasDuplicateFile: selectFlag(queryDuplicateFiles(db)),
-    hasDuplicateTicket: selectFlag(queryDuplicateTickets(db)),
+    hasDuplicateFile: selectDuplicateFlag(db, queryDuplicateFiles(db)),
+    hasDuplicateTicket: selectDuplicateFlag(db, queryDuplicateTickets(db)),
   };
 }

@@ -13,6 +13,7 @@ const PROOF_FIELDS = [
   'ticketNo',
   'receivedBy',
   'isHandedIn',
+  'isAfterStatement',
   'isReplacementRequired',
   'isAwaitingReplacement',
   'objectKey',
@@ -51,6 +52,7 @@ function selectProofs(db, user) {
       reviewedByName: selectUserName(db, user, 'reviewers'),
       weightEditedByName: selectUserName(db, user, 'weightEditors'),
       isCounted: db.raw(getIsCountedSql('proofs')),
+      isFrozen: db.raw('jobs.statement_id is not null and proofs.transporter_id = jobs.transporter_id'),
       uploadState: db.raw("'done'"),
     });
 }
@@ -71,7 +73,9 @@ export function listProofs(db, user, jobId) {
 
 /** The plain `proofs` rows that can count for `job`: those of its transporter, in order of arrival. */
 export function listProofRows(db, job) {
-  return db('proofs').where({ jobId: job.id, transporterId: job.transporterId }).orderBy('sequenceNumber');
+  return db('proofs')
+    .where({ jobId: job.id, transporterId: job.transporterId, isAfterStatement: false })
+    .orderBy('sequenceNumber');
 }
 
 export async function getVisibleProof(db, user, proofId) {

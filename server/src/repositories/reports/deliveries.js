@@ -1,9 +1,11 @@
 import { selectPage } from '../../database/pagination.js';
+import { getDayEnd, getDayStart } from '../../domain/reports.js';
+import { filterByIds, filterPeriod } from '../jobs/filters.js';
 import { queryVisibleJobs } from '../jobs/jobs.js';
 import { NEWEST_FIRST_SORT, selectJobListItems } from '../jobs/lists.js';
 
 const EXPORT_ORDER = ['jobs.deliveredAt', 'jobs.id'];
-const DELIVERY_SORT = { table: 'jobs', field: 'deliveredAt', direction: 'desc' };
+export const DELIVERY_SORT = { table: 'jobs', field: 'deliveredAt', direction: 'desc' };
 const EXPORT_PAGE_SIZE = 1000;
 
 /** The contract's `DeliveryGroup`, as conditions on `jobs`. */
@@ -47,28 +49,28 @@ export function joinDeliveryMeasures(query) {
     ) as measures`);
 }
 
-const PERIOD_START_SQL = '(cast(cast(:startDate as date) as timestamp) at time zone :timeZone)';
-const PERIOD_END_SQL = '(cast(cast(:endDate as date) + 1 as timestamp) at time zone :timeZone)';
+/** `searchCondition` comes from `buildSearchCondition`. */
+function filterByCriteria(query, { searchCondition, ...criteria }) {
+  query.modify(filterByIds, criteria);
+  if (searchCondition) query.where(searchCondition);
+}
 
-/** The loads that were delivered in the period, by their driver or by a manual delivery. */
-export function filterDeliveries(query, timeZone, { startDate, endDate }) {
-  query.whereRaw(`jobs.delivered_at >= ${PERIOD_START_SQL} and jobs.delivered_at < ${PERIOD_END_SQL}`, {
-    startDate,
-    endDate,
-    timeZone,
-  });
+/** The loads that were delivered in the period of `criteria`, by their driver or by a manual delivery. */
+export function filterDeliveries(query, timeZone, criteria) {
+  query.modify(filterPeriod, 'jobs.deliveredAt', timeZone, criteria).modify(filterByCriteria, criteria);
 }
 
 /** Cancelled jobs that have a receipt and do not count yet, in each period from the cancellation to its arrival. */
-export function filterCancelledWithReceipt(query, timeZone, { startDate, endDate }) {
+export function filterCancelledWithReceipt(query, timeZone, criteria) {
   query
     .whereRaw(
       "jobs.status = 'cancelled' and jobs.delivered_at is null and jobs.receipt_received_at is not null",
     )
-    .whereRaw(
-      `greatest(jobs.status_changed_at, jobs.receipt_received_at) >= ${PERIOD_START_SQL} and jobs.status_changed_at < ${PERIOD_END_SQL}`,
-      { startDate, endDate, timeZone },
-    );
+    .whereRaw('greatest(jobs.status_changed_at, jobs.receipt_received_at) >= ?', [
+      getDayStart(criteria.startDate, timeZone),
+    ])
+    .where('jobs.statusChangedAt', '<', getDayEnd(criteria.endDate, timeZone))
+    .modify(filterByCriteria, criteria);
 }
 
 export function selectDeliveryPage(db, user, { group, ...criteria }, currentTime) {
@@ -95,6 +97,7 @@ function selectExportRows(db, timeZone, jobsQuery) {
     .from(jobsQuery.as('jobs'))
     .orderBy(EXPORT_ORDER)
     .join('transporters', 'transporters.id', 'jobs.transporterId')
+    .leftJoin('orders', 'orders.id', 'jobs.orderId')
     .leftJoin('proofs as bills', 'bills.id', 'jobs.loadingProofId')
     .leftJoin('proofs as receipts', 'receipts.id', 'jobs.offloadingProofId')
     .modify(joinDeliveryMeasures)
@@ -115,16 +118,19 @@ function selectExportRows(db, timeZone, jobsQuery) {
       offloadingTicketNo: 'receipts.ticketNo',
       receivedBy: 'receipts.receivedBy',
       isManuallyDelivered: db.raw('jobs.manual_delivery_at is not null'),
+      orderRef: 'orders.ref',
+      customerName: 'orders.customerName',
+      customerRef: 'orders.customerRef',
     });
 }
 
 /** Yields pages of deliveries, oldest first. It holds no connection between pages, however slow the reader. */
-export async function* iterateExportPages(db, user, period) {
+export async function* iterateExportPages(db, user, criteria) {
   let rows = [];
   do {
     // The limit is in a subquery, so that no query plan can compute the measures of jobs beyond this page.
     const jobsQuery = queryVisibleJobs(db, user)
-      .modify(filterDeliveries, user.timeZone, period)
+      .modify(filterDeliveries, user.timeZone, criteria)
       .orderBy(EXPORT_ORDER)
       .limit(EXPORT_PAGE_SIZE);
     const lastRow = rows.at(-1);

@@ -18,6 +18,8 @@ const BREAKDOWNS = {
 
 const LOAD_COLUMNS = 'count(*) as job_count, coalesce(sum(jobs.delivered_weight_t), 0) as delivered_weight_t';
 
+const ON_TIME_COLUMN = 'round(avg(measures.is_on_time::integer), 4) as on_time_share';
+
 // The contract's `DeliveryTotals`. Aggregates skip nulls, so an unknown value never counts as zero.
 const TOTAL_COLUMNS = `
   ${LOAD_COLUMNS},
@@ -30,23 +32,23 @@ const TOTAL_COLUMNS = `
   count(*) filter (where ${DELIVERY_GROUPS.route_warning}) as route_warning_count,
   coalesce(sum(jobs.delivered_weight_t) filter (where ${DELIVERY_GROUPS.unreviewed_proof}), 0) as unreviewed_weight_t,
   coalesce(sum(measures.shortfall_t), 0) as shortfall_t,
-  round(avg(measures.is_on_time::integer), 4) as on_time_share,
+  ${ON_TIME_COLUMN},
   round(avg(measures.loading_minutes + measures.offloading_minutes)) as average_site_minutes`;
 
-function queryDeliveries(db, user, period) {
-  return queryVisibleJobs(db, user).modify(filterDeliveries, user.timeZone, period);
+function queryDeliveries(db, user, criteria) {
+  return queryVisibleJobs(db, user).modify(filterDeliveries, user.timeZone, criteria);
 }
 
-function selectDays(db, user, period) {
-  return queryDeliveries(db, user, period)
+function selectDays(db, user, criteria) {
+  return queryDeliveries(db, user, criteria)
     .select({ date: db.raw('(jobs.delivered_at at time zone ?)::date', [user.timeZone]) })
     .select(db.raw(LOAD_COLUMNS))
     .groupBy('date');
 }
 
 /** The first row is the grand total, whose `id` is null. The others follow, heaviest first. */
-function selectRollup(db, user, period, { table, column, selectName }) {
-  const totals = queryDeliveries(db, user, period)
+function selectRollup(db, user, criteria, { table, column, selectName }) {
+  const totals = queryDeliveries(db, user, criteria)
     .modify(joinDeliveryMeasures)
     .select({ id: column }, db.raw(TOTAL_COLUMNS))
     .groupByRaw('rollup (??)', [column]);
@@ -61,25 +63,32 @@ function selectRollup(db, user, period, { table, column, selectName }) {
  * Reads one snapshot, so that the days add up to the totals. `days` omits dates with no delivery.
  * @param {'transporter' | 'driver'} breakdownBy
  */
-export function selectDeliveryTotals(db, user, period, breakdownBy) {
+export function selectDeliveryTotals(db, user, criteria, breakdownBy) {
   return db.transaction(
     async (transaction) => {
       const [{ id, name, ...totals }, ...breakdown] = await selectRollup(
         transaction,
         user,
-        period,
+        criteria,
         BREAKDOWNS[breakdownBy],
       );
       const cancelledCounts = await queryVisibleJobs(transaction, user)
-        .modify(filterCancelledWithReceipt, user.timeZone, period)
+        .modify(filterCancelledWithReceipt, user.timeZone, criteria)
         .count({ cancelledWithReceiptCount: '*' })
         .first();
       return {
         totals: { ...totals, ...cancelledCounts },
         breakdown,
-        days: await selectDays(transaction, user, period),
+        days: await selectDays(transaction, user, criteria),
       };
     },
     { isolationLevel: 'repeatable read', readOnly: true },
   );
+}
+
+/** The figures of the contract's `DriverMonth`. */
+export function selectDriverTotals(db, driver, period) {
+  return queryDeliveries(db, driver, period)
+    .modify(joinDeliveryMeasures)
+    .first(db.raw(`${LOAD_COLUMNS}, ${ON_TIME_COLUMN}`));
 }

@@ -1,9 +1,7 @@
 import { runAfterCommit } from '../../database/transactions.js';
-import { NotFoundError, ValidationError } from '../../domain/errors.js';
 import { buildAssignment } from '../../domain/jobs/assignments.js';
-import { findVisibleUser } from '../../repositories/accounts/users.js';
 import { transferAdminDocuments } from '../../repositories/documents/documents.js';
-import { insertAssignment, updateCurrentAssignment } from '../../repositories/jobs/assignments.js';
+import { insertAssignments, updateCurrentAssignment } from '../../repositories/jobs/assignments.js';
 import { insertStatusEvent } from '../../repositories/jobs/statusEvents.js';
 import { deleteMessageNotifications } from '../../repositories/notifications/notifications.js';
 import { listResponsibleStaffIds } from '../../repositories/notifications/recipients.js';
@@ -11,15 +9,6 @@ import { deleteTrackingLink } from '../../repositories/trackingLinks.js';
 import { refreshIssueSummary } from '../issues.js';
 import { notifyAboutJob, notifyDriver } from '../notifications/notifications.js';
 import { restartTracking } from '../tracking/state.js';
-
-export async function getAssignableDriver(db, user, driverId, path = 'driverId') {
-  const driver = await findVisibleUser(db, user, driverId);
-  if (!driver) throw new NotFoundError(path, driverId);
-  if (driver.role !== 'driver' || !driver.active) {
-    throw new ValidationError({ path, message: 'must be the ID of an active driver' });
-  }
-  return driver;
-}
 
 async function handOverToTransporter(dependencies, transaction, user, previousJob, job) {
   await transferAdminDocuments(transaction, job);
@@ -64,7 +53,7 @@ export async function startNextAssignment(dependencies, transaction, user, previ
     endedAt: job.updatedAt,
     endStatus: job.status,
   });
-  const assignment = await insertAssignment(transaction, buildAssignment(job, previousAssignment));
+  const [assignment] = await insertAssignments(transaction, [buildAssignment(job, previousAssignment)]);
   if (job.driverId === previousJob.driverId) return;
 
   await insertStatusEvent(transaction, {

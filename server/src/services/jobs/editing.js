@@ -1,5 +1,5 @@
 import { EditConflictError } from '../../domain/errors.js';
-import { hasAssignmentChanged } from '../../domain/jobs/assignments.js';
+import { getAssignableDriver, hasAssignmentChanged } from '../../domain/jobs/assignments.js';
 import {
   hasScheduleChanged,
   listFieldChanges,
@@ -7,18 +7,27 @@ import {
   VEHICLE_FIELDS,
 } from '../../domain/jobs/changes.js';
 import { assertJobEditable, assertReassignmentAllowed } from '../../domain/jobs/fields.js';
+import { assertJobFitsOrder } from '../../domain/orders/orderJobs.js';
 import { assertRole, STAFF_ROLES } from '../../domain/roles.js';
 import { hasSameSiteLocations } from '../../domain/tracking/routes.js';
+import { findVisibleUser } from '../../repositories/accounts/users.js';
 import { insertJobChanges } from '../../repositories/jobs/changes.js';
 import { upsertJobSites } from '../../repositories/jobs/dispatchHistory.js';
 import { updateJob } from '../../repositories/jobs/jobs.js';
 import { notifyDriver } from '../notifications/notifications.js';
+import { lockOrderForJob } from '../orders/links.js';
 import { refreshProofSummary } from '../proofs/proofs.js';
 import { rerouteJob } from '../tracking/state.js';
-import { getAssignableDriver, startNextAssignment } from './assignments.js';
+import { startNextAssignment } from './assignments.js';
 import { resolveJobFields, resolveJobValues } from './fields.js';
 import { getJobDetail } from './jobs.js';
 import { modifyJob } from './modifyJob.js';
+
+/** The driver's record, with their last vehicle. */
+async function getNewDriver(db, user, driverId) {
+  const driver = await findVisibleUser(db, user, driverId);
+  return getAssignableDriver(driver ? [driver] : [], driverId);
+}
 
 /** The vehicle of one transporter never passes to another by default. `vehicleReg` is empty while unknown. */
 function getVehicleOfNewTransporter(driver, { vehicleReg, trailerReg }) {
@@ -44,7 +53,7 @@ async function notifyDriverOfChanges(dependencies, transaction, previousJob, job
  */
 async function saveJobValues(dependencies, transaction, user, previousJob, values, input) {
   const isNewDriver = values.driverId !== previousJob.driverId;
-  const driver = isNewDriver ? await getAssignableDriver(transaction, user, values.driverId) : null;
+  const driver = isNewDriver ? await getNewDriver(transaction, user, values.driverId) : null;
   const transporterId = driver?.transporterId ?? previousJob.transporterId;
   assertReassignmentAllowed(previousJob, transporterId);
 
@@ -53,6 +62,10 @@ async function saveJobValues(dependencies, transaction, user, previousJob, value
   const fields = await resolveJobFields(transaction, user, { ...values, ...vehicle });
   const changes = listFieldChanges(previousJob, fields);
   if (!isNewDriver && changes.length === 0) return previousJob;
+  if (previousJob.orderId) {
+    const order = await lockOrderForJob(transaction, user, previousJob.orderId);
+    assertJobFitsOrder(order, { ...fields, transporterId }, 'driverId');
+  }
 
   const updatedAt = dependencies.clock.getCurrentTime();
   const job = await updateJob(transaction, previousJob.id, {

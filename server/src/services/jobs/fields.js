@@ -10,14 +10,18 @@ async function resolveSite(db, user, site, siteField) {
   return { ...site, contactPhone, town };
 }
 
+/** Completes the two normalised sites of a job or an order with their town and an E.164 phone. */
+export async function resolveSites(db, user, { loading, offloading }) {
+  return {
+    loading: await resolveSite(db, user, loading, 'loading'),
+    offloading: await resolveSite(db, user, offloading, 'offloading'),
+  };
+}
+
 /** The EDITABLE_JOB_FIELDS of `input` as they would be stored. */
 export async function resolveJobValues(db, user, input) {
   const values = normalizeJobFields(input);
-  return {
-    ...values,
-    loading: await resolveSite(db, user, values.loading, 'loading'),
-    offloading: await resolveSite(db, user, values.offloading, 'offloading'),
-  };
+  return { ...values, ...(await resolveSites(db, user, values)) };
 }
 
 /** Also validates the values against each other, and adds `pickupAt`. */

@@ -1,4 +1,5 @@
 import { assertManualDeliveryAllowed, isFinalStatus } from '../../domain/jobs/status.js';
+import { assertJobNotFrozen } from '../../domain/orders/statements.js';
 import { assertProofPresent } from '../../domain/proofs/proofs.js';
 import { assertRole } from '../../domain/roles.js';
 import { insertJobChanges } from '../../repositories/jobs/changes.js';
@@ -67,6 +68,7 @@ export async function withdrawManualDelivery(dependencies, user, jobId) {
   await modifyJob(dependencies, user, jobId, async (transaction, job) => {
     assertRole(user, ['admin']);
     if (!job.manualDeliveryAt) return job;
+    assertJobNotFrozen(job);
 
     await notifyDriver(dependencies, transaction, job, { kind: 'job_changed', template });
     return saveManualDelivery(dependencies, transaction, user, job, {

@@ -64,15 +64,19 @@ export async function recordStep(dependencies, transaction, user, job, { id, to,
   return changedJob;
 }
 
+/** Cancels an open job that the caller has locked, and tells its driver. Returns the changed job. */
+export async function cancelJob(dependencies, transaction, user, job, input) {
+  await notifyDriver(dependencies, transaction, job, { kind: 'cancelled', template: 'cancelled' });
+  return recordStep(dependencies, transaction, user, job, { ...input, to: 'cancelled' });
+}
+
 export async function changeJobStatus(dependencies, user, jobId, { id = randomUUID(), to, ...input }) {
   await modifyJob(dependencies, user, jobId, async (transaction, job) => {
     if (job.status === to || (await hasStatusEvent(transaction, jobId, id))) return job;
 
     assertTransitionAllowed(job, user, to);
     assertProofPresent(await listProofRows(transaction, job), to);
-    if (to === 'cancelled') {
-      await notifyDriver(dependencies, transaction, job, { kind: 'cancelled', template: 'cancelled' });
-    }
+    if (to === 'cancelled') return cancelJob(dependencies, transaction, user, job, { id, ...input });
     return recordStep(dependencies, transaction, user, job, { id, to, ...input });
   });
   return getJobDetail(dependencies, user, jobId);

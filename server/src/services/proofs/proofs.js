@@ -35,7 +35,8 @@ export async function publishDuplicateTicketJobs(dependencies, transaction, proo
 }
 
 /** The template for a proof that staff would not otherwise expect, or null. */
-function getArrivalTemplate(job, { type, isHandedIn }) {
+function getArrivalTemplate(job, { type, isHandedIn, isAfterStatement }) {
+  if (isAfterStatement) return null;
   if (isHandedIn) return `proofHandedIn.${type}`;
   const isUncounted = job.status === 'cancelled' && !job.deliveredAt;
   return isUncounted && type === 'offloading_receipt' ? 'receiptForCancelledJob' : null;
@@ -77,6 +78,7 @@ export async function addProof(dependencies, user, input, uploadPath) {
       orgId: job.orgId,
       assignmentId: assignment.id,
       isHandedIn: handedOverAt !== null,
+      isAfterStatement: job.statementId !== null && belongsToJobTransporter(assignment, job),
       objectKey: upload.objectKey,
       fileSha256: upload.sha256,
       note: normalizeOptionalText(input.note),

@@ -1,3 +1,4 @@
+import { assertJobNotFrozen } from '../../domain/orders/statements.js';
 import {
   assertExpectedReview,
   getDecisionChanges,
@@ -60,6 +61,8 @@ export async function reviewProof(dependencies, user, proofId, input) {
   await modifyJob(dependencies, user, jobId, async (transaction, job) => {
     const currentTime = clock.getCurrentTime();
     const proof = await getVisibleProof(transaction, user, proofId);
+    // The proof of a previous transporter has no effect on the load, and must still be able to leave the queue.
+    if (belongsToJobTransporter(proof, job)) assertJobNotFrozen(job);
     assertExpectedReview(proof, user, input);
     const changes = {
       ...getDecisionChanges(proof, user, { review: input.review, rejectReason }, currentTime),

@@ -1,0 +1,91 @@
+import { toTicketKey } from '../proofs/tickets.js';
+import { toKilograms } from '../proofs/weights.js';
+import { toSearchKey } from '../text.js';
+
+const WEIGHT_TOLERANCE_KG = 10;
+// A row is paired with the proof whose difference comes first.
+const DIFFERENCES = ['weight', 'vehicle', 'weight_and_vehicle'];
+
+/** One of DIFFERENCES, or null when the row agrees with the proof. A registration that either lacks is not compared. */
+function findDifference(row, proof) {
+  const hasSameWeight =
+    proof.weightT !== null &&
+    Math.abs(toKilograms(row.weightT) - toKilograms(proof.weightT)) <= WEIGHT_TOLERANCE_KG;
+  const hasSameVehicle =
+    !row.vehicleReg || !proof.vehicleReg || toSearchKey(row.vehicleReg) === toSearchKey(proof.vehicleReg);
+  if (hasSameVehicle) return hasSameWeight ? null : 'weight';
+  return hasSameWeight ? 'vehicle' : 'weight_and_vehicle';
+}
+
+/**
+ * Pairs the rows and proofs of one ticket number, best agreement first, so that a number which the weighbridge has
+ * used twice never takes the proof of the row that matches it. Adds each paired row to `outcomesByRow`.
+ * @returns {object[]} The proofs that no row refers to.
+ */
+function pairTicketGroup({ rows, proofs }, outcomesByRow) {
+  let unpairedProofs = proofs;
+  for (const difference of [null, ...DIFFERENCES]) {
+    for (const row of rows.filter((candidate) => !outcomesByRow.has(candidate))) {
+      const candidates = unpairedProofs.filter((proof) => findDifference(row, proof) === difference);
+      if (candidates.length === 0) continue;
+
+      const isAmbiguous = difference === null && candidates.length > 1;
+      const pairedProofs = isAmbiguous ? candidates : [candidates[0]];
+      outcomesByRow.set(row, {
+        proof: pairedProofs.at(-1),
+        difference: isAmbiguous ? 'several_proofs' : difference,
+      });
+      unpairedProofs = unpairedProofs.filter((proof) => !pairedProofs.includes(proof));
+    }
+  }
+  return unpairedProofs;
+}
+
+function groupByTicket(rows, proofs) {
+  const groupsByKey = new Map();
+  for (const proof of proofs) {
+    if (!groupsByKey.has(proof.ticketKey)) groupsByKey.set(proof.ticketKey, { rows: [], proofs: [] });
+    groupsByKey.get(proof.ticketKey).proofs.push(proof);
+  }
+  for (const row of rows) {
+    const ticketKey = toTicketKey(row.ticketNo);
+    if (ticketKey) groupsByKey.get(ticketKey)?.rows.push(row);
+  }
+  return [...groupsByKey.values()];
+}
+
+function describeProof({ id, ticketKey, ...proof }) {
+  return { proofId: id, proof };
+}
+
+function describeFileRow(row, outcome) {
+  if (!outcome) return { ...row, status: row.error ? 'invalid' : 'only_in_file', proofId: null };
+  const { proof, difference } = outcome;
+  return {
+    ...row,
+    ...describeProof(proof),
+    ...(difference ? { status: 'different', difference } : { status: 'matched' }),
+  };
+}
+
+function describeUnpairedProof(proof) {
+  const { ticketNo, weightT, vehicleReg } = proof;
+  return { status: 'only_in_app', rowNumber: null, ticketNo, weightT, vehicleReg, ...describeProof(proof) };
+}
+
+/**
+ * The contract's `TicketRow` for each of `rows`, and then for each proof that no row refers to.
+ * @param {{ rowNumber, ticketNo, weightT, vehicleReg, error? }[]} rows
+ */
+export function matchTickets(rows, proofs) {
+  const outcomesByRow = new Map();
+  const groups = groupByTicket(
+    rows.filter((row) => !row.error),
+    proofs,
+  );
+  const unpairedProofs = groups.flatMap((group) => pairTicketGroup(group, outcomesByRow));
+  return [
+    ...rows.map((row) => describeFileRow(row, outcomesByRow.get(row))),
+    ...unpairedProofs.map(describeUnpairedProof),
+  ];
+}

@@ -1,0 +1,104 @@
+import { describe, expect, test } from 'vitest';
+import { estimatePace } from '../../src/domain/orders/progress.js';
+import { priceLoads, summarizeLines } from '../../src/domain/orders/statements.js';
+import { matchTickets } from '../../src/domain/orders/ticketMatching.js';
+
+describe('a load is priced', () => {
+  function buildLoad(fields) {
+    return { standingRatePerHour: null, loadingStandingMinutes: 0, offloadingStandingMinutes: 0, ...fields };
+  }
+
+  test.each([
+    // As floats, 1.005 * 1 and 33.575 * 411 round down.
+    [1.005, '1', 'ZAR', '1.01'],
+    [33.575, '411', 'ZAR', '13799.33'],
+    [34.185, '100', 'UGX', '3419'],
+    [34.185, '1.5', 'KWD', '51.278'],
+  ])('%d t at %s %s is %s', (paidWeightT, ratePerT, currency, expectedAmount) => {
+    expect(priceLoads([buildLoad({ paidWeightT, ratePerT })], currency)[0].amount).toBe(expectedAmount);
+  });
+
+  test('with one rounding of haulage and standing time together', () => {
+    const load = buildLoad({
+      paidWeightT: 1.004,
+      ratePerT: '1',
+      standingRatePerHour: '350',
+      loadingStandingMinutes: 1,
+    });
+
+    expect(priceLoads([load], 'ZAR')).toMatchObject([
+      { haulageAmount: '1.00', standingAmount: '5.84', amount: '6.84' },
+    ]);
+  });
+
+  test('before it is added to the total', () => {
+    const lines = priceLoads(Array(3).fill(buildLoad({ paidWeightT: 1.005, ratePerT: '1' })), 'ZAR');
+
+    expect(summarizeLines(lines, 'ZAR').totalAmount).toBe('3.03');
+  });
+});
+
+test.each([
+  ['2027-01-11T12:00+02:00', 100, 'unknown', null],
+  ['2027-01-13T00:00+02:00', 0, 'unknown', null],
+  ['2027-01-14T00:00+02:00', 0, 'behind', null],
+  ['2027-01-13T00:00+02:00', 1600, 'on_track', '2027-01-14'],
+  ['2027-01-13T00:00+02:00', 900, 'behind', '2027-01-17'],
+  ['2027-01-13T00:00+02:00', 0.001, 'behind', null],
+  ['2027-01-20T00:00+02:00', 3000, 'complete', null],
+])(
+  'at %s with %d of 3,000 t for 11 to 15 January, the pace is %s',
+  (time, deliveredWeightT, pace, estimatedEndDate) => {
+    const order = { startDate: '2027-01-11', endDate: '2027-01-15', targetWeightT: 3000, deliveredWeightT };
+
+    expect(estimatePace(order, new Date(time), 'Africa/Johannesburg')).toEqual({ pace, estimatedEndDate });
+  },
+);
+
+describe('matchTickets', () => {
+  const ROW = { rowNumber: 2, ticketNo: '0048213', weightT: 34.18, vehicleReg: 'kx 42 rt mp' };
+  const PROOF = {
+    id: 'proof-1',
+    ticketKey: '48213',
+    ticketNo: '48213',
+    weightT: 34.18,
+    vehicleReg: 'KX42RT MP',
+  };
+
+  test.each([
+    [{ weightT: 34.19 }, { status: 'matched' }],
+    [{ vehicleReg: null }, { status: 'matched' }],
+    [{ weightT: 34.191 }, { status: 'different', difference: 'weight' }],
+    [{ vehicleReg: 'HB17LM MP' }, { status: 'different', difference: 'vehicle' }],
+    [
+      { weightT: 30, vehicleReg: 'HB17LM MP' },
+      { status: 'different', difference: 'weight_and_vehicle' },
+    ],
+  ])('gives a row with %j the outcome %j', (fields, expectedOutcome) => {
+    expect(matchTickets([{ ...ROW, ...fields }], [PROOF])).toMatchObject([
+      { ...expectedOutcome, proofId: 'proof-1' },
+    ]);
+  });
+
+  test('gives the proof to the row that agrees when the file repeats a number', () => {
+    const rows = matchTickets([{ ...ROW, weightT: 33.66 }, ROW], [PROOF]);
+
+    expect(rows.map(({ status }) => status)).toEqual(['only_in_file', 'matched']);
+  });
+
+  test('matches no row that agrees with two proofs', () => {
+    const rows = matchTickets([ROW], [PROOF, { ...PROOF, id: 'proof-2' }]);
+
+    expect(rows).toMatchObject([{ status: 'different', difference: 'several_proofs' }]);
+  });
+
+  test('reports a proof with no weight as different', () => {
+    expect(matchTickets([ROW], [{ ...PROOF, weightT: null }])).toMatchObject([{ difference: 'weight' }]);
+  });
+
+  test('never pairs a row and a proof that both lack a number', () => {
+    const rows = matchTickets([{ ...ROW, ticketNo: '#' }], [{ ...PROOF, ticketKey: null, ticketNo: null }]);
+
+    expect(rows.map(({ status }) => status)).toEqual(['only_in_file', 'only_in_app']);
+  });
+});

@@ -1,0 +1,106 @@
+import { expect, test } from 'vitest';
+import {
+  fetchArchiveFiles,
+  fetchStatementCsvRows,
+  fetchStatementPdfTexts,
+  parseCsv,
+} from '../support/orderExports.js';
+import {
+  addLoad,
+  addOrderJob,
+  addTicket,
+  closeDraft,
+  createOrderFixture,
+  createSharedOrderFixture,
+  createStatementFixture,
+  generateTicketFile,
+  postVoiding,
+} from '../support/orderFixtures.js';
+import { useTestServer } from '../support/useTestServer.js';
+
+const server = useTestServer();
+
+const TICKETS = { bill: { ticketNo: 'wb/0048213' }, receipt: { ticketNo: '../77120' } };
+
+test('renders a statement in the worker thread', async () => {
+  const { transporter, statement } = await createStatementFixture(server);
+
+  const { body } = await transporter.client.get(`/statements/${statement.id}/statement.pdf`).expect(200);
+
+  expect(body.toString('latin1', 0, 5)).toBe('%PDF-');
+});
+
+test('prints the parties, tickets and total', async () => {
+  const { admin, statement } = await createStatementFixture(server, TICKETS);
+
+  expect(await fetchStatementPdfTexts(server, admin, statement)).toEqual(
+    expect.arrayContaining(['Highveld Minerals', 'Ridgeway Haulage', 'wb/0048213', '34.000', 'R 13,940.00']),
+  );
+});
+
+test('prints that a statement is void', async () => {
+  const { admin, statement } = await createStatementFixture(server);
+  await postVoiding(admin, statement).expect(200);
+
+  expect(await fetchStatementPdfTexts(server, admin, statement)).toEqual(
+    expect.arrayContaining(['Void', 'Wrong rate.']),
+  );
+});
+
+test("keeps a customer's name from becoming a formula", async () => {
+  const fixture = await createOrderFixture(server, {}, { customerName: '=1+1' });
+  await addLoad(fixture);
+
+  const [row] = await fetchStatementCsvRows(fixture.admin, await closeDraft(fixture));
+
+  expect(row.Customer).toBe("'=1+1");
+});
+
+test('archives each ticket unchanged under a safe name', async () => {
+  const file = generateTicketFile();
+  const { admin, statement } = await createStatementFixture(server, {
+    ...TICKETS,
+    bill: { ...TICKETS.bill, file },
+  });
+
+  const files = await fetchArchiveFiles(admin, `/statements/${statement.id}/tickets.zip`);
+
+  expect(Object.keys(files)).toEqual([
+    'index.csv',
+    'J-000001-loading-WB0048213.jpg',
+    'J-000001-offloading-77120.jpg',
+  ]);
+  expect(files['J-000001-loading-WB0048213.jpg'].equals(file)).toBe(true);
+});
+
+test('numbers the tickets of a job that would have one name', async () => {
+  const fixture = await createOrderFixture(server);
+  const job = await addOrderJob(fixture, { status: 'loaded' });
+  await addTicket(fixture, job);
+
+  const files = await fetchArchiveFiles(fixture.admin, `/orders/${fixture.order.id}/tickets.zip`);
+
+  expect(Object.keys(files)).toEqual(['index.csv', 'J-000001-loading.jpg', 'J-000001-loading (2).jpg']);
+});
+
+test('notes a missing file in the index', async () => {
+  const { admin, load, statement } = await createStatementFixture(server);
+  await server.dependencies.mediaStorage.removeFile(load.bill.objectKey);
+
+  const files = await fetchArchiveFiles(admin, `/statements/${statement.id}/tickets.zip`);
+
+  expect(parseCsv(files['index.csv'].toString()).map((row) => row.File)).toEqual([
+    'File missing on the server',
+    'J-000001-offloading.jpg',
+  ]);
+});
+
+test("leaves another transporter's tickets out of an order's archive", async () => {
+  const { other, ...fixture } = await createSharedOrderFixture(server);
+  await addLoad(fixture);
+
+  const files = await fetchArchiveFiles(other.transporter, `/orders/${fixture.order.id}/tickets.zip`);
+
+  expect(Object.keys(files)).toEqual(['index.csv']);
+  expect(parseCsv(files['index.csv'].toString())).toEqual([]);
+});
