@@ -61,7 +61,16 @@ const NativeMarker = memo(function NativeMarker({ id, lat, lng, buttonLabel, onP
   );
 });
 
-function ThemedMap({ colorScheme, camera, viewport, lines, markers, onCameraChange, onMarkerPress }) {
+function ThemedMap({
+  colorScheme,
+  camera,
+  viewport,
+  lines,
+  markers,
+  isSatellite,
+  onCameraChange,
+  onMarkerPress,
+}) {
   const mapRef = useRef(null);
   const reportedCameraRef = useRef(null);
   // Only Google Maps says whether a move came from a gesture.
@@ -95,6 +104,7 @@ function ThemedMap({ colorScheme, camera, viewport, lines, markers, onCameraChan
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={colorScheme}
+      mapType={isSatellite ? 'hybrid' : 'standard'}
       initialRegion={initialRegion}
       mapPadding={isReady ? { top, bottom, left: 0, right: 0 } : undefined}
       // A heading arrow assumes that north is up.

@@ -8,6 +8,8 @@ import NativeMap from './NativeMap';
  * - `camera` and `viewport`, as in domain/map/camera.js, and `onCameraChange(camera)` for the user's gestures.
  * - `lines`, as in lineStyles.js.
  * - `markers`, as in markerKinds.js, and `onMarkerPress(id)`.
+ *
+ * NativeMap also takes `isSatellite`.
  */
 export function selectMapAdapter() {
   const hasNativeMap = Platform.OS === 'ios' || Constants.expoConfig.extra.hasGoogleMapsKey;

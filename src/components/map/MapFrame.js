@@ -26,6 +26,7 @@ export default function MapFrame({
   lines = NO_ITEMS,
   markers = NO_ITEMS,
   hasControls = true,
+  isSatellite = false,
   onMarkerPress,
   header,
   footer,
@@ -51,6 +52,7 @@ export default function MapFrame({
           viewport={viewport}
           lines={lines}
           markers={markers}
+          isSatellite={isSatellite}
           onCameraChange={handleCameraChange}
           onMarkerPress={handleMarkerPress}
         />
