@@ -20,8 +20,8 @@ function decodeCursor(cursor, sortType = 'instant') {
   throw new ValidationError({ path: 'cursor', message: 'must be a nextCursor of the same list' });
 }
 
-function listSortColumns({ table, field }) {
-  return [`${table}.${field}`, `${table}.id`];
+function listSortColumns({ table, field, tieBreakField = 'id' }) {
+  return [`${table}.${field}`, `${table}.${tieBreakField}`];
 }
 
 export function orderRows(query, sort) {
@@ -29,7 +29,8 @@ export function orderRows(query, sort) {
 }
 
 /**
- * Runs `query` for one keyset page, ordered by `sort.field` and then by ID.
+ * Runs `query` for one keyset page, ordered by `sort.field` and then by ID. A table whose rows are never
+ * deleted can name another unique column as `sort.tieBreakField`.
  * @param {{ table: string, field: string, direction: 'asc' | 'desc', type?: 'instant' | 'integer' | 'text' }} sort
  * @returns {Promise<{ items: object[], nextCursor: string | null }>}
  */
@@ -37,7 +38,11 @@ export async function selectPage(query, sort, { cursor, limit = DEFAULT_PAGE_SIZ
   if (cursor) {
     const columns = listSortColumns(sort);
     const operator = sort.direction === 'asc' ? '>' : '<';
-    query.whereRaw(`(??, ??) ${operator} (?, ?)`, [...columns, ...decodeCursor(cursor, sort.type)]);
+    const [sortValue, id] = decodeCursor(cursor, sort.type);
+    const tieBreakValue = sort.tieBreakField
+      ? query.client.queryBuilder().from(sort.table).where({ id }).select(sort.tieBreakField)
+      : id;
+    query.whereRaw(`(??, ??) ${operator} (?, ?)`, [...columns, sortValue, tieBreakValue]);
   }
 
   const rows = await query.modify(orderRows, sort).limit(limit + 1);

@@ -43,14 +43,14 @@ const TEXT_VARIANTS = {
 
 /** @typedef {{ text: string | null, variant?: keyof TEXT_VARIANTS, color?: string }} Paragraph */
 
-export function createPdfDocument(title) {
+export function createPdfDocument(title, { compress = false } = {}) {
   const document = new PdfDocument({
     size: 'A4',
     margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: BOTTOM_MARGIN },
     info: { Title: title, Creator: 'Haulnote' },
     bufferPages: true,
-    // pdfkit compresses synchronously, and the images and attachments are compressed already.
-    compress: false,
+    // pdfkit compresses synchronously, which gains nothing for images and attachments.
+    compress,
   });
   registerFonts(document);
   return document;

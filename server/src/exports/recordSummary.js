@@ -1,5 +1,5 @@
 import { MAX_STEP_DISTANCE_M } from '../domain/jobs/status.js';
-import { COLORS, CONTENT_WIDTH, drawCards, drawParagraphs, GAP, MARGIN } from './pdfLayout.js';
+import { COLORS, drawCards } from './pdfLayout.js';
 import {
   formatCoordinates,
   formatInstant,
@@ -9,9 +9,7 @@ import {
   formatWindow,
   STATUS_TEXTS,
 } from './recordText.js';
-
-const HEADER_HEIGHT = 124;
-const LOGO_SCALE = 0.375;
+import { drawTitleBand } from './titleBand.js';
 
 // A driver's `job` has none of these flags.
 const WARNING_TEXTS = {
@@ -25,43 +23,14 @@ const WARNING_TEXTS = {
   hasDuplicateFile: 'A proof file was also used on another job.',
 };
 
-function drawLogo(document, x, y) {
-  document.save().translate(x, y).scale(LOGO_SCALE).lineCap('round');
-  document.roundedRect(0, 0, 64, 64, 17).fill(COLORS.onPrimary);
-  document.path('M21 15v34M21 40a11 11 0 0 1 22 0v9').lineWidth(12).stroke(COLORS.primaryDark);
-  document.path('M21 15v34').lineWidth(2.4).dash(4, { space: 6 }).stroke(COLORS.accent);
-  document.circle(43, 48.5, 2.6).fill(COLORS.accent);
-  document.restore();
-}
-
 export function drawHeader(document, { job, organisationName, timeZone }) {
-  const gradient = document
-    .linearGradient(0, 0, 0, HEADER_HEIGHT)
-    .stop(0, COLORS.primaryDark)
-    .stop(1, COLORS.primary);
-  document.rect(0, 0, document.page.width, HEADER_HEIGHT).fill(gradient);
-  drawLogo(document, MARGIN, 24);
-
-  const product = [{ text: 'Haulnote', variant: 'heading', color: COLORS.onPrimary }];
-  const organisation = [{ text: organisationName, color: COLORS.onPrimaryMuted }];
-  const reference = [
-    { text: 'DELIVERY RECORD', variant: 'label', color: COLORS.onPrimaryMuted },
-    { text: job.ref, variant: 'title', color: COLORS.onPrimary },
-  ];
-  const status = [
-    {
-      text: job.isManuallyDelivered ? 'Closed by office' : STATUS_TEXTS[job.status],
-      variant: 'figure',
-      color: COLORS.onPrimary,
-    },
-    { text: formatInstant(job.deliveredAt ?? job.statusChangedAt, timeZone), color: COLORS.onPrimaryMuted },
-  ];
-  const rightColumn = { x: MARGIN + CONTENT_WIDTH / 4, width: (CONTENT_WIDTH * 3) / 4, align: 'right' };
-  drawParagraphs(document, product, { x: MARGIN + 32, y: 29 });
-  drawParagraphs(document, organisation, { ...rightColumn, y: 30 });
-  drawParagraphs(document, reference, { x: MARGIN, y: 68 });
-  drawParagraphs(document, status, { ...rightColumn, y: 72 });
-  document.y = HEADER_HEIGHT + 2 * GAP;
+  drawTitleBand(document, {
+    organisationName,
+    label: 'DELIVERY RECORD',
+    reference: job.ref,
+    statusText: job.isManuallyDelivered ? 'Closed by office' : STATUS_TEXTS[job.status],
+    statusDetail: formatInstant(job.deliveredAt ?? job.statusChangedAt, timeZone),
+  });
 }
 
 export function drawWeights(document, { job, measures }) {

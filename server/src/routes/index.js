@@ -8,6 +8,7 @@ import { createJobsRouter } from './jobs.js';
 import { createMediaRouter } from './media.js';
 import { createMessagesRouter } from './messages.js';
 import { createNotificationsRouter } from './notifications.js';
+import { createOrderRouters } from './orders/index.js';
 import { createProofsRouter } from './proofs.js';
 import { createReportsRouter } from './reports.js';
 import { createTrackingRouter } from './tracking.js';
@@ -27,6 +28,7 @@ export function createRouters(dependencies) {
     createMediaRouter(dependencies),
     createMessagesRouter(dependencies),
     createNotificationsRouter(dependencies),
+    ...createOrderRouters(dependencies),
     createProofsRouter(dependencies),
     createReportsRouter(dependencies),
     createTrackingLinksRouter(dependencies),
