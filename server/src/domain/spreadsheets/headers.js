@@ -7,6 +7,8 @@ import { findWeightUnit, isWeightUnit } from './weights.js';
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const MAX_HEADER_LENGTH = 100;
 const HEADER_SPELLINGS = [
+  // "Weight (gross)" must not become "weight".
+  [/(weight|mass)\s*[([](gross|tare|nett?|first|second|in(?! )|out|[12])\b.*?[)\]]/g, '$1 $2'],
   [/\(.*?\)|\[.*?\]|['’]s\b/g, ''],
   [/(number|\bnum|\bnr)\b|#/g, 'no'],
   [/license/g, 'licence'],

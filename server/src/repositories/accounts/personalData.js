@@ -23,12 +23,15 @@ const AUTHORED_TEXT_COLUMNS = [
   { table: 'jobAssignments', column: 'declineReason', authorColumn: 'driverId' },
   { table: 'jobs', column: 'manualDeliveryNote', authorColumn: 'manualDeliveryBy' },
   { table: 'documents', column: 'title', authorColumn: 'uploadedBy' },
+  { table: 'statements', column: 'voidReason', authorColumn: 'voidedBy' },
 ];
 
 const SITE_COLUMNS = [
   { table: 'jobs', column: 'loading' },
   { table: 'jobs', column: 'offloading' },
   { table: 'sites', column: 'site' },
+  { table: 'orders', column: 'loading' },
+  { table: 'orders', column: 'offloading' },
 ];
 const REDACTED_SITE_SQL = `:column: || jsonb_build_object(
   'contactPhone', nullif(:column: ->> 'contactPhone', :phone),
