@@ -54,6 +54,15 @@ export function createEventPublisher(io, positionBroadcaster) {
       io.to([...staffScopes.map(getScopeRoom), ...driverIds.map(getUserRoom)]).emit('documents:updated');
     },
 
+    /** An order or a statement has changed, and with it possibly many jobs. */
+    publishOrdersUpdated({ orgId, transporterIds }) {
+      const staffScopes = [
+        { field: 'orgId', id: orgId },
+        ...transporterIds.map((id) => ({ field: 'transporterId', id })),
+      ];
+      io.to(staffScopes.map(getScopeRoom)).emit('orders:updated');
+    },
+
     disconnectSession(sessionId) {
       io.in(getSessionRoom(sessionId)).disconnectSockets(true);
     },
