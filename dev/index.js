@@ -52,9 +52,18 @@ function recordCommit(id, phase, durationMs) {
   window.reactProfile?.commitDurationsMs.push(durationMs);
 }
 
-registerRootComponent(() => (
-  <Profiler id="app" onRender={recordCommit}>
-    <App runtime={runtime} />
-  </Profiler>
-));
+function PreviewApp() {
+  return (
+    <Profiler id="app" onRender={recordCommit}>
+      <App runtime={runtime} />
+    </Profiler>
+  );
+}
+
+// The data benchmarks run the background tasks themselves, also with no component mounted.
+window.backgroundTasks = {
+  runLocationTask: handleFixes,
+  runPeriodicTask: runtime.backgroundPoller.runPeriodicTask,
+};
+if (!window.isHeadlessLaunch) registerRootComponent(PreviewApp);
 if (previewConfig.toolsUrl) mountDeveloperPanel(runtime);

@@ -14,7 +14,7 @@ const PRIVATE_PATTERNS = [
   // A coordinate.
   /-?\d+[.,]\d+/g,
   // A phone number or a sign-in code, but not the `:line:column` of a stack frame.
-  /(?<!:\d*)\+?\d[\d -]{3,}\d/g,
+  /(?<!(?:bundle|\.js):[\d:]*)\+?\d[\d -]{3,}\d/g,
 ];
 
 export function redactText(text) {

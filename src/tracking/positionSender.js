@@ -7,8 +7,15 @@ import { serializeRuns } from '../utils/promises';
 import { getBackoffDelayMs, getElapsedMs } from '../utils/timing';
 
 const BACKOFF = { initialDelayMs: 30_000, maxDelayMs: 120_000 };
-// About 1.3 KB. An overloaded API refuses larger batches first.
+// About 1.3 KB.
 const MAX_LIVE_POSITION_COUNT = 10;
+
+/** An overloaded API refuses large requests first, so the newest position of a backlog has a request of its own. */
+function splitIntoBatches(positions, isNewestChunk) {
+  if (isNewestChunk && positions.length > MAX_LIVE_POSITION_COUNT)
+    return [positions.slice(-1), positions.slice(0, -1)];
+  return positions.length > 0 ? [positions] : [];
+}
 
 /** Sends one user's `positionBuffer`, newest chunk first, so that the current position precedes the backlog. */
 export function createPositionSender({
@@ -57,23 +64,18 @@ export function createPositionSender({
     }
   }
 
-  /** The position stays in its chunk, and the API stores it once. */
-  async function sendNewestPosition() {
-    const chunk = positionBuffer.listChunks().findLast(isSendable);
-    if (!chunk || chunk.positionCount <= MAX_LIVE_POSITION_COUNT) return;
-    const positions = await positionBuffer.readPositions(chunk);
-    if (!isStopped) await sendBatch(chunk.jobId, positions.slice(-1));
-  }
-
   async function sendChunks() {
-    if (progressStore.getState().backoff?.isApiError) await sendNewestPosition();
+    let isNewestChunk = true;
 
     let chunk = positionBuffer.listChunks().findLast(isSendable);
     while (chunk) {
       const positions = await positionBuffer.readPositions(chunk);
-      // After a sign-out, the request would carry the next user's token.
-      if (isStopped) return;
-      if (positions.length > 0) await sendBatch(chunk.jobId, positions);
+      for (const batch of splitIntoBatches(positions, isNewestChunk)) {
+        // After a sign-out, the request would carry the next user's token.
+        if (isStopped) return;
+        await sendBatch(chunk.jobId, batch);
+      }
+      isNewestChunk = false;
       await positionBuffer.removeChunk(chunk, positions.length);
       chunk = positionBuffer.listChunks().findLast(isSendable);
     }

@@ -103,14 +103,14 @@ test('holds positions until "accepted" is acknowledged', async () => {
   expect(batches).toHaveLength(1);
 });
 
-test('sends the newest batch first after an outage', async () => {
+test('sends the newest position first after an outage, then the newest batch', async () => {
   const { server, session, tracker } = await createDriverRuntime([job]);
   await tracker.handleFixes(buildParkedFixes(250, 60));
 
   const batches = acceptPositions(server, job);
   await session.synchronizeServices();
 
-  expect(listTimes(batches.map((batch) => batch[0]))).toEqual(['13:20', '11:40', '10:00']);
+  expect(listTimes(batches.map((batch) => batch[0]))).toEqual(['14:09', '13:20', '11:40', '10:00']);
 });
 
 test('recovers 48 hours of positions after a restart', async () => {
