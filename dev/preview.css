@@ -1,5 +1,5 @@
 /* A field's frame shows the focus, as on a phone, so the browser's own outline is removed. */
-#root input,
-#root textarea {
+input:not(.panel *),
+textarea {
   outline: none;
 }

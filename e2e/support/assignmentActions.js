@@ -1,5 +1,6 @@
 import {
   fillField,
+  getButton,
   getVisibleText,
   openJob,
   openTab,
@@ -26,6 +27,7 @@ export async function findJob(page, job) {
 export async function addPaperProof(page, { rowName, weightLabel, weightText, saveLabel }) {
   await pressSheetButton(page, rowName);
   await pickFile(page, 'Take photo', PHOTO_FILE);
+  await expect(getButton(page, 'Retake')).toBeVisible();
   await fillField(page, weightLabel, weightText);
   await pressButton(page, saveLabel);
 }
