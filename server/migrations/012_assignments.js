@@ -7,11 +7,11 @@ const RECORD_TABLES = [
 
 const SCHEMA_SQL = `
   create table job_assignments (
-    id uuid primary key default gen_random_uuid(),
-    job_id uuid not null references jobs,
+    id uuid not null default gen_random_uuid(),
+    job_id uuid not null,
     sequence_number integer not null,
-    driver_id uuid not null references users,
-    transporter_id uuid not null references transporters,
+    driver_id uuid not null,
+    transporter_id uuid not null,
     -- Null when unknown.
     vehicle_reg text,
     trailer_reg text,
@@ -24,14 +24,10 @@ const SCHEMA_SQL = `
     decline_reason text,
     -- The IDs of the driver's responses, which make a replay detectable.
     response_ids uuid[] not null default '{}',
-    unique (job_id, sequence_number),
     check ((ended_at is null) = (end_status is null)),
     check ((declined_at is null) = (decline_reason is null)),
     check (confirmed_at is null or declined_at is null)
   );
-  create unique index job_assignments_current on job_assignments (job_id) where ended_at is null;
-  create index job_assignments_declined on job_assignments (job_id) where ended_at is null and declined_at is not null;
-  create index job_assignments_by_driver on job_assignments (driver_id, started_at);
 
   create table job_changes (
     id uuid primary key default gen_random_uuid(),
@@ -99,41 +95,66 @@ const REBUILD_ASSIGNMENTS_SQL = `
   join jobs on jobs.id = starts.job_id
   join users as drivers on drivers.id = starts.driver_id
   left join reassignments as ends on ends.job_id = starts.job_id and ends.number = starts.sequence_number;
-  analyze job_assignments;
 
-  update status_events
-  set assignment_id = (
+  -- Building and validating these once is much faster than doing so for each row.
+  alter table job_assignments
+    add primary key (id),
+    add unique (job_id, sequence_number),
+    add foreign key (job_id) references jobs,
+    add foreign key (driver_id) references users,
+    add foreign key (transporter_id) references transporters;
+  create unique index job_assignments_current on job_assignments (job_id) where ended_at is null;
+  create index job_assignments_declined on job_assignments (job_id) where ended_at is null and declined_at is not null;
+  create index job_assignments_by_driver on job_assignments (driver_id, started_at);
+  analyze job_assignments;`;
+
+// "alter … type … using" fills a column by rewriting its table. Unlike "update", that builds each index once and
+// leaves no dead rows. It allows no subquery, hence the functions.
+const ASSIGN_EVENTS_SQL = `
+  create temporary table reassignment_events on commit drop as
+    select job_id, sequence_number from status_events where new_driver_id is not null;
+  create index on reassignment_events (job_id);
+  analyze reassignment_events;
+
+  create or replace function pg_temp.find_event_assignment_id(event_job_id uuid, event_number bigint)
+  returns uuid language sql stable as $$
     select id from job_assignments
-    where job_id = status_events.job_id and sequence_number > numbered.reassignment_count
+    where job_id = event_job_id and sequence_number > (
+      select count(*) from reassignment_events where job_id = event_job_id and sequence_number <= event_number
+    )
     order by sequence_number limit 1
-  )
-  from (
-    select id, count(new_driver_id) over (partition by job_id order by sequence_number) as reassignment_count
-    from status_events
-  ) as numbered
-  where numbered.id = status_events.id;
-  alter table status_events alter assignment_id set not null, add foreign key (assignment_id) references job_assignments;`;
+  $$;
+  alter table status_events
+    alter assignment_id type uuid using pg_temp.find_event_assignment_id(job_id, sequence_number),
+    alter assignment_id set not null;
+  alter table status_events add foreign key (assignment_id) references job_assignments;`;
+
+const RECORD_OWNER_FUNCTION_SQL = `
+  create or replace function pg_temp.find_record_owner(
+    record_job_id uuid, author_id uuid, arrived_at timestamptz, out assignment_id uuid, out transporter_id uuid
+  ) language sql stable as $$
+    select id, coalesce((select transporter_id from users where id = author_id), transporter_id)
+    from job_assignments
+    where job_id = record_job_id and (ended_at is null or ended_at > arrived_at)
+    order by sequence_number limit 1
+  $$`;
 
 /** A record belongs to the assignment during which it arrived, and to its author's transporter if they have one. */
 async function assignRecords(knex, { table, authorColumn, timeColumn, hasAssignment }) {
+  const ownerSql = `pg_temp.find_record_owner(job_id, ${authorColumn}, ${timeColumn})`;
+  const columns = hasAssignment ? ['assignment_id', 'transporter_id'] : ['transporter_id'];
+  const additions = columns.map((column) => `add ${column} uuid`);
+  const rewrites = columns.map((column) => `alter ${column} type uuid using (${ownerSql}).${column}`);
   await knex.raw(`
-    alter table ${table} add assignment_id uuid, add transporter_id uuid;
-    update ${table} as records
-    set (assignment_id, transporter_id) = (
-      select id, coalesce((select transporter_id from users where id = records.${authorColumn}), transporter_id)
-      from job_assignments
-      where job_id = records.job_id and (ended_at is null or ended_at > records.${timeColumn})
-      order by sequence_number limit 1
-    )
-    where job_id is not null;
+    alter table ${table} ${additions.join()};
+    alter table ${table} ${rewrites.join()};
     alter table ${table}
       add foreign key (transporter_id) references transporters,
       add check ((job_id is null) = (transporter_id is null));
   `);
+  if (!hasAssignment) return;
   await knex.raw(
-    hasAssignment
-      ? `alter table ${table} alter assignment_id set not null, add foreign key (assignment_id) references job_assignments`
-      : `alter table ${table} drop assignment_id`,
+    `alter table ${table} alter assignment_id set not null, add foreign key (assignment_id) references job_assignments`,
   );
 }
 
@@ -159,6 +180,8 @@ export async function up(knex) {
   await knex.raw('set constraints all immediate');
   await knex.raw(SCHEMA_SQL);
   await knex.raw(REBUILD_ASSIGNMENTS_SQL);
+  await knex.raw(ASSIGN_EVENTS_SQL);
+  await knex.raw(RECORD_OWNER_FUNCTION_SQL);
   for (const recordTable of RECORD_TABLES) await assignRecords(knex, recordTable);
   await knex.raw(SEPARATE_TRANSPORTERS_SQL);
 }
