@@ -4,9 +4,11 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useTheme } from '../hooks/useTheme';
 import { spacing } from '../theme/tokens';
+import ListCell from './ListCell';
 import PullToRefresh from './PullToRefresh';
 import ScrollBody from './ScrollBody';
-import { ErrorState } from './ui';
+import StaleDataNotice from './StaleDataNotice';
+import { Column, ErrorState } from './ui';
 
 /**
  * A virtualised list with paging, pull to refresh, and its loading, empty and error states. `list` comes from
@@ -20,11 +22,18 @@ export default function PagedList({ list, header, skeleton, emptyState, ...listP
   const paddingBottom = useBottomInset();
   const { items, error, refetch, loadNextPage, isLoadingNextPage } = list;
 
+  const listHeader = (list.staleSince || header) && (
+    <Column gap="md">
+      <StaleDataNotice query={list} />
+      {header}
+    </Column>
+  );
+
   if (!items?.length) {
     const pendingState = error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
     return (
       <ScrollBody onRefresh={refetch}>
-        {header}
+        {listHeader}
         {items ? emptyState : pendingState}
       </ScrollBody>
     );
@@ -34,12 +43,13 @@ export default function PagedList({ list, header, skeleton, emptyState, ...listP
     <FlashList
       data={items}
       keyExtractor={(item) => item.id}
+      CellRendererComponent={ListCell}
       onEndReached={loadNextPage}
       keyboardShouldPersistTaps="handled"
       // By default an item that arrives at the top is inserted above the viewport, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh onRefresh={refetch} />}
-      ListHeaderComponent={header}
+      ListHeaderComponent={listHeader || null}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={
         isLoadingNextPage ? (

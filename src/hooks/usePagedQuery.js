@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { flattenPages } from '../queries/pagination';
+import { getStaleSince } from './useScreenQuery';
 
 /** Runs `getPagedQuery` options, and returns the `list` that PagedList takes. `items` is undefined until loaded. */
 export function usePagedQuery(options) {
@@ -8,6 +9,7 @@ export function usePagedQuery(options) {
   return {
     items: query.data,
     error: query.error,
+    staleSince: getStaleSince(query),
     refetch: query.refetch,
     hasNextPage: query.hasNextPage,
     isLoadingNextPage: query.isFetchingNextPage,

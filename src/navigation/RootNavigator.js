@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { DoubleTapOverlay } from '../components/ui';
 import { UserContext } from '../context/UserContext';
 import { useSessionState } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
@@ -30,6 +31,7 @@ export default function RootNavigator({ onReady }) {
       ) : (
         <AuthStack />
       )}
+      <DoubleTapOverlay />
     </NavigationContainer>
   );
 }

@@ -23,7 +23,10 @@ export default function OnlineFormScreen({
   children,
 }) {
   const navigation = useNavigation();
-  const discardGuard = useDiscardGuard(hasUnsavedInput);
+  const discardGuard = useDiscardGuard(hasUnsavedInput, {
+    isSaving: submitButton.isLoading,
+    saveError: error,
+  });
 
   function closeForm() {
     discardGuard.allowExit();

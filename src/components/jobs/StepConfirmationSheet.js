@@ -47,11 +47,6 @@ export default function StepConfirmationSheet({ job, step, onClose }) {
     }
   }
 
-  // A confirmed step is saved once the GPS request settles, so "Not yet" must not appear to undo it.
-  function closeUnlessSaving() {
-    if (!isSaving) onClose();
-  }
-
   return (
     <ConfirmSheet
       title={t(`steps.${step.status}.question`)}
@@ -64,7 +59,7 @@ export default function StepConfirmationSheet({ job, step, onClose }) {
       }}
       cancelLabel={t('steps.notYet')}
       error={error}
-      onClose={closeUnlessSaving}
+      onClose={onClose}
     >
       <View>
         {proof && (

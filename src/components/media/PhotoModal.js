@@ -2,6 +2,7 @@ import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useTheme } from '../../hooks/useTheme';
 import NavigationBar from '../NavigationBar';
+import { DoubleTapOverlay } from '../ui';
 import ZoomableImage from './ZoomableImage';
 
 /** A zoomable photo over the whole screen, open while it is mounted. */
@@ -21,6 +22,7 @@ export default function PhotoModal({ uri, title, onClose }) {
         <NavigationBar isForm title={title} onBack={onClose} />
         <ZoomableImage uri={uri} label={title} />
       </GestureHandlerRootView>
+      <DoubleTapOverlay />
     </Modal>
   );
 }

@@ -4,15 +4,27 @@ import ErrorNotice from './ErrorNotice';
 import Sheet from './Sheet';
 
 /**
- * A Sheet that ends in a main button and a way out. `confirmButton` holds Button props.
+ * A Sheet that ends in a main button and a way out. `confirmButton` holds Button props. While that button is
+ * loading the sheet stays open, because closing it would not stop the action.
  *
  *   <ConfirmSheet title="Sign out?" confirmButton={{ label: 'Sign out', variant: 'danger', onPress }} onClose={close} />
  */
-export default function ConfirmSheet({ confirmButton, cancelLabel, error, children, ...sheetProps }) {
+export default function ConfirmSheet({
+  confirmButton,
+  cancelLabel,
+  error,
+  onClose,
+  children,
+  ...sheetProps
+}) {
   const { t } = useTranslation();
 
+  function closeUnlessLoading() {
+    if (!confirmButton.isLoading) onClose();
+  }
+
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} onClose={closeUnlessLoading}>
       {children}
       <ErrorNotice error={error} />
       <Button {...confirmButton} />
@@ -20,7 +32,8 @@ export default function ConfirmSheet({ confirmButton, cancelLabel, error, childr
         variant="quiet"
         size="medium"
         label={cancelLabel ?? t('common.notNow')}
-        onPress={sheetProps.onClose}
+        isDisabled={confirmButton.isLoading}
+        onPress={onClose}
       />
     </Sheet>
   );

@@ -2,6 +2,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import Column from './Column';
+import { preventDoubleTap } from './doubleTap';
 import Row from './Row';
 import Text from './Text';
 
@@ -25,6 +26,7 @@ export default function FieldFrame({
   trailing,
   style,
   children,
+  onPress,
   ...props
 }) {
   const { colors } = useTheme();
@@ -38,7 +40,11 @@ export default function FieldFrame({
 
   return (
     <Column gap="xs" style={style}>
-      <Pressable style={[styles.box, colorStyle]} {...props}>
+      <Pressable
+        onPress={props.role === 'button' ? preventDoubleTap(onPress) : onPress}
+        style={[styles.box, colorStyle]}
+        {...props}
+      >
         {leading}
         <Column flex={1}>
           {label && (

@@ -1,4 +1,5 @@
 import { Modal } from 'react-native';
+import DoubleTapOverlay from './DoubleTapOverlay';
 import SheetPanel from './SheetPanel';
 
 /**
@@ -17,6 +18,7 @@ export default function Sheet(props) {
       onRequestClose={props.onClose}
     >
       <SheetPanel {...props} />
+      <DoubleTapOverlay />
     </Modal>
   );
 }

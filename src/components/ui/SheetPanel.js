@@ -11,9 +11,11 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../theme/tokens';
+import { preventDoubleTap } from './doubleTap';
 import IconTile from './IconTile';
 import Text from './Text';
 
@@ -30,7 +32,8 @@ export default function SheetPanel({ title, message, icon, tone, onClose, childr
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useScrollToFocusedInput();
-  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  const isMotionReduced = useIsMotionReduced();
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
 
   // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
   useEffect(() => {
@@ -52,7 +55,7 @@ export default function SheetPanel({ title, message, icon, tone, onClose, childr
       <Pressable
         role="button"
         aria-label={t('common.close')}
-        onPress={onClose}
+        onPress={preventDoubleTap(onClose)}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <KeyboardAvoidingView

@@ -9,6 +9,7 @@ export { default as Column } from './Column';
 export { default as ConfirmSheet } from './ConfirmSheet';
 export { default as CountBadge } from './CountBadge';
 export { default as Divider } from './Divider';
+export { default as DoubleTapOverlay } from './DoubleTapOverlay';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorNotice } from './ErrorNotice';
 export { default as ErrorState } from './ErrorState';

@@ -24,7 +24,10 @@ export default function JobFormStack({
   onSaved,
 }) {
   const form = useForm({ defaultValues: initialValues });
-  const discardGuard = useDiscardGuard(form.formState.isDirty);
+  const discardGuard = useDiscardGuard(form.formState.isDirty, {
+    isSaving: mutation.isPending,
+    saveError: mutation.error,
+  });
 
   const submitForm = form.handleSubmit((values) =>
     mutation.mutate(buildRequest(values), {

@@ -51,10 +51,10 @@ function ProofForm({ job, isJobLost, draft }) {
   const fileInput = useController({ control, name: 'file', rules: { required: t('files.required') } });
   const { picker, closeDraft } = useProofCapture(job, values, fileInput.field.onChange);
   const isEdited = form.formState.isDirty || !(values.replacesProofId || values.correctedItemId);
-  const discardGuard = useDiscardGuard(
-    Boolean(file) || (isEdited && Boolean(weight || ticketNo || note)),
-    closeDraft,
-  );
+  const discardGuard = useDiscardGuard(Boolean(file) || (isEdited && Boolean(weight || ticketNo || note)), {
+    isSaving,
+    onExit: closeDraft,
+  });
 
   function saveProof(validValues) {
     setIsWeightQueried(false);
