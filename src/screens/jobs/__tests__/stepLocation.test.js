@@ -2,8 +2,9 @@ import { act } from '@testing-library/react-native';
 import { buildJob } from '../../../../test/builders';
 import { listQueueItems } from '../../../../test/queueFixtures';
 import { pressButton, renderApp } from '../../../../test/renderApp';
+import { buildFix } from '../../../../test/trackingFixtures';
 
-const GPS_TIMEOUT_MS = 5000;
+const GPS_TIMEOUT_MS = 4000;
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -37,6 +38,15 @@ test('requests a new fix for a confirmation that has been open for 10 minutes', 
   const runtime = await openConfirmation(Promise.resolve({ lat: -26.2, lng: 28.04 }));
   jest.setSystemTime(Date.now() + 10 * 60_000);
   runtime.locationProvider.getCurrentPosition.mockResolvedValue({ lat: -25.87, lng: 29.23 });
+
+  await pressButton('Confirm');
+
+  expect(listQueueItems(runtime)).toMatchObject([{ payload: { lat: -25.87, lng: 29.23 } }]);
+});
+
+test("takes the tracker's position at Confirm, not the fix from when the sheet opened", async () => {
+  const runtime = await openConfirmation(Promise.resolve({ lat: -25.88, lng: 29.23 }));
+  await act(() => runtime.tracker.handleFixes([buildFix()]));
 
   await pressButton('Confirm');
 
