@@ -134,53 +134,6 @@ paths:
               schema: { $ref: '#/components/schemas/Profile' }
         default: { $ref: '#/components/responses/Error' }
 
-  /invitations:
-    get:
-      operationId: listInvitations
-      summary: List pending invitations, newest first (staff)
-      parameters:
-        - $ref: '#/components/parameters/Query'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/InvitationPage' }
-        default: { $ref: '#/components/responses/Error' }
-    post:
-      operationId: createInvitation
-      summary: Invite a user (an admin any role, a transporter its own drivers)
-      description: '409 `phone_in_use`.'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/InvitationInput' }
-      responses:
-        '201':
-          description: Created
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Invitation' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /invitations/{id}/revoke:
-    post:
-      operationId: revokeInvitation
-      summary: Revoke a pending invitation (staff)
-      description: '409 `invitation_accepted`.'
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Invitation' }
-        default: { $ref: '#/components/responses/Error' }
-
   /transporters:
     get:
       operationId: listTransporters
@@ -196,6 +149,36 @@ paths:
               schema: { $ref: '#/components/schemas/TransporterPage' }
         default: { $ref: '#/components/responses/Error' }
 
+  /transporters/{id}:
+    patch:
+      operationId: editTransporter
+      summary: Rename a company (admins)
+      description: '409 `transporter_exists`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TransporterChanges' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Transporter' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteTransporter
+      summary: Remove a company that has no users, invitations or records (admins)
+      description: '409 `transporter_in_use`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Error' }
+
   /users:
     get:
       operationId: listUsers
@@ -203,6 +186,7 @@ paths:
       parameters:
         - { name: role, in: query, schema: { $ref: '#/components/schemas/Role' } }
         - { name: active, in: query, schema: { type: boolean } }
+        - { name: isFree, in: query, description: True omits users with an open job., schema: { type: boolean } }
         - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - $ref: '#/components/parameters/Query'
         - $ref: '#/components/parameters/Cursor'
@@ -230,7 +214,8 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     patch:
       operationId: editUser
-      summary: Edit a user's name or licence (staff)
+      summary: Edit a user's name or licence, or a driver's phone (staff)
+      description: 'A new `phone` ends the sessions of the driver. 409 `phone_in_use`, `edit_conflict`.'
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -275,17 +260,34 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Error' }
+
+  /users/{id}/sign-in-code:
+    post:
+      operationId: issueUserCode
+      summary: Issue a sign-in code for a driver (staff)
+      description: '409 `user_deactivated`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignInCode' }
+        default: { $ref: '#/components/responses/Error' }
   /documents:
     get:
       operationId: listDocuments
-      summary: List documents, scopes `company` and `driver` by expiry date and otherwise newest first
-      description: The socket event `documents:updated`, with no payload, follows each upload and deletion.
+      summary: List documents, scopes `company` and `driver` by expiry date and title, and otherwise newest first
+      description: The socket event `documents:updated`, with no payload, follows each upload, edit and deletion.
       parameters:
         - { name: scope, in: query, schema: { $ref: '#/components/schemas/DocumentScope' } }
         - { name: jobId, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - { name: driverId, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - { name: excludeCompletedJobs, in: query, schema: { type: boolean } }
+        - { name: vehicleReg, in: query, allowReserved: true, schema: { $ref: '#/components/schemas/VehicleReg' } }
+        - $ref: '#/components/parameters/Query'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -325,6 +327,24 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Document' }
         default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: editDocument
+      summary: Edit a document's details (staff)
+      description: '409 `edit_conflict`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DocumentChanges' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteDocument
       summary: Delete a document and its file (staff)
@@ -333,6 +353,25 @@ paths:
       responses:
         '204':
           description: No content
+        default: { $ref: '#/components/responses/Error' }
+
+  /vehicle-warnings:
+    get:
+      operationId: listVehicleWarnings
+      summary: List vehicles' expired documents, unresolved breakdowns and jobs in progress (staff)
+      parameters:
+        - name: registrations
+          in: query
+          required: true
+          allowReserved: true
+          description: Separated by commas. Letter case, spaces and punctuation are ignored.
+          schema: { type: string, maxLength: 4200 }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VehicleWarnings' }
         default: { $ref: '#/components/responses/Error' }
   /geocode:
     get:
@@ -390,6 +429,146 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Basemap' }
+        default: { $ref: '#/components/responses/Error' }
+  /invitations:
+    get:
+      operationId: listInvitations
+      summary: List pending invitations, newest first (staff)
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InvitationPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createInvitation
+      summary: Invite a user (an admin any role, a transporter its own drivers)
+      description: '409 `phone_in_use`, `transporter_exists`.'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InvitationInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Invitation' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /invitations/{id}/revoke:
+    post:
+      operationId: revokeInvitation
+      summary: Revoke a pending invitation (staff)
+      description: '409 `invitation_accepted`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Invitation' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /invitations/{id}/renew:
+    post:
+      operationId: renewInvitation
+      summary: Make a pending invitation valid for 30 days from now (staff)
+      description: '409 `invitation_accepted`, `invitation_revoked`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Invitation' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /invitations/{id}/sms:
+    post:
+      operationId: sendInvitationSms
+      summary: Send an invitation by SMS, once a day for a number (staff)
+      description: '409 `sms_already_sent`, `invitation_accepted`, `invitation_revoked`, `invitation_expired`; 503
+        `sms_unavailable`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Invitation' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /invitations/{id}/sign-in-code:
+    post:
+      operationId: issueInvitationCode
+      summary: Issue a sign-in code for an invited driver (staff)
+      description: '409 `invitation_accepted`, `invitation_revoked`, `invitation_expired`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignInCode' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /invitation-batches:
+    post:
+      operationId: createInvitationBatch
+      summary: Invite several users, skipping the numbers that are in use (staff)
+      description: '409 `transporter_exists`.'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InvitationBatchInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InvitationBatch' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /driver-imports:
+    post:
+      operationId: previewDriverImport
+      summary: Read a CSV or XLSX list of drivers, and store nothing (staff)
+      description: '413 `file_too_large`; 415 `unsupported_file`; 422 `spreadsheet_empty`, `unclosed_quote`.'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/DriverImportUpload' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DriverImport' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /driver-imports/sample.csv:
+    get:
+      operationId: getSampleDriverList
+      summary: Download a driver list to fill in (staff)
+      responses:
+        '200':
+          description: OK
+          content:
+            text/csv:
+              schema: { type: string }
         default: { $ref: '#/components/responses/Error' }
   /jobs/{id}/issues:
     post:
@@ -1620,11 +1799,19 @@ components:
     CodeVerification:
       type: object
       additionalProperties: false
+      description: '`language` is stored when the sign-in accepts an invitation.'
       required: [ phone, code ]
       properties:
         phone: { $ref: '#/components/schemas/PhoneInput' }
         country: { $ref: '#/components/schemas/Country' }
         code: { type: string, maxLength: 20 }
+        language: { $ref: '#/components/schemas/Language' }
+    SignInCode:
+      type: object
+      required: [ code, expiresAt ]
+      properties:
+        code: { type: string }
+        expiresAt: { $ref: '#/components/schemas/Instant' }
     Session:
       type: object
       required: [ token, user ]
@@ -1658,6 +1845,8 @@ components:
         isOnJob: { type: boolean, description: The user drives a job that is in progress. }
         lastVehicleReg: { type: string, nullable: true }
         lastTrailerReg: { type: string, nullable: true }
+        lastCodeIssuerName: { type: string, nullable: true, description: Who last issued a sign-in code. }
+        lastCodeIssuedAt: { $ref: '#/components/schemas/NullableInstant' }
         expiredDocumentCount:
           type: integer
           description: The expired driver documents, plus 1 when `licenceExpiry` has passed.
@@ -1671,6 +1860,8 @@ components:
             organisationName: { type: string }
             country: { $ref: '#/components/schemas/Country' }
             timeZone: { type: string }
+            canRequestDeletion: { type: boolean, description: False when the session began with a code from staff. }
+            lastDeletionAt: { type: string, format: date-time, nullable: true, description: When a user of the organisation was last deleted. }
             utcOffsetMinutes: { type: integer, description: The current offset of `timeZone`. }
     ProfileChanges:
       type: object
@@ -1689,6 +1880,7 @@ components:
       additionalProperties: false
       properties:
         name: { $ref: '#/components/schemas/Name' }
+        phone: { $ref: '#/components/schemas/PhoneInput' }
         licenceNo: { type: string, maxLength: 40, nullable: true }
         licenceExpiry: { $ref: '#/components/schemas/NullableDate' }
         original:
@@ -1697,6 +1889,7 @@ components:
           additionalProperties: false
           properties:
             name: { type: string }
+            phone: { type: string }
             licenceNo: { type: string, nullable: true }
             licenceExpiry: { type: string, nullable: true }
     Transporter:
@@ -1707,52 +1900,29 @@ components:
         orgId: { $ref: '#/components/schemas/Id' }
         name: { type: string }
         registrationNo: { type: string }
+        driverCount: { type: integer, description: Active drivers. The counts are present in lists. }
+        freeDriverCount: { type: integer }
+        invitationCount: { type: integer }
+    TransporterChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        registrationNo: { type: string, maxLength: 40 }
     TransporterPage:
       type: object
       required: [ items, nextCursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Transporter' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
-    InvitationInput:
-      type: object
-      additionalProperties: false
-      description: An admin names the company with `transporterId`, or `transporterName` for a new one.
-      required: [ phone, name, role ]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        phone: { $ref: '#/components/schemas/PhoneInput' }
-        name: { $ref: '#/components/schemas/Name' }
-        role: { $ref: '#/components/schemas/Role' }
-        transporterId: { $ref: '#/components/schemas/NullableId' }
-        transporterName: { $ref: '#/components/schemas/Name' }
-        registrationNo: { type: string, maxLength: 40 }
-    Invitation:
-      type: object
-      required: [ id, phone, name, role, transporterId, invitedBy, status, createdAt ]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        orgId: { $ref: '#/components/schemas/Id' }
-        phone: { type: string }
-        name: { type: string }
-        role: { $ref: '#/components/schemas/Role' }
-        transporterId: { $ref: '#/components/schemas/NullableId' }
-        transporterName: { type: string, nullable: true }
-        invitedBy: { $ref: '#/components/schemas/Id' }
-        status: { type: string, enum: [ pending, accepted, revoked ] }
-        createdAt: { $ref: '#/components/schemas/Instant' }
-    InvitationPage:
-      type: object
-      required: [ items, nextCursor ]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Invitation' } }
-        nextCursor: { $ref: '#/components/schemas/NextCursor' }
     DocumentScope: { type: string, enum: [ job, company, driver ] }
+    DocumentType: { type: string, pattern: '[^\s\p{Cc}\p{Cf}]', maxLength: 60, description: 'Free text, such as "Permit".' }
     DocumentUpload:
       type: object
       additionalProperties: false
       description: >-
         Takes the one of `jobId`, `transporterId` and `driverId` that matches `scope`. `transporterId` defaults to the
-        caller's company.
+        caller's company. A renewal names `replacedDocumentId`, a document of the same owner, which is deleted.
       required: [ scope, title, type, file ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -1761,13 +1931,32 @@ components:
         transporterId: { $ref: '#/components/schemas/Id' }
         driverId: { $ref: '#/components/schemas/Id' }
         title: { $ref: '#/components/schemas/Name' }
-        type: { type: string, pattern: '[^\s\p{Cc}\p{Cf}]', maxLength: 60, description: 'Free text, such as "Permit".' }
+        type: { $ref: '#/components/schemas/DocumentType' }
+        vehicleReg: { type: string, maxLength: 20, description: Only for scope `company`. }
+        replacedDocumentId: { $ref: '#/components/schemas/Id' }
         expiresOn:
           description: The last valid day. Absent or empty when the document never expires.
           anyOf:
             - $ref: '#/components/schemas/Date'
             - { type: string, maxLength: 0 }
         file: { $ref: '#/components/schemas/File' }
+    DocumentChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        title: { $ref: '#/components/schemas/Name' }
+        type: { $ref: '#/components/schemas/DocumentType' }
+        expiresOn: { $ref: '#/components/schemas/NullableDate' }
+        vehicleReg: { type: string, maxLength: 20, nullable: true }
+        original:
+          type: object
+          description: The values that the editor started from. One that has changed meanwhile is 409 `edit_conflict`.
+          additionalProperties: false
+          properties:
+            title: { type: string }
+            type: { type: string }
+            expiresOn: { type: string, nullable: true }
+            vehicleReg: { type: string, nullable: true }
     Document:
       type: object
       description: Only the ID and the labels of its own scope are set; those of the other scopes are null.
@@ -1782,6 +1971,7 @@ components:
         transporterName: { type: string, nullable: true }
         driverId: { $ref: '#/components/schemas/NullableId' }
         driverName: { type: string, nullable: true }
+        vehicleReg: { type: string, nullable: true }
         title: { type: string }
         type: { type: string }
         objectKey: { $ref: '#/components/schemas/Id' }
@@ -1801,6 +1991,24 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Document' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    VehicleWarning:
+      type: object
+      description: '`id` is that of the document, issue or job. `registration` is as it was requested.'
+      required: [ id, type, registration ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        type: { type: string, enum: [ expired_document, breakdown, job_in_progress ] }
+        registration: { type: string }
+        documentTitle: { type: string }
+        jobId: { $ref: '#/components/schemas/Id' }
+        jobRef: { type: string }
+        driverId: { $ref: '#/components/schemas/Id' }
+        driverName: { type: string }
+    VehicleWarnings:
+      type: object
+      required: [ items ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/VehicleWarning' } }
     GeocodeResult:
       type: object
       required: [ isExact, town, region, country, lat, lng ]
@@ -1864,6 +2072,126 @@ components:
               lat: { $ref: '#/components/schemas/Latitude' }
               lng: { $ref: '#/components/schemas/Longitude' }
               population: { type: integer, description: 1000 when unknown. }
+    InvitationInput:
+      type: object
+      additionalProperties: false
+      description: >-
+        An admin names the company with `transporterId` or `transporterName`. An unknown name creates one. A known name
+        joins it, unless `registrationNo` is given and differs.
+      required: [ phone, name, role ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        phone: { $ref: '#/components/schemas/PhoneInput' }
+        name: { $ref: '#/components/schemas/Name' }
+        role: { $ref: '#/components/schemas/Role' }
+        transporterId: { $ref: '#/components/schemas/NullableId' }
+        transporterName: { $ref: '#/components/schemas/Name' }
+        registrationNo: { type: string, maxLength: 40 }
+        isSmsRequested: { type: boolean }
+    InvitationBatchInput:
+      type: object
+      additionalProperties: false
+      required: [ invitations ]
+      properties:
+        invitations:
+          type: array
+          minItems: 1
+          maxItems: 1000
+          items: { $ref: '#/components/schemas/InvitationBatchItem' }
+        isSmsRequested: { type: boolean, description: The server sends each new invitation by SMS. }
+    InvitationBatchItem:
+      type: object
+      additionalProperties: false
+      description: As `InvitationInput`, with a driver's vehicle and licence. The default `role` is `driver`.
+      required: [ phone, name ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        phone: { $ref: '#/components/schemas/PhoneInput' }
+        name: { $ref: '#/components/schemas/Name' }
+        role: { $ref: '#/components/schemas/Role' }
+        transporterId: { $ref: '#/components/schemas/NullableId' }
+        transporterName: { $ref: '#/components/schemas/Name' }
+        registrationNo: { type: string, maxLength: 40 }
+        vehicleReg: { type: string, maxLength: 20, nullable: true }
+        trailerReg: { $ref: '#/components/schemas/TrailerReg' }
+        licenceNo: { type: string, maxLength: 40, nullable: true }
+        licenceExpiry: { $ref: '#/components/schemas/NullableDate' }
+    InvitationBatch:
+      type: object
+      required: [ items, skippedPhones ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Invitation' } }
+        skippedPhones: { type: array, items: { type: string }, description: The numbers that were in use. }
+    Invitation:
+      type: object
+      required: [ id, phone, name, role, transporterId, invitedBy, status, createdAt ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        orgId: { $ref: '#/components/schemas/Id' }
+        phone: { type: string }
+        name: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        transporterId: { $ref: '#/components/schemas/NullableId' }
+        transporterName: { type: string, nullable: true }
+        invitedBy: { $ref: '#/components/schemas/Id' }
+        status: { type: string, enum: [ pending, accepted, revoked ] }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        expiresAt: { $ref: '#/components/schemas/Instant' }
+        isExpired: { type: boolean, description: 'It stays pending, but cannot sign in until it is renewed.' }
+        smsSentAt: { $ref: '#/components/schemas/NullableInstant' }
+        vehicleReg: { type: string, nullable: true }
+        trailerReg: { type: string, nullable: true }
+        licenceNo: { type: string, nullable: true }
+        licenceExpiry: { $ref: '#/components/schemas/NullableDate' }
+        lastCodeIssuerName: { type: string, nullable: true, description: Who last issued a sign-in code. }
+        lastCodeIssuedAt: { $ref: '#/components/schemas/NullableInstant' }
+    InvitationPage:
+      type: object
+      required: [ items, nextCursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Invitation' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    DriverImportUpload:
+      type: object
+      additionalProperties: false
+      description: >-
+        The fields of `columns` are `name`, `surname`, `phone`, `transporterName`, `vehicleReg`, `trailerReg`,
+        `licenceNo` and `licenceExpiry`.
+      required: [ file ]
+      properties:
+        file: { $ref: '#/components/schemas/File' }
+        columns: { $ref: '#/components/schemas/SpreadsheetColumnsText' }
+        sheetName: { $ref: '#/components/schemas/SheetNameText' }
+    DriverImport:
+      type: object
+      required: [ headers, columns, rows ]
+      properties:
+        headers: { $ref: '#/components/schemas/SpreadsheetHeaders' }
+        columns: { $ref: '#/components/schemas/SpreadsheetColumns' }
+        sheetName: { type: string, nullable: true }
+        sheetNames: { $ref: '#/components/schemas/SheetNames' }
+        rows: { type: array, items: { $ref: '#/components/schemas/DriverImportRow' } }
+    DriverImportRow:
+      type: object
+      description: A `transporterName` without a `transporterId` is a new company.
+      required: [ rowNumber, name, phone, status, errorCode ]
+      properties:
+        rowNumber: { type: integer }
+        name: { type: string, nullable: true }
+        phone: { type: string, nullable: true }
+        transporterId: { $ref: '#/components/schemas/NullableId' }
+        transporterName: { type: string, nullable: true }
+        vehicleReg: { type: string, nullable: true }
+        trailerReg: { type: string, nullable: true }
+        licenceNo: { type: string, nullable: true }
+        licenceExpiry: { $ref: '#/components/schemas/NullableDate' }
+        status: { type: string, enum: [ new, existing, invalid ] }
+        errorCode:
+          type: string
+          nullable: true
+          description: Why the row is `invalid`. An `existing` row has `user_deactivated` or null.
+        errorField: { type: string, nullable: true }
+        errorText: { type: string, description: "The cell's text, or for `duplicate_phone` the earlier row's number." }
     IssueCategory:
       type: string
       enum: [ breakdown, accident, delay, load_problem, road_closure, document_problem, other ]

@@ -110,53 +110,6 @@ paths:
               schema: { $ref: '#/components/schemas/Profile' }
         default: { $ref: '#/components/responses/Error' }
 
-  /invitations:
-    get:
-      operationId: listInvitations
-      summary: List pending invitations, newest first (staff)
-      parameters:
-        - $ref: '#/components/parameters/Query'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/InvitationPage' }
-        default: { $ref: '#/components/responses/Error' }
-    post:
-      operationId: createInvitation
-      summary: Invite a user (an admin any role, a transporter its own drivers)
-      description: '409 `phone_in_use`.'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/InvitationInput' }
-      responses:
-        '201':
-          description: Created
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Invitation' }
-        default: { $ref: '#/components/responses/Error' }
-
-  /invitations/{id}/revoke:
-    post:
-      operationId: revokeInvitation
-      summary: Revoke a pending invitation (staff)
-      description: '409 `invitation_accepted`.'
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Invitation' }
-        default: { $ref: '#/components/responses/Error' }
-
   /transporters:
     get:
       operationId: listTransporters
@@ -172,6 +125,36 @@ paths:
               schema: { $ref: '#/components/schemas/TransporterPage' }
         default: { $ref: '#/components/responses/Error' }
 
+  /transporters/{id}:
+    patch:
+      operationId: editTransporter
+      summary: Rename a company (admins)
+      description: '409 `transporter_exists`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TransporterChanges' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Transporter' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteTransporter
+      summary: Remove a company that has no users, invitations or records (admins)
+      description: '409 `transporter_in_use`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Error' }
+
   /users:
     get:
       operationId: listUsers
@@ -179,6 +162,12 @@ paths:
       parameters:
         - { name: role, in: query, schema: { $ref: '#/components/schemas/Role' } }
         - { name: active, in: query, schema: { type: boolean } }
+        - {
+            name: isFree,
+            in: query,
+            description: True omits users with an open job.,
+            schema: { type: boolean },
+          }
         - { name: transporterId, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - $ref: '#/components/parameters/Query'
         - $ref: '#/components/parameters/Cursor'
@@ -206,7 +195,8 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     patch:
       operationId: editUser
-      summary: Edit a user's name or licence (staff)
+      summary: Edit a user's name or licence, or a driver's phone (staff)
+      description: 'A new `phone` ends the sessions of the driver. 409 `phone_in_use`, `edit_conflict`.'
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -252,6 +242,21 @@ paths:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Error' }
 
+  /users/{id}/sign-in-code:
+    post:
+      operationId: issueUserCode
+      summary: Issue a sign-in code for a driver (staff)
+      description: '409 `user_deactivated`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignInCode' }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   schemas:
     Role: { type: string, enum: [admin, transporter, driver] }
@@ -266,11 +271,19 @@ components:
     CodeVerification:
       type: object
       additionalProperties: false
+      description: '`language` is stored when the sign-in accepts an invitation.'
       required: [phone, code]
       properties:
         phone: { $ref: '#/components/schemas/PhoneInput' }
         country: { $ref: '#/components/schemas/Country' }
         code: { type: string, maxLength: 20 }
+        language: { $ref: '#/components/schemas/Language' }
+    SignInCode:
+      type: object
+      required: [code, expiresAt]
+      properties:
+        code: { type: string }
+        expiresAt: { $ref: '#/components/schemas/Instant' }
     Session:
       type: object
       required: [token, user]
@@ -304,6 +317,8 @@ components:
         isOnJob: { type: boolean, description: The user drives a job that is in progress. }
         lastVehicleReg: { type: string, nullable: true }
         lastTrailerReg: { type: string, nullable: true }
+        lastCodeIssuerName: { type: string, nullable: true, description: Who last issued a sign-in code. }
+        lastCodeIssuedAt: { $ref: '#/components/schemas/NullableInstant' }
         expiredDocumentCount:
           type: integer
           description: The expired driver documents, plus 1 when `licenceExpiry` has passed.
@@ -317,6 +332,15 @@ components:
             organisationName: { type: string }
             country: { $ref: '#/components/schemas/Country' }
             timeZone: { type: string }
+            canRequestDeletion:
+              { type: boolean, description: False when the session began with a code from staff. }
+            lastDeletionAt:
+              {
+                type: string,
+                format: date-time,
+                nullable: true,
+                description: When a user of the organisation was last deleted.,
+              }
             utcOffsetMinutes: { type: integer, description: The current offset of `timeZone`. }
     ProfileChanges:
       type: object
@@ -335,6 +359,7 @@ components:
       additionalProperties: false
       properties:
         name: { $ref: '#/components/schemas/Name' }
+        phone: { $ref: '#/components/schemas/PhoneInput' }
         licenceNo: { type: string, maxLength: 40, nullable: true }
         licenceExpiry: { $ref: '#/components/schemas/NullableDate' }
         original:
@@ -343,6 +368,7 @@ components:
           additionalProperties: false
           properties:
             name: { type: string }
+            phone: { type: string }
             licenceNo: { type: string, nullable: true }
             licenceExpiry: { type: string, nullable: true }
     Transporter:
@@ -353,42 +379,18 @@ components:
         orgId: { $ref: '#/components/schemas/Id' }
         name: { type: string }
         registrationNo: { type: string }
+        driverCount: { type: integer, description: Active drivers. The counts are present in lists. }
+        freeDriverCount: { type: integer }
+        invitationCount: { type: integer }
+    TransporterChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        registrationNo: { type: string, maxLength: 40 }
     TransporterPage:
       type: object
       required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Transporter' } }
-        nextCursor: { $ref: '#/components/schemas/NextCursor' }
-    InvitationInput:
-      type: object
-      additionalProperties: false
-      description: An admin names the company with `transporterId`, or `transporterName` for a new one.
-      required: [phone, name, role]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        phone: { $ref: '#/components/schemas/PhoneInput' }
-        name: { $ref: '#/components/schemas/Name' }
-        role: { $ref: '#/components/schemas/Role' }
-        transporterId: { $ref: '#/components/schemas/NullableId' }
-        transporterName: { $ref: '#/components/schemas/Name' }
-        registrationNo: { type: string, maxLength: 40 }
-    Invitation:
-      type: object
-      required: [id, phone, name, role, transporterId, invitedBy, status, createdAt]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        orgId: { $ref: '#/components/schemas/Id' }
-        phone: { type: string }
-        name: { type: string }
-        role: { $ref: '#/components/schemas/Role' }
-        transporterId: { $ref: '#/components/schemas/NullableId' }
-        transporterName: { type: string, nullable: true }
-        invitedBy: { $ref: '#/components/schemas/Id' }
-        status: { type: string, enum: [pending, accepted, revoked] }
-        createdAt: { $ref: '#/components/schemas/Instant' }
-    InvitationPage:
-      type: object
-      required: [items, nextCursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Invitation' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }

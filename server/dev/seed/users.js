@@ -1,4 +1,4 @@
-import { createInvitation } from '../../src/services/accounts/invitations.js';
+import { createInvitation } from '../../src/services/accounts/invitationCreation.js';
 import { createOrganisation } from '../../src/services/accounts/organisations.js';
 import { authenticateToken } from '../../src/services/accounts/sessions.js';
 import { requestSignInCode, verifySignInCode } from '../../src/services/accounts/signIn.js';

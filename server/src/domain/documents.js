@@ -1,5 +1,6 @@
 import { ValidationError } from './errors.js';
 import { getExpiryState } from './expiry.js';
+import { normalizeLine, normalizeRegistration } from './text.js';
 
 const OWNER_FIELD_BY_SCOPE = { job: 'jobId', company: 'transporterId', driver: 'driverId' };
 
@@ -20,7 +21,21 @@ export function resolveDocumentOwner(user, input) {
   return { [ownerField]: ownerId };
 }
 
+/** The fields that staff can edit, as they are stored. */
+export function normalizeDocumentFields({ scope, title, type, expiresOn, vehicleReg }) {
+  const registration = normalizeRegistration(vehicleReg);
+  if (registration && scope !== 'company') {
+    throw new ValidationError({ path: 'vehicleReg', message: `must be absent for scope "${scope}"` });
+  }
+  return {
+    title: normalizeLine(title),
+    type: normalizeLine(type),
+    expiresOn: expiresOn || null,
+    vehicleReg: registration,
+  };
+}
+
 /** Converts a row to the contract's `Document`. */
-export function toDocument({ expirySortKey, managingTransporterId, ...row }, currentDate) {
+export function toDocument({ sortKey, managingTransporterId, ...row }, currentDate) {
   return { ...row, ...getExpiryState(row.expiresOn, currentDate) };
 }

@@ -53,3 +53,13 @@ export function toSearchKey(name) {
     .toLowerCase()
     .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
 }
+
+/** A vehicle's registration as it is stored. Null when it is blank or absent. */
+export function normalizeRegistration(registration) {
+  return normalizeDigits(normalizeLine(registration ?? '')).toUpperCase() || null;
+}
+
+/** The distinct words of a search that have a letter or digit. */
+export function listSearchWords(searchText) {
+  return [...new Set(normalizeLine(searchText).split(' '))].filter(toSearchKey);
+}

@@ -1,9 +1,18 @@
 import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
+import { normalizeDigits } from '../text.js';
 
 const CODE_DIGIT_COUNT = 6;
+const CODE_LIFETIME_MS = 10 * 60 * 1000;
 
-export function generateSignInCode() {
-  return String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
+export function hashSignInCode(secret, phone, code) {
+  return hashWithSecret(secret, `${phone}:${normalizeDigits(code).replace(/\D/g, '')}`);
+}
+
+/** A random `code`, and the fields that are stored in its place. */
+export function createSignInCode(secret, phone, currentTime) {
+  const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
+  const expiresAt = new Date(currentTime.getTime() + CODE_LIFETIME_MS);
+  return { code, phone, codeHash: hashSignInCode(secret, phone, code), expiresAt };
 }
 
 export function generateSessionToken() {

@@ -2,6 +2,10 @@ import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import { translateText } from '../../i18n/index.js';
 
 const WITHDRAWAL_PERIOD_MS = 14 * 24 * 60 * 60 * 1000;
+// PostgreSQL's \w lacks the vowel signs and viramas of Indic scripts. The ranges are the alphabetic scripts, without
+// the Arabic and Indic punctuation marks.
+const WORD_CHARACTER_PATTERN =
+  '[\\w\\u00c0-\\u060b\\u0620-\\u06d3\\u06d5-\\u0963\\u0966-\\u1fff\\u200c\\u200d]';
 const SEPARATOR_PATTERN = '[\\s().-]*';
 
 export function getDeletionTime(deletionRequestedAt) {
@@ -19,7 +23,7 @@ export function getAnonymousName({ role }, language) {
 
 function buildPhrasePattern(phrase) {
   const escapedPhrase = phrase.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&').replace(/\s+/g, '\\s*');
-  return `(?<!\\w)${escapedPhrase}(?!\\w)`;
+  return `(?<!${WORD_CHARACTER_PATTERN})${escapedPhrase}(?!${WORD_CHARACTER_PATTERN})`;
 }
 
 function buildPhonePattern(phone) {
@@ -28,8 +32,8 @@ function buildPhonePattern(phone) {
   return prefixPattern + [...nationalNumber].join(SEPARATOR_PATTERN);
 }
 
-/** A PostgreSQL regular expression for the user's full name, licence number and phone, as users type them. */
-export function buildIdentityPattern({ name, licenceNo, phone }) {
+/** A PostgreSQL regular expression for the user's full name, licence number and phones, as users type them. */
+export function buildIdentityPattern({ name, licenceNo, phone, previousPhones }) {
   const phrasePatterns = [name, licenceNo].filter(Boolean).map(buildPhrasePattern);
-  return [...phrasePatterns, buildPhonePattern(phone)].join('|');
+  return [...phrasePatterns, ...[phone, ...previousPhones].map(buildPhonePattern)].join('|');
 }

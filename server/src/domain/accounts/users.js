@@ -1,4 +1,5 @@
 import { getExpiryState } from '../expiry.js';
+import { normalizeDigits, normalizeLine } from '../text.js';
 import { getDeletionTime } from './deletion.js';
 
 /** Converts a row to the contract's `User` or `Profile`. */
@@ -11,4 +12,9 @@ export function toUser({ documentExpiryDates, ...row }, currentDate) {
     expiredDocumentCount: expiredDates.length,
     deletionScheduledAt: row.deletionRequestedAt && getDeletionTime(row.deletionRequestedAt),
   };
+}
+
+/** Null for a blank or absent number. */
+export function normalizeLicenceNo(licenceNo) {
+  return normalizeDigits(normalizeLine(licenceNo ?? '')) || null;
 }

@@ -18,7 +18,7 @@ function toIsoDate(year, month, day) {
 }
 
 function parseNamedMonthDate(parts) {
-  const word = parts.find((part) => /^[a-z]{3,}$/.test(part));
+  const word = parts.find((part) => /[a-z]{3}/.test(part));
   const month = String(MONTH_NAMES.findIndex((name) => name.startsWith(word)) + 1);
   const [first, second] = parts.toSpliced(parts.indexOf(word), 1);
   return first.length === 4 ? toIsoDate(first, month, second) : toIsoDate(second, month, first);

@@ -114,9 +114,9 @@ export async function deleteUserNotifications(transaction, userId) {
 }
 
 /** A pending invitation stays: it is for a new account with the same phone. */
-export async function deletePhoneRecords(transaction, phone) {
-  await transaction('invitations').where({ phone }).whereNot({ status: 'pending' }).delete();
-  await transaction('signInCodes').where({ phone }).delete();
+export async function deletePhoneRecords(transaction, phones) {
+  await transaction('invitations').whereIn('phone', phones).whereNot({ status: 'pending' }).delete();
+  await transaction('signInCodes').whereIn('phone', phones).delete();
 }
 
 /** Deletes the driver's positions, and the last positions and routes that derive from them. */

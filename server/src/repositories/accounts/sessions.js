@@ -3,7 +3,8 @@
 const FIND_SESSION_USER_SQL = `
   select users.id, users.org_id, users.transporter_id, users.role, users.name, users.language,
     organisations.country, organisations.time_zone,
-    sessions.id as session_id, sessions.last_used_at as session_last_used_at, sessions.token_hash
+    sessions.id as session_id, sessions.last_used_at as session_last_used_at, sessions.token_hash,
+    sessions.code_issued_by
   from sessions
   join users on users.id = sessions.user_id
   join organisations on organisations.id = users.org_id

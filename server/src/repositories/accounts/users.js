@@ -1,8 +1,8 @@
 import { selectPage } from '../../database/pagination.js';
 import { NotFoundError } from '../../domain/errors.js';
-import { getPhoneSearchDigits } from '../../domain/phoneNumbers.js';
-import { normalizeLine } from '../../domain/text.js';
+import { toSearchKey } from '../../domain/text.js';
 import { getVisibilityFilter } from '../../domain/visibility.js';
+import { buildSearchFilter, selectSearchKey } from '../search.js';
 
 const USER_FIELDS = [
   'id',
@@ -16,35 +16,45 @@ const USER_FIELDS = [
   'licenceExpiry',
   'active',
   'deletionRequestedAt',
+  'lastCodeIssuedAt',
 ];
+// A registration has a digit after at most this many letters.
+const MAX_REGISTRATION_PREFIX_LENGTH = 3;
 
-/** A LIKE pattern that matches `text` literally, anywhere in a value. */
-function toSubstringPattern(text) {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+function queryDriverJobs(db) {
+  return db('jobs').where('jobs.driverId', db.ref('users.id'));
+}
+
+/** The vehicle of the driver's last assignment, or else the one that they were invited with. */
+function selectLastRegistration(db, assignmentColumn, userColumn) {
+  const lastAssignment = db('jobAssignments')
+    .where('driverId', db.ref('users.id'))
+    .whereNotNull('vehicleReg')
+    .orderBy('startedAt', 'desc')
+    .select(db.raw("coalesce(??, '')", [assignmentColumn]))
+    .limit(1);
+  return db.raw("nullif(coalesce(?, ??), '')", [lastAssignment, userColumn]);
 }
 
 function buildDriverPickerFields(db) {
-  const queryDriverJobs = () => db('jobs').where('jobs.driverId', db.ref('users.id'));
-  const selectFromLastAssignment = (column) =>
-    db('jobAssignments')
-      .where('driverId', db.ref('users.id'))
-      .whereNotNull('vehicleReg')
-      .orderBy('startedAt', 'desc')
-      .select(column)
-      .limit(1);
   return {
-    isOnJob: db.raw('exists ?', [queryDriverJobs().where('jobs.segment', 'in_progress')]),
-    lastVehicleReg: selectFromLastAssignment('vehicleReg'),
-    lastTrailerReg: selectFromLastAssignment('trailerReg'),
+    isOnJob: db.raw('exists ?', [queryDriverJobs(db).where('jobs.segment', 'in_progress')]),
+    lastVehicleReg: selectLastRegistration(db, 'vehicleReg', 'users.firstVehicleReg'),
+    lastTrailerReg: selectLastRegistration(db, 'trailerReg', 'users.firstTrailerReg'),
   };
+}
+
+/** A subquery for the open jobs of the outer query's `users` row. */
+export function queryOpenDriverJobs(db) {
+  return queryDriverJobs(db).whereNot('jobs.segment', 'completed');
 }
 
 /** Selects the rows that `toUser` takes. */
 function selectUsers(db) {
-  const openJobCount = db('jobs')
-    .where('jobs.driverId', db.ref('users.id'))
-    .whereNot('jobs.segment', 'completed')
-    .count();
+  const openJobCount = queryOpenDriverJobs(db).count();
+  const lastCodeIssuerName = db('users as issuers')
+    .where('issuers.id', db.ref('users.lastCodeIssuedBy'))
+    .select('issuers.name');
   const documentExpiryDates = db.raw(
     'array(select expires_on::text from documents where driver_id = users.id)',
   );
@@ -52,23 +62,29 @@ function selectUsers(db) {
     .leftJoin('transporters', 'transporters.id', 'users.transporterId')
     .select(USER_FIELDS.map((field) => `users.${field}`))
     .select(buildDriverPickerFields(db))
-    .select({ transporterName: 'transporters.name', openJobCount, documentExpiryDates });
+    .select({ transporterName: 'transporters.name', openJobCount, documentExpiryDates, lastCodeIssuerName });
 }
 
-/** Limits a query on `table`, which has `name` and `phone` columns, to the rows that match `searchText`. */
-export function filterByNameOrPhone(query, table, searchText) {
-  if (!searchText) return;
-  const phoneDigits = getPhoneSearchDigits(searchText);
-  if (phoneDigits) query.whereLike(`${table}.phone`, toSubstringPattern(phoneDigits));
-  else query.whereILike(`${table}.name`, toSubstringPattern(normalizeLine(searchText)));
+/** Registrations cost a lookup for each user, so they are searched only for a text that can be part of one. */
+function listSearchedKeys(db, searchText) {
+  const keys = [db.ref('users.nameKey'), db.ref('transporters.nameKey')];
+  const searchKey = toSearchKey(searchText);
+  if (searchKey.length > MAX_REGISTRATION_PREFIX_LENGTH && !/\d/.test(searchKey)) return keys;
+
+  const { lastVehicleReg, lastTrailerReg } = buildDriverPickerFields(db);
+  return [...keys, selectSearchKey(db, lastVehicleReg), selectSearchKey(db, lastTrailerReg)];
 }
 
 /** A user's own record, with the fields that only they may read. */
 export function findProfile(db, userId) {
+  const lastDeletionAt = db('users as colleagues')
+    .where('colleagues.orgId', db.ref('users.orgId'))
+    .whereNotNull('colleagues.deletedAt')
+    .max('colleagues.deletedAt');
   return selectUsers(db)
     .join('organisations', 'organisations.id', 'users.orgId')
     .select('users.pushToken', 'organisations.country', 'organisations.timeZone')
-    .select({ organisationName: 'organisations.name' })
+    .select({ organisationName: 'organisations.name', lastDeletionAt })
     .where('users.id', userId)
     .first();
 }
@@ -77,8 +93,8 @@ export function findActiveUserByPhone(db, phone) {
   return db('users').where({ phone, active: true }).first();
 }
 
-export function findVisibleUserByPhone(db, staffUser, phone) {
-  return db('users').where(getVisibilityFilter(staffUser, 'users')).where({ phone }).first();
+export function lockActiveUserByPhone(transaction, phone) {
+  return findActiveUserByPhone(transaction, phone).forNoKeyUpdate();
 }
 
 export function findVisibleUser(db, staffUser, userId) {
@@ -94,13 +110,15 @@ export async function getVisibleUser(db, staffUser, userId) {
   return user;
 }
 
-export function selectUserPage(db, staffUser, { role, active, transporterId, query: searchText, ...page }) {
+export function selectUserPage(db, staffUser, criteria) {
+  const { role, active, isFree, transporterId, query: searchText = '', ...page } = criteria;
   const query = selectUsers(db)
     .where(getVisibilityFilter(staffUser, 'users'))
     .whereNull('users.deletedAt')
-    .modify(filterByNameOrPhone, 'users', searchText);
+    .where(buildSearchFilter(db, searchText, listSearchedKeys(db, searchText), 'users.phone'));
   if (role) query.where('users.role', role);
   if (active !== undefined) query.where('users.active', active);
+  if (isFree) query.whereNotExists(queryOpenDriverJobs(db));
   if (transporterId) query.where('users.transporterId', transporterId);
   return selectPage(query, { table: 'users', field: 'name', direction: 'asc', type: 'text' }, page);
 }

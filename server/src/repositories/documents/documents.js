@@ -3,6 +3,7 @@ import { NotFoundError } from '../../domain/errors.js';
 import { isStaff } from '../../domain/roles.js';
 import { getVisibilityFilter } from '../../domain/visibility.js';
 import { queryVisibleJobs } from '../jobs/jobs.js';
+import { buildSearchFilter, selectSearchKey } from '../search.js';
 
 const DOCUMENT_FIELDS = [
   'id',
@@ -14,13 +15,20 @@ const DOCUMENT_FIELDS = [
   'type',
   'objectKey',
   'expiresOn',
-  'expirySortKey',
+  'vehicleReg',
+  'sortKey',
   'uploadedBy',
   'managingTransporterId',
   'createdAt',
 ];
 const FILTER_FIELDS = ['scope', 'jobId', 'transporterId', 'driverId'];
-const EXPIRY_SORT = { table: 'documents', field: 'expirySortKey', direction: 'asc' };
+const SEARCHED_COLUMNS = [
+  'documents.searchText',
+  'documents.vehicleKey',
+  'transporters.nameKey',
+  'drivers.nameKey',
+];
+const EXPIRY_SORT = { table: 'documents', field: 'sortKey', direction: 'asc', type: 'text' };
 const NEWEST_FIRST_SORT = { table: 'documents', field: 'createdAt', direction: 'desc' };
 
 /** Every query for documents on behalf of a user starts here. */
@@ -58,10 +66,17 @@ function selectVisibleDocuments(db, user) {
 }
 
 export function selectDocumentPage(db, user, criteria) {
-  const query = selectVisibleDocuments(db, user);
+  const searchedKeys = [
+    ...SEARCHED_COLUMNS.map((column) => db.ref(column)),
+    selectSearchKey(db, db.ref('jobs.ref')),
+  ];
+  const query = selectVisibleDocuments(db, user).where(
+    buildSearchFilter(db, criteria.query ?? '', searchedKeys),
+  );
   for (const field of FILTER_FIELDS) {
     if (criteria[field]) query.where(`documents.${field}`, criteria[field]);
   }
+  if (criteria.vehicleReg) query.where('documents.vehicleKey', selectSearchKey(db, criteria.vehicleReg));
   if (criteria.excludeCompletedJobs) query.whereRaw("jobs.segment is distinct from 'completed'");
   const sort = ['company', 'driver'].includes(criteria.scope) ? EXPIRY_SORT : NEWEST_FIRST_SORT;
   return selectPage(query, sort, criteria);
@@ -79,6 +94,10 @@ export async function getVisibleDocument(db, user, documentId) {
 
 export async function insertDocument(db, document) {
   await db('documents').insert(document);
+}
+
+export async function updateDocument(db, documentId, changes) {
+  await db('documents').where({ id: documentId }).update(changes);
 }
 
 /** The documents that admins added follow the job to its new transporter. The others stay with their own. */

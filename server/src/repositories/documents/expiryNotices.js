@@ -14,12 +14,16 @@ function queryDueRows(db, table, { orgId, firstDate, lastDate, thresholdDays }) 
     );
 }
 
-/** Omits completed jobs, jobs that another transporter has now, and deactivated drivers. `driverId` is null for a company document. */
+/**
+ * Omits completed jobs, jobs that another transporter has now, and deactivated drivers. `driverId` is null for a
+ * company document, and `adminId` is the admin who added the document, if one did.
+ */
 export function listDueDocuments(db, period) {
   return queryDueRows(db, 'documents', period)
     .leftJoin('jobs', 'jobs.id', 'documents.jobId')
     .leftJoin('transporters', 'transporters.id', 'documents.transporterId')
     .leftJoin('users as drivers', 'drivers.id', 'documents.driverId')
+    .join('users as uploaders', 'uploaders.id', 'documents.uploadedBy')
     .whereRaw("jobs.segment is distinct from 'completed' and drivers.active is not false")
     .whereRaw('(jobs.transporter_id = documents.managing_transporter_id) is not false')
     .select('documents.id', 'documents.jobId', 'documents.title', 'documents.expiresOn')
@@ -27,7 +31,8 @@ export function listDueDocuments(db, period) {
       subjectUserId: 'documents.driverId',
       driverId: db.raw('coalesce(drivers.id, jobs.driver_id)'),
       transporterId: db.raw('coalesce(drivers.transporter_id, jobs.transporter_id, transporters.id)'),
-      ownerName: db.raw('coalesce(drivers.name, jobs.ref, transporters.name)'),
+      ownerName: db.raw('coalesce(drivers.name, jobs.ref, documents.vehicle_reg, transporters.name)'),
+      adminId: db.raw("case when uploaders.role = 'admin' and uploaders.active then uploaders.id end"),
     });
 }
 
@@ -44,4 +49,11 @@ export async function claimExpiryNotice(transaction, table, { id, expiresOn }, p
     .where({ id, [EXPIRY_COLUMN_BY_TABLE[table]]: expiresOn })
     .update({ notifiedExpiresOn: expiresOn, notifiedThresholdDays: period.thresholdDays });
   return rowCount === 1;
+}
+
+export async function deleteExpiryNotices(db, documentId) {
+  await db('notifications')
+    .where({ kind: 'doc_expiring' })
+    .whereRaw("target ->> 'id' = ?", [documentId])
+    .delete();
 }

@@ -1,19 +1,15 @@
 import { Router } from 'express';
+import { issueUserCode } from '../../services/accounts/staffCodes.js';
 import {
   deactivateUser,
   editUser,
   getUser,
-  listTransporters,
   listUsers,
   reactivateUser,
 } from '../../services/accounts/users.js';
 
 export function createUsersRouter(dependencies) {
   const router = Router();
-
-  router.get('/transporters', async (request, response) => {
-    response.json(await listTransporters(dependencies, request.user, request.query));
-  });
 
   router.get('/users', async (request, response) => {
     response.json(await listUsers(dependencies, request.user, request.query));
@@ -33,6 +29,10 @@ export function createUsersRouter(dependencies) {
 
   router.post('/users/:id/reactivate', async (request, response) => {
     response.json(await reactivateUser(dependencies, request.user, request.params.id));
+  });
+
+  router.post('/users/:id/sign-in-code', async (request, response) => {
+    response.json(await issueUserCode(dependencies, request.user, request.params.id));
   });
 
   return router;

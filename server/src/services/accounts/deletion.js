@@ -4,6 +4,7 @@ import {
   getAnonymousName,
   getDeletionThreshold,
 } from '../../domain/accounts/deletion.js';
+import { ForbiddenError } from '../../domain/errors.js';
 import { isStaff } from '../../domain/roles.js';
 import {
   anonymizeMessages,
@@ -17,6 +18,7 @@ import {
   redactSiteContacts,
 } from '../../repositories/accounts/personalData.js';
 import { deleteUserSessions } from '../../repositories/accounts/sessions.js';
+import { deleteStaffCodes } from '../../repositories/accounts/signInCodes.js';
 import { lockUser, updateUser } from '../../repositories/accounts/users.js';
 import { deleteDocuments } from '../../repositories/documents/documents.js';
 import { scheduleFileRemovals } from '../../repositories/media.js';
@@ -26,8 +28,16 @@ import { notifyResponsibleStaff } from '../notifications/notifications.js';
 import { getProfile } from './profile.js';
 import { assertNotLastAdmin } from './users.js';
 
+/** Whoever issued a sign-in code could have used it, and only the user may decide about their data. */
+function assertCanRequestDeletion(user) {
+  if (user.codeIssuedBy) {
+    throw new ForbiddenError('A session that began with a code from staff cannot change a deletion request');
+  }
+}
+
 /** A repeated request keeps the first one's date. */
 export async function requestDeletion({ db, clock }, user) {
+  assertCanRequestDeletion(user);
   await db.transaction(async (transaction) => {
     await assertNotLastAdmin(transaction, user);
     const { deletionRequestedAt } = await lockUser(transaction, user.id);
@@ -38,6 +48,7 @@ export async function requestDeletion({ db, clock }, user) {
 }
 
 export async function withdrawDeletionRequest({ db, clock }, user) {
+  assertCanRequestDeletion(user);
   await updateUser(db, user.id, { deletionRequestedAt: null });
   return getProfile({ db, clock }, user);
 }
@@ -50,12 +61,16 @@ async function deletePersonalData(transaction, user, deletedAt) {
   await anonymizeMessages(transaction, user.id);
   await deleteUserSessions(transaction, user.id);
   await deleteUserNotifications(transaction, user.id);
-  await deletePhoneRecords(transaction, user.phone);
+  await deletePhoneRecords(transaction, [user.phone, ...user.previousPhones]);
+  await deleteStaffCodes(transaction, user.id);
   await deleteLocationData(transaction, user.id);
   await scheduleFileRemovals(transaction, await deleteDocuments(transaction, { driverId: user.id }));
   await updateUser(transaction, user.id, {
     name: getAnonymousName(user),
     phone: null,
+    previousPhones: [],
+    firstVehicleReg: null,
+    firstTrailerReg: null,
     licenceNo: null,
     licenceExpiry: null,
     notifiedExpiresOn: null,
@@ -81,7 +96,8 @@ async function requestReassignment(dependencies, transaction, job) {
 function publishDeletion({ eventPublisher }, user) {
   const { id, orgId, transporterId } = user;
   eventPublisher.disconnectUser(id);
-  // Staff phones then evict their copies of the driver's documents.
+
+  // Staff phones then evict their copies of the driver's documents and details.
   if (!isStaff(user)) eventPublisher.publishDocumentsUpdated({ orgId, transporterId, driverIds: [] });
 }
 

@@ -4,7 +4,7 @@ import { normalizeMobilePhone } from '../../domain/phoneNumbers.js';
 import { normalizeLine } from '../../domain/text.js';
 import { insertOrganisation } from '../../repositories/accounts/organisations.js';
 import { insertUser } from '../../repositories/accounts/users.js';
-import { reservePhone } from './invitations.js';
+import { reservePhone } from './phones.js';
 
 function normalizeCountry(text) {
   const country = text.trim().toUpperCase();
@@ -33,7 +33,7 @@ export async function createOrganisation({ db, clock }, input) {
   const createdAt = clock.getCurrentTime();
 
   return db.transaction(async (transaction) => {
-    await reservePhone(transaction, phone);
+    await reservePhone(transaction, phone, createdAt);
     const name = normalizeLine(input.name);
     const organisation = await insertOrganisation(transaction, { name, country, timeZone, createdAt });
     const admin = await insertUser(transaction, {

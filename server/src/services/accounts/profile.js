@@ -11,6 +11,7 @@ export async function getProfile({ db, clock }, user) {
   const currentTime = clock.getCurrentTime();
   return {
     ...toUser(row, getLocalDate(currentTime, row.timeZone)),
+    canRequestDeletion: !user.codeIssuedBy,
     utcOffsetMinutes: getUtcOffsetMinutes(currentTime, row.timeZone),
   };
 }

@@ -21,13 +21,18 @@ function getExpiryThreshold(currentTime) {
 }
 
 /** Returns the session token. Only its hash is stored. */
-export async function createSession(db, userId, currentTime) {
+export async function createSession(db, userId, currentTime, codeIssuedBy = null) {
   const token = generateSessionToken();
-  await insertSession(db, { userId, tokenHash: hashSessionToken(token), lastUsedAt: currentTime });
+  await insertSession(db, {
+    userId,
+    codeIssuedBy,
+    tokenHash: hashSessionToken(token),
+    lastUsedAt: currentTime,
+  });
   return token;
 }
 
-/** Returns the `user` that services take: identity, role, language, `sessionId`, `country` and `timeZone`. */
+/** Returns the `user` that services take: identity, role, language, `sessionId`, `codeIssuedBy`, `country` and `timeZone`. */
 export async function authenticateToken({ db, batchedQueries, clock }, token) {
   if (typeof token !== 'string') throw new UnauthorizedError();
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { acquireAdvisoryLock, runAfterCommit } from '../../database/transactions.js';
-import { resolveDocumentOwner, toDocument } from '../../domain/documents.js';
+import { normalizeDocumentFields, resolveDocumentOwner, toDocument } from '../../domain/documents.js';
+import { mergeEdit } from '../../domain/edits.js';
 import { NotFoundError, ValidationError } from '../../domain/errors.js';
 import { getLocalDate } from '../../domain/expiry.js';
 import { IMAGE_AND_PDF_TYPES } from '../../domain/media.js';
 import { assertRole, STAFF_ROLES } from '../../domain/roles.js';
-import { normalizeLine } from '../../domain/text.js';
-import { findVisibleTransporter } from '../../repositories/accounts/transporters.js';
+import { getVisibleTransporter } from '../../repositories/accounts/transporters.js';
 import { getVisibleUser, listTransporterUserIds, lockUser } from '../../repositories/accounts/users.js';
 import {
   deleteDocuments,
@@ -14,7 +14,9 @@ import {
   getVisibleDocument,
   insertDocument,
   selectDocumentPage,
+  updateDocument,
 } from '../../repositories/documents/documents.js';
+import { deleteExpiryNotices } from '../../repositories/documents/expiryNotices.js';
 import { lockJob, lockVisibleJob } from '../../repositories/jobs/jobs.js';
 import { scheduleFileRemovals } from '../../repositories/media.js';
 import { removePendingFiles } from '../media/cleanup.js';
@@ -51,16 +53,25 @@ async function lockDocumentOwner(transaction, user, { jobId, driverId, transport
     return { orgId, transporterId: driver.transporterId, driverIds: [driver.id] };
   }
 
-  const transporter = await findVisibleTransporter(transaction, user, transporterId);
-  if (!transporter) throw new NotFoundError('Transporter', transporterId);
+  const transporter = await getVisibleTransporter(transaction, user, transporterId);
   const driverIds = await listTransporterUserIds(transaction, transporter.id, 'driver');
   return { orgId, transporterId: transporter.id, driverIds };
+}
+
+/** Of two concurrent renewals, the second finds nothing to replace. */
+async function removeReplacedDocument(transaction, user, owner, documentId) {
+  const { id } = await getVisibleDocument(transaction, user, documentId);
+  const objectKeys = await deleteDocuments(transaction, { ...owner, id });
+  if (objectKeys.length === 0) throw new NotFoundError('Document', documentId);
+  await scheduleFileRemovals(transaction, objectKeys);
+  await deleteExpiryNotices(transaction, id);
 }
 
 export async function addDocument(dependencies, user, { id = randomUUID(), ...input }, uploadPath) {
   const { db, clock, eventPublisher } = dependencies;
   assertRole(user, STAFF_ROLES);
   const owner = resolveDocumentOwner(user, input);
+  const fields = normalizeDocumentFields(input);
   const upload = await prepareUpload(dependencies, uploadPath, IMAGE_AND_PDF_TYPES);
 
   await db.transaction(async (transaction) => {
@@ -68,15 +79,16 @@ export async function addDocument(dependencies, user, { id = randomUUID(), ...in
     if (await findVisibleDocument(transaction, user, id)) return;
 
     const viewers = await lockDocumentOwner(transaction, user, owner);
+    if (input.replacedDocumentId)
+      await removeReplacedDocument(transaction, user, owner, input.replacedDocumentId);
     await insertDocument(transaction, {
       ...owner,
+      ...fields,
       id,
       orgId: user.orgId,
       managingTransporterId: viewers.transporterId,
       scope: input.scope,
-      title: normalizeLine(input.title),
-      type: normalizeLine(input.type),
-      expiresOn: input.expiresOn || null,
+
       objectKey: upload.objectKey,
       uploadedBy: user.id,
       createdAt: clock.getCurrentTime(),
@@ -87,6 +99,7 @@ export async function addDocument(dependencies, user, { id = randomUUID(), ...in
 
   const document = await getDocument(dependencies, user, id);
   await confirmUpload(dependencies, document.objectKey);
+  if (input.replacedDocumentId) await removePendingFiles(dependencies);
   return document;
 }
 
@@ -98,6 +111,30 @@ async function lockStoredDocument(transaction, user, document) {
   const { managingTransporterId } = await getVisibleDocument(transaction, user, document.id);
   const driverIds = managingTransporterId === job.transporterId ? [job.driverId] : [];
   return { orgId: job.orgId, transporterId: managingTransporterId, driverIds };
+}
+
+/** `original` holds the values that the editor started from. Without it, `changes` overwrite the current ones. */
+export async function editDocument(dependencies, user, documentId, { original, ...changes }) {
+  const { db, eventPublisher } = dependencies;
+  const document = await getVisibleDocument(db, user, documentId);
+  assertRole(user, STAFF_ROLES);
+
+  await db.transaction(async (transaction) => {
+    await acquireAdvisoryLock(transaction, document.id);
+    const viewers = await lockStoredDocument(transaction, user, document);
+    const current = await getVisibleDocument(transaction, user, documentId);
+    const originalValues = { ...current, ...original };
+    const edited = normalizeDocumentFields({ ...originalValues, ...changes });
+    await updateDocument(
+      transaction,
+      documentId,
+      normalizeDocumentFields(
+        mergeEdit({ original: normalizeDocumentFields(originalValues), edited, current }),
+      ),
+    );
+    runAfterCommit(transaction, () => eventPublisher.publishDocumentsUpdated(viewers));
+  });
+  return getDocument(dependencies, user, documentId);
 }
 
 export async function deleteDocument(dependencies, user, documentId) {

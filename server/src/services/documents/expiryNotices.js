@@ -44,7 +44,7 @@ function sendExpiryNotice(dependencies, { type, table }, row, period) {
     if (!(await claimExpiryNotice(transaction, table, row, period))) return;
 
     const staffIds = await listTransporterUserIds(transaction, row.transporterId, 'transporter');
-    await notifyUsers(dependencies, transaction, row.driverId ? [row.driverId, ...staffIds] : staffIds, {
+    await notifyUsers(dependencies, transaction, [row.driverId, row.adminId, ...staffIds].filter(Boolean), {
       kind: 'doc_expiring',
       target: { type, id: row.id },
       template: `${type}Expiry.${getTemplateVariant(daysUntilExpiry)}`,

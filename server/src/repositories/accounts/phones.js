@@ -1,0 +1,25 @@
+const ACCOUNT_FIELDS = ['id', 'phone', 'orgId', 'transporterId', 'role'];
+
+/** Serialises the transactions that give one of `phones` to an account. The order prevents a deadlock. */
+export async function lockPhones(transaction, phones) {
+  await transaction.raw(
+    'select pg_advisory_xact_lock(hashtextextended(phone, 0)) from unnest(cast(? as text[])) as phone',
+    [phones.toSorted()],
+  );
+}
+
+/** A map from each of `phones` to its `{ users, invitation }` in any organisation. The invitation is the pending one. */
+export async function selectPhoneAccounts(db, phones) {
+  const users = await db('users')
+    .whereRaw('phone = any(cast(? as text[]))', [phones])
+    .select(...ACCOUNT_FIELDS, 'active');
+  const invitations = await db('invitations')
+    .whereRaw('phone = any(cast(? as text[]))', [phones])
+    .where({ status: 'pending' })
+    .select(...ACCOUNT_FIELDS, 'createdAt', 'renewedAt');
+
+  const accountsByPhone = new Map(phones.map((phone) => [phone, { users: [] }]));
+  for (const user of users) accountsByPhone.get(user.phone).users.push(user);
+  for (const invitation of invitations) accountsByPhone.get(invitation.phone).invitation = invitation;
+  return accountsByPhone;
+}
