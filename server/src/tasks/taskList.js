@@ -1,4 +1,5 @@
 import { deleteDueUsers } from '../services/accounts/deletion.js';
+import { sendScheduledInvitationSms } from '../services/accounts/invitationSms.js';
 import { purgeExpiredCredentials } from '../services/accounts/sessions.js';
 import { sendExpiryNotices } from '../services/documents/expiryNotices.js';
 import { removeAbandonedUploads, removePendingFiles } from '../services/media/cleanup.js';
@@ -17,5 +18,6 @@ export const TASKS = [
   { name: 'removePendingFiles', runTask: removePendingFiles, schedule: '57 * * * *' },
   { name: 'purgeExpiredCredentials', runTask: purgeExpiredCredentials, schedule: '17 * * * *' },
   { name: 'sendFallbackSms', runTask: sendFallbackSms, isUrgent: true },
+  { name: 'sendScheduledInvitationSms', runTask: sendScheduledInvitationSms },
   { name: 'refreshRoutes', runTask: refreshRoutes, schedule: '* * * * *' },
 ];
