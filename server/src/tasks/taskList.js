@@ -4,6 +4,9 @@ import { purgeExpiredCredentials } from '../services/accounts/sessions.js';
 import { sendExpiryNotices } from '../services/documents/expiryNotices.js';
 import { removeAbandonedUploads, removePendingFiles } from '../services/media/cleanup.js';
 import { sendFallbackSms } from '../services/notifications/smsFallback.js';
+import { checkTrackingAlerts } from '../services/tracking/alerts.js';
+import { recordLaneTrip, removeExpiredLaneTrips } from '../services/tracking/lanes.js';
+import { removeExpiredPositions } from '../services/tracking/retention.js';
 import { refreshRoutes } from '../services/tracking/routeRefresh.js';
 
 /**
@@ -20,4 +23,8 @@ export const TASKS = [
   { name: 'sendFallbackSms', runTask: sendFallbackSms, isUrgent: true },
   { name: 'sendScheduledInvitationSms', runTask: sendScheduledInvitationSms },
   { name: 'refreshRoutes', runTask: refreshRoutes, schedule: '* * * * *' },
+  { name: 'checkTrackingAlerts', runTask: checkTrackingAlerts, schedule: '* * * * *' },
+  { name: 'recordLaneTrip', runTask: recordLaneTrip },
+  { name: 'removeExpiredLaneTrips', runTask: removeExpiredLaneTrips, schedule: '37 * * * *' },
+  { name: 'removeExpiredPositions', runTask: removeExpiredPositions, schedule: '42 * * * *' },
 ];
