@@ -1,10 +1,15 @@
 import DataLoader from 'dataloader';
+import QuickLRU from 'quick-lru';
 import { findSessionUserBatch } from '../repositories/accounts/sessions.js';
+import { findLaneModelBatch } from '../repositories/tracking/lanes.js';
 import { findTrackingBatch, saveTrackingBatch } from '../repositories/tracking/state.js';
 
 const MAX_BATCH_SIZE = 50;
 // No user waits for a position request, so it can wait for others to share its statements and its commit.
 const POSITION_BATCH_DELAY_MS = 5;
+
+// About 100 KB each.
+const MAX_CACHED_LANE_COUNT = 1000;
 
 /** Without `batchScheduleFn`, a batch holds the calls of the current tick. */
 function batchCalls(runBatch, batchScheduleFn) {
@@ -14,15 +19,21 @@ function batchCalls(runBatch, batchScheduleFn) {
 
 /**
  * The statements of the most frequent requests. Concurrent calls share one round trip, so the cost of a request
- * falls as the load rises. Nothing is cached, and a call resolves only after its statement has committed.
+ * falls as the load rises. A call resolves only after its statement has committed. Only lane models are cached: each
+ * rebuild gives a model a new ID, so an entry is never stale.
  */
 export function createBatchedQueries(db) {
+  const laneModelLoader = new DataLoader((modelIds) => findLaneModelBatch(db, modelIds), {
+    cacheMap: new QuickLRU({ maxSize: MAX_CACHED_LANE_COUNT }),
+  });
+
   return {
     findSessionUser: batchCalls((tokenHashes) => findSessionUserBatch(db, tokenHashes), setImmediate),
     findTracking: batchCalls(
       (jobIds) => findTrackingBatch(db, jobIds),
       (dispatchBatch) => setTimeout(dispatchBatch, POSITION_BATCH_DELAY_MS),
     ),
+    findLaneModel: (modelId) => laneModelLoader.load(modelId),
     saveTracking: batchCalls((writes) => saveTrackingBatch(db, writes)),
   };
 }

@@ -1,6 +1,9 @@
 import { Router } from 'express';
+import { getLaneSummary } from '../services/tracking/lanes.js';
 import { recordPositions } from '../services/tracking/positions.js';
-import { getJobRoute, listActiveVehicles } from '../services/tracking/vehicles.js';
+import { getJobRoute } from '../services/tracking/trips.js';
+import { createUsualStop, deleteUsualStop, listUsualStops } from '../services/tracking/usualStops.js';
+import { getVehicleMap, listActiveVehicles } from '../services/tracking/vehicles.js';
 
 export function createTrackingRouter(dependencies) {
   const router = Router();
@@ -15,7 +18,28 @@ export function createTrackingRouter(dependencies) {
   });
 
   router.get('/vehicles', async (request, response) => {
-    response.json(await listActiveVehicles(dependencies, request.user));
+    response.json(await listActiveVehicles(dependencies, request.user, request.query));
+  });
+
+  router.get('/vehicle-map', async (request, response) => {
+    response.json(await getVehicleMap(dependencies, request.user, request.query));
+  });
+
+  router.get('/lane', async (request, response) => {
+    response.json(await getLaneSummary(dependencies, request.user, request.query));
+  });
+
+  router.get('/usual-stops', async (request, response) => {
+    response.json(await listUsualStops(dependencies, request.user, request.query));
+  });
+
+  router.post('/usual-stops', async (request, response) => {
+    response.status(201).json(await createUsualStop(dependencies, request.user, request.body));
+  });
+
+  router.delete('/usual-stops/:id', async (request, response) => {
+    await deleteUsualStop(dependencies, request.user, request.params.id);
+    response.status(204).end();
   });
 
   return router;

@@ -1,3 +1,4 @@
+import { postUsualStop } from '../support/trackingFixtures.js';
 import { NONE } from './permissionTable.js';
 
 // expected: admin, transporter, driver, other driver, other transporter, other organisation, anonymous
@@ -22,6 +23,43 @@ export const TRACKING_ROWS = [
     jobStatus: 'accepted',
     sendRequest: ({ client }) => client.get('/vehicles'),
     hasAccess: ({ text }, { job }) => text.includes(job.id),
+  },
+  {
+    operationId: 'getVehicleMap',
+    expected: [200, 200, 403, 403, NONE, NONE, 401],
+    jobStatus: 'accepted',
+    sendRequest: ({ client }) => client.get('/vehicle-map'),
+    hasAccess: ({ text }, { job }) => text.includes(job.id),
+  },
+  {
+    operationId: 'getLaneSummary',
+    expected: [200, 200, 403, 403, 200, 200, 401],
+    sendRequest: ({ client }) =>
+      client
+        .get('/lane')
+        .query({ loadingLat: -25.87, loadingLng: 29.23, offloadingLat: -28.78, offloadingLng: 32.04 }),
+  },
+  {
+    operationId: 'createUsualStop',
+    expected: [201, 403, 403, 403, 403, 201, 401],
+    sendRequest: (user) => postUsualStop(user),
+  },
+  {
+    operationId: 'listUsualStops',
+    expected: [200, 200, 403, 403, 200, NONE, 401],
+    async sendRequest({ client }, { admin }) {
+      await postUsualStop(admin, { name: 'Piet Retief truck stop' });
+      return client.get('/usual-stops');
+    },
+    hasAccess: ({ text }) => text.includes('Piet Retief truck stop'),
+  },
+  {
+    operationId: 'deleteUsualStop',
+    expected: [204, 403, 403, 403, 403, 404, 401],
+    async sendRequest({ client }, { admin }) {
+      const { body } = await postUsualStop(admin);
+      return client.delete(`/usual-stops/${body.id}`);
+    },
   },
   {
     operationId: 'geocodeQuery',

@@ -41,3 +41,9 @@ export async function createTrackedJobFixture(server, positionFields = [{}], job
 export function getEtaMinutes({ etaAt, lastPosition }) {
   return Math.round((new Date(etaAt) - new Date(lastPosition.at)) / MINUTE_MS);
 }
+
+export function postUsualStop(user, fields) {
+  return user.client
+    .post('/usual-stops')
+    .send({ name: 'Ermelo truck stop', lat: -26.53, lng: 29.98, ...fields });
+}

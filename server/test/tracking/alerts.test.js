@@ -27,6 +27,17 @@ describe('isLate', () => {
   test.each([
     ['will arrive within the window', false, [{ speedKmh: 60 }]],
     ['moves too slowly for the window', true, [{ speedKmh: 30 }]],
+    [
+      'was too slow before its rest stop',
+      true,
+      [{ minutesAgo: 9, distanceKm: 103, speedKmh: 30 }, { minutesAgo: 3, speedKmh: 30 }, { speedKmh: 0 }],
+    ],
+    [
+      'was fast enough before its rest stop',
+      false,
+      [{ minutesAgo: 20, distanceKm: 106 }, { minutesAgo: 14 }, { speedKmh: 0 }],
+    ],
+    ['is parked, and would miss the window at 80 km/h', true, [{ distanceKm: 210, speedKmh: 0 }]],
     ['is at a rest stop', false, [{ minutesAgo: 14, speedKmh: 0 }, { speedKmh: 0 }]],
     [
       'has just left a rest stop',

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { lockTracking } from '../../src/repositories/tracking/state.js';
 import { recordPositions } from '../../src/services/tracking/positions.js';
 import { createUserFixture } from '../support/accountFixtures.js';
 import { createJobFixture, fetchJob } from '../support/jobFixtures.js';
@@ -165,6 +166,17 @@ describe('recordPositions calls that share a statement', () => {
     const results = await Promise.all([recordBatch(), recordBatch()]);
 
     expect(results.map((result) => result.acceptedCount)).toEqual([1, 0]);
+  });
+
+  test('succeed beside a call for a job whose live state is locked', async () => {
+    const fixtures = [await createActiveJobFixture(), await createActiveJobFixture()];
+
+    const results = await server.dependencies.db.transaction(async (transaction) => {
+      await lockTracking(transaction, fixtures[0].job.id);
+      return Promise.allSettled(fixtures.map((fixture) => recordMinutes(fixture, [0])));
+    });
+
+    expect(results).toMatchObject([{ reason: { status: 503 } }, { value: { acceptedCount: 1 } }]);
   });
 
   test("succeed beside a call for another driver's job", async () => {

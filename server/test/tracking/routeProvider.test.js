@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
 import { isDeepStrictEqual } from 'node:util';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createValhallaRouteProvider } from '../../src/adapters/routeProvider.js';
 import { decodePolyline } from '../../src/domain/geography/geometry.js';
 import { refreshRoutes } from '../../src/services/tracking/routeRefresh.js';
@@ -29,13 +29,19 @@ const BYPASS_CORNER = { lat: -25.9, lng: 29.26 };
 
 const server = useTestServer();
 
-/** Responds to a request that equals a recorded one with its recorded response. */
-async function startReplayServer({ isResponding = true, timeoutMs } = {}) {
+function findRecording({ locations, ...options }) {
+  const request = { ...options, locations: locations.map(({ heading, ...location }) => location) };
+  return Object.values(RECORDINGS).find((entry) => isDeepStrictEqual(entry.request, request));
+}
+
+/** Responds with `fixedResponse`, or with the recording of the same request. The recorded requests have no heading. */
+async function startReplayServer({ isResponding = true, fixedResponse, timeoutMs } = {}) {
+  const logger = { warn: vi.fn() };
   const requests = [];
   const httpServer = http.createServer(async (request, response) => {
     const body = await json(request);
     requests.push(body);
-    const recording = Object.values(RECORDINGS).find((entry) => isDeepStrictEqual(entry.request, body));
+    const recording = fixedResponse ?? findRecording(body);
     if (isResponding) response.writeHead(recording?.status ?? 500).end(JSON.stringify(recording?.body));
   });
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
@@ -44,7 +50,12 @@ async function startReplayServer({ isResponding = true, timeoutMs } = {}) {
   const routeProvider = createValhallaRouteProvider(`http://127.0.0.1:${httpServer.address().port}`, {
     timeoutMs,
   });
-  return { requests, routeProvider, runTask: () => refreshRoutes({ ...server.dependencies, routeProvider }) };
+  return {
+    requests,
+    logger,
+    routeProvider,
+    runTask: () => refreshRoutes({ ...server.dependencies, logger, routeProvider }),
+  };
 }
 
 /** A loaded vehicle at the west end, after one run of the route task. */
@@ -99,13 +110,13 @@ describe('the route task', () => {
   });
 
   test('measures the remaining distance along the route', async () => {
-    const route = await reportAfterMinutes(await createRoutedFixture(), 1, BYPASS_CORNER);
+    const route = await reportAfterMinutes(await createRoutedFixture(), 4, BYPASS_CORNER);
 
     expect(route.remainingKm).toBeCloseTo(8.5, 1);
   });
 
   test('estimates the remaining distance of a vehicle that has left the route', async () => {
-    const route = await reportAfterMinutes(await createRoutedFixture(), 1, {
+    const route = await reportAfterMinutes(await createRoutedFixture(), 6, {
       distanceKm: 10,
       lng: EAST_END.lng,
     });
@@ -113,19 +124,19 @@ describe('the route task', () => {
     expect(route.remainingKm).toBe(12);
   });
 
-  test("uses the provider's ETA while it is under 5 minutes old", async () => {
+  test("uses the provider's ETA until the task's next run can have replaced it", async () => {
     const earliestFetchTime = getServerTime(server);
     const fixture = await createRoutedFixture();
     const latestFetchTime = getServerTime(server);
 
-    const { etaAt } = await reportAfterMinutes(fixture, 4, WEST_END);
+    const { etaAt } = await reportAfterMinutes(fixture, 7, WEST_END);
 
     expect(new Date(etaAt) - earliestFetchTime).toBeGreaterThan(677_000);
     expect(new Date(etaAt) - latestFetchTime).toBeLessThan(678_000);
   });
 
-  test("uses the formula once the provider's ETA is 5 minutes old", async () => {
-    const route = await reportAfterMinutes(await createRoutedFixture(), 5, WEST_END);
+  test("uses the formula once the provider's ETA is 8 minutes old", async () => {
+    const route = await reportAfterMinutes(await createRoutedFixture(), 8, WEST_END);
 
     expect(getEtaMinutes(route)).toBe(14);
   });
@@ -147,6 +158,30 @@ describe('the route task', () => {
 
     expect(await fetchRoute(driver, job)).toMatchObject({ isRouteEstimated: true, remainingKm: 10.81 });
   });
+
+  test.each([
+    [60, 180],
+    [0, undefined],
+  ])('at %i km/h sends the heading %s', async (speedKmh, expectedHeading) => {
+    const { requests } = await createRoutedFixture({ positionFields: [{ ...WEST_END, speedKmh }] });
+
+    expect(requests[0].locations[0].heading).toBe(expectedHeading);
+  });
+
+  test("logs the provider's error_code", async () => {
+    const { logger } = await createRoutedFixture({ fixedResponse: RECORDINGS.noPath });
+
+    expect(logger.warn).toHaveBeenCalledWith(expect.objectContaining({ errorCode: 442 }), expect.any(String));
+  });
+
+  test.each([null, {}, { trip: {} }, { trip: { legs: [] } }, { trip: { legs: [{ shape: '' }] } }])(
+    'falls back to the formula for the response body %j',
+    async (body) => {
+      const { driver, job } = await createRoutedFixture({ fixedResponse: { status: 200, body } });
+
+      expect((await fetchRoute(driver, job)).etaSource).toBe('formula');
+    },
+  );
 
   test("discards a route that starts at the previous driver's position", async () => {
     const { transporter, job } = await createRoutedFixture();

@@ -1,11 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { decodePolyline } from '../../src/domain/geography/geometry.js';
 import { createTransporterFixture, createUserFixture } from '../support/accountFixtures.js';
-import { addJob, createJobFixture } from '../support/jobFixtures.js';
+import { addJob, buildSite, createJobFixture } from '../support/jobFixtures.js';
 import {
   buildPosition,
   createTrackedJobFixture,
   fetchRoute,
+  getServerTime,
   MINUTE_MS,
   postPositions,
 } from '../support/trackingFixtures.js';
@@ -138,6 +139,43 @@ describe('GET /vehicles', () => {
     ]);
   });
 
+  test("carries the warnings of the driver's other jobs", async () => {
+    const fixture = await createTrackedJobFixture(server);
+    const closedWindow = { windowStart: getServerTime(server, -60), windowEnd: getServerTime(server, -1) };
+    const { id } = await addJob(fixture, { status: 'accepted', loading: buildSite(closedWindow) });
+
+    const { body } = await fixture.admin.client.get('/vehicles');
+
+    expect(body.items).toMatchObject([
+      { jobId: fixture.job.id, isLate: true, otherJobs: [{ id, isLate: true }] },
+    ]);
+  });
+
+  test.each([
+    ['registration', () => 'hb 17'],
+    ['job', ({ ref }) => ref],
+    ['driver', ({ driverName }) => driverName],
+  ])('finds a vehicle by its %s', async (description, getQuery) => {
+    const fixture = await createTrackedJobFixture(server);
+    const driver = await createUserFixture(server, fixture.transporter, { name: 'Zanele Khumalo' });
+    const job = await addJob({ ...fixture, driver }, { status: 'accepted', vehicleReg: 'HB17LM MP' });
+
+    const { body } = await fixture.admin.client.get('/vehicles').query({ query: getQuery(job) });
+
+    expect(body.items).toMatchObject([{ jobId: job.id }]);
+  });
+
+  test('reports no missing signal before a takeover', async () => {
+    const { transporter, job } = await createTrackedJobFixture(server);
+    const { id: driverId } = await createUserFixture(server, transporter);
+    await transporter.client.post(`/jobs/${job.id}/reassign`).send({ driverId });
+    server.dependencies.clock.advanceTime(20 * MINUTE_MS);
+
+    const { body } = await transporter.client.get('/vehicles');
+
+    expect(body.items).toMatchObject([{ isAwaitingTakeover: true, noSignalSince: null }]);
+  });
+
   test.each(['assigned', 'delivered', 'cancelled'])('omits a job with status "%s"', async (status) => {
     const { admin } = await createJobFixture(server, { status });
 
@@ -156,4 +194,12 @@ describe('GET /vehicles', () => {
 
     expect((await driver.client.get('/vehicles')).status).toBe(403);
   });
+});
+
+test("a driver's second job names the job before it", async () => {
+  const fixture = await createTrackedJobFixture(server);
+
+  const secondJob = await addJob(fixture, { status: 'accepted' });
+
+  expect(secondJob.precedingJobRef).toBe(fixture.job.ref);
 });

@@ -10,3 +10,9 @@ export const DUE_SITE_BY_STATUS = {
   loaded: 'offloading',
   en_route_to_offload: 'offloading',
 };
+
+export const ALERT_KINDS = ['long_stop', 'off_route', 'long_wait'];
+/** A loaded vehicle's stop raises an alert after this long, away from both sites and every usual stop. */
+export const LONG_STOP_MS = 30 * 60 * 1000;
+export const OFF_ROUTE_TIMEOUT_MS = 10 * 60 * 1000;
+export const DEFAULT_FREE_SITE_MINUTES = 3 * 60;

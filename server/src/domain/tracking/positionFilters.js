@@ -1,6 +1,6 @@
 import { isPlausibleDeviceTime } from '../deviceTime.js';
 import { isFinalStatus } from '../jobs/status.js';
-import { MAX_VEHICLE_SPEED_KMH } from './movement.js';
+import { MAX_VEHICLE_SPEED_KMH } from './outliers.js';
 
 const MAX_HEADING_DEGREES = 360;
 const MAX_ACCURACY_M = 100_000;
@@ -28,7 +28,7 @@ function isAfterJobEnd({ at }, { job }) {
 
 /** The primary key of `positions` drops the duplicates of earlier batches. */
 function isDuplicate(position, previousPosition) {
-  return position.at.getTime() === previousPosition?.at.getTime();
+  return position.at === previousPosition?.at;
 }
 
 const DROP_PREDICATES = [
@@ -48,14 +48,14 @@ function normalizePosition(input) {
   return {
     lat: input.lat,
     lng: input.lng,
-    at: new Date(input.at),
+    at: Date.parse(input.at),
     speedKmh: normalizeMeasurement(input.speedKmh, MAX_VEHICLE_SPEED_KMH),
     heading: normalizeMeasurement(input.heading, MAX_HEADING_DEGREES),
     accuracyM: normalizeMeasurement(input.accuracyM, MAX_ACCURACY_M),
   };
 }
 
-/** Returns the positions of a batch that may be stored, oldest first. */
+/** Returns the positions of a batch that may be stored, oldest first, with `at` in epoch milliseconds. */
 export function filterPositions(inputs, job, receivedAt) {
   return inputs
     .map(normalizePosition)

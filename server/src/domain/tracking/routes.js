@@ -20,15 +20,29 @@ export const NEXT_SITE_BY_STATUS = {
   en_route_to_offload: 'offloading',
 };
 
+/** A location this close to a site's pin is at the site, and two pins this close are one site. */
+export const SITE_RADIUS_KM = 2;
+
+export function isLoaded(job) {
+  return NEXT_SITE_BY_STATUS[job.status] === 'offloading';
+}
+
+export function isNearSite(location, site) {
+  return getDistanceKm(location, site) <= SITE_RADIUS_KM;
+}
+
 export function hasSameSiteLocations(job, otherJob) {
   return ['loading', 'offloading'].every((site) => getDistanceKm(job[site], otherJob[site]) === 0);
 }
 
-/** The provider's route when there is one, and otherwise the direct line between the sites. */
-export function getRouteLine(job, route) {
+/** The lane's line, unless the vehicle has left it for the provider's route. With neither, the direct line. */
+export function getRouteLine(job, { lane, route, etaSource }) {
+  const hasLeftLane = etaSource === 'provider' && isLoaded(job);
+  const polyline = hasLeftLane ? route?.polyline : (lane?.polyline ?? route?.polyline);
   return {
-    routePolyline: route?.polyline ?? encodePolyline([job.loading, job.offloading]),
-    isRouteEstimated: !route,
+    routePolyline: polyline ?? encodePolyline([job.loading, job.offloading]),
+    isRouteEstimated: !polyline,
+    laneTripCount: lane?.tripCount ?? 0,
   };
 }
 

@@ -1,5 +1,5 @@
 import { NEXT_SITE_BY_STATUS } from '../../domain/tracking/routes.js';
-import { joinTracking } from './fields.js';
+import { joinTracking, LAST_POSITION_SQL } from './fields.js';
 
 const NO_ROUTE = {
   fetchedAt: null,
@@ -13,15 +13,24 @@ export function findRoute(db, jobId) {
   return db('jobRoutes').where({ jobId }).whereNotNull('polyline').first('polyline');
 }
 
+export async function findJobPosition(db, jobId) {
+  const { lastPosition, ...job } = await db('jobs')
+    .modify(joinTracking)
+    .where('jobs.id', jobId)
+    .first('status', 'driverId', 'loading', 'offloading', { lastPosition: db.raw(LAST_POSITION_SQL) });
+  return { job, lastPosition };
+}
+
 /**
  * Open jobs with no request after `requestThreshold` that have no route, or whose vehicle has reported on its
- * way since. The least recently requested come first.
+ * way since. A vehicle that follows its lane needs none. The least recently requested come first.
  */
 export function listJobIdsDueForRoute(db, requestThreshold) {
   return db('jobs')
     .modify(joinTracking)
     .leftJoin('jobRoutes', 'jobRoutes.jobId', 'jobs.id')
     .whereRaw("jobs.segment <> 'completed'")
+    .whereRaw("job_tracking.eta_source is distinct from 'lane'")
     .whereRaw('(job_routes.requested_at > ?) is not true', [requestThreshold])
     .whereRaw(
       `(job_routes.polyline is null or (

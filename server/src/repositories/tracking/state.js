@@ -1,75 +1,101 @@
-import { SPEED_WINDOW_MS } from '../../domain/tracking/eta.js';
-import { LAST_POSITION_SQL } from './fields.js';
+import { getMarkerPosition } from '../../domain/tracking/track.js';
+import { toEpochMsSql, toTimestampSql } from './positions.js';
 
 // Both statements run for every position request, so they are named: each connection prepares them once.
 // The subquery hides the number of IDs from the planner, which would otherwise plan each execution again.
-// Instants inside the JSON values are epoch milliseconds.
+// Instants are epoch milliseconds, and the result is one JSON value, because pg parses that faster than columns.
 const FIND_TRACKING_SQL = `
-  select jobs.id, jobs.org_id, jobs.transporter_id, jobs.driver_id, jobs.status, jobs.status_changed_at,
-    jobs.loading, jobs.offloading,
-    coalesce(job_tracking.version, 0) as version,
-    coalesce(job_tracking.started_at, jobs.updated_at) as started_at,
-    ${LAST_POSITION_SQL} as last_position,
-    (
-      select coalesce(json_agg(array[date_part('epoch', at) * 1000, lat, lng, speed_kmh]), '[]')
-      from positions
-      where job_id = jobs.id and driver_id = jobs.driver_id
-        and at >= job_tracking.position_at - interval '${SPEED_WINDOW_MS} milliseconds'
-    ) as position_tuples,
-    (
+  select json_object_agg(jobs.id, json_build_object(
+    'job', json_build_object(
+      'id', jobs.id,
+      'orgId', jobs.org_id,
+      'transporterId', jobs.transporter_id,
+      'driverId', jobs.driver_id,
+      'status', jobs.status,
+      'statusChangedAt', ${toEpochMsSql('jobs.status_changed_at')},
+      'loading', json_build_object('lat', jobs.loading -> 'lat', 'lng', jobs.loading -> 'lng'),
+      'offloading', json_build_object('lat', jobs.offloading -> 'lat', 'lng', jobs.offloading -> 'lng')
+    ),
+    'version', coalesce(job_tracking.version, 0),
+    'startedAt', ${toEpochMsSql('coalesce(job_tracking.started_at, jobs.updated_at)')},
+    'positionAt', ${toEpochMsSql('job_tracking.position_at')},
+    'track', job_tracking.track,
+    'laneId', job_tracking.lane_id,
+    'laneModelId', (select model_id from lanes where id = job_tracking.lane_id),
+    'route', (
       select json_build_object(
         'polyline', polyline,
-        'fetchedAt', date_part('epoch', fetched_at) * 1000,
+        'fetchedAt', ${toEpochMsSql('fetched_at')},
         'legSite', leg_site,
         'legDistanceKm', leg_distance_km,
         'legDurationSeconds', leg_duration_seconds
       )
       from job_routes
       where job_id = jobs.id and leg_site is not null
-    ) as route,
-    (
+    ),
+    'assignments', (
       select json_agg(json_build_object(
         'driverId', driver_id,
-        'startedAt', round(date_part('epoch', started_at) * 1000),
-        'endedAt', round(date_part('epoch', ended_at) * 1000),
+        'startedAt', ${toEpochMsSql('started_at')},
+        'endedAt', ${toEpochMsSql('ended_at')},
         'endStatus', end_status,
         'isConfirmed', confirmed_at is not null
       ) order by sequence_number)
       from job_assignments
       where job_id = jobs.id
-    ) as assignments
+    )
+  )) as tracking_by_job_id
   from jobs
   left join job_tracking on job_tracking.job_id = jobs.id
   where jobs.id = any(array(select unnest(?::uuid[])))`;
 
-// The order gives concurrent statements the same lock order.
+// Each column of job_tracking, with its value from a record of `toWriteRecord`.
+const SAVED_COLUMNS = Object.entries({
+  version: 'version',
+  started_at: toTimestampSql('"startedAt"'),
+  track: 'track',
+  lane_id: '"laneId"',
+  position_at: toTimestampSql('at'),
+  lat: 'lat',
+  lng: 'lng',
+  speed_kmh: '"speedKmh"',
+  heading: 'heading',
+  is_approximate: '"isApproximate" is true',
+  remaining_km: '"remainingKm"',
+  eta_source: '"etaSource"',
+  eta_at: toTimestampSql('"etaAt"'),
+  eta_earliest_at: toTimestampSql('"etaEarliestAt"'),
+  eta_latest_at: toTimestampSql('"etaLatestAt"'),
+  eta_before_stop_at: toTimestampSql('"etaBeforeStopAt"'),
+  is_moving: '"isMoving"',
+});
+
+// A locked row is skipped, so that one job's transaction does not delay the other jobs of the statement.
 const SAVE_TRACKING_SQL = `
   with writes as (
-    select * from jsonb_to_recordset(?) as writes (
-      "jobId" uuid, "driverId" uuid, version integer, "startedAt" timestamptz, at timestamptz, lat float8,
-      lng float8, "speedKmh" float8, heading float8, "remainingKm" float8, "etaAt" timestamptz,
-      "isMoving" boolean, positions jsonb
+    select * from json_to_recordset(?) as writes (
+      "jobId" uuid, "driverId" uuid, version integer, "startedAt" float8, track json, "laneId" uuid, at float8,
+      lat float8, lng float8, "speedKmh" float8, heading float8, "isApproximate" boolean, "remainingKm" float8,
+      "etaSource" text, "etaAt" float8, "etaEarliestAt" float8, "etaLatestAt" float8, "etaBeforeStopAt" float8,
+      "isMoving" boolean, positions json, "isIgnored" boolean
     )
   ), saved as (
-    insert into job_tracking
-      (job_id, version, started_at, position_at, lat, lng, speed_kmh, heading, remaining_km, eta_at, is_moving)
-    select "jobId", version, "startedAt", at, lat, lng, "speedKmh", heading, "remainingKm", "etaAt", "isMoving"
+    insert into job_tracking (job_id, ${SAVED_COLUMNS.map(([column]) => column).join(', ')})
+    select "jobId", ${SAVED_COLUMNS.map(([, value]) => value).join(', ')}
     from writes
-    order by "jobId"
+    where version = 1 or (select true from job_tracking where job_id = "jobId" for no key update skip locked)
     on conflict (job_id) do update
-      set (version, started_at, position_at, lat, lng, speed_kmh, heading, remaining_km, eta_at, is_moving) = (
-        excluded.version, excluded.started_at, excluded.position_at, excluded.lat, excluded.lng,
-        excluded.speed_kmh, excluded.heading, excluded.remaining_km, excluded.eta_at, excluded.is_moving
-      )
+      set ${SAVED_COLUMNS.map(([column]) => `${column} = excluded.${column}`).join(', ')}
       where job_tracking.version = excluded.version - 1
     returning job_id
   ), inserted as (
-    insert into positions (job_id, driver_id, at, lat, lng, speed_kmh, heading, accuracy_m)
-    select saved.job_id, writes."driverId", batch.*
+    insert into positions (job_id, driver_id, is_ignored, at, lat, lng, speed_kmh, heading, accuracy_m)
+    select saved.job_id, writes."driverId", writes."isIgnored" is true, ${toTimestampSql('batch.at')},
+      batch.lat, batch.lng, batch."speedKmh", batch.heading, batch."accuracyM"
     from saved
     join writes on writes."jobId" = saved.job_id
-    cross join jsonb_to_recordset(writes.positions)
-      as batch (at timestamptz, lat float8, lng float8, "speedKmh" float8, heading float8, "accuracyM" float8)
+    cross join json_to_recordset(writes.positions)
+      as batch (at float8, lat float8, lng float8, "speedKmh" float8, heading float8, "accuracyM" float8)
     on conflict do nothing
     returning job_id
   )
@@ -78,51 +104,39 @@ const SAVE_TRACKING_SQL = `
   left join inserted using (job_id)
   group by job_id`;
 
-const NO_POSITION = { at: null, lat: null, lng: null, speedKmh: null, heading: null };
-
-function toTracking({ version, startedAt, lastPosition, positionTuples, route, assignments, ...job }) {
-  return {
-    job,
-    assignments,
-    version,
-    startedAt,
-    route,
-    lastPosition: lastPosition && { ...lastPosition, at: new Date(lastPosition.at) },
-    recentPositions: positionTuples.map(([at, lat, lng, speedKmh]) => ({ at, lat, lng, speedKmh })),
-  };
-}
-
-/**
- * For each ID, the job with its live state and all inputs of `estimateArrival`, or undefined. The caller checks
- * visibility.
- */
+/** For each ID, the job with its stored live state, or undefined. The caller checks visibility. */
 export async function findTrackingBatch(db, jobIds) {
   const { rows } = await db.raw(FIND_TRACKING_SQL, [jobIds]).options({ name: 'findTracking' });
-  const trackingByJobId = new Map(rows.map((row) => [row.id, toTracking(row)]));
-  return jobIds.map((jobId) => trackingByJobId.get(jobId.toLowerCase()));
+  return jobIds.map((jobId) => rows[0].trackingByJobId?.[jobId.toLowerCase()]);
 }
 
-export async function findTracking(db, jobId) {
-  const [tracking] = await findTrackingBatch(db, [jobId]);
-  return tracking;
+export async function lockTracking(transaction, jobId) {
+  await transaction('jobTracking').where({ jobId }).forNoKeyUpdate().select('jobId');
 }
 
-function toWriteRecord({ tracking, estimate, positions }) {
+function toWriteRecord({
+  tracking: { job, version, startedAt, track, laneId, estimate },
+  positions,
+  isIgnored,
+}) {
   return {
-    jobId: tracking.job.id,
-    driverId: tracking.job.driverId,
-    version: tracking.version + 1,
-    startedAt: tracking.startedAt,
-    ...(tracking.lastPosition ?? NO_POSITION),
-    ...estimate,
+    jobId: job.id,
+    driverId: job.driverId,
+    version: version + 1,
+    startedAt: Number(startedAt),
+    track,
+    laneId,
     positions,
+    isIgnored,
+    ...getMarkerPosition(track),
+    ...estimate,
   };
 }
 
 /**
  * Each write stores a job's live state and inserts its `positions`, atomically. It has no effect when another
- * writer, also one earlier in `writes`, has changed the row since `tracking.version` was read.
- * @param {{ tracking: object, estimate: object, positions: object[] }[]} writes
+ * writer, also one earlier in `writes`, has locked the row or changed it since `tracking.version` was read.
+ * @param {{ tracking: object, positions: object[], isIgnored?: boolean }[]} writes
  * @returns {Promise<{ isSaved: boolean, insertedCount: number }[]>} One result for each write.
  */
 export async function saveTrackingBatch(db, writes) {
@@ -140,13 +154,16 @@ export async function saveTrackingBatch(db, writes) {
   });
 }
 
-/** Stores positions without changing the job's live state. Returns how many were new. */
-export async function insertPositions(db, jobId, driverId, positions) {
-  if (positions.length === 0) return 0;
-  const rows = await db('positions')
-    .insert(positions.map((position) => ({ ...position, jobId, driverId })))
-    .onConflict()
-    .ignore()
-    .returning('at');
-  return rows.length;
+/** Removes the driver's location from the live state of their jobs, with the routes and alerts that derive from it. */
+export async function clearDriverTracking(transaction, driverId) {
+  const jobIds = transaction('jobs').where({ driverId }).select('id');
+  await transaction('jobRoutes').whereIn('jobId', jobIds).delete();
+  await transaction('jobAlerts').whereIn('jobId', jobIds).delete();
+  const clearedColumns = SAVED_COLUMNS.filter(([column]) => !['version', 'started_at'].includes(column));
+  await transaction('jobTracking')
+    .whereIn('jobId', jobIds)
+    .update({
+      ...Object.fromEntries(clearedColumns.map(([column]) => [column, transaction.raw('default')])),
+      version: transaction.raw('version + 1'),
+    });
 }

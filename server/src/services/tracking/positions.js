@@ -1,53 +1,86 @@
-import { NotFoundError } from '../../domain/errors.js';
+import { NotFoundError, OverloadError } from '../../domain/errors.js';
 import { findAssignmentAt, listWritableAssignments } from '../../domain/jobs/assignments.js';
+import { isFinalStatus } from '../../domain/jobs/status.js';
 import { assertRole } from '../../domain/roles.js';
-import { estimateArrival } from '../../domain/tracking/eta.js';
+import { advanceTracking } from '../../domain/tracking/eta.js';
+import { selectFollowedSession } from '../../domain/tracking/followedSession.js';
 import { filterPositions } from '../../domain/tracking/positionFilters.js';
+import { isLoaded } from '../../domain/tracking/routes.js';
+import { getTrackHorizon, resetTrack } from '../../domain/tracking/track.js';
 import { isJobVisible } from '../../domain/visibility.js';
 import { confirmCurrentAssignment } from '../../repositories/jobs/assignments.js';
-import { insertPositions } from '../../repositories/tracking/state.js';
+import { insertPositions } from '../../repositories/tracking/positions.js';
 import { modifyJob } from '../jobs/modifyJob.js';
-import { retryOnVersionConflict } from './state.js';
+import { listTrackPositions, rebuildTrack, scheduleLaneTrip } from './state.js';
 
-/** A batch may be older than the stored positions, and `lastPosition` never moves backwards in time. */
-function mergePositions(tracking, positions) {
-  const newestPosition = positions.at(-1);
-  const isNewer = !tracking.lastPosition || newestPosition.at > tracking.lastPosition.at;
-  return {
-    ...tracking,
-    lastPosition: isNewer ? newestPosition : tracking.lastPosition,
-    recentPositions: [...tracking.recentPositions, ...positions],
-  };
-}
+const MAX_WRITE_ATTEMPT_COUNT = 50;
 
 /** A previous driver's positions complete the history, and leave the live state to the current driver. */
 async function recordHandedInPositions({ db }, user, job, { endStatus }, inputs, receivedAt) {
   if (inputs.length === 0) throw new NotFoundError('Job', job.id);
   const positions = filterPositions(inputs, { status: endStatus }, receivedAt);
-  return { acceptedCount: await insertPositions(db, job.id, user.id, positions), jobStatus: endStatus };
+  const acceptedCount = await insertPositions(db, job.id, user.id, positions);
+  if (endStatus === 'at_offloading') await scheduleLaneTrip(db, job.id);
+  return { acceptedCount, jobStatus: endStatus };
 }
 
 /** A position confirms the current assignment, unless it is from the driver's earlier time on the job. */
 async function confirmByPosition(dependencies, user, { job, assignments }, position) {
-  if (assignments.at(-1).isConfirmed) return;
   if (position.at < assignments.findLast(({ driverId }) => driverId !== user.id)?.endedAt) return;
 
   await modifyJob(dependencies, user, job.id, async (transaction, lockedJob) => {
-    await confirmCurrentAssignment(transaction, job.id, position.at);
+    await confirmCurrentAssignment(transaction, job.id, new Date(position.at));
     return lockedJob;
   });
 }
 
+function isLateForLaneTrip(job, position) {
+  return (job.status === 'at_offloading' || isFinalStatus(job.status)) && position.at <= job.statusChangedAt;
+}
+
+/**
+ * Returns the `track` to advance and the `positions` to advance it by. A track moves only forward in time, so a late
+ * position that affects it makes it start again, from the stored positions.
+ */
+async function prepareTrack(db, job, track, positions) {
+  const horizon = getTrackHorizon(track);
+  if (!positions.some(({ at }) => at >= horizon && at <= track.latestAt)) {
+    return { track, positions: positions.filter(({ at }) => at > track.latestAt) };
+  }
+
+  const storedPositions = await listTrackPositions(db, job, Math.min(horizon, positions[0].at));
+  return {
+    track: resetTrack(track),
+    positions: [...storedPositions, ...positions].sort((first, second) => first.at - second.at),
+  };
+}
+
+/** Builds the argument of `saveTracking`. */
+async function applyPositions({ db, batchedQueries }, user, storedTracking, positions, receivedAt) {
+  const { job, laneModelId } = storedTracking;
+  const storedTrack = storedTracking.track ?? (await rebuildTrack(db, storedTracking));
+  const followedTrack = selectFollowedSession(storedTrack, user.sessionId, positions);
+  const isIgnored = followedTrack.sessionId !== user.sessionId;
+
+  const prepared = await prepareTrack(db, job, followedTrack, isIgnored ? [] : positions);
+  const laneModel = laneModelId && isLoaded(job) ? await batchedQueries.findLaneModel(laneModelId) : null;
+  const tracking = advanceTracking(
+    { ...storedTracking, track: prepared.track, laneModel },
+    prepared.positions,
+    receivedAt,
+  );
+  return { tracking, positions, isIgnored };
+}
+
 /** Resolves with null when a concurrent batch, step or reassignment has changed the state that it read. */
 async function attemptToRecordPositions(dependencies, user, jobId, inputs) {
-  const { batchedQueries, clock, eventPublisher } = dependencies;
+  const { db, batchedQueries, clock, eventPublisher } = dependencies;
   const receivedAt = clock.getCurrentTime();
 
-  const currentTracking = await batchedQueries.findTracking(jobId);
-  const job = currentTracking?.job;
-  if (!job) throw new NotFoundError('Job', jobId);
+  const storedTracking = await batchedQueries.findTracking(jobId);
+  if (!storedTracking) throw new NotFoundError('Job', jobId);
+  const { job, assignments } = storedTracking;
   if (isJobVisible(job, user)) assertRole(user, ['driver']);
-  const { assignments } = currentTracking;
   const assignment = listWritableAssignments(assignments, user, receivedAt).at(-1);
   if (!assignment) throw new NotFoundError('Job', jobId);
 
@@ -60,17 +93,21 @@ async function attemptToRecordPositions(dependencies, user, jobId, inputs) {
   const positions = filterPositions(ownInputs, job, receivedAt);
   if (positions.length === 0) return { acceptedCount: 0, jobStatus: job.status };
 
-  const tracking = mergePositions(currentTracking, positions);
-  const estimate = estimateArrival(tracking, receivedAt);
-  const { isSaved, insertedCount } = await batchedQueries.saveTracking({ tracking, estimate, positions });
+  const write = await applyPositions(dependencies, user, storedTracking, positions, receivedAt);
+  const { isSaved, insertedCount } = await batchedQueries.saveTracking(write);
   if (!isSaved) return null;
 
-  await confirmByPosition(dependencies, user, currentTracking, positions.at(-1));
+  if (!assignment.isConfirmed) await confirmByPosition(dependencies, user, storedTracking, positions.at(-1));
+  if (isLateForLaneTrip(job, positions[0])) await scheduleLaneTrip(db, job.id);
   if (insertedCount > 0) eventPublisher.publishPositionUpdated(job.id);
   return { acceptedCount: insertedCount, jobStatus: job.status };
 }
 
 /** Uses optimistic locking in place of a transaction, which saves two round trips. */
-export function recordPositions(dependencies, user, jobId, inputs) {
-  return retryOnVersionConflict(jobId, () => attemptToRecordPositions(dependencies, user, jobId, inputs));
+export async function recordPositions(dependencies, user, jobId, inputs) {
+  for (let attemptCount = 0; attemptCount < MAX_WRITE_ATTEMPT_COUNT; attemptCount += 1) {
+    const result = await attemptToRecordPositions(dependencies, user, jobId, inputs);
+    if (result) return result;
+  }
+  throw new OverloadError(`Job "${jobId}" had ${MAX_WRITE_ATTEMPT_COUNT} consecutive version conflicts`, 1);
 }

@@ -9,8 +9,12 @@ import {
 } from '../../domain/tracking/routes.js';
 import { encodeSimplifiedPolyline } from '../../domain/tracking/simplifiedPolyline.js';
 import { lockJob } from '../../repositories/jobs/jobs.js';
-import { claimRouteRequest, listJobIdsDueForRoute, updateRoute } from '../../repositories/tracking/routes.js';
-import { findTracking } from '../../repositories/tracking/state.js';
+import {
+  claimRouteRequest,
+  findJobPosition,
+  listJobIdsDueForRoute,
+  updateRoute,
+} from '../../repositories/tracking/routes.js';
 import { refreshTracking } from './state.js';
 
 const REQUEST_CONCURRENCY = 4;
@@ -39,13 +43,15 @@ function isRouteObsolete(requestedJob, job) {
   );
 }
 
-async function refreshRoute({ db, clock, routeProvider, eventPublisher }, jobId) {
+async function refreshRoute({ db, clock, logger, routeProvider, eventPublisher }, jobId) {
   const requestedAt = clock.getCurrentTime();
   if (!(await claimRouteRequest(db, jobId, requestedAt, getRequestThreshold(requestedAt)))) return;
 
-  const { job, lastPosition } = await findTracking(db, jobId);
+  const { job, lastPosition } = await findJobPosition(db, jobId);
   const { waypoints, legSite } = getRouteRequest({ ...job, lastPosition });
-  const legs = await routeProvider.findRouteLegs(waypoints);
+  const legs = await routeProvider.findRouteLegs(waypoints, (errorCode) =>
+    logger.warn({ jobId, errorCode }, 'The route provider found no route'),
+  );
   if (!legs) return;
 
   await db.transaction(async (transaction) => {

@@ -1,35 +1,59 @@
-import { OverloadError } from '../../domain/errors.js';
+import { enqueueTask } from '../../database/tasks.js';
 import { isFinalStatus } from '../../domain/jobs/status.js';
-import { estimateArrival } from '../../domain/tracking/eta.js';
+import { advanceTracking } from '../../domain/tracking/eta.js';
+import { isLoaded } from '../../domain/tracking/routes.js';
+import { SPEED_WINDOW_MS } from '../../domain/tracking/speedWindow.js';
+import { advanceTrack, EMPTY_TRACK } from '../../domain/tracking/track.js';
+import { deleteLocationAlerts } from '../../repositories/tracking/alerts.js';
+import { findLane, findLaneModelBatch } from '../../repositories/tracking/lanes.js';
+import { listJobPositions } from '../../repositories/tracking/positions.js';
 import { clearRoute } from '../../repositories/tracking/routes.js';
-import { findTracking, saveTrackingBatch } from '../../repositories/tracking/state.js';
+import { findTrackingBatch, lockTracking, saveTrackingBatch } from '../../repositories/tracking/state.js';
 
-const MAX_WRITE_ATTEMPT_COUNT = 50;
+export function scheduleLaneTrip(db, jobId) {
+  return enqueueTask(db, 'recordLaneTrip', { jobId }, { taskKey: `lane-trip:${jobId}` });
+}
 
-/** Repeats `attemptWrite` until it resolves with a truthy value, which it returns. */
-export async function retryOnVersionConflict(jobId, attemptWrite) {
-  for (let attemptCount = 0; attemptCount < MAX_WRITE_ATTEMPT_COUNT; attemptCount += 1) {
-    const result = await attemptWrite();
-    if (result) return result;
-  }
-  throw new OverloadError(`Job "${jobId}" had ${MAX_WRITE_ATTEMPT_COUNT} consecutive version conflicts`, 1);
+/** The stored positions of the job's current driver since `startTime`, as `advanceTrack` takes them. */
+export async function listTrackPositions(db, job, startTime) {
+  const rows = await listJobPositions(db, job.id, startTime);
+  return rows.flatMap(({ driverId, ...position }) => (driverId === job.driverId ? [position] : []));
+}
+
+/** The track of a job that has none stored. */
+export async function rebuildTrack(db, { job, positionAt }) {
+  if (!positionAt) return EMPTY_TRACK;
+  return advanceTrack(EMPTY_TRACK, await listTrackPositions(db, job, positionAt - SPEED_WINDOW_MS));
+}
+
+async function loadTracking(transaction, jobId) {
+  const [tracking] = await findTrackingBatch(transaction, [jobId]);
+  const lane = await findLane(transaction, tracking.job);
+  const [laneModel] =
+    lane?.modelId && isLoaded(tracking.job) ? await findLaneModelBatch(transaction, [lane.modelId]) : [];
+  return {
+    ...tracking,
+    track: tracking.track ?? (await rebuildTrack(transaction, tracking)),
+    laneId: lane?.id,
+    laneModel,
+  };
 }
 
 /**
- * Recomputes the ETA after a change to the status, sites or route of a job that the caller has locked.
+ * Recomputes the lane and the ETA after a change to the status, sites or route of a job that the caller has locked.
  * The first call after acceptance starts the no-signal timeout.
  */
 export async function refreshTracking(transaction, jobId, currentTime, changes) {
-  await retryOnVersionConflict(jobId, async () => {
-    const tracking = { ...(await findTracking(transaction, jobId)), ...changes };
-    if (tracking.job.status === 'assigned') return true;
-    // The last route covers only the end of the trip.
-    if (isFinalStatus(tracking.job.status)) await clearRoute(transaction, jobId);
+  await lockTracking(transaction, jobId);
+  const storedTracking = await loadTracking(transaction, jobId);
+  const { status } = storedTracking.job;
+  if (status === 'assigned') return;
 
-    const estimate = estimateArrival(tracking, currentTime);
-    const [{ isSaved }] = await saveTrackingBatch(transaction, [{ tracking, estimate, positions: [] }]);
-    return isSaved;
-  });
+  const tracking = advanceTracking({ ...storedTracking, ...changes }, [], currentTime);
+  await saveTrackingBatch(transaction, [{ tracking, positions: [] }]);
+  if (status === 'at_offloading') await scheduleLaneTrip(transaction, jobId);
+  // The last route covers only the end of the trip.
+  if (isFinalStatus(status)) await clearRoute(transaction, jobId);
 }
 
 /** Discards the route and the ETA to a site that has moved. */
@@ -38,8 +62,9 @@ export async function rerouteJob(transaction, jobId, currentTime) {
   await refreshTracking(transaction, jobId, currentTime);
 }
 
-/** Removes the previous driver's location from the live state, and from the route that starts at it. */
+/** Removes the previous driver's location from the live state, and from the route and alerts that derive from it. */
 export async function restartTracking(transaction, jobId, currentTime) {
   await clearRoute(transaction, jobId);
-  await refreshTracking(transaction, jobId, currentTime, { lastPosition: null, startedAt: currentTime });
+  await deleteLocationAlerts(transaction, jobId);
+  await refreshTracking(transaction, jobId, currentTime, { track: EMPTY_TRACK, startedAt: currentTime });
 }

@@ -1,48 +1,62 @@
-import { isFinalStatus } from '../../domain/jobs/status.js';
 import { assertRole, STAFF_ROLES } from '../../domain/roles.js';
-import { omitOutliers } from '../../domain/tracking/movement.js';
 import { getRouteLine } from '../../domain/tracking/routes.js';
-import { encodeSimplifiedPolyline } from '../../domain/tracking/simplifiedPolyline.js';
-import { getVisibleJob } from '../../repositories/jobs/jobs.js';
+import { getCellDegrees, summarizeVehicleGroups } from '../../domain/tracking/vehicleMap.js';
+import { findLane } from '../../repositories/tracking/lanes.js';
 import { findRoute } from '../../repositories/tracking/routes.js';
 import {
   findTrackingState,
-  listVisiblePositions,
+  listMatchingDriverIds,
   selectPositionUpdates,
-  selectVisibleVehicles,
+  selectVehicleGroups,
+  selectVehiclePage,
 } from '../../repositories/tracking/vehicles.js';
 
-const BREADCRUMB_DURATION_MS = 12 * 60 * 60 * 1000;
-const RECENT_POSITION_COUNT = 20;
+const WORLD_BOUNDS = { west: -180, south: -90, east: 180, north: 90 };
+/** A fleet of up to this size is sent whole, so that moving the map needs no request. */
+const MAX_COMPLETE_VEHICLE_COUNT = 250;
 
 /** The contract's `TrackingState` and `RouteLine` of a job that the user may see. */
 export async function getTrackingDetail({ db, clock }, job) {
-  const [trackingState, route] = await Promise.all([
+  const [trackingState, lane, route] = await Promise.all([
     findTrackingState(db, job.id, clock.getCurrentTime()),
+    findLane(db, job),
     findRoute(db, job.id),
   ]);
-  return { ...trackingState, ...getRouteLine(job, route) };
+  return { ...trackingState, ...getRouteLine(job, { lane, route, etaSource: trackingState.etaSource }) };
 }
 
-/** The breadcrumb of a completed job covers the 12 hours before its end. */
-export async function getJobRoute(dependencies, user, jobId) {
-  const { db, clock } = dependencies;
-  const job = await getVisibleJob(db, user, jobId);
-  const endTime = isFinalStatus(job.status) ? job.statusChangedAt : clock.getCurrentTime();
-  const positions = await listVisiblePositions(db, user, jobId, new Date(endTime - BREADCRUMB_DURATION_MS));
-
-  return {
-    ...(await getTrackingDetail(dependencies, job)),
-    breadcrumbPolyline: encodeSimplifiedPolyline(omitOutliers(positions)),
-    recentPositions: positions.slice(-RECENT_POSITION_COUNT),
-    positionCount: positions.length,
-  };
-}
-
-/** Not paged: the map clusters the whole fleet. */
-export async function listActiveVehicles({ db, clock }, user) {
+export async function listActiveVehicles(
+  { db, clock },
+  user,
+  { query, filter, hasPosition, cursor, limit, ...sides } = {},
+) {
   assertRole(user, STAFF_ROLES);
-  return { items: await selectVisibleVehicles(db, user, clock.getCurrentTime()), nextCursor: null };
+  const bounds = Object.keys(sides).length > 0 ? { ...WORLD_BOUNDS, ...sides } : undefined;
+  const driverIds = query?.trim() ? await listMatchingDriverIds(db, user, query) : undefined;
+  return selectVehiclePage(
+    db,
+    user,
+    { driverIds, filter, bounds, hasPosition, cursor, limit },
+    clock.getCurrentTime(),
+  );
+}
+
+/** The contract's `VehicleMap`. */
+export async function getVehicleMap({ db, clock }, user, { filter, ...sides }) {
+  assertRole(user, STAFF_ROLES);
+  const currentTime = clock.getCurrentTime();
+  const bounds = { ...WORLD_BOUNDS, ...sides };
+  const groups = await selectVehicleGroups(
+    db,
+    user,
+    { filter, bounds, cellDegrees: getCellDegrees(bounds) },
+    currentTime,
+  );
+  const { driverIds, clusters, ...totals } = summarizeVehicleGroups(groups);
+
+  const isComplete = totals.counts.all <= MAX_COMPLETE_VEHICLE_COUNT;
+  const { items } = await selectVehiclePage(db, user, isComplete ? {} : { driverIds }, currentTime);
+  return { ...totals, isComplete, vehicles: items, clusters: isComplete ? [] : clusters };
 }
 
 export function listPositionUpdates({ db, clock }, jobIds) {

@@ -1,0 +1,53 @@
+import { getEnclosingBounds } from '../geography/bounds.js';
+import { sumValues } from './statistics.js';
+
+/** Up to this many vehicles in view are sent one by one. */
+export const MAX_UNCLUSTERED_VEHICLE_COUNT = 150;
+const MAX_CELL_COUNT_PER_SIDE = 11;
+const MIN_CELL_DEGREES = 0.0001;
+
+/** One of a fixed series of sizes, so that the cells stay in place while the map is dragged. */
+export function getCellDegrees({ west, south, east, north }) {
+  const exactDegrees = Math.max(
+    (east - west) / MAX_CELL_COUNT_PER_SIDE,
+    (north - south) / MAX_CELL_COUNT_PER_SIDE,
+    MIN_CELL_DEGREES,
+  );
+  return 2 ** (Math.ceil(2 * Math.log2(exactDegrees)) / 2);
+}
+
+function toCluster({ meanLat, meanLng, counts, bounds }) {
+  return {
+    lat: Number(meanLat.toFixed(5)),
+    lng: Number(meanLng.toFixed(5)),
+    count: counts.all,
+    hasIssue: counts.issue > 0,
+    bounds,
+  };
+}
+
+/** From the rows of `selectVehicleGroups`: the fleet's totals, its clusters, and the `driverIds` to send one by one. */
+export function summarizeVehicleGroups(groups) {
+  const counts = { all: 0 };
+  for (const [name, count] of groups.flatMap((group) => Object.entries(group.counts))) {
+    counts[name] = (counts[name] ?? 0) + count;
+  }
+  const matchingGroups = groups.filter(({ isMatch }) => isMatch);
+  const corners = matchingGroups
+    .filter(({ locatedCount }) => locatedCount > 0)
+    .flatMap(({ bounds: { west, south, east, north } }) => [
+      [west, south],
+      [east, north],
+    ]);
+  const cells = groups.filter(({ rowIndex }) => rowIndex !== null);
+  const isCrowded = sumValues(cells.map(({ locatedCount }) => locatedCount)) > MAX_UNCLUSTERED_VEHICLE_COUNT;
+  const isCluster = ({ locatedCount }) => isCrowded && locatedCount > 1;
+
+  return {
+    counts,
+    unlocatedCount: sumValues(matchingGroups.map((group) => group.counts.all - group.locatedCount)),
+    bounds: corners.length > 0 ? getEnclosingBounds(corners) : null,
+    clusters: cells.filter(isCluster).map(toCluster),
+    driverIds: cells.flatMap((cell) => (isCluster(cell) ? [] : cell.driverIds)),
+  };
+}

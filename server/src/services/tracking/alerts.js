@@ -1,0 +1,129 @@
+import pLimit from 'p-limit';
+import { enqueueTask } from '../../database/tasks.js';
+import { classifyStop } from '../../domain/tracking/stops.js';
+import {
+  claimAlerts,
+  deleteEndedJobAlerts,
+  listAlertedJobs,
+  listDueAlerts,
+  listStoredAlerts,
+  setAlertsActive,
+} from '../../repositories/tracking/alerts.js';
+import { selectUsualStops } from '../../repositories/tracking/usualStops.js';
+import { describeLocations } from '../geography.js';
+import { publishJobAfterCommit } from '../jobs/modifyJob.js';
+import { notifyResponsibleStaff } from '../notifications/notifications.js';
+
+// Cron runs a task once a minute at most, which alone could report an alert after more than 60 s.
+const FOLLOW_UP_DELAY_MS = 30 * 1000;
+const TRANSACTION_ALERT_COUNT = 50;
+const TRANSACTION_CONCURRENCY = 3;
+const MINUTE_MS = 60 * 1000;
+
+const TEMPLATE_BY_KIND = { long_stop: 'longStop', off_route: 'offRoute', long_wait: 'longWait' };
+
+function getAlertKey({ jobId, kind }) {
+  return `${jobId} ${kind}`;
+}
+
+async function omitExpectedStops(db, alerts) {
+  const usualStops = await selectUsualStops(db, [...new Set(alerts.map(({ orgId }) => orgId))]);
+  return alerts.filter((alert) => {
+    if (alert.kind !== 'long_stop') return true;
+    const { site, usualStop } = classifyStop(
+      alert,
+      alert,
+      usualStops.filter(({ orgId }) => orgId === alert.orgId),
+    );
+    return !site && !usualStop;
+  });
+}
+
+function buildNotification(job, { kind, startedAt, town }, currentTime) {
+  const totalMinutes = Math.floor((currentTime - startedAt) / MINUTE_MS);
+  return {
+    kind: 'job_changed',
+    template: TEMPLATE_BY_KIND[kind],
+    // The text holds the driver's location, so it is deleted with them.
+    subjectUserId: job.driverId,
+    parameters: {
+      vehicleReg: job.vehicleReg,
+      town,
+      siteName: (job.status === 'at_loading' ? job.loading : job.offloading).name,
+      hours: Math.floor(totalMinutes / 60),
+      minutes: totalMinutes % 60,
+    },
+  };
+}
+
+async function raiseAlerts(dependencies, newAlerts, currentTime) {
+  const { db } = dependencies;
+  const locations = await describeLocations(
+    db,
+    newAlerts.map((alert) => (alert.kind === 'long_wait' ? null : alert)),
+  );
+  const alerts = newAlerts.map((alert, index) => ({ ...alert, town: locations[index]?.town ?? null }));
+
+  await db.transaction(async (transaction) => {
+    const claimedKeys = (await claimAlerts(transaction, alerts)).map(getAlertKey);
+    const jobs = await listAlertedJobs(transaction, alerts);
+    for (const alert of alerts.filter((candidate) => claimedKeys.includes(getAlertKey(candidate)))) {
+      const job = jobs.find(({ id }) => id === alert.jobId);
+      await notifyResponsibleStaff(
+        dependencies,
+        transaction,
+        { job },
+        buildNotification(job, alert, currentTime),
+      );
+      publishJobAfterCommit(dependencies, transaction, job);
+    }
+  });
+}
+
+async function changeAlertActivity({ db, eventPublisher }, alerts, isActive) {
+  if (alerts.length === 0) return;
+  await setAlertsActive(db, alerts, isActive);
+  for (const job of await listAlertedJobs(db, alerts)) eventPublisher.publishJobUpdated(job);
+}
+
+/** Notifies staff of each new occurrence, and clears the alerts whose condition has ended. */
+export async function updateTrackingAlerts(dependencies, orgId = null) {
+  const { db, clock } = dependencies;
+  const currentTime = clock.getCurrentTime();
+  const storedAlerts = await listStoredAlerts(db, orgId);
+  const dueAlerts = await omitExpectedStops(db, await listDueAlerts(db, currentTime, orgId));
+
+  const storedAlertsByKey = new Map(storedAlerts.map((alert) => [getAlertKey(alert), alert]));
+  const dueKeys = new Set(dueAlerts.map(getAlertKey));
+  const newAlerts = [];
+  const resumedAlerts = [];
+  for (const alert of dueAlerts) {
+    const storedAlert = storedAlertsByKey.get(getAlertKey(alert));
+    if (!storedAlert || storedAlert.dueAt < alert.startedAt) newAlerts.push(alert);
+    else if (!storedAlert.isActive) resumedAlerts.push(alert);
+  }
+  const endedAlerts = storedAlerts.filter((alert) => alert.isActive && !dueKeys.has(getAlertKey(alert)));
+  await changeAlertActivity(dependencies, endedAlerts, false);
+  await changeAlertActivity(dependencies, resumedAlerts, true);
+
+  const batches = [];
+  while (newAlerts.length > 0) batches.push(newAlerts.splice(0, TRANSACTION_ALERT_COUNT));
+  await pLimit(TRANSACTION_CONCURRENCY).map(batches, (alerts) =>
+    raiseAlerts(dependencies, alerts, currentTime),
+  );
+}
+
+export async function checkTrackingAlerts(dependencies, { isFollowUp = false } = {}) {
+  const { db, clock } = dependencies;
+  if (!isFollowUp) {
+    const runAt = new Date(clock.getCurrentTime().getTime() + FOLLOW_UP_DELAY_MS);
+    await enqueueTask(
+      db,
+      'checkTrackingAlerts',
+      { isFollowUp: true },
+      { runAt, taskKey: 'tracking-alerts', maxAttempts: 1 },
+    );
+  }
+  await deleteEndedJobAlerts(db);
+  await updateTrackingAlerts(dependencies);
+}
