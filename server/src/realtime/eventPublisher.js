@@ -39,6 +39,11 @@ export function createEventPublisher(io, positionBroadcaster) {
       io.to(getUserRoom(notification.userId)).emit('notification:new', notification);
     },
 
+    publishNotificationsCleared(userId, notifications) {
+      const items = notifications.map(({ id, target }) => ({ id, target }));
+      io.to(getUserRoom(userId)).emit('notifications:cleared', { items });
+    },
+
     /** Removes from the job's room, and notifies, those who saw `previousJob` but may not see `job`. */
     revokeJobAccess(previousJob, job) {
       const formerViewers = io.to(listViewerRooms(previousJob)).except(listViewerRooms(job));
