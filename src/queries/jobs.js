@@ -58,11 +58,11 @@ export function listCachedDetails(queryClient) {
     .filter(Boolean);
 }
 
-/** A job's list row in the shape of a detail, with no history yet. Undefined when no cached list has it. */
+/** A job's list row in the shape of a detail, with `isHistoryMissing`. Undefined when no cached list has it. */
 export function findListedJob(queryClient, jobId) {
   const listedJobs = JOB_SEGMENTS.flatMap((segment) => listCachedSegment(queryClient, segment));
   const job = listedJobs.find(({ id }) => id === jobId);
-  return job && { events: [], proofs: [], issues: [], ...job };
+  return job && { events: [], proofs: [], issues: [], isHistoryMissing: !job.events, ...job };
 }
 
 /** Removes a job from every cached segment, then adds `replacement`, if any, to the segment of its status. */

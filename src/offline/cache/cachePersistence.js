@@ -20,9 +20,9 @@ function trimQuery(query) {
   };
 }
 
-/** What a driver cannot work without: open jobs, the lists that lead to them, and documents. */
+/** What a driver cannot work without: open jobs, rejected proof, the lists that lead to them, and documents. */
 function isEssential({ queryKey, state }) {
-  if (isJobDetailKey(queryKey)) return isJobOpen(state.data);
+  if (isJobDetailKey(queryKey)) return isJobOpen(state.data) || Boolean(state.data.hasRejectedProof);
   return [jobKeys.lists, documentKeys.all].some(([scope]) => scope === queryKey[0]);
 }
 

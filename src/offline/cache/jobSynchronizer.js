@@ -44,9 +44,16 @@ export function createJobSynchronizer({
     return Date.parse(queryClient.getQueryData(jobKeys.detail(id))?.updatedAt) >= Date.parse(updatedAt);
   }
 
+  /** A completed job's detail is kept current once it is on the phone, or when the driver must retake a proof. */
+  function listRetainedCompletedRows() {
+    return listCachedSegment(queryClient, 'completed').filter(
+      (row) => row.hasRejectedProof || queryClient.getQueryData(jobKeys.detail(row.id)),
+    );
+  }
+
   // The 404 for the detail of a job that has left the lists is what removes it from the phone.
   function listOutdatedJobIds() {
-    const rows = listOpenRows();
+    const rows = [...listOpenRows(), ...listRetainedCompletedRows()];
     const listedIds = new Set(rows.map((job) => job.id));
     const unlistedJobs = listCachedDetails(queryClient).filter(
       (job) => isJobOpen(job) && !listedIds.has(job.id),
