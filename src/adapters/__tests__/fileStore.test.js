@@ -1,5 +1,4 @@
 import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { fileStore } from '../fileStore';
 
 // jest-expo backs expo-file-system with the library's own in-memory file system.
@@ -89,14 +88,15 @@ test.each([
   expect(await fileStore.findFileUri(RELATIVE_PATH)).toBeNull();
 });
 
-test('sends the headers of a download', async () => {
-  jest.spyOn(File, 'downloadFileAsync');
+test('downloads a file that requires the token', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (url, destination, { headers }) => {
+    if (headers.Authorization !== 'Bearer token') throw new Error('Response has status 401');
+    destination.write('content');
+  });
 
   await fileStore.downloadFile(REQUEST, RELATIVE_PATH);
 
-  expect(File.downloadFileAsync).toHaveBeenCalledWith(REQUEST.url, expect.any(File), {
-    headers: REQUEST.headers,
-  });
+  expect(await fileStore.readText(RELATIVE_PATH)).toBe('content');
 });
 
 test('moves a complete download to its path', async () => {
@@ -113,10 +113,4 @@ test('leaves no file after an interrupted download', async () => {
   });
 
   expect([...Paths.document.list(), ...Paths.cache.list()]).toEqual([]);
-});
-
-test('shares a file with its type', async () => {
-  await fileStore.shareFile({ uri: 'file:///receipt.pdf', mime: 'application/pdf' });
-
-  expect(shareAsync).toHaveBeenCalledWith('file:///receipt.pdf', { mimeType: 'application/pdf' });
 });

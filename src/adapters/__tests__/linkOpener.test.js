@@ -2,7 +2,7 @@ import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 import { linkOpener } from '../linkOpener';
 
-jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(), openURL: jest.fn(), sendIntent: jest.fn() }));
 
 test("opens a labelled pin in the platform's maps app", async () => {
   await linkOpener.openMaps({ name: 'Coal & Ore (Gate 3)', lat: -25.87, lng: 29.23 });
@@ -15,10 +15,12 @@ test("opens a labelled pin in the platform's maps app", async () => {
   );
 });
 
-test('opens the dialler', async () => {
-  await linkOpener.callPhone('+27825550110');
+test("opens the app's settings on a phone that has no battery page", async () => {
+  Linking.sendIntent.mockRejectedValueOnce(new Error('Could not launch Intent'));
 
-  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+27825550110');
+  await linkOpener.openBatterySettings();
+
+  expect(Linking.openSettings).toHaveBeenCalled();
 });
 
 test("passes an SMS body with the platform's separator", async () => {

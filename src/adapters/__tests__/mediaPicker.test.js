@@ -1,110 +1,122 @@
-import { randomUUID } from 'node:crypto';
-import * as DocumentPicker from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
-import * as ImagePicker from 'expo-image-picker';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { convertToJpeg } from '../imageConverter';
+import {
+  buildImageContent,
+  closePicker,
+  destroyActivity,
+  readImageSize,
+} from '../../../test/native/fakeImages';
+import { phone, startProcess } from '../../../test/native/phoneState';
+import { flushPromises } from '../../../test/native/simulatedPhone';
 import { mediaPicker } from '../mediaPicker';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-image-picker', () => ({
-  getPendingResultAsync: jest.fn(),
-  launchCameraAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-  requestCameraPermissionsAsync: jest.fn(),
-}));
-jest.mock('../imageConverter', () => ({ convertToJpeg: jest.fn() }));
-jest.useFakeTimers();
+const HEIC_HEADER = '\0\0\0\x18ftypheic';
 
-const HEIC_CONTENT = '\0\0\0\x18ftypheic';
-const PDF_CONTENT = '%PDF-1.7';
-const CONVERTED_FILE = { uri: writeCacheFile('JPEG'), mime: 'image/jpeg', sizeBytes: 4 };
-
-function writeCacheFile(content) {
-  const file = new File(Paths.cache, randomUUID());
-  file.write(content);
-  return file.uri;
+function buildPngHeader(colorType) {
+  return `\x89PNG\r\n\x1a\n\0\0\0\rIHDR\0\0\x03\x20\0\0\x02\x58\x08${String.fromCharCode(colorType)}`;
 }
 
-function buildPickerResult(content, mimeType) {
-  return { canceled: false, assets: [{ uri: writeCacheFile(content), mimeType }] };
-}
-
-async function pickFile(source) {
-  const [file] = await Promise.all([mediaPicker.pickFile(source), jest.runAllTimersAsync()]);
+/** The user spends 3 s in the picker. */
+async function pickFile(source, content) {
+  const operatePicker = async () => {
+    await jest.advanceTimersByTimeAsync(3000);
+    if (phone.openPicker) closePicker(content);
+    await jest.advanceTimersByTimeAsync(1000);
+  };
+  const [file] = await Promise.all([mediaPicker.pickFile(source), operatePicker()]);
   return file;
 }
 
-beforeEach(() => {
-  convertToJpeg.mockResolvedValue(CONVERTED_FILE.uri);
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+async function destroyActivityDuringCapture() {
+  mediaPicker.pickFile('camera');
+  await flushPromises();
+  destroyActivity();
+  closePicker(buildImageContent());
+}
+
+beforeEach(() => startProcess('active'));
+
+test.each([
+  [4032, 3024, { width: 2000, height: 1500 }],
+  [3024, 4032, { width: 1500, height: 2000 }],
+  [2001, 2001, { width: 2000, height: 2000 }],
+  [800, 600, { width: 800, height: 600 }],
+])('converts a photo of %i × %i to %j', async (width, height, expectedSize) => {
+  const { uri } = await pickFile('camera', buildImageContent({ width, height }));
+
+  expect(await readImageSize(uri)).toEqual(expectedSize);
 });
 
-test('waits for the picker to close only on iOS', async () => {
-  ImagePicker.launchCameraAsync.mockResolvedValue(buildPickerResult(HEIC_CONTENT, 'image/heic'));
-  const onPicked = jest.fn();
+test.each([
+  ['a HEIC image', 'jpeg', HEIC_HEADER],
+  ['an opaque PNG', 'jpeg', buildPngHeader(2)],
+  ['a PNG with an alpha channel', 'png', buildPngHeader(6)],
+  ['a PNG with a transparent colour', 'png', `${buildPngHeader(2)}tRNS`],
+  ['an opaque WebP', 'jpeg', 'RIFF\0\0\0\0WEBPVP8X\0\0\0\0\0'],
+  ['a WebP with an alpha channel', 'png', 'RIFF\0\0\0\0WEBPVP8X\0\0\0\0\x10'],
+])('saves %s as %s', async (description, format, header) => {
+  const { uri, mime } = await pickFile('files', buildImageContent({ header }));
 
-  mediaPicker.pickFile('camera').then(onPicked);
-  await jest.advanceTimersByTimeAsync(0);
-
-  expect(onPicked).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+  expect([mime, await new File(uri).text()]).toEqual([`image/${format}`, expect.stringContaining(format)]);
 });
 
-test.each(['image/jpeg', 'application/pdf'])('converts HEIC bytes labelled %s', async (mimeType) => {
-  DocumentPicker.getDocumentAsync.mockResolvedValue(buildPickerResult(HEIC_CONTENT, mimeType));
+test('releases each bitmap', async () => {
+  await pickFile('camera', buildImageContent());
 
-  expect(await pickFile('files')).toEqual(CONVERTED_FILE);
+  expect(phone.process.retainedBitmapCount).toBe(0);
 });
 
-test.each(['application/pdf', 'application/octet-stream', null])(
-  'keeps a PDF labelled %s',
-  async (mimeType) => {
-    const result = buildPickerResult(PDF_CONTENT, mimeType);
-    DocumentPicker.getDocumentAsync.mockResolvedValue(result);
-
-    expect(await pickFile('files')).toEqual({
-      uri: result.assets[0].uri,
+test.each(['%PDF-1.7', '\r\n%PDF-1.7', '\xef\xbb\xbf%PDF-1.7'])(
+  'keeps the PDF %j unchanged',
+  async (content) => {
+    expect(await pickFile('files', content)).toMatchObject({
       mime: 'application/pdf',
-      sizeBytes: 8,
+      sizeBytes: content.length,
     });
   },
 );
 
-test('requests a readable copy of an image, a PDF or an unlabelled file', async () => {
-  await pickFile('files');
-
-  expect(DocumentPicker.getDocumentAsync).toHaveBeenLastCalledWith({
-    type: ['image/*', 'application/pdf', 'application/octet-stream'],
-    copyToCacheDirectory: true,
-  });
-});
-
-test('rejects an empty file', async () => {
-  DocumentPicker.getDocumentAsync.mockResolvedValue(buildPickerResult('', 'application/pdf'));
-
-  await expect(pickFile('files')).rejects.toMatchObject({ code: 'file_empty' });
+test.each([
+  ['unsupported_file', 'plain text'],
+  ['file_empty', ''],
+])('rejects with %s for the content %j', async (code, content) => {
+  await expect(pickFile('files', content)).rejects.toMatchObject({ code });
 });
 
 test('resolves with null when the user cancels', async () => {
-  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
-
-  expect(await pickFile('gallery')).toBeNull();
+  expect(await pickFile('gallery', null)).toBeNull();
 });
 
-test('rejects with camera_denied without the camera permission', async () => {
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+test.each(['hasCameraPermission', 'hasStoragePermission'])(
+  'rejects with camera_denied when %s is false',
+  async (setting) => {
+    phone[setting] = false;
 
-  await expect(pickFile('camera')).rejects.toMatchObject({ code: 'camera_denied' });
+    await expect(mediaPicker.pickFile('camera')).rejects.toMatchObject({ code: 'camera_denied' });
+  },
+);
+
+test('waits for the picker to close only on iOS', async () => {
+  const pickedFiles = [];
+  mediaPicker.pickFile('camera').then((file) => pickedFiles.push(file));
+  await flushPromises();
+
+  closePicker(buildImageContent());
+  await flushPromises();
+
+  expect(pickedFiles).toHaveLength(Platform.select({ android: 1, ios: 0 }));
 });
 
-test('rejects with camera_denied without the storage permission of Android 9', async () => {
-  ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+if (Platform.OS === 'android') {
+  test('recovers the photo after the activity was destroyed', async () => {
+    await destroyActivityDuringCapture();
 
-  await expect(pickFile('camera')).rejects.toMatchObject({ code: 'camera_denied' });
-});
+    expect(await mediaPicker.recoverPhoto()).toMatchObject({ mime: 'image/jpeg' });
+  });
 
-test('recovers the photo of a process that Android killed', async () => {
-  ImagePicker.getPendingResultAsync.mockResolvedValue(buildPickerResult(HEIC_CONTENT, 'image/jpeg'));
+  test('reports a picker that no longer opens after the activity was destroyed', async () => {
+    await destroyActivityDuringCapture();
 
-  expect(await mediaPicker.recoverPhoto()).toEqual(CONVERTED_FILE);
-});
+    await expect(mediaPicker.pickFile('camera')).rejects.toMatchObject({ code: 'picker_unavailable' });
+  });
+}

@@ -20,3 +20,14 @@ test('returns to the Jobs tab on "Start again"', async () => {
 
   expect(await screen.findByText('No jobs yet')).toBeOnTheScreen();
 });
+
+test('logs the error of a screen that throws', async () => {
+  const { diagnosticLog } = await renderThrowingScreen();
+
+  await screen.findByText('Start again');
+  await diagnosticLog.waitUntilWritten();
+
+  expect(diagnosticLog.store.getState().entries).toContainEqual(
+    expect.objectContaining({ text: expect.stringContaining('Screen crashed: TypeError') }),
+  );
+});
