@@ -21,9 +21,11 @@ export function useRequestCode() {
 
 export function useVerifyCode() {
   const { api, profileSynchronizer, session } = useRuntime();
+  const language = useLanguage();
   return useMutation({
     async mutationFn(verification) {
-      const { user, token } = await api.auth.verifyCode(verification);
+      // Only a new account takes `language`.
+      const { user, token } = await api.auth.verifyCode({ ...verification, language });
       profileSynchronizer.selectSignInLanguage(user);
       await session.beginSession({ user, token });
     },
