@@ -1,7 +1,7 @@
 import { createOrganisationFixture } from '../server/test/support/accountFixtures.js';
 import { createDocumentFixture } from '../server/test/support/documentFixtures.js';
 import { createJobFixture } from '../server/test/support/jobFixtures.js';
-import { getRelativeDate, openFromMore, openRow } from './support/accountActions.js';
+import { getRelativeDate, openFromOffice, openRow } from './support/accountActions.js';
 import {
   fillField,
   getVisibleText,
@@ -74,7 +74,7 @@ test("a document that staff upload is saved on the driver's open app", async ({ 
   await openTab(driverPage, 'Documents');
   await expect(getVisibleText(driverPage, 'No documents yet')).toBeVisible();
   const page = await openApp(transporter);
-  await openFromMore(page, 'Documents');
+  await openFromOffice(page, 'Documents');
 
   await pressButton(page, 'Add document');
   await pressButton(page, 'Job: Choose');
@@ -93,7 +93,7 @@ test("a document that staff delete leaves the driver's phone", async ({ server, 
   const driverPage = await openApp(users.driver);
   await expect.poll(() => countSavedFiles(driverPage)).toBe(1);
   const page = await openApp(users.transporter);
-  await openFromMore(page, 'Documents');
+  await openFromOffice(page, 'Documents');
   await openTab(page, 'Company');
   await openRow(page, title);
 

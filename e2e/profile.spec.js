@@ -1,5 +1,5 @@
 import { createOrganisationFixture } from '../server/test/support/accountFixtures.js';
-import { openFromMore } from './support/accountActions.js';
+import { openFromOffice } from './support/accountActions.js';
 import { getButton, getVisibleText, openTab, pressButton, pressSheetButton } from './support/actions.js';
 import { expect, test } from './support/test.js';
 
@@ -41,7 +41,7 @@ test('a deletion request marks the driver in People', async ({ server, openApp }
   await expect(getButton(driverPage, 'Withdraw request')).toBeVisible();
 
   const staffPage = await openApp(transporter);
-  await openFromMore(staffPage, 'People');
+  await openFromOffice(staffPage, 'People');
   await expect(staffPage.getByRole('button', { name: driver.name })).toContainText('Deletion due');
 });
 

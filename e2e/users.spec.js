@@ -4,7 +4,7 @@ import {
   createUserFixture,
 } from '../server/test/support/accountFixtures.js';
 import { createJobFixture, fetchJob } from '../server/test/support/jobFixtures.js';
-import { fillInvitation, openFromMore, openUser } from './support/accountActions.js';
+import { fillInvitation, openFromOffice, openUser } from './support/accountActions.js';
 import {
   fillField,
   getVisibleText,
@@ -15,7 +15,7 @@ import {
 import { expect, test } from './support/test.js';
 
 async function startInvitation(page, name, phoneText) {
-  await openFromMore(page, 'People');
+  await openFromOffice(page, 'People');
   await pressButton(page, 'Invite');
   await fillInvitation(page, name, phoneText);
 }

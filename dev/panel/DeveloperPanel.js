@@ -1,6 +1,7 @@
 import LocationControls from './LocationControls';
 import SmsInbox from './SmsInbox';
 import TestLogins from './TestLogins';
+import WeighbridgeFile from './WeighbridgeFile';
 
 // The same width as in panel.css.
 const isWideWindow = window.matchMedia('(min-width: 820px)').matches;
@@ -11,6 +12,7 @@ export default function DeveloperPanel({ runtime }) {
       <summary>Test logins and SMS</summary>
       <TestLogins runtime={runtime} />
       <LocationControls runtime={runtime} />
+      <WeighbridgeFile />
       <SmsInbox />
     </details>
   );

@@ -81,7 +81,7 @@ test('delivery report states', async ({ server, openApp }) => {
   await page.getByLabel('Last day').fill('2024-01-31');
   await captureScreen(page, 'deliveries-month', 'Wed 31 Jan');
   await page.getByLabel('Last day').fill('2024-01-01');
-  await captureScreen(page, 'deliveries-day', 'Mon 1 Jan');
+  await captureScreen(page, 'deliveries-day', '1 Jan 2024');
   await page.getByLabel('Last day').fill('2023-12-31');
   await captureScreen(page, 'deliveries-invalid-period', 'Choose the first day or a later one.');
 

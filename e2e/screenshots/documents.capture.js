@@ -1,7 +1,7 @@
 import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
 import { createDocumentFixture } from '../../server/test/support/documentFixtures.js';
 import { createJobFixture } from '../../server/test/support/jobFixtures.js';
-import { getRelativeDate, openFromMore, openRow } from '../support/accountActions.js';
+import { getRelativeDate, openFromOffice, openRow } from '../support/accountActions.js';
 import {
   fillField,
   getVisibleText,
@@ -55,7 +55,7 @@ test('driver document states', async ({ server, openApp }) => {
 test('job documents', async ({ server, openApp }) => {
   const fixture = await createJobFixture(server);
   const page = await openApp(fixture.transporter);
-  await openFromMore(page, 'Documents');
+  await openFromOffice(page, 'Documents');
   await captureScreen(page, 'library-empty', 'No documents yet');
 
   await pressButton(page, 'Back');
@@ -71,12 +71,12 @@ test('job documents', async ({ server, openApp }) => {
   await fixture.admin.client.delete(`/documents/${id}`);
   await captureScreen(page, 'document-missing', 'Document not found');
 
-  await captureRequestStates(page, 'library', /\/documents\?/, () => openFromMore(page, 'Documents'));
+  await captureRequestStates(page, 'library', /\/documents\?/, () => openFromOffice(page, 'Documents'));
 });
 
 test('document library', async ({ seededUsers, openApp }) => {
   const page = await openApp(seededUsers.transporter);
-  await openFromMore(page, 'Documents');
+  await openFromOffice(page, 'Documents');
   await openTab(page, 'Drivers');
   await captureScreen(page, 'library', 'Expired');
 

@@ -1,6 +1,6 @@
 import { createAdminFixture } from '../../server/test/support/accountFixtures.js';
 import { createJobFixture } from '../../server/test/support/jobFixtures.js';
-import { fillInvitation, openFromMore, openRow } from '../support/accountActions.js';
+import { fillInvitation, openFromOffice, openRow } from '../support/accountActions.js';
 import { fillField, getButton, pressButton, pressSheetButton } from '../support/actions.js';
 import { captureRequestStates } from './support/captureRequestStates.js';
 import { captureScreen } from './support/captureScreen.js';
@@ -9,7 +9,7 @@ import { PHONES, test } from './support/test.js';
 for (const [suffix, phone] of Object.entries(PHONES)) {
   test(`people${suffix}`, async ({ seededUsers, openApp }) => {
     const page = await openApp(seededUsers.transporter, phone);
-    await openFromMore(page, 'People');
+    await openFromOffice(page, 'People');
     await captureScreen(page, `people${suffix}`, 'Pending');
 
     await fillField(page, 'Name or phone', '082 555 0142');
@@ -27,7 +27,7 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
 
 test('invitations', async ({ seededUsers, openApp }) => {
   const page = await openApp(seededUsers.admin);
-  await openFromMore(page, 'People');
+  await openFromOffice(page, 'People');
   await openRow(page, 'Zanele Khumalo');
   await captureScreen(page, 'invitation', 'Text them');
 
@@ -54,7 +54,7 @@ test('deactivation', async ({ server, openApp }) => {
   await transporter.client.patch(`/users/${driver.id}`).send({ name });
   await driver.client.post('/me/deletion-request');
   const page = await openApp(transporter);
-  await openFromMore(page, 'People');
+  await openFromOffice(page, 'People');
   await captureScreen(page, 'people-long', 'Deletion due');
 
   await openRow(page, name);
@@ -70,13 +70,13 @@ test('deactivation', async ({ server, openApp }) => {
 
 test('people states', async ({ server, openApp }) => {
   const page = await openApp(await createAdminFixture(server));
-  await openFromMore(page, 'People');
+  await openFromOffice(page, 'People');
   await captureScreen(page, 'people-only-user', /only you so far/);
 
   await fillField(page, 'Name or phone', 'Xolani');
   await captureScreen(page, 'people-no-results', 'Nobody found');
 
-  await captureRequestStates(page, 'people', /\/users\?/, () => openFromMore(page, 'People'));
+  await captureRequestStates(page, 'people', /\/users\?/, () => openFromOffice(page, 'People'));
 
   await page.context().setOffline(true);
   await pressButton(page, 'Invite');

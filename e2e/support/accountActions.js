@@ -6,13 +6,13 @@ export async function openRow(page, text) {
   await page.getByRole('button', { name: text }).click();
 }
 
-export async function openFromMore(page, title) {
-  await openTab(page, 'More');
+export async function openFromOffice(page, title) {
+  await openTab(page, 'Office');
   await pressButton(page, new RegExp(`^${title}`));
 }
 
 export async function openUser(page, invitee) {
-  await openFromMore(page, 'People');
+  await openFromOffice(page, 'People');
   await openRow(page, invitee.name);
 }
 

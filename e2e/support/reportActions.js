@@ -1,7 +1,7 @@
 import { openTab, pressButton } from './actions.js';
 
 export async function openDeliveries(page) {
-  await openTab(page, 'More');
+  await openTab(page, 'Office');
   await pressButton(page, /^Deliveries/);
 }
 

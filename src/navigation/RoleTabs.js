@@ -7,8 +7,8 @@ import DriverJobsScreen from '../screens/jobs/list/DriverJobsScreen';
 import StaffJobsScreen from '../screens/jobs/list/StaffJobsScreen';
 import DriverMapScreen from '../screens/map/DriverMapScreen';
 import StaffMapScreen from '../screens/map/StaffMapScreen';
-import MoreScreen from '../screens/more/MoreScreen';
 import NotificationsScreen from '../screens/notifications/NotificationsScreen';
+import OfficeScreen from '../screens/orders/office/OfficeScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
 import ReviewScreen from '../screens/proofs/review/ReviewScreen';
 import TabBar from './TabBar';
@@ -28,7 +28,7 @@ const STAFF_TABS = {
   Review: ReviewScreen,
   Jobs: StaffJobsScreen,
   Alerts: NotificationsScreen,
-  More: MoreScreen,
+  Office: OfficeScreen,
 };
 
 export default function RoleTabs() {

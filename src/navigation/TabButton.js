@@ -12,7 +12,7 @@ const ICONS = {
   Jobs: 'cube',
   Alerts: 'notifications',
   Profile: 'person',
-  More: 'grid',
+  Office: 'grid',
 };
 
 export default function TabButton({ routeName, isSelected, badgeCount, onPress }) {

@@ -1,19 +1,19 @@
 import { jobKeys } from './jobs';
 import { getPagedQuery, TRANSIENT_QUERY_OPTIONS } from './pagination';
 
-export function getDeliveryReportQuery(api, period) {
-  return {
-    queryKey: ['deliveryReport', period],
-    queryFn: () => api.reports.getDeliveryReport(period),
-    staleTime: 0,
-  };
+export function getDeliveryReportQuery(api, params) {
+  return { queryKey: ['deliveryReport', params], queryFn: () => api.reports.getDeliveryReport(params) };
 }
 
-export function getDeliveryGroupQuery(api, period, group) {
+export function getDeliveriesQuery(api, params) {
   return {
-    ...getPagedQuery([...jobKeys.lists, 'deliveries', period, group], (cursor) =>
-      api.reports.listDeliveries({ ...period, group, cursor }),
+    ...getPagedQuery([...jobKeys.lists, 'deliveries', params], (cursor) =>
+      api.reports.listDeliveries({ ...params, cursor }),
     ),
     ...TRANSIENT_QUERY_OPTIONS,
   };
+}
+
+export function getDriverMonthQuery(api) {
+  return { queryKey: [...jobKeys.lists, 'driverMonth'], queryFn: () => api.reports.getDriverMonth() };
 }

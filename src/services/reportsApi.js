@@ -19,5 +19,11 @@ export function createReportsApi(httpClient) {
     return response.data;
   }
 
-  return { getDeliveryReport, listDeliveries };
+  /** @returns {Promise<Schemas['DriverMonth']>} */
+  async function getDriverMonth() {
+    const response = await httpClient.get('/reports/driver-month');
+    return response.data;
+  }
+
+  return { getDeliveryReport, listDeliveries, getDriverMonth };
 }

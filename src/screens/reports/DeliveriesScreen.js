@@ -3,9 +3,21 @@ import { useTranslation } from 'react-i18next';
 import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
-import { Button, EmptyState, ErrorState, Skeleton, SkeletonGroup } from '../../components/ui';
+import StaleDataNotice from '../../components/StaleDataNotice';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  IconTile,
+  ItemRow,
+  RowGroup,
+  Skeleton,
+  SkeletonGroup,
+} from '../../components/ui';
 import { useDeliveriesExport } from '../../hooks/useExports';
 import { useOrganisationDate } from '../../hooks/useOrganisationDate';
+import FilterChips from '../orders/filters/FilterChips';
+import { toFilterParams } from '../orders/filters/jobFilters';
 import DeliveryBreakdown from './DeliveryBreakdown';
 import DeliveryGroups from './DeliveryGroups';
 import DeliveryTotals from './DeliveryTotals';
@@ -13,8 +25,9 @@ import PeriodSelector from './PeriodSelector';
 import { formatPeriod, getPresetPeriod } from './reportPeriods';
 import { useDeliveryReport } from './useDeliveries';
 
-function DeliveryReport({ report, error, refetch }) {
+function DeliveryReport({ query, onOpenLoads }) {
   const { t } = useTranslation();
+  const { data: report, error, refetch } = query;
 
   if (!report && error) return <ErrorState error={error} onRetry={refetch} />;
   if (!report) {
@@ -29,7 +42,7 @@ function DeliveryReport({ report, error, refetch }) {
   if (report.jobCount === 0) {
     return (
       <>
-        <DeliveryGroups report={report} />
+        <DeliveryGroups report={report} onOpenLoads={onOpenLoads} />
         <EmptyState
           icon="bar-chart-outline"
           title={t('reports.empty.title')}
@@ -41,19 +54,34 @@ function DeliveryReport({ report, error, refetch }) {
   return (
     <>
       <DeliveryTotals report={report} />
-      <DeliveryGroups report={report} />
-      <DeliveryBreakdown report={report} />
+      <RowGroup>
+        <ItemRow
+          leading={<IconTile icon="search" />}
+          title={t('reports.allLoads', { count: report.jobCount })}
+          subtitle={t('reports.searchHint')}
+          onPress={() => onOpenLoads({})}
+        />
+      </RowGroup>
+      <DeliveryGroups report={report} onOpenLoads={onOpenLoads} />
+      <DeliveryBreakdown report={report} onOpenLoads={onOpenLoads} />
     </>
   );
 }
 
-export default function DeliveriesScreen() {
+/** Optional param: `preset`, one of PERIOD_PRESETS. */
+export default function DeliveriesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const currentDate = useOrganisationDate();
-  const [{ preset, customPeriod }, setSelection] = useState({ preset: 'thisMonth' });
+  const [{ preset, customPeriod }, setSelection] = useState({ preset: route.params?.preset ?? 'thisMonth' });
+  const [filters, setFilters] = useState({});
   const period = customPeriod ?? getPresetPeriod(preset, currentDate);
-  const query = useDeliveryReport(period);
-  const { shareExport, isExporting } = useDeliveriesExport(period);
+  const params = toFilterParams({ ...filters, period });
+  const query = useDeliveryReport(params);
+  const { shareExport, isExporting } = useDeliveriesExport(params);
+
+  function openLoads({ group, ...rowFilters }) {
+    navigation.navigate('DeliveryGroup', { period, group, filters: { ...filters, ...rowFilters } });
+  }
 
   const exportButton = (
     <Button
@@ -61,7 +89,7 @@ export default function DeliveriesScreen() {
       size="pill"
       icon="share-outline"
       label={t('reports.export')}
-      isDisabled={!query.report?.jobCount}
+      isDisabled={!query.data?.jobCount}
       isLoading={isExporting}
       onPress={shareExport}
     />
@@ -75,7 +103,9 @@ export default function DeliveriesScreen() {
     >
       <ScrollBody onRefresh={query.refetch}>
         <PeriodSelector preset={preset} period={period} onChange={setSelection} />
-        <DeliveryReport key={formatPeriod(period)} {...query} />
+        <FilterChips filters={filters} onChange={setFilters} />
+        <StaleDataNotice query={query} />
+        <DeliveryReport key={JSON.stringify(params)} query={query} onOpenLoads={openLoads} />
       </ScrollBody>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Column, ProgressBar, Row, RowGroup, Text } from '../../components/ui';
+import { Button, Icon, ProgressBar, Row, RowGroup, Text, Touchable } from '../../components/ui';
 import { formatWeight } from '../../domain/weights';
 import { spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
@@ -9,7 +9,7 @@ import { formatOnTimeShare, formatSiteTime } from './deliveryText';
 
 const PAGE_SIZE = 20;
 
-function BreakdownRow({ totals, maxWeightT }) {
+function BreakdownRow({ totals, maxWeightT, onPress }) {
   const { t } = useTranslation();
   const { name, deliveredWeightT, jobCount, missingWeightCount, unreviewedProofCount, shortfallT } = totals;
   const caveats = joinDetails(
@@ -19,14 +19,15 @@ function BreakdownRow({ totals, maxWeightT }) {
   );
 
   return (
-    <Column gap="sm" style={styles.row}>
-      <Row gap="md" justify="space-between">
-        <Text variant="bodyStrong" numberOfLines={2}>
+    <Touchable onPress={onPress} style={styles.row}>
+      <Row>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {name}
         </Text>
         <Text variant="mono" style={styles.weight}>
           {formatWeight(deliveredWeightT)}
         </Text>
+        <Icon name="chevron-forward" size={18} color="textMuted" />
       </Row>
       <ProgressBar label={name} fraction={maxWeightT > 0 ? deliveredWeightT / maxWeightT : 0} />
       <Text variant="small" color="textMuted">
@@ -37,19 +38,24 @@ function BreakdownRow({ totals, maxWeightT }) {
         )}
         {caveats && `\n${caveats}`}
       </Text>
-    </Column>
+    </Touchable>
   );
 }
 
-/** Totals by transporter for an admin and by driver for a transporter, heaviest first. */
-export default function DeliveryBreakdown({ report: { breakdown, breakdownBy } }) {
+/** Totals by transporter for an admin and by driver for a transporter, heaviest first. A row opens its loads. */
+export default function DeliveryBreakdown({ report: { breakdown, breakdownBy }, onOpenLoads }) {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
   return (
     <RowGroup title={t(`reports.breakdown.${breakdownBy}`)}>
       {breakdown.slice(0, rowCount).map((totals) => (
-        <BreakdownRow key={totals.id} totals={totals} maxWeightT={breakdown[0].deliveredWeightT} />
+        <BreakdownRow
+          key={totals.id}
+          totals={totals}
+          maxWeightT={breakdown[0].deliveredWeightT}
+          onPress={() => onOpenLoads({ [breakdownBy]: { id: totals.id, name: totals.name } })}
+        />
       ))}
       {breakdown.length > rowCount && (
         <Button
@@ -65,6 +71,7 @@ export default function DeliveryBreakdown({ report: { breakdown, breakdownBy } }
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md },
+  row: { gap: spacing.sm, paddingVertical: spacing.md },
+  name: { flex: 1 },
   weight: { flexShrink: 0 },
 });

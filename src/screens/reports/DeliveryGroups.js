@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ItemRow, RowGroup } from '../../components/ui';
 import { formatWeight } from '../../domain/weights';
@@ -20,10 +19,9 @@ const GROUPS = [
 ];
 
 /** The jobs that the report counts apart. Each row opens its list. */
-export default function DeliveryGroups({ report }) {
+export default function DeliveryGroups({ report, onOpenLoads }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const period = { startDate: report.startDate, endDate: report.endDate };
+
   const groups = GROUPS.filter(({ countField }) => report[countField] > 0);
   if (groups.length === 0) return null;
 
@@ -38,7 +36,7 @@ export default function DeliveryGroups({ report }) {
             t('reports.loads', { count: report[countField] }),
             t(`reports.group.${group}.hint`, { weight: formatWeight(report.unreviewedWeightT) }),
           )}
-          onPress={() => navigation.navigate('DeliveryGroup', { period, group })}
+          onPress={() => onOpenLoads({ group })}
         />
       ))}
     </RowGroup>

@@ -25,7 +25,7 @@ export default function DeliveryTotals({ report }) {
             )}
           </Text>
         </Column>
-        <DeliveryChart days={report.days} />
+        {report.days.length > 1 && <DeliveryChart days={report.days} />}
       </GradientPanel>
       <Card>
         <Row gap="md" canWrap>

@@ -10,6 +10,7 @@ export function getWeekStart(date) {
 }
 
 const PRESET_RANGES = {
+  today: (today) => [today, today],
   thisWeek: (today) => [getWeekStart(today), today],
   thisMonth: (today) => [today.startOf('month'), today],
   lastMonth: (today) => [

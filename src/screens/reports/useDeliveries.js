@@ -1,20 +1,27 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useLiveTotals } from '../../hooks/useLiveTotals';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useRuntime } from '../../hooks/useRuntime';
-import { getDeliveryGroupQuery, getDeliveryReportQuery } from '../../queries/reports';
+import { useScreenQuery } from '../../hooks/useScreenQuery';
+import { getDeliveriesQuery, getDeliveryReportQuery, getDriverMonthQuery } from '../../queries/reports';
 
-/** Totalling a period is too costly to repeat on every job event, so it is refetched when its screen gains focus. */
-export function useDeliveryReport(period) {
+export function useDeliveryReport(params) {
   const { api } = useRuntime();
-  const { data, error, refetch } = useQuery({
-    ...getDeliveryReportQuery(api, period),
-    subscribed: useIsFocused(),
-  });
-  return { report: data, error, refetch };
+  return useScreenQuery(useLiveTotals(getDeliveryReportQuery(api, params)));
 }
 
-export function useDeliveryGroup(period, group) {
+export function useDeliveries(params, searchText) {
   const { api } = useRuntime();
-  return usePagedQuery(getDeliveryGroupQuery(api, period, group));
+  const query = useDebouncedValue(searchText.trim());
+  return usePagedQuery({
+    ...getDeliveriesQuery(api, { ...params, query }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Undefined until loaded. */
+export function useDriverMonth() {
+  const { api } = useRuntime();
+  return useScreenQuery(useLiveTotals(getDriverMonthQuery(api))).data;
 }

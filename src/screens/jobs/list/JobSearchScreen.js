@@ -8,25 +8,38 @@ import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import { EmptyState, SearchField } from '../../../components/ui';
 import { useJobSearch } from '../../../hooks/useJobLists';
+import FilterChips from '../../orders/filters/FilterChips';
+import { toFilterParams } from '../../orders/filters/jobFilters';
 
 // A shorter query matches only a driver or a whole job number.
 const MIN_FULL_QUERY_LENGTH = 3;
 
-export default function JobSearchScreen() {
+function getEmptyTextKey(searchText, filters) {
+  if (Object.values(filters).some(Boolean)) return 'orders.filter.noMatch';
+  return searchText.trim().length < MIN_FULL_QUERY_LENGTH
+    ? 'dispatch.search.tooShort'
+    : 'dispatch.search.noMatch';
+}
+
+/** Optional param: `filters`, the JobFilters to start from. */
+export default function JobSearchScreen({ route }) {
   const { t } = useTranslation();
+  const initialFilters = route.params?.filters;
   const [searchText, setSearchText] = useState('');
-  const list = useJobSearch(searchText);
-  const emptyReason = searchText.trim().length < MIN_FULL_QUERY_LENGTH ? 'tooShort' : 'noMatch';
+  const [filters, setFilters] = useState(initialFilters ?? {});
+  const list = useJobSearch(searchText, toFilterParams(filters));
+  const emptyTextKey = getEmptyTextKey(searchText, filters);
 
   return (
-    <Screen header={<NavigationBar title={t('dispatch.search.title')} />}>
+    <Screen header={<NavigationBar title={t(initialFilters ? 'orders.loads' : 'dispatch.search.title')} />}>
       <ListToolbar>
         <SearchField
-          autoFocus
+          autoFocus={!initialFilters}
           label={t('dispatch.search.label')}
           value={searchText}
           onChangeText={setSearchText}
         />
+        <FilterChips hasPeriod filters={filters} onChange={setFilters} />
       </ListToolbar>
       <PagedList
         list={list}
@@ -35,8 +48,8 @@ export default function JobSearchScreen() {
         emptyState={
           <EmptyState
             icon="search"
-            title={t(`dispatch.search.${emptyReason}.title`)}
-            message={t(`dispatch.search.${emptyReason}.message`)}
+            title={t(`${emptyTextKey}.title`)}
+            message={t(`${emptyTextKey}.message`)}
           />
         }
       />

@@ -117,3 +117,31 @@ test('removes an exported file at sign-out', async () => {
 
   expect([...device.files.keys()]).toEqual([]);
 });
+
+test('refreshes the totals after a job has changed', async () => {
+  const { server, socket } = await renderDeliveries(REPORT);
+  await screen.findByText('1 h 52 min');
+  server.setData(REPORT_ROUTE, { ...REPORT, averageSiteMinutes: 30 });
+
+  await act(async () => socket.receiveEvent('job:updated', { jobId: 'job-1' }));
+
+  expect(await screen.findByText('30 min', {}, { timeout: 5000 })).toBeOnTheScreen();
+});
+
+test('says as of when the totals are after a failed refresh', async () => {
+  const { server, socket } = await renderDeliveries(REPORT);
+  await screen.findByText('1 h 52 min');
+  server.setError(REPORT_ROUTE, 429, 'rate_limited');
+
+  await act(async () => socket.receiveEvent('job:updated', { jobId: 'job-1' }));
+
+  expect(await screen.findByText(/as of/i, {}, { timeout: 5000 })).toBeOnTheScreen();
+});
+
+test('opens the loads of a row', async () => {
+  const { server } = await renderDeliveries(REPORT);
+
+  await pressButton(/Ridgeway Haulage/);
+
+  expect(server.listRequests(`${REPORT_ROUTE}/jobs`)[0].params.transporterId).toBe('transporter-1');
+});

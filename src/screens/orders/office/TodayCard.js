@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Figure, GradientPanel, Icon, Row, Text, Touchable } from '../../../components/ui';
+import { useOrganisationDate } from '../../../hooks/useOrganisationDate';
+import { radii, shadows, spacing } from '../../../theme/tokens';
+import { formatDate } from '../../../utils/dates';
+import { formatTotalWeight } from '../orderText';
+
+export default function TodayCard({ summary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isCurrent = summary.date === useOrganisationDate();
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Deliveries', { preset: 'today' })}>
+      <GradientPanel style={styles.panel}>
+        <Row justify="space-between">
+          <Text variant="label" color="onFillMuted">
+            {isCurrent ? t('dates.today') : formatDate(summary.date)}
+          </Text>
+          <Icon name="chevron-forward" size={18} color="onFill" />
+        </Row>
+        <Row gap="md" canWrap>
+          <Figure
+            color="onFill"
+            label={t('orders.delivered')}
+            value={formatTotalWeight(summary.deliveredWeightT)}
+          />
+          <Figure
+            color="onFill"
+            label={t('orders.inTransit')}
+            value={formatTotalWeight(summary.inTransitWeightT)}
+          />
+          <Figure color="onFill" label={t('office.vehicles')} value={String(summary.vehicleCount)} />
+        </Row>
+      </GradientPanel>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: spacing.sm,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.card + spacing.xs,
+    boxShadow: shadows.primary,
+  },
+});

@@ -1,0 +1,47 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Figure, GradientPanel, Row, Text } from '../../components/ui';
+import { formatWeight } from '../../domain/weights';
+import { useOrganisationDate } from '../../hooks/useOrganisationDate';
+import { radii, shadows, spacing } from '../../theme/tokens';
+import { formatWithPattern } from '../../utils/dates';
+import NextLoadButton from '../orders/jobs/NextLoadButton';
+import { formatOnTimeShare } from './deliveryText';
+import { useDriverMonth } from './useDeliveries';
+
+/** A driver's deliveries of this month, with the next load. It renders nothing until the figures have loaded once. */
+export default function DriverMonthCard() {
+  const { t } = useTranslation();
+  const month = useDriverMonth();
+  const currentDate = useOrganisationDate();
+  if (!month) return null;
+
+  const isCurrentMonth = dayjs(month.startDate).isSame(currentDate, 'month');
+  return (
+    <GradientPanel style={styles.panel}>
+      <Text role="heading" variant="label" color="onFillMuted">
+        {isCurrentMonth ? t('reports.period.thisMonth') : formatWithPattern(month.startDate, 'MMMM')}
+      </Text>
+      <Row gap="md" canWrap>
+        <Figure color="onFill" label={t('reports.loadsLabel')} value={String(month.jobCount)} />
+        <Figure
+          color="onFill"
+          label={t('reports.delivered')}
+          value={formatWeight(Number(month.deliveredWeightT.toFixed(1)))}
+        />
+        <Figure color="onFill" label={t('reports.onTime')} value={formatOnTimeShare(month)} />
+      </Row>
+      <NextLoadButton variant="inverse" />
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderRadius: radii.card + spacing.xs,
+    boxShadow: shadows.primary,
+  },
+});
