@@ -2612,6 +2612,10 @@ components:
         byUserName: { type: string, nullable: true, description: Null for a step of another transporter. }
         newDriverId: { $ref: '#/components/schemas/NullableId' }
         newDriverName: { type: string, nullable: true }
+        codeIssuerName:
+          type: string
+          nullable: true
+          description: Who issued the code that the author signed in with. Only admins get it.
         at: { $ref: '#/components/schemas/Instant' }
         receivedAt: { $ref: '#/components/schemas/Instant' }
         lat: { $ref: '#/components/schemas/NullableLatitude' }

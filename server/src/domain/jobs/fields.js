@@ -1,5 +1,5 @@
 import { ConflictError, ValidationError } from '../errors.js';
-import { normalizeLine, normalizeOptionalText } from '../text.js';
+import { normalizeLine, normalizeOptionalText, normalizeRegistration } from '../text.js';
 import { isBeforeDeparture, isFinalStatus } from './status.js';
 
 export function formatReference(prefix, number) {
@@ -14,11 +14,6 @@ export function formatJobRef(jobNumber) {
 export function parseJobRef(searchKey) {
   const jobNumber = searchKey.match(/^j?0*(\d+)$/)?.[1];
   return jobNumber ? formatJobRef(jobNumber) : null;
-}
-
-/** Returns null for a blank registration. */
-function normalizeRegistration(registration) {
-  return normalizeLine(registration ?? '').toUpperCase() || null;
 }
 
 export function normalizeVehicle({ vehicleReg, trailerReg }) {

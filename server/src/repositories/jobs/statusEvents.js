@@ -5,6 +5,7 @@ export function listStatusEvents(db, user, jobId) {
     .join('users as authors', 'authors.id', 'events.byUserId')
     .join('jobAssignments as assignments', 'assignments.id', 'events.assignmentId')
     .leftJoin('users as newDrivers', 'newDrivers.id', 'events.newDriverId')
+    .leftJoin('users as codeIssuers', 'codeIssuers.id', 'events.codeIssuedBy')
     .where('events.jobId', jobId)
     .orderBy('events.sequenceNumber')
     .select('events.id', 'events.jobId', 'events.byUserId', 'events.at', 'events.receivedAt')
@@ -15,6 +16,7 @@ export function listStatusEvents(db, user, jobId) {
       to: 'events.toStatus',
       byUserName: selectUserName(db, user, 'authors'),
       newDriverName: selectUserName(db, user, 'newDrivers'),
+      codeIssuerName: user.role === 'admin' ? selectUserName(db, user, 'codeIssuers') : db.raw('null'),
     });
 }
 
