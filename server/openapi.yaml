@@ -2380,7 +2380,19 @@ components:
     JobFilter:
       type: string
       description: Staff only.
-      enum: [ problems, late, no_signal, rejected_proof, weight_warning, route_warning, declined ]
+      enum:
+        [
+          problems,
+          late,
+          no_signal,
+          rejected_proof,
+          weight_warning,
+          route_warning,
+          declined,
+          long_stop,
+          off_route,
+          long_wait
+        ]
     Site:
       type: object
       additionalProperties: false

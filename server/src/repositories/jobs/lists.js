@@ -1,6 +1,8 @@
 import { orderRows, selectPage } from '../../database/pagination.js';
 import { getOpenIssueColumn } from '../../domain/issues.js';
+import { ALERT_KINDS } from '../../domain/tracking/alerts.js';
 import {
+  ALERT_FILTERS,
   buildAlertCounts,
   buildTrackingFields,
   filterLateJobs,
@@ -21,7 +23,14 @@ export const NEWEST_FIRST_SORT = {
 };
 const OPEN_SEGMENTS = ['assigned', 'in_progress'];
 const MAX_FILTER_COUNT = 1000;
-const INDEXED_FILTERS = ['problems', 'rejected_proof', 'weight_warning', 'route_warning', 'declined'];
+const INDEXED_FILTERS = [
+  'problems',
+  'rejected_proof',
+  'weight_warning',
+  'route_warning',
+  'declined',
+  ...ALERT_KINDS,
+];
 
 /** The contract's `JobFilter`. Each function receives `(query, currentTime, user)` and narrows a query on `jobs`. */
 const JOB_FILTERS = {
@@ -29,6 +38,7 @@ const JOB_FILTERS = {
     query.whereRaw('jobs.open_issue_count > 0').whereNotNull(getOpenIssueColumn(user)),
   late: filterLateJobs,
   no_signal: filterNoSignalJobs,
+  ...ALERT_FILTERS,
   rejected_proof: (query) => query.whereRaw('jobs.has_rejected_proof'),
   weight_warning: (query) =>
     query.whereRaw('(jobs.has_weight_warning or jobs.has_weight_shortfall or jobs.has_weight_surplus)'),
