@@ -24,7 +24,7 @@ test('finds a completed job by its registration, whatever the case and spacing',
   const page = await openApp(fixture.transporter);
 
   await pressButton(page, 'Search jobs');
-  await fillField(page, 'Job, driver, truck or town', 'hb 17 lm');
+  await fillField(page, 'Job, ticket, driver, truck or town', 'hb 17 lm');
 
   await expect(getListedRefs(page)).toHaveText([completedJob.ref]);
 });

@@ -54,10 +54,10 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
 test('job search', async ({ seededUsers, openApp }) => {
   const page = await openApp(seededUsers.admin);
   await pressButton(page, 'Search jobs');
-  await fillField(page, 'Job, driver, truck or town', 'Timbuktu');
+  await fillField(page, 'Job, ticket, driver, truck or town', 'Timbuktu');
   await captureScreen(page, 'job-search-empty', 'No job matches');
 
-  await fillField(page, 'Job, driver, truck or town', 'richards');
+  await fillField(page, 'Job, ticket, driver, truck or town', 'richards');
   await captureScreen(page, 'job-search', JOB_REF_PATTERN);
 });
 

@@ -12,6 +12,10 @@ export function getNotificationRoute({ jobId, target }, user) {
       return { name: 'Issue', params: { jobId, issueId: target.id } };
     case 'document':
       return { name: 'Document', params: { documentId: target.id } };
+    case 'order':
+      return { name: 'Order', params: { orderId: target.id } };
+    case 'statement':
+      return { name: 'Statement', params: { statementId: target.id } };
     case 'licence':
       return user.role === 'driver'
         ? { name: 'Tabs', params: { screen: 'Profile' } }

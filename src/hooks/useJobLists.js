@@ -42,10 +42,13 @@ export function useStaffJobs(segment, filter) {
 }
 
 /** The jobs of all segments that match `searchText`, most recently changed first. */
-export function useJobSearch(searchText) {
+export function useJobSearch(searchText, filterParams) {
   const { api } = useRuntime();
   const query = useDebouncedValue(searchText.trim());
-  return usePagedQuery({ ...getMatchingJobsQuery(api, { query }), placeholderData: keepPreviousData });
+  return usePagedQuery({
+    ...getMatchingJobsQuery(api, { ...filterParams, query }),
+    placeholderData: keepPreviousData,
+  });
 }
 
 function omitFilterCounts(counts) {

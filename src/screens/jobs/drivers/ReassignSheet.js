@@ -6,6 +6,7 @@ import OfflineNotice from '../../../components/forms/OfflineNotice';
 import { Chip, ConfirmSheet, Row } from '../../../components/ui';
 import { hasReachedStatus, isBeforeDeparture } from '../../../domain/jobs';
 import { useFeedback } from '../../../hooks/useFeedback';
+import TransferNotice from '../../orders/jobs/TransferNotice';
 import { useReassignJob } from '../useDispatch';
 import VehicleFields from './VehicleFields';
 import { buildAssignment, getJobVehicle, getLastVehicle } from './vehicleValues';
@@ -78,6 +79,7 @@ export default function ReassignSheet({ job: currentJob, driver, onClose }) {
         </Row>
       )}
       <VehicleFields control={control} name="vehicle" />
+      {job.orderId && !isSameTransporter && <TransferNotice job={job} driver={driver} />}
       {!error && <OfflineNotice />}
     </ConfirmSheet>
   );

@@ -5,6 +5,8 @@ import NavigationBar from '../../../components/NavigationBar';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import { Button, ErrorNotice, Notice } from '../../../components/ui';
+import JobFormExcessNotice from '../../orders/jobs/JobFormExcessNotice';
+import JobFormOrderSection from '../../orders/jobs/JobFormOrderSection';
 import DriversSection from './DriversSection';
 import LoadSection from './LoadSection';
 import RecentRoutesSection from './RecentRoutesSection';
@@ -31,6 +33,7 @@ export default function JobFieldsScreen({ mode, subtitle, mutation, conflictText
 
   const footer = (
     <>
+      <JobFormExcessNotice isEditing={isEditing} />
       <SubmitNotice error={mutation.error} conflictText={conflictText} isEditing={isEditing} />
       <Button
         icon={isEditing ? 'checkmark' : 'paper-plane'}
@@ -53,6 +56,7 @@ export default function JobFieldsScreen({ mode, subtitle, mutation, conflictText
     >
       <ScrollBody>
         {mode === 'newJob' && <RecentRoutesSection />}
+        <JobFormOrderSection isEditing={isEditing} />
         <LoadSection />
         <RouteSection />
         <DriversSection canSelectMany={!isEditing} />

@@ -5,6 +5,8 @@ import JobLoader from '../../../components/jobs/JobLoader';
 import { formatJobSubtitle } from '../../../domain/jobText';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { joinDetails } from '../../../utils/text';
+import { getOrderLoadValues } from '../../orders/jobs/orderLoads';
+import OrderLoader from '../../orders/OrderLoader';
 import { useCreateJobs, useEditJob } from '../useDispatch';
 import { adoptFields, buildJobChanges, describeConflict } from './jobChanges';
 import JobFormStack from './JobFormStack';
@@ -16,16 +18,18 @@ import {
   getRepeatedLoadValues,
 } from './jobValues';
 
-function NewJobForm({ repeatedJob }) {
+function getNewJobValues({ repeatedJob, order }) {
+  if (order) return { ...EMPTY_JOB_VALUES, ...getOrderLoadValues(order, new Date()) };
+  if (!repeatedJob) return EMPTY_JOB_VALUES;
+  return { ...getJobValues(repeatedJob), ...getRepeatedLoadValues(repeatedJob, new Date()) };
+}
+
+function NewJobForm({ mode, repeatedJob, order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const mutation = useCreateJobs();
-  const [initialValues] = useState(() =>
-    repeatedJob
-      ? { ...getJobValues(repeatedJob), ...getRepeatedLoadValues(repeatedJob, new Date()) }
-      : EMPTY_JOB_VALUES,
-  );
+  const [initialValues] = useState(() => getNewJobValues({ repeatedJob, order }));
 
   function describeJobs(textKey, jobs) {
     return jobs.length > 0 && t(textKey, { count: jobs.length, ref: jobs[0].ref });
@@ -38,12 +42,13 @@ function NewJobForm({ repeatedJob }) {
         describeJobs('dispatch.form.cancelled', cancelledJobs),
       ),
     );
-    navigation.popTo('Tabs', { screen: 'Jobs', params: { segment: 'assigned' } });
+    if (order) navigation.pop();
+    else navigation.popTo('Tabs', { screen: 'Jobs', params: { segment: 'assigned' } });
   }
 
   return (
     <JobFormStack
-      mode={repeatedJob ? 'repeatJob' : 'newJob'}
+      mode={mode}
       subtitle={repeatedJob && formatJobSubtitle(repeatedJob)}
       initialValues={initialValues}
       mutation={mutation}
@@ -88,15 +93,22 @@ function EditJobForm({ job }) {
   );
 }
 
-/** With the param `jobId` it edits that job; with `repeatJobId` it starts a new job from that one. */
+/** With the param `jobId` it edits that job; with `repeatJobId` or `orderId` it starts a new job from that record. */
 export default function JobFormScreen({ route }) {
   const { t } = useTranslation();
-  const { jobId, repeatJobId } = route.params ?? {};
-  if (!jobId && !repeatJobId) return <NewJobForm />;
+  const { jobId, repeatJobId, orderId } = route.params ?? {};
+  if (orderId) {
+    return (
+      <OrderLoader orderId={orderId} title={t('dispatch.orderJob')}>
+        {(order) => <NewJobForm mode="orderJob" order={order} />}
+      </OrderLoader>
+    );
+  }
+  if (!jobId && !repeatJobId) return <NewJobForm mode="newJob" />;
 
   return (
     <JobLoader jobId={jobId ?? repeatJobId} title={t(jobId ? 'dispatch.editJob' : 'dispatch.repeatJob')}>
-      {(job) => (jobId ? <EditJobForm job={job} /> : <NewJobForm repeatedJob={job} />)}
+      {(job) => (jobId ? <EditJobForm job={job} /> : <NewJobForm mode="repeatJob" repeatedJob={job} />)}
     </JobLoader>
   );
 }

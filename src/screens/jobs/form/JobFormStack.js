@@ -11,8 +11,8 @@ import { toFormError } from './serverErrors';
 const Stack = createNativeStackNavigator();
 
 /**
- * Owns the job form, which its screens share through FormProvider. `mode` is 'newJob', 'repeatJob' or 'editJob'.
- * `buildRequest(values)` returns the variables of `mutation`.
+ * Owns the job form, which its screens share through FormProvider. `mode` is 'newJob', 'repeatJob', 'orderJob' or
+ * 'editJob'. `buildRequest(values)` returns the variables of `mutation`.
  */
 export default function JobFormStack({
   mode,

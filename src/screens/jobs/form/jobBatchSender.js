@@ -24,7 +24,7 @@ export function createJobBatchSender({ api, generateId }) {
   // The server ignores the fields of a repeated ID.
   function editChangedJobs(inputs) {
     const changedInputs = inputs.filter(differsFromSentInput);
-    return Promise.all(changedInputs.map(({ id, ...changes }) => api.jobs.editJob(id, changes)));
+    return Promise.all(changedInputs.map(({ id, orderId, ...changes }) => api.jobs.editJob(id, changes)));
   }
 
   /** Resolves with null when the server never stored the job. */

@@ -19,7 +19,8 @@ function getLoadValues({ cargo, plannedWeightT, loading, offloading }) {
 export function getJobValues(job) {
   return {
     ...getLoadValues(job),
-    drivers: [{ id: job.driverId, name: job.driverName }],
+    orderId: job.orderId,
+    drivers: [{ id: job.driverId, name: job.driverName, transporterId: job.transporterId }],
     vehicles: { [job.driverId]: getJobVehicle(job) },
   };
 }
@@ -29,8 +30,9 @@ export function getRepeatedLoadValues(source, currentTime) {
   return getLoadValues({ ...source, ...moveRouteAfter(source, currentTime) });
 }
 
-export function buildJobBatch({ cargo, plannedWeightT, loading, offloading, drivers, vehicles }) {
+export function buildJobBatch({ orderId, cargo, plannedWeightT, loading, offloading, drivers, vehicles }) {
   return {
+    orderId: orderId ?? undefined,
     cargo: cargo.trim(),
     plannedWeightT: parseWeight(plannedWeightT).weightT,
     loading,
