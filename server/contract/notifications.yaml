@@ -36,6 +36,14 @@ paths:
     post:
       operationId: markAllNotificationsRead
       summary: Mark all the caller's notifications as read
+      description: >-
+        The socket event `notifications:cleared`, with `{ items: [{ id, target }] }`, tells the caller's devices of
+        notifications that were read or no longer apply.
+      parameters:
+        - name: until
+          in: query
+          description: Leaves those that were created after this time unread.
+          schema: { $ref: '#/components/schemas/Instant' }
       responses:
         '204':
           description: No content

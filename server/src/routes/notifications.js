@@ -1,10 +1,6 @@
 import { Router } from 'express';
-import {
-  acknowledgeNotifications,
-  listNotifications,
-  markAllNotificationsRead,
-  markNotificationRead,
-} from '../services/notifications/notifications.js';
+import { markAllNotificationsRead, markNotificationRead } from '../services/notifications/clearing.js';
+import { acknowledgeNotifications, listNotifications } from '../services/notifications/notifications.js';
 
 export function createNotificationsRouter(dependencies) {
   const router = Router();
@@ -19,7 +15,7 @@ export function createNotificationsRouter(dependencies) {
   });
 
   router.post('/notifications/read-all', async (request, response) => {
-    await markAllNotificationsRead(dependencies, request.user);
+    await markAllNotificationsRead(dependencies, request.user, request.query);
     response.status(204).end();
   });
 

@@ -18,6 +18,7 @@ import { lockJob, updateJob } from '../repositories/jobs/jobs.js';
 import { listStaffViewerIds } from '../repositories/notifications/recipients.js';
 import { publishJobAfterCommit } from './jobs/modifyJob.js';
 import { addJobRecord } from './jobs/records.js';
+import { clearIssueNotifications } from './notifications/clearing.js';
 import { notifyAboutJob } from './notifications/notifications.js';
 
 /** Recomputes the fields of a locked job that derive from its issues. */
@@ -105,6 +106,7 @@ async function changeIssueStatus(dependencies, user, issueId, changes) {
     if (issue.status === changes.status || issue.status === 'resolved') return;
 
     await updateIssue(transaction, issue.id, changes);
+    if (changes.status === 'resolved') await clearIssueNotifications(dependencies, transaction, issue);
     await notifyAboutJob(dependencies, transaction, job, listUpdateRecipientIds(job, issue, user), {
       kind: 'issue_update',
       target: { type: 'issue', id: issue.id },

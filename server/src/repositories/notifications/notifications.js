@@ -53,6 +53,30 @@ export async function setSmsSent(db, notificationId, smsSentAt) {
   await db('notifications').where({ id: notificationId }).update({ smsSentAt });
 }
 
-export async function deleteProofNotifications(db, proofId) {
-  await db('notifications').where({ proofId }).delete();
+// The functions below return these columns of the rows that they change.
+const CLEARED_COLUMNS = ['id', 'userId', 'target', 'createdAt'];
+
+function setRead(query) {
+  return query.where({ read: false }).update({ read: true }).returning(CLEARED_COLUMNS);
+}
+
+/** Also returns a notification that was already read. */
+export function setNotificationRead(db, userId, id) {
+  return db('notifications').where({ userId, id }).update({ read: true }).returning(CLEARED_COLUMNS);
+}
+
+export function setAllNotificationsRead(db, userId, until) {
+  const query = db('notifications').where({ userId });
+  if (until) query.where('createdAt', '<=', new Date(until));
+  return setRead(query);
+}
+
+export function setIssueNotificationsRead(db, { id, jobId }) {
+  return setRead(
+    db('notifications').where({ jobId, kind: 'issue_update' }).whereRaw("target->>'id' = ?", [id]),
+  );
+}
+
+export function deleteProofNotifications(db, proofId) {
+  return db('notifications').where({ proofId }).delete().returning(CLEARED_COLUMNS);
 }

@@ -1,12 +1,10 @@
 import { runAfterCommit } from '../../database/transactions.js';
-import { NotFoundError } from '../../domain/errors.js';
 import { translateNotification } from '../../i18n/index.js';
 import {
   countUnreadNotifications,
   insertNotifications,
   selectNotificationPage,
   setNotificationsAcknowledged,
-  setNotificationsRead,
 } from '../../repositories/notifications/notifications.js';
 import { listResponsibleStaffIds } from '../../repositories/notifications/recipients.js';
 import { scheduleSmsFallbacks } from './smsFallback.js';
@@ -99,15 +97,6 @@ export async function listNotifications({ db }, user, page) {
     countUnreadNotifications(db, user.id),
   ]);
   return { items: items.map((row) => renderNotification(row, user.language)), nextCursor, unreadCount };
-}
-
-export async function markNotificationRead({ db }, user, notificationId) {
-  const rowCount = await setNotificationsRead(db, user.id, { id: notificationId });
-  if (rowCount === 0) throw new NotFoundError('Notification', notificationId);
-}
-
-export async function markAllNotificationsRead({ db }, user) {
-  await setNotificationsRead(db, user.id, { read: false });
 }
 
 /** Unknown IDs are ignored, because a newer message may have replaced a notification since it was received. */
