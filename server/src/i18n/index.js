@@ -26,10 +26,23 @@ export function translateText(language, key, parameters) {
   return translator.t(key, { lng: language, replace: parameters });
 }
 
+/** A reason is stored as its author's text. One of the app's presets is translated, and any other text is kept. */
+function translateReason(language, reason) {
+  const presets = LANGUAGES.flatMap((source) =>
+    Object.entries(translator.getResource(source, 'translation', 'presetReasons')),
+  );
+  const [name] = presets.find(([, text]) => text === reason) ?? [];
+  return name ? translateText(language, `presetReasons.${name}`) : reason;
+}
+
 /** @param {'title' | 'body' | 'sms'} field */
 export function translateNotification(language, { template, parameters }, field) {
   // A nested `$t()` in the template would stay untranslated when a user's text contains one too.
   const categoryName =
     parameters.category && translateText(language, `issueCategories.${parameters.category}`);
-  return translateText(language, `notifications.${template}.${field}`, { ...parameters, categoryName });
+  return translateText(language, `notifications.${template}.${field}`, {
+    ...parameters,
+    reason: parameters.reason && translateReason(language, parameters.reason),
+    categoryName,
+  });
 }
