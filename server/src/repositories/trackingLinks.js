@@ -19,8 +19,12 @@ export function findLinkedJob(db, tokenHash) {
   return db('trackingLinks')
     .join('jobs', 'jobs.id', 'trackingLinks.jobId')
     .join('organisations', 'organisations.id', 'jobs.orgId')
+    .leftJoin('orders', 'orders.id', 'jobs.orderId')
     .where({ tokenHash })
-    .first('jobs.*', 'organisations.timeZone', { organisationName: 'organisations.name', loadedAt });
+    .first('jobs.*', 'orders.customerRef', 'organisations.timeZone', {
+      organisationName: 'organisations.name',
+      loadedAt,
+    });
 }
 
 /** The accepted receipt that supplies the job's weight, or else the newest accepted one. */
