@@ -10,6 +10,10 @@ function formatRow(label, value) {
   return label + value.padStart(LINE_LENGTH - label.length);
 }
 
+export function getTicketNo(printedAt) {
+  return String(dayjs(printedAt).unix()).slice(-7);
+}
+
 /** A JPEG of a printed weighbridge ticket lying on a seat. */
 export function renderTicketImage({
   siteName = 'Weighbridge 2',
@@ -20,7 +24,7 @@ export function renderTicketImage({
   const netKg = Math.round(weightT * 1000);
   const lines = [
     siteName.split(',')[0].toUpperCase().slice(0, LINE_LENGTH),
-    formatRow('TICKET', String(dayjs(printedAt).unix()).slice(-7)),
+    formatRow('TICKET', getTicketNo(printedAt)),
     formatRow('DATE', dayjs(printedAt).format('DD/MM/YY HH:mm')),
     formatRow('REG', vehicleReg),
     '-'.repeat(LINE_LENGTH),

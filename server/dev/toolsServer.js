@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import cors from 'cors';
 import express from 'express';
 import { NotFoundError } from '../src/domain/errors.js';
+import { renderWeighbridgeFile } from './seed/weighbridgeFile.js';
 import { listLegWaypoints } from './simulatedDriving.js';
 
 /** Serves the test logins and the SMS inbox to the preview, and waypoints to its location stand-in. */
@@ -10,6 +11,9 @@ export async function startToolsServer({ db, port, corsOrigins, smsInbox, testLo
   app.use(cors({ origin: corsOrigins }));
   app.get('/test-logins', (request, response) => response.json(testLogins));
   app.get('/sms', (request, response) => response.json(smsInbox.listMessages()));
+  app.get('/weighbridge.csv', async (request, response) => {
+    response.attachment('weighbridge.csv').send(await renderWeighbridgeFile(db));
+  });
   app.get('/route-waypoints', async (request, response) => {
     const jobId = String(request.query.jobId);
     const job = await db('jobs').whereRaw('id::text = ?', [jobId]).first();

@@ -1,21 +1,47 @@
 import { ORDER_SITE_RADIUS_KM } from '../../domain/orders/orderJobs.js';
+import { MAX_VEHICLE_SPEED_KMH } from '../../domain/tracking/outliers.js';
 
 const KM_PER_DEGREE = 111.195;
+const MAX_ACCURACY_M = 200;
+
 const STEPS_BY_SITE = {
   loading: { arrivalStatus: 'at_loading', departureStatus: 'loaded' },
   offloading: { arrivalStatus: 'at_offloading', departureStatus: 'delivered' },
 };
 
-/** The time of the first position away from the site between the two steps, or null. */
+/** Each location is `{ lat, lng }` in SQL. */
+function getDistanceKmSql(first, second) {
+  return `${KM_PER_DEGREE} * sqrt((${first.lat} - ${second.lat}) ^ 2 + ((${first.lng} - ${second.lng}) * cosd(${second.lat})) ^ 2)`;
+}
+
+/** The positions of the visit that are precise enough to show where the vehicle was. */
+function getVisitPositionsSql(alias) {
+  return `positions as ${alias}
+    where ${alias}.job_id = jobs.id and ${alias}.at > arrival.at and ${alias}.at < departure.at
+      and not ${alias}.is_ignored and (${alias}.accuracy_m <= ${MAX_ACCURACY_M}) is not false`;
+}
+
+/**
+ * The time of the first position away from the site, or null. A position that the vehicle could not have reached
+ * from its last one at the site is a GPS error.
+ */
 function getExitTimeSql(siteField) {
-  const [latSql, lngSql] = ['lat', 'lng'].map((axis) => `(select (jobs.${siteField} ->> '${axis}')::float8)`);
+  const site = {
+    lat: `(select (jobs.${siteField} ->> 'lat')::float8)`,
+    lng: `(select (jobs.${siteField} ->> 'lng')::float8)`,
+  };
+  const outside = { lat: 'outside.lat', lng: 'outside.lng' };
+  const inside = { lat: 'inside.lat', lng: 'inside.lng' };
   return `(
-    select positions.at from positions
-    where positions.job_id = jobs.id and positions.at > arrival.at and positions.at < departure.at
-      and (positions.accuracy_m <= 200) is not false
-      and ${KM_PER_DEGREE} * sqrt((positions.lat - ${latSql}) ^ 2 + ((positions.lng - ${lngSql}) * cosd(${latSql})) ^ 2)
-        > ${ORDER_SITE_RADIUS_KM}
-    order by positions.at limit 1
+    select outside.at from ${getVisitPositionsSql('outside')}
+      and ${getDistanceKmSql(outside, site)} > ${ORDER_SITE_RADIUS_KM}
+      and (
+        select ${getDistanceKmSql(outside, inside)} <= ${MAX_VEHICLE_SPEED_KMH} * date_part('epoch', outside.at - inside.at) / 3600
+        from ${getVisitPositionsSql('inside')}
+          and inside.at < outside.at and ${getDistanceKmSql(inside, site)} <= ${ORDER_SITE_RADIUS_KM}
+        order by inside.at desc limit 1
+      ) is not false
+    order by outside.at limit 1
   )`;
 }
 
