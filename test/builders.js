@@ -16,6 +16,7 @@ export function buildUser(fields) {
     transporterName: isAdmin ? null : 'Ridgeway Haulage',
     organisationName: 'Highveld Minerals',
     country: 'ZA',
+    timeZone: 'Africa/Johannesburg',
     utcOffsetMinutes: 120,
     licenceNo: null,
     licenceExpiry: null,

@@ -4,15 +4,15 @@ paths:
       operationId: geocodeQuery
       summary: Find the towns that match an address, best first (staff)
       description: >-
-        Coordinates or a map link give one result: that exact location, named after the nearest town.
-        A shortened link gives none. Town data is from GeoNames (CC BY).
+        Coordinates, a plus code or a map link give one result: that exact location, named after the nearest town.
+        When they cannot be read, `errorCode` says so. Town data is from GeoNames (CC BY).
       parameters:
         - name: query
           in: query
           required: true
           allowEmptyValue: true
           allowReserved: true
-          description: An address, a town or the start of its name, coordinates, or a map link.
+          description: An address, a town or the start of its name, coordinates, a plus code or a map link.
           schema: { type: string, maxLength: 4000 }
       responses:
         '200':
@@ -35,6 +35,29 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/LocationDescription' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /suggested-pin:
+    get:
+      operationId: getSuggestedPin
+      summary: Get the spot where drivers arrive at a site, if it is not at the site's pin (staff)
+      description: The last three arrivals must lie within 250 m of their centre, and that over 500 m from the pin.
+      parameters:
+        - {
+            name: name,
+            in: query,
+            required: true,
+            allowReserved: true,
+            schema: { $ref: '#/components/schemas/Name' },
+          }
+        - { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+        - { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SuggestedPin' }
         default: { $ref: '#/components/responses/Error' }
 
   /basemap:
@@ -65,6 +88,11 @@ components:
       properties:
         isExact:
           { type: boolean, description: '`lat` and `lng` are from the query, not the centre of `town`.' }
+        isRemote:
+          type: boolean
+          description: >-
+            Present with `isExact`. The location is far from any town or from the organisation's country, as it is
+            after a lost sign or swapped values.
         town: { type: string }
         region: { type: string, nullable: true }
         country: { $ref: '#/components/schemas/Country' }
@@ -72,8 +100,13 @@ components:
         lng: { $ref: '#/components/schemas/Longitude' }
     GeocodeResultPage:
       type: object
-      required: [items, nextCursor]
+      required: [items, nextCursor, errorCode]
       properties:
+        errorCode:
+          type: string
+          nullable: true
+          description: Why a query that is meant as one point gives no exact result. `items` may still hold towns.
+          enum: [unreadable_coordinates, unreadable_link, incomplete_plus_code, null]
         items: { type: array, items: { $ref: '#/components/schemas/GeocodeResult' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
     LocationDescription:
@@ -88,6 +121,17 @@ components:
           type: string
           description: From `town` to the location; `near` under 3 km.
           enum: [near, north, north_east, east, south_east, south, south_west, west, north_west]
+    SuggestedPin:
+      type: object
+      required: [location]
+      properties:
+        location:
+          type: object
+          nullable: true
+          required: [lat, lng]
+          properties:
+            lat: { $ref: '#/components/schemas/Latitude' }
+            lng: { $ref: '#/components/schemas/Longitude' }
     GeoJsonLine:
       type: array
       description: Pairs of longitude and latitude.

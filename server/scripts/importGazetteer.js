@@ -13,18 +13,20 @@ function buildNameRows({ country, currentKey, alternateKeys }, townId) {
   return searchKeys.map((searchKey) => ({ searchKey, country, townId, isCurrent: searchKey === currentKey }));
 }
 
-/** Loads the towns of `countries`, or of the world, in one transaction. Does nothing if they are loaded. */
-export function importGazetteer(db, countries) {
-  const scope = countries ? countries.toSorted().join() : WORLD_SCOPE;
-  return db.transaction(async (transaction) => {
-    await acquireAdvisoryLock(transaction, 'gazetteer');
-    if ([scope, WORLD_SCOPE].includes(await findGazetteerScope(transaction))) return;
+async function isScopeImported(db, scope) {
+  return [scope, WORLD_SCOPE].includes(await findGazetteerScope(db));
+}
 
-    const towns = await readTowns(countries);
-    await replaceGazetteer(transaction, {
-      scope,
-      towns: towns.map(buildTownRow),
-      names: towns.flatMap(buildNameRows),
-    });
+/** Loads the towns of `countries`, or of the world, in one transaction. Does nothing if they are loaded. */
+export async function importGazetteer(db, countries) {
+  const scope = countries ? countries.toSorted().join() : WORLD_SCOPE;
+  if (await isScopeImported(db, scope)) return;
+
+  // Parsing takes longer than a transaction may be idle.
+  const towns = await readTowns(countries);
+  const gazetteer = { scope, towns: towns.map(buildTownRow), names: towns.flatMap(buildNameRows) };
+  await db.transaction(async (transaction) => {
+    await acquireAdvisoryLock(transaction, 'gazetteer');
+    if (!(await isScopeImported(transaction, scope))) await replaceGazetteer(transaction, gazetteer);
   });
 }

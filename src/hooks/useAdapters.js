@@ -9,3 +9,8 @@ export function useAdapterViews() {
 export function useDeviceInfo() {
   return useRuntime().deviceInfo;
 }
+
+/** The platform's map has satellite imagery. The one that is drawn from the API's basemap has none. */
+export function useHasSatelliteView() {
+  return !useRuntime().isBasemapRequired;
+}

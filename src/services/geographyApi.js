@@ -34,5 +34,11 @@ export function createGeographyApi(httpClient) {
     return response.data;
   }
 
-  return { listUsedSites, geocodeQuery, getBasemap, getLocationDescription };
+  /** @returns {Promise<Schemas['SuggestedPin']>} */
+  async function getSuggestedPin({ name, lat, lng }) {
+    const response = await httpClient.get('/suggested-pin', { params: { name, lat, lng } });
+    return response.data;
+  }
+
+  return { listUsedSites, getSuggestedPin, geocodeQuery, getBasemap, getLocationDescription };
 }

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { geocodeQuery, getBasemap, getLocationDescription } from '../services/geography.js';
+import { geocodeQuery, getBasemap, getLocationDescription, getSuggestedPin } from '../services/geography.js';
 
 const BASEMAP_MAX_AGE_SECONDS = 7 * 24 * 60 * 60;
 
@@ -12,6 +12,10 @@ export function createGeographyRouter(dependencies) {
 
   router.get('/location-description', async (request, response) => {
     response.json(await getLocationDescription(dependencies, request.query));
+  });
+
+  router.get('/suggested-pin', async (request, response) => {
+    response.json(await getSuggestedPin(dependencies, request.user, request.query));
   });
 
   router.get('/basemap', async (request, response) => {

@@ -1,15 +1,20 @@
 import { extractPhrases } from '../domain/geography/addressPhrases.js';
 import { clipBorders, clipLand, getToleranceDegrees } from '../domain/geography/basemapGeometry.js';
 import { getSpanDegrees, splitBounds } from '../domain/geography/bounds.js';
+import { getDistanceKm } from '../domain/geography/geometry.js';
 import { buildLocationDescription } from '../domain/geography/locationDescriptions.js';
-import { parseLocationQuery } from '../domain/geography/mapLinks.js';
-import { buildSearchTerms, rankMatches } from '../domain/geography/townSearch.js';
+import { parseLocationQuery } from '../domain/geography/locationQuery.js';
+import { locateShortPlusCode } from '../domain/geography/plusCodes.js';
+import { SUGGESTION_ARRIVAL_COUNT, suggestPin } from '../domain/geography/suggestedPin.js';
+import { buildSearchTerms, rankMatches, selectNamedTowns } from '../domain/geography/townSearch.js';
 import { assertRole, STAFF_ROLES } from '../domain/roles.js';
+import { selectLatestArrivals } from '../repositories/geography/arrivals.js';
 import { selectNearbyCountries, selectTownMatches } from '../repositories/geography/townNames.js';
 import { findNearestTown, selectLargestTowns, selectNearestTowns } from '../repositories/geography/towns.js';
 import { getAtlas } from '../repositories/geography/worldAtlas.js';
 
 const MAX_TOWN_COUNT = 60;
+const MAX_PLAUSIBLE_TOWN_DISTANCE_KM = 150;
 
 export async function getBasemap({ db }, bounds) {
   const boxes = splitBounds(bounds);
@@ -26,25 +31,43 @@ export async function getBasemap({ db }, bounds) {
   };
 }
 
-function toGeocodeResult({ name, region, country, lat, lng, isExact = false }) {
-  return { isExact, town: name, region, country, lat, lng };
+function toGeocodeResult({ name, region, country, lat, lng }) {
+  return { isExact: false, town: name, region, country, lat, lng };
 }
 
-async function searchTowns(db, address, homeCountry) {
+async function buildExactResult(db, location, { nearbyCountries }) {
+  const town = await findNearestTown(db, location);
+  const isRemote =
+    !nearbyCountries.includes(town.country) || getDistanceKm(town, location) > MAX_PLAUSIBLE_TOWN_DISTANCE_KM;
+  return { ...toGeocodeResult(town), ...location, isExact: true, isRemote };
+}
+
+async function searchTowns(db, address, searchArea) {
   const phrases = extractPhrases(address);
-  const searchArea = { homeCountry, nearbyCountries: await selectNearbyCountries(db, homeCountry) };
+  if (phrases.length === 0) return [];
   const matches = await selectTownMatches(db, buildSearchTerms(phrases), searchArea);
   return rankMatches(matches, phrases, searchArea);
 }
 
-/** Coordinates and map links give their exact location, named after the nearest town. */
+/** Coordinates, plus codes and map links give their exact location, named after the nearest town. */
 export async function geocodeQuery({ db }, user, query) {
   assertRole(user, STAFF_ROLES);
-  const { location, address } = parseLocationQuery(query);
-  const towns = location
-    ? [{ ...(await findNearestTown(db, location)), ...location, isExact: true }]
-    : await searchTowns(db, address, user.country);
-  return { items: towns.map(toGeocodeResult), nextCursor: null };
+  const { location, address, shortPlusCode, errorCode } = parseLocationQuery(query);
+  const searchArea = {
+    homeCountry: user.country,
+    nearbyCountries: await selectNearbyCountries(db, user.country),
+  };
+  const towns = await searchTowns(db, address, searchArea);
+
+  const exactLocation = shortPlusCode
+    ? locateShortPlusCode(shortPlusCode, selectNamedTowns(towns))
+    : location;
+  if (!exactLocation) return { items: towns.map(toGeocodeResult), nextCursor: null, errorCode };
+  return {
+    items: [await buildExactResult(db, exactLocation, searchArea)],
+    nextCursor: null,
+    errorCode: null,
+  };
 }
 
 /**
@@ -63,4 +86,9 @@ export async function describeLocations(db, locations) {
 export async function getLocationDescription({ db }, location) {
   const [description] = await describeLocations(db, [location]);
   return description;
+}
+
+export async function getSuggestedPin({ db }, user, site) {
+  assertRole(user, STAFF_ROLES);
+  return { location: suggestPin(site, await selectLatestArrivals(db, user, site, SUGGESTION_ARRIVAL_COUNT)) };
 }

@@ -18,7 +18,7 @@ const IMPORT_TIMEOUT_MS = 300_000;
 
 const server = useTestServer();
 
-beforeAll(() => importGazetteer(server.dependencies.db), IMPORT_TIMEOUT_MS);
+beforeAll(() => importGazetteer(server.dependencies.longRunningDb), IMPORT_TIMEOUT_MS);
 
 async function findResults(query, country) {
   const { items } = await geocodeQuery(server.dependencies, { role: 'admin', country }, query);
@@ -45,4 +45,25 @@ test.each(['ZA', 'AU'])("prefers the Newcastle in the organisation's country, %s
   const [result] = await findResults('Newcastle', country);
 
   expect(result.country).toBe(country);
+});
+
+test.each([
+  '12 Durban Road, Bellville',
+  'Bellville',
+  '4 Main Road, Woodstock',
+  '9 Lake Street, Florida',
+  '3 Bofors Circle, Epping',
+])('offers no town abroad first for "%s"', async (query) => {
+  const [result] = await findResults(query, 'ZA');
+
+  expect(result?.country).toBeOneOf(['ZA', undefined]);
+});
+
+test.each([
+  ['Rotterdam', 'NL'],
+  ['Bell Ville, Argentina', 'AR'],
+])('finds the distant town "%s"', async (query, expectedCountry) => {
+  const [result] = await findResults(query, 'ZA');
+
+  expect(result.country).toBe(expectedCountry);
 });

@@ -68,6 +68,43 @@ test.each([
   expect(await fetchResults(query)).toMatchObject([{ town: expectedTown }]);
 });
 
+test.each([
+  '46JJ+22 eMalahleni',
+  '46jj+22, Witbank, South Africa',
+  '5G6F46JJ+22',
+  'https://plus.codes/5G6F46JJ+22',
+  'https://maps.google.com/?q=46JJ%2B22+eMalahleni',
+])('locates the plus code in "%s"', async (query) => {
+  expect(await fetchResults(query)).toMatchObject([
+    { isExact: true, lat: expect.closeTo(-25.87, 3), lng: expect.closeTo(29.23, 3) },
+  ]);
+});
+
+test.each([
+  ['no town', '46JJ+22'],
+  ['a name that two towns have', '46JJ+22 Middelburg'],
+  ['only a road named after a town', '46JJ+22 Johannesburg Road'],
+])('gives no exact result for a short plus code with %s', async (description, query) => {
+  const { body } = await users.admin.client.get('/geocode').query({ query });
+
+  expect(body.errorCode).toBe('incomplete_plus_code');
+  expect(body.items.filter(({ isExact }) => isExact)).toEqual([]);
+});
+
+test('locates a short plus code by the region of its town', async () => {
+  expect(await fetchResults('6FGG+22 Middelburg, Mpumalanga')).toMatchObject([
+    { isExact: true, town: 'Middelburg' },
+  ]);
+});
+
+test.each([
+  ['-25.87, 29.23', false],
+  ['29.23, -25.87', true],
+  ['25.87, 29.23', true],
+])('gives "%s" isRemote %s', async (query, isRemote) => {
+  expect(await fetchResults(query)).toMatchObject([{ isRemote }]);
+});
+
 test('reads a link of 3,000 characters', async () => {
   const link = `https://www.google.com/maps/place/Port/data=!3d-28.8!4d32.05?g_ep=${'x'.repeat(3000)}`;
 

@@ -8,6 +8,9 @@ const MAX_FUZZY_TERM_COUNT = 10;
 
 const MIN_SCORE = 4;
 const MAX_RESULT_COUNT = 8;
+// Less than a named region adds, and more than most differences in population do.
+const MIN_DECISIVE_SCORE_LEAD = 1.5;
+const MIN_DISTANT_CITY_POPULATION = 200_000;
 const SCORES = {
   homeCountry: 5,
   nearbyCountry: 3,
@@ -111,6 +114,25 @@ function scoreContext(match, phrases, exactPhrases) {
   return Math.max(...phraseScores);
 }
 
+/**
+ * A suburb that the gazetteer lacks often has a namesake on another continent. A town there is offered only when the
+ * address names its country or region, or is nothing but the name of a large city.
+ */
+function isInSearchArea(match, phrases, { nearbyCountries }) {
+  if (nearbyCountries.includes(match.country)) return true;
+  const areaKeys = [countryNames.of(match.country), match.region ?? ''].map(toSearchKey);
+  const isLargeCity = match.isCurrent && match.population >= MIN_DISTANT_CITY_POPULATION;
+  return phrases.some(({ key, isWholeAddress }) =>
+    key === match.key ? isWholeAddress && isLargeCity : areaKeys.includes(key),
+  );
+}
+
+/** True when the address spells the town in full, and not as the name of a road or district. */
+function isNamedInAddress(match, phrases) {
+  if (match.editCount > 0 || match.isPrefix) return false;
+  return phrases.some(({ key, isRoadName, isAreaName }) => key === match.key && !isRoadName && !isAreaName);
+}
+
 /** Returns the plausible `matches`, best first, with each town once. */
 export function rankMatches(matches, phrases, searchArea) {
   const exactKeys = matches.filter((match) => match.editCount === 0 && !match.isPrefix).map(({ key }) => key);
@@ -121,10 +143,17 @@ export function rankMatches(matches, phrases, searchArea) {
   }
 
   const rankedMatches = matches
-    .map((match) => ({ ...match, score: scoreMatch(match) }))
+    .filter((match) => isInSearchArea(match, phrases, searchArea))
+    .map((match) => ({ ...match, score: scoreMatch(match), isNamed: isNamedInAddress(match, phrases) }))
     .filter(({ score }) => score >= MIN_SCORE)
     .sort((first, second) => second.score - first.score || first.id - second.id);
   return rankedMatches
     .filter((match, index) => rankedMatches.findIndex(({ id }) => id === match.id) === index)
     .slice(0, MAX_RESULT_COUNT);
+}
+
+/** Of the result of `rankMatches`, the town that the address names, with any that it could mean as well. */
+export function selectNamedTowns(rankedMatches) {
+  const namedTowns = rankedMatches.filter(({ isNamed }) => isNamed);
+  return namedTowns.filter(({ score }) => namedTowns[0].score - score < MIN_DECISIVE_SCORE_LEAD);
 }

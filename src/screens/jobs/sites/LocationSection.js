@@ -1,24 +1,24 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../../components/forms/FormTextField';
-import { Button, IconTile, ItemRow, RowGroup } from '../../../components/ui';
+import { Button, IconTile, ItemRow, Notice, RowGroup } from '../../../components/ui';
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../../../domain/limits';
-import { formatCoordinates, getDistanceM } from '../../../utils/geography';
+import { formatCoordinates, formatDistance, getDistanceM } from '../../../utils/geography';
 import FormSection from '../form/FormSection';
 import PinAdjuster from './PinAdjuster';
-import { useTownLookup } from './useSiteSearch';
-
-const MAX_MOVE_WITHIN_TOWN_M = 10_000;
+import { isMoveWithinTown } from './siteValues';
+import { useSuggestedPin, useTownLookup } from './useSiteSearch';
 
 export default function LocationSection({ control, onSearch }) {
   const { t } = useTranslation();
   const { mutate: lookUpTown } = useTownLookup();
   const { value: town, onChange: changeTown } = useController({ control, name: 'town' }).field;
   const { value: position, onChange: changePosition } = useController({ control, name: 'position' }).field;
+  const suggestedPin = useSuggestedPin(useWatch({ control, name: 'name' }), position);
 
   function movePin(newPosition) {
     changePosition(newPosition);
-    if (getDistanceM(position, newPosition) <= MAX_MOVE_WITHIN_TOWN_M) return;
+    if (isMoveWithinTown(position, newPosition)) return;
     // If the lookup fails, the API fills in the blank town when the job is saved.
     changeTown('');
     lookUpTown(newPosition, { onSuccess: (nearestTown) => changeTown(nearestTown) });
@@ -37,6 +37,16 @@ export default function LocationSection({ control, onSearch }) {
         />
       </RowGroup>
       <PinAdjuster position={position} onChange={movePin} />
+      {suggestedPin && (
+        <Notice
+          tone="info"
+          icon="locate"
+          text={t('sites.suggestedPin.text', {
+            distance: formatDistance(getDistanceM(position, suggestedPin)),
+          })}
+          action={{ label: t('sites.suggestedPin.action'), onPress: () => movePin(suggestedPin) }}
+        />
+      )}
       <FormTextField
         control={control}
         name="name"

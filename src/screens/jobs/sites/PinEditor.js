@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,6 +9,7 @@ import { Button, Row, Text } from '../../../components/ui';
 import { useMapCamera } from '../../../hooks/useMapCamera';
 import { formatCoordinates, formatDistance, getDistanceM } from '../../../utils/geography';
 import CenterPin from './CenterPin';
+import MapTypeChips from './MapTypeChips';
 
 const MIN_MOVE_DISTANCE_M = 1;
 
@@ -19,6 +21,7 @@ function roundPosition({ lat, lng }) {
 /** A full-size map that is moved under a fixed pin. It is open while it is mounted. */
 export default function PinEditor({ position, onSave, onClose }) {
   const { t } = useTranslation();
+  const [isSatellite, setIsSatellite] = useState(false);
   const mapCamera = useMapCamera({ positions: [position] });
   const pinPosition = roundPosition(mapCamera.camera ?? position);
   const distanceM = getDistanceM(position, pinPosition);
@@ -52,8 +55,9 @@ export default function PinEditor({ position, onSave, onClose }) {
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Screen header={header} banners={null} footer={footer}>
-          <MapFrame mapCamera={mapCamera} markers={[originMarker]}>
+          <MapFrame mapCamera={mapCamera} markers={[originMarker]} isSatellite={isSatellite}>
             <CenterPin />
+            <MapTypeChips isSatellite={isSatellite} onChange={setIsSatellite} />
           </MapFrame>
         </Screen>
       </GestureHandlerRootView>

@@ -15,23 +15,23 @@ import { buildSiteInput, getSiteValues, mergeFoundValues } from './siteValues';
 import WindowSection from './WindowSection';
 
 /**
- * Edits a copy of one site of the surrounding form. Params: `siteField`, `foundValues` after a search, and
+ * Edits a copy of one site of the surrounding form. Params: `siteField`, `foundValues` and `isPinOnly` after a search, and
  * `hasWindow: false` for a site without a time window.
  */
 export default function SiteFormScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { siteField, foundValues, hasWindow = true } = route.params;
+  const { siteField, foundValues, isPinOnly, hasWindow = true } = route.params;
   const { country } = useCurrentUser();
   const jobForm = useFormContext();
   const form = useForm({
-    defaultValues: mergeFoundValues(getSiteValues(jobForm.getValues(siteField)), foundValues),
+    defaultValues: mergeFoundValues(getSiteValues(jobForm.getValues(siteField)), foundValues, { isPinOnly }),
   });
   const { control, getValues, reset } = form;
   const discardGuard = useDiscardGuard(form.formState.isDirty || Boolean(foundValues));
 
   useEffect(() => {
-    if (foundValues) reset(mergeFoundValues(getValues(), foundValues));
-  }, [foundValues, getValues, reset]);
+    if (foundValues) reset(mergeFoundValues(getValues(), foundValues, { isPinOnly }));
+  }, [foundValues, isPinOnly, getValues, reset]);
 
   const submitForm = form.handleSubmit(({ windowStart, windowEnd, ...otherValues }) => {
     const values = hasWindow ? { ...otherValues, windowStart, windowEnd } : otherValues;

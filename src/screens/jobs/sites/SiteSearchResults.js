@@ -3,16 +3,18 @@ import { EmptyState, IconTile, ItemRow, Notice, RowGroup, Text } from '../../../
 import { getCountryName } from '../../../utils/countries';
 import { formatCoordinates } from '../../../utils/geography';
 import { joinDetails } from '../../../utils/text';
-import { containsLink } from './siteValues';
 
 function LocationRow({ location, onPress }) {
   const { t } = useTranslation();
-  const { isExact, town, region, country } = location;
+  const { isExact, isRemote, town, region, country } = location;
 
   return (
     <ItemRow
       leading={
-        <IconTile icon={isExact ? 'locate' : 'location-outline'} tone={isExact ? 'success' : 'neutral'} />
+        <IconTile
+          icon={isExact ? 'locate' : 'location-outline'}
+          tone={isExact && !isRemote ? 'success' : 'neutral'}
+        />
       }
       title={isExact ? t('dispatch.siteSearch.nearTown', { town }) : town}
       subtitle={joinDetails(isExact ? formatCoordinates(location) : region, getCountryName(country))}
@@ -24,11 +26,11 @@ function LocationRow({ location, onPress }) {
 /** `results` comes from useSiteSearch. */
 export default function SiteSearchResults({ results, onChooseUsedSite, onChooseLocation }) {
   const { t } = useTranslation();
-  const { query, usedSites, locations } = results;
+  const { query, usedSites, locations, errorCode } = results;
   const hasExactLocation = locations.some((location) => location.isExact);
-  const hasUnreadableLink = containsLink(query) && !hasExactLocation;
+  const hasRemoteLocation = locations.some((location) => location.isRemote);
 
-  if (usedSites.length === 0 && locations.length === 0 && !hasUnreadableLink) {
+  if (usedSites.length === 0 && locations.length === 0 && !errorCode) {
     return (
       <EmptyState
         icon={query ? 'search' : 'location-outline'}
@@ -40,7 +42,8 @@ export default function SiteSearchResults({ results, onChooseUsedSite, onChooseL
 
   return (
     <>
-      {hasUnreadableLink && <Notice tone="warning" text={t('dispatch.siteSearch.unreadableLink')} />}
+      {errorCode && <Notice tone="warning" text={t(`sites.errors.${errorCode}`)} />}
+      {hasRemoteLocation && <Notice tone="warning" text={t('sites.remoteLocation')} />}
       {usedSites.length > 0 && (
         <RowGroup title={t('dispatch.siteSearch.usedSites')}>
           {usedSites.map((site, index) => (

@@ -21,8 +21,13 @@ export default function SiteSearchScreen({ navigation, route }) {
   const { data: results, error, refetch } = useSiteSearch(searchText);
 
   // `popTo` returns to an open site form, or else replaces this screen with one.
-  function openSiteForm(foundValues) {
-    navigation.popTo('SiteForm', { siteField, foundValues });
+  function openSiteForm(foundValues, { isPinOnly = false } = {}) {
+    navigation.popTo('SiteForm', { siteField, foundValues, isPinOnly });
+  }
+
+  function chooseLocation(location) {
+    const typedAddress = location.isExact || results.errorCode ? '' : results.query;
+    openSiteForm(getLocationValues(location, typedAddress), { isPinOnly: location.isExact });
   }
 
   function chooseUsedSite(site) {
@@ -46,7 +51,7 @@ export default function SiteSearchScreen({ navigation, route }) {
           <SiteSearchResults
             results={results}
             onChooseUsedSite={chooseUsedSite}
-            onChooseLocation={(location) => openSiteForm(getLocationValues(location, results.query))}
+            onChooseLocation={chooseLocation}
           />
         )}
         {!results && (error ? <ErrorState error={error} onRetry={refetch} /> : <RowGroupSkeleton />)}

@@ -5,6 +5,7 @@ import FormDateField from '../../../components/forms/FormDateField';
 import { Notice } from '../../../components/ui';
 import FormSection from '../form/FormSection';
 import { getWindowEnd } from '../form/timeWindows';
+import TimeZoneNotice from './TimeZoneNotice';
 
 export default function WindowSection({ form }) {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ export default function WindowSection({ form }) {
         validate={validateWindowEnd}
         onChange={() => form.trigger('windowEnd')}
       />
+      <TimeZoneNotice windowStart={windowStart} />
       {hasEnded && <Notice tone="warning" text={t('dispatch.site.windowEnded')} />}
     </FormSection>
   );

@@ -1,6 +1,7 @@
+import { getDistanceM } from '../../../utils/geography';
 import { formatPhone, parsePhone } from '../../../utils/phoneNumbers';
 
-const LINK_PATTERN = /https?:\/\/|www\.|goo\.gl\/|maps\.\w+\./i;
+const MAX_MOVE_WITHIN_TOWN_M = 10_000;
 
 const EMPTY_SITE_VALUES = {
   name: '',
@@ -14,8 +15,8 @@ const EMPTY_SITE_VALUES = {
   instructions: '',
 };
 
-export function containsLink(text) {
-  return LINK_PATTERN.test(text);
+export function isMoveWithinTown(position, newPosition) {
+  return getDistanceM(position, newPosition) <= MAX_MOVE_WITHIN_TOWN_M;
 }
 
 /** The form values of the API's `Site`; blank for null. */
@@ -39,24 +40,27 @@ function countWords(text) {
   return text.split(/[\s,]+/).filter(Boolean).length;
 }
 
-/** Keeps a `query` that says more than the town's name, and completes a partly typed name at its end. */
-function getAddress({ isExact, town, region }, query) {
-  const isTypedAddress = !isExact && !containsLink(query) && countWords(query) > countWords(town);
-  if (!isTypedAddress) return [town, region].filter(Boolean).join(', ');
+/** Keeps a `typedAddress` that says more than the town's name, and completes a partly typed name at its end. */
+function getAddress({ town, region }, typedAddress) {
+  if (countWords(typedAddress) <= countWords(town)) return [town, region].filter(Boolean).join(', ');
 
-  const parts = query.split(/\s*[,\n]\s*/).filter(Boolean);
+  const parts = typedAddress.split(/\s*[,\n]\s*/).filter(Boolean);
   const endsWithTown = town.toLowerCase().startsWith(parts.at(-1).toLowerCase());
   return (endsWithTown ? [...parts.slice(0, -1), town] : parts).join(', ');
 }
 
-/** The form values that `location`, a `GeocodeResult` found by `query`, fills in. */
-export function getLocationValues(location, query) {
+/** The form values that `location`, a `GeocodeResult`, fills in. */
+export function getLocationValues(location, typedAddress) {
   const { town, lat, lng } = location;
-  return { town, address: getAddress(location, query), position: { lat, lng } };
+  return { town, address: getAddress(location, typedAddress), position: { lat, lng } };
 }
 
-/** Applies the values of a search result. A window that is already set stays. */
-export function mergeFoundValues(values, foundValues) {
-  const { windowStart, windowEnd } = values;
+/** Applies the values of a search result. A window that is already set stays; with `isPinOnly`, so does an address. */
+export function mergeFoundValues(values, foundValues, { isPinOnly } = {}) {
+  const { address, position, windowStart, windowEnd } = values;
+  if (isPinOnly && position) {
+    const town = isMoveWithinTown(position, foundValues.position) ? values.town : foundValues.town;
+    return { ...values, town, address: address || foundValues.address, position: foundValues.position };
+  }
   return { ...values, ...foundValues, ...(windowStart && { windowStart, windowEnd }) };
 }
