@@ -23,6 +23,38 @@ export function buildVehicle(fields) {
     isLate: false,
     noSignalSince: null,
     hasOpenIssue: false,
+    jobRef: 'J-004821',
+    driverName: 'Sipho Mahlangu',
+    alertKinds: [],
+    otherJobs: [],
+    ...fields,
+  };
+}
+
+/** The response of `GET /vehicle-map`, by default for a small fleet. */
+export function buildVehicleMap(vehicles, fields) {
+  return {
+    isComplete: true,
+    counts: { all: vehicles.length },
+    unlocatedCount: 0,
+    bounds: null,
+    vehicles,
+    clusters: [],
+    ...fields,
+  };
+}
+
+export function buildStop(fields) {
+  return {
+    lat: -26.53,
+    lng: 29.98,
+    startedAt: getTimestamp(-180),
+    endedAt: getTimestamp(-70),
+    isOngoing: false,
+    isUnexpected: true,
+    site: null,
+    usualStop: null,
+    location: { town: 'Pongola', distanceKm: 9, direction: 'west' },
     ...fields,
   };
 }
@@ -37,6 +69,7 @@ export function buildPositionUpdate({ id, jobId = id, driverId, status }, fields
     lastPosition,
     etaAt: getTimestamp(60),
     remainingKm: 75,
+    trackVersion: 2,
     isLate: false,
     noSignalSince: null,
     ...fields,

@@ -11,9 +11,9 @@ function isSimilarCamera(first, second) {
 }
 
 /** Ignores small changes, so that a moving vehicle does not redraw the whole map. It outlives its last position. */
-function useFittedCamera(positions, viewport) {
+function useFittedCamera(positions, viewport, maxZoom) {
   const [camera, setCamera] = useState(null);
-  const exactCamera = viewport && positions.length > 0 ? fitCamera(positions, viewport) : null;
+  const exactCamera = viewport && positions.length > 0 ? fitCamera(positions, viewport, maxZoom) : null;
   if (!exactCamera || (camera && isSimilarCamera(camera, exactCamera))) return camera;
 
   setCamera(exactCamera);
@@ -43,12 +43,12 @@ function useViewport() {
  * where the user moved it. Each `subjectKey` remembers its own choice. `camera` is null until the map is measured.
  * `isCompact` is true on a short screen, where overlays should leave more of the map uncovered.
  */
-export function useMapCamera({ subjectKey = 'default', positions, followedPosition }) {
+export function useMapCamera({ subjectKey = 'default', positions, followedPosition, maxZoom }) {
   const { viewport, ...layoutHandlers } = useViewport();
   const [choicesBySubject, setChoicesBySubject] = useState({});
   const choice = choicesBySubject[subjectKey] ?? {};
 
-  const fittedCamera = useFittedCamera(positions, viewport);
+  const fittedCamera = useFittedCamera(positions, viewport, maxZoom);
   const { lat, lng } = followedPosition ?? {};
   const followingCamera = useMemo(() => ({ lat, lng, zoom: TOWN_ZOOM }), [lat, lng]);
   const isFollowing = Boolean(choice.isFollowing && followedPosition);

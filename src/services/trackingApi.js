@@ -20,11 +20,47 @@ export function createTrackingApi(httpClient) {
     return response.data;
   }
 
-  /** @returns {Promise<Schemas['Vehicle'][]>} */
-  async function listActiveVehicles() {
-    const response = await httpClient.get('/vehicles');
-    return response.data.items;
+  /** @returns {Promise<Schemas['VehiclePage']>} */
+  async function listActiveVehicles(params) {
+    const response = await httpClient.get('/vehicles', { params });
+    return response.data;
   }
 
-  return { recordPositions, getJobRoute, listActiveVehicles };
+  /** @returns {Promise<Schemas['VehicleMap']>} */
+  async function getVehicleMap(params) {
+    const response = await httpClient.get('/vehicle-map', { params });
+    return response.data;
+  }
+
+  /** @returns {Promise<Schemas['LaneSummary']>} */
+  async function getLaneSummary(params) {
+    const response = await httpClient.get('/lane', { params });
+    return response.data;
+  }
+
+  /** @returns {Promise<Schemas['UsualStopPage']>} */
+  async function listUsualStops(params) {
+    const response = await httpClient.get('/usual-stops', { params });
+    return response.data;
+  }
+
+  /** @param {Schemas['UsualStopInput']} input */
+  async function createUsualStop(input) {
+    await httpClient.post('/usual-stops', input);
+  }
+
+  async function deleteUsualStop(usualStopId) {
+    await httpClient.delete(`/usual-stops/${usualStopId}`);
+  }
+
+  return {
+    recordPositions,
+    getJobRoute,
+    listActiveVehicles,
+    getVehicleMap,
+    getLaneSummary,
+    listUsualStops,
+    createUsualStop,
+    deleteUsualStop,
+  };
 }

@@ -6,6 +6,7 @@ import { getDistanceM } from '../utils/geography';
 
 const MAX_SERVER_LAG_MS = 2 * 60 * 1000;
 const MAX_SERVER_LAG_M = 1000;
+const MAX_ESTIMATE_AGE_MS = 4 * 60 * 1000;
 
 function getPositionTimeMs(position) {
   return position ? Date.parse(position.at) : 0;
@@ -13,20 +14,45 @@ function getPositionTimeMs(position) {
 
 /** Applies an item of `positions:updated`, unless `record` is newer or has another driver. */
 export function applyPositionUpdate(record, update) {
-  const isNewer = getPositionTimeMs(update?.lastPosition) > getPositionTimeMs(record.lastPosition);
+  const isNewer =
+    update?.trackVersion > record.trackVersion ||
+    getPositionTimeMs(update?.lastPosition) > getPositionTimeMs(record.lastPosition);
   if (!isNewer || update.driverId !== record.driverId) return record;
 
-  const { lastPosition, noSignalSince, etaAt, remainingKm, isLate } = update;
+  const { jobId, driverId, status, lastPosition, isPositionApproximate, noSignalSince, ...estimate } = update;
   // With another status, the estimate may be to another site.
-  const estimate = update.status === record.status ? { etaAt, remainingKm, isLate } : {};
-  return { ...record, lastPosition, noSignalSince, ...estimate };
+  return {
+    ...record,
+    lastPosition,
+    isPositionApproximate,
+    noSignalSince,
+    ...(status === record.status && estimate),
+  };
 }
 
-/** Sets `noSignalSince` once the timeout has passed. A job with no position counts from its last change. */
+/** A vehicle is also late when another job of its driver is. */
+export function applyVehicleUpdate(vehicle, update) {
+  const liveVehicle = applyPositionUpdate(vehicle, update);
+  return vehicle.otherJobs.some(({ isLate }) => isLate) ? { ...liveVehicle, isLate: true } : liveVehicle;
+}
+
+/** A job with no position counts from its last change. */
+export function getSilenceMs(record, currentTimeMs) {
+  return currentTimeMs - Date.parse(record.lastPosition?.at ?? record.updatedAt);
+}
+
+/** Sets `etaOutdatedSince`, the time of the position that the ETA came from, once positions have stopped. */
+export function applyEstimateAge(job, currentTimeMs) {
+  const isOutdated = job.etaAt && job.lastPosition && getSilenceMs(job, currentTimeMs) > MAX_ESTIMATE_AGE_MS;
+  return isOutdated ? { ...job, etaOutdatedSince: job.lastPosition.at } : job;
+}
+
+/** Sets `noSignalSince` once the timeout has passed. */
 export function applySignalTimeout(record, currentTimeMs) {
-  if (record.noSignalSince || getJobSegment(record) !== 'in_progress') return record;
+  if (record.noSignalSince || record.isAwaitingTakeover || getJobSegment(record) !== 'in_progress')
+    return record;
   const lastSignalAt = record.lastPosition?.at ?? record.updatedAt;
-  const hasTimedOut = currentTimeMs - Date.parse(lastSignalAt) >= NO_SIGNAL_TIMEOUT_MS;
+  const hasTimedOut = getSilenceMs(record, currentTimeMs) >= NO_SIGNAL_TIMEOUT_MS;
   return hasTimedOut ? { ...record, noSignalSince: lastSignalAt } : record;
 }
 
@@ -39,7 +65,9 @@ export function applyWindowEnd(job, currentTimeMs) {
 /** The API's estimate predates a queued step, so it may be to the previous site. */
 export function discardOutdatedEstimate(job) {
   const hasQueuedStep = job.events?.some((event) => event.queueItem);
-  return hasQueuedStep ? { ...job, etaAt: null, remainingKm: null, isLate: false } : job;
+  return hasQueuedStep
+    ? { ...job, etaAt: null, remainingKm: null, isLate: false, precedingJobRef: null }
+    : job;
 }
 
 /**

@@ -10,7 +10,7 @@ import { Divider, IconButton } from '../ui';
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 172;
 
 function ZoomButton({ isDisabled, ...props }) {
-  return <IconButton color={isDisabled ? 'track' : 'text'} disabled={isDisabled} {...props} />;
+  return <IconButton color={isDisabled ? 'track' : 'text'} disabled={isDisabled} isRepeatable {...props} />;
 }
 
 function MapControls({ camera, viewport, isFollowing, onCameraChange, onRecentre, onShowOverview }) {

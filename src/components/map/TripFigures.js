@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isAtSite } from '../../domain/jobs';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { formatDuration } from '../../utils/dates';
+import { formatDuration, formatTimestamp } from '../../utils/dates';
 import { formatDistance } from '../../utils/geography';
 import { Figure, Row } from '../ui';
 import TimeFigure from './TimeFigure';
@@ -14,13 +14,24 @@ function TimeOnSiteFigure({ job, color }) {
 
 function ArrivalFigures({ job, color }) {
   const { t } = useTranslation();
+  if (job.precedingJobRef) {
+    return (
+      <Figure
+        color={color}
+        label={t('map.figure.arrive')}
+        value={t('map.afterJob', { ref: job.precedingJobRef })}
+      />
+    );
+  }
+
+  const note = job.etaOutdatedSince && t('map.asOf', { time: formatTimestamp(job.etaOutdatedSince) });
   const distance = Number.isFinite(job.remainingKm)
     ? formatDistance(job.remainingKm * 1000)
     : t('map.figure.unknown');
 
   return (
     <>
-      <TimeFigure color={color} label={t('map.figure.arrive')} time={job.etaAt} />
+      <TimeFigure color={color} label={t('map.figure.arrive')} time={job.etaAt} note={note} />
       <Figure color={color} label={t('map.figure.toGo')} value={distance} />
     </>
   );

@@ -68,6 +68,13 @@ export function getPositionBounds(positions) {
   return bounds;
 }
 
+export function listBoundsCorners({ west, south, east, north }) {
+  return [
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  ];
+}
+
 /** The closest camera, up to `maxZoom`, that shows all of `positions`, which must not be empty. */
 export function fitCamera(positions, viewport, maxZoom = TOWN_ZOOM) {
   const { west, south, east, north } = getPositionBounds(positions);

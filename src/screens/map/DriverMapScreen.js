@@ -25,7 +25,7 @@ function DriverJobMap({ listedJob }) {
           variant="danger"
           size="pill"
           icon="warning"
-          label={t('map.driver.problem')}
+          label={t('map.driver.issue')}
           onPress={() => navigation.navigate('ReportIssue', { jobId })}
           style={styles.issueButton}
         />

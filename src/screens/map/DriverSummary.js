@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row, Text } from '../../components/ui';
+import { formatTakeoverWait } from '../../domain/map/vehicles';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatDuration } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
@@ -30,7 +31,9 @@ export default function DriverSummary({ job, children }) {
         {children}
       </Row>
       <Text variant="small" color="textMuted" numberOfLines={2}>
-        {joinDetails(t(`jobs.status.${job.status}`), positionAgeText)}
+        {job.isAwaitingTakeover
+          ? formatTakeoverWait(job)
+          : joinDetails(t(`jobs.status.${job.status}`), positionAgeText)}
       </Text>
     </Column>
   );

@@ -5,12 +5,12 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import MapCard from './MapCard';
 
 /** The bottom of the staff map with no vehicle selected. It accounts for the filter's vehicles that have no marker. */
-export default function FleetFooter({ filter, vehicles, onShowList }) {
+export default function FleetFooter({ fleet, filter, onShowList }) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const unlocatedVehicles = vehicles.filter((vehicle) => !vehicle.lastPosition);
+  const { counts, unlocatedCount, isComplete, matchingVehicles, outdatedSince } = fleet;
 
-  if (vehicles.length === 0) {
+  if (!counts[filter] && !outdatedSince) {
     return (
       <MapCard style={styles.card}>
         <ItemRow
@@ -20,15 +20,16 @@ export default function FleetFooter({ filter, vehicles, onShowList }) {
       </MapCard>
     );
   }
-  if (unlocatedVehicles.length === 0) return <View style={[styles.spacer, { height: bottomInset }]} />;
+  if (unlocatedCount === 0) return <View style={[styles.spacer, { height: bottomInset }]} />;
 
-  const title = t('map.vehicles.unlocated', { count: unlocatedVehicles.length });
+  const title = t('map.vehicles.unlocated', { count: unlocatedCount });
+  const vehicles = isComplete ? matchingVehicles.filter((vehicle) => !vehicle.lastPosition) : undefined;
   return (
     <MapCard style={styles.card}>
       <ItemRow
         leading={<IconTile icon="location-outline" tone="neutral" />}
         title={title}
-        onPress={() => onShowList({ title, vehicles: unlocatedVehicles })}
+        onPress={() => onShowList({ title, vehicles, criteria: { filter, hasPosition: false } })}
       />
     </MapCard>
   );

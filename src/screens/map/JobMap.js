@@ -1,13 +1,20 @@
 import MapFrame from '../../components/map/MapFrame';
 import { getJobSegment } from '../../domain/jobs';
+import { buildLabelledMarker, buildOwnMarker } from '../../domain/map/vehicles';
 import { useLiveJob } from '../../hooks/useLiveJob';
 import { useMapCamera } from '../../hooks/useMapCamera';
+import { useRouteLayers } from '../../hooks/useRouteLayers';
 import { useIsDriver } from '../../hooks/useSession';
+import EndedTripPanel from './EndedTripPanel';
 import TripCard from './TripCard';
 import UntrackedJobCard from './UntrackedJobCard';
-import { useRouteLayers } from './useRouteLayers';
 import VehicleCard from './VehicleCard';
-import { buildLabelledMarker, buildOwnMarker } from './vehicleMarkers';
+
+function selectCardComponent(job, { totals, stops }, isDriver) {
+  if (getJobSegment(job) === 'in_progress') return isDriver ? TripCard : VehicleCard;
+  const hasTrip = totals?.distanceKm > 0 || stops.length > 0;
+  return hasTrip ? EndedTripPanel : UntrackedJobCard;
+}
 
 /** One job's route, breadcrumb, vehicle and card. `untrackedAction` is shown for a job that is not in progress. */
 export default function JobMap({ job, header, untrackedAction }) {
@@ -22,15 +29,12 @@ export default function JobMap({ job, header, untrackedAction }) {
     markers.push(isDriver ? buildOwnMarker(vehiclePosition) : buildLabelledMarker(liveJob));
   }
 
-  const TrackedJobCard = isDriver ? TripCard : VehicleCard;
-  const card =
-    getJobSegment(job) === 'in_progress' ? (
-      <TrackedJobCard job={liveJob} layers={layers} isCompact={mapCamera.isCompact} />
-    ) : (
-      <UntrackedJobCard job={liveJob} layers={layers}>
-        {untrackedAction}
-      </UntrackedJobCard>
-    );
+  const CardComponent = selectCardComponent(job, layers, isDriver);
+  const card = (
+    <CardComponent job={liveJob} layers={layers} isCompact={mapCamera.isCompact}>
+      {untrackedAction}
+    </CardComponent>
+  );
 
   return <MapFrame mapCamera={mapCamera} lines={lines} markers={markers} header={header} footer={card} />;
 }

@@ -18,7 +18,14 @@ export default function SelectedVehicleCard({ vehicle, jobQuery, layers, isCompa
   if (job) {
     const openJob = () => navigation.navigate('JobDetail', { jobId: job.id });
     return (
-      <VehicleCard job={job} layers={layers} isCompact={isCompact} onClose={onClose} onOpenJob={openJob} />
+      <VehicleCard
+        job={job}
+        otherJobs={vehicle.otherJobs}
+        layers={layers}
+        isCompact={isCompact}
+        onClose={onClose}
+        onOpenJob={openJob}
+      />
     );
   }
   if (!error) return <MapCardSkeleton />;

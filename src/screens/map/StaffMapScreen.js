@@ -1,15 +1,28 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/ui';
 import MapPlaceholder from './MapPlaceholder';
-import { useVehicles } from './useVehicles';
+import { useFleet } from './useVehicles';
 import VehicleMap from './VehicleMap';
 
 export default function StaffMapScreen({ navigation }) {
   const { t } = useTranslation();
-  const { vehicles, error, refetch } = useVehicles();
+  const [filter, setFilter] = useState('all');
+  const [bounds, setBounds] = useState(null);
+  const { fleet, error, refetch } = useFleet(filter, bounds);
 
-  if (!vehicles) return <MapPlaceholder error={error} onRetry={refetch} />;
-  if (vehicles.length > 0) return <VehicleMap vehicles={vehicles} />;
+  if (!fleet) return <MapPlaceholder error={error} onRetry={refetch} />;
+  if (fleet.counts.all > 0) {
+    return (
+      <VehicleMap
+        fleet={fleet}
+        filter={filter}
+        onFilterChange={setFilter}
+        onBoundsChange={setBounds}
+        onRetry={refetch}
+      />
+    );
+  }
 
   const emptyState = (
     <EmptyState

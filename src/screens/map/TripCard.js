@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import PunctualityBadge from '../../components/map/PunctualityBadge';
+import RouteNotes from '../../components/map/RouteNotes';
 import TripFigures from '../../components/map/TripFigures';
 import WindowEndFigure from '../../components/map/WindowEndFigure';
 import { Button, IconButton, Row, Text } from '../../components/ui';
@@ -7,7 +8,6 @@ import { getCurrentSiteField, isAtSite } from '../../domain/jobs';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { spacing } from '../../theme/tokens';
 import MapCard from './MapCard';
-import RouteNotes from './RouteNotes';
 
 /** The driver's card for a live job in progress. */
 export default function TripCard({ job, layers, isCompact }) {

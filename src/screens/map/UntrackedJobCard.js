@@ -1,10 +1,10 @@
 import JobStatusChip from '../../components/jobs/JobStatusChip';
 import RouteTitle from '../../components/jobs/RouteTitle';
+import RouteNotes from '../../components/map/RouteNotes';
 import { Column, Row, Text } from '../../components/ui';
 import { formatPickup } from '../../domain/jobText';
 import { joinDetails } from '../../utils/text';
 import MapCard from './MapCard';
-import RouteNotes from './RouteNotes';
 
 /** The card for a job that has not been accepted, or has ended. `children` are its actions. */
 export default function UntrackedJobCard({ job, layers, children }) {

@@ -3,18 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getIssueWarning, getLateWarning, getNoSignalWarning } from '../../components/jobs/warningBadges';
 import PunctualityBadge from '../../components/map/PunctualityBadge';
+import VehicleStatus from '../../components/map/VehicleStatus';
 import { Avatar, Button, Icon, IconButton, Row, Touchable } from '../../components/ui';
+import { CONDITION_APPEARANCES, formatCondition, listVehicleConditions } from '../../domain/map/vehicles';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { sizes, spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
 import DriverSummary from './DriverSummary';
 import MapCard from './MapCard';
-import VehicleStatus from './VehicleStatus';
+import VehicleLocationRow from './VehicleLocationRow';
 
 function useCallAction({ driverPhone }) {
   const { t } = useTranslation();
   const { callPhone } = useExternalApps();
   return { icon: 'call-outline', label: t('map.vehicles.call'), onPress: () => callPhone(driverPhone) };
+}
+
+function listOtherJobBadges(otherJobs = []) {
+  return otherJobs.flatMap((job) =>
+    listVehicleConditions(job).map((condition) => ({
+      ...CONDITION_APPEARANCES[condition],
+      label: joinDetails(job.ref, formatCondition(condition)),
+    })),
+  );
 }
 
 function ActionButton(props) {
@@ -34,7 +45,7 @@ function CloseButton({ onPress }) {
   );
 }
 
-function RegularCard({ job, layers, onClose, onOpenJob }) {
+function RegularCard({ job, otherJobs, layers, onClose, onOpenJob }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const callAction = useCallAction(job);
@@ -48,7 +59,12 @@ function RegularCard({ job, layers, onClose, onOpenJob }) {
         </DriverSummary>
         {onClose && <CloseButton onPress={onClose} />}
       </Row>
-      <VehicleStatus job={job} layers={layers} warnings={[getIssueWarning(job), getNoSignalWarning(job)]} />
+      <VehicleLocationRow key={job.id} job={job} stops={layers.stops} />
+      <VehicleStatus
+        job={job}
+        layers={layers}
+        warnings={[getIssueWarning(job), getNoSignalWarning(job), ...listOtherJobBadges(otherJobs)]}
+      />
       <Row canWrap>
         {job.driverPhone && <ActionButton {...callAction} />}
         <ActionButton
@@ -65,10 +81,15 @@ function RegularCard({ job, layers, onClose, onOpenJob }) {
 }
 
 /** Has no row of buttons: the summary opens the job, which has the chat. */
-function CompactCard({ job, layers, onClose, onOpenJob }) {
+function CompactCard({ job, otherJobs, layers, onClose, onOpenJob }) {
   const { t } = useTranslation();
   const callAction = useCallAction(job);
-  const warnings = [getIssueWarning(job), getNoSignalWarning(job), getLateWarning(job)];
+  const warnings = [
+    getIssueWarning(job),
+    getNoSignalWarning(job),
+    getLateWarning(job),
+    ...listOtherJobBadges(otherJobs),
+  ];
 
   return (
     <MapCard style={styles.compactCard}>
@@ -89,12 +110,13 @@ function CompactCard({ job, layers, onClose, onOpenJob }) {
         {job.driverPhone && <IconButton tone="info" {...callAction} />}
         {onClose && <CloseButton onPress={onClose} />}
       </Row>
+      <VehicleLocationRow key={job.id} job={job} stops={layers.stops} />
       <VehicleStatus job={job} layers={layers} warnings={warnings} />
     </MapCard>
   );
 }
 
-/** The staff's card for a live job in progress. The Map tab passes `onClose` and `onOpenJob`. */
+/** The staff's card for a live job in progress. The Map tab passes `otherJobs`, `onClose` and `onOpenJob`. */
 export default function VehicleCard({ isCompact, ...props }) {
   return isCompact ? <CompactCard {...props} /> : <RegularCard {...props} />;
 }

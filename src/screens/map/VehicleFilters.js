@@ -1,28 +1,47 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, CountBadge } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow, CountBadge, IconButton } from '../../components/ui';
+import { CONDITION_APPEARANCES } from '../../domain/map/vehicles';
+import { useTheme } from '../../hooks/useTheme';
+import { shadows, sizes, spacing } from '../../theme/tokens';
 
-/** A chip for all vehicles, and one for each condition that some vehicle has. */
-function VehicleFilters({ filter, allCount, issueCount, lateCount, noSignalCount, onChange }) {
+const FILTERS = ['all', ...Object.keys(CONDITION_APPEARANCES)];
+
+/** The search button, a chip for all vehicles, and one for each condition that some vehicle has. `counts` is by filter. */
+function VehicleFilters({ filter, onChange, onSearch, ...counts }) {
   const { t } = useTranslation();
-  const counts = { all: allCount, issue: issueCount, late: lateCount, noSignal: noSignalCount };
-  const shownFilters = Object.keys(counts).filter((name) => counts[name] > 0 || name === filter);
+  const { colors } = useTheme();
+  const shownFilters = FILTERS.filter((name) => counts[name] > 0 || name === filter);
 
   return (
-    <ChipRow label={t('map.vehicles.filterLabel')}>
-      {shownFilters.map((name) => (
-        <Chip
-          key={name}
-          variant="filter"
-          label={t(`map.vehicles.filter.${name}`, { count: counts[name] })}
-          isSelected={name === filter}
-          onPress={() => onChange(name)}
-        >
-          {name === 'issue' && <CountBadge count={issueCount} />}
-        </Chip>
-      ))}
-    </ChipRow>
+    <View>
+      <ChipRow label={t('map.vehicles.filterLabel')} style={styles.chipRow}>
+        {shownFilters.map((name) => (
+          <Chip
+            key={name}
+            variant="filter"
+            label={t(`map.vehicles.filter.${name}`, { count: counts[name] ?? 0 })}
+            isSelected={name === filter}
+            onPress={() => onChange(name)}
+          >
+            {name === 'issue' && <CountBadge count={counts.issue} />}
+          </Chip>
+        ))}
+      </ChipRow>
+      <IconButton
+        icon="search"
+        label={t('map.vehicles.search')}
+        onPress={onSearch}
+        style={[styles.search, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      />
+    </View>
   );
 }
 
 export default memo(VehicleFilters);
+
+const styles = StyleSheet.create({
+  chipRow: { marginLeft: sizes.touchTarget - spacing.sm, marginRight: -spacing.lg },
+  search: { position: 'absolute', borderWidth: 1, boxShadow: shadows.floating },
+});

@@ -1,85 +1,113 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import MapFrame from '../../components/map/MapFrame';
-import { EmptyState } from '../../components/ui';
-import { fitCamera, TOWN_ZOOM } from '../../domain/map/camera';
+import { EmptyState, Notice } from '../../components/ui';
+import { fitCamera, getVisibleBounds, listBoundsCorners, TOWN_ZOOM } from '../../domain/map/camera';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMapCamera } from '../../hooks/useMapCamera';
+import { useRouteLayers } from '../../hooks/useRouteLayers';
+import { formatTimestamp } from '../../utils/dates';
 import FleetFooter from './FleetFooter';
 import MapHeader from './MapHeader';
 import SelectedVehicleCard from './SelectedVehicleCard';
-import { useRouteLayers } from './useRouteLayers';
 import { useVehicleJob } from './useVehicles';
 import VehicleFilters from './VehicleFilters';
 import VehicleListSheet from './VehicleListSheet';
-import { buildFleetMarkers, CONDITION_PREDICATES } from './vehicleMarkers';
+import { buildFleetMarkers } from './vehicleMarkers';
+import VehicleSearchModal from './VehicleSearchModal';
 
 // Vehicles that all fit on the screen at this zoom are at one site.
 const MAX_CLUSTER_ZOOM = TOWN_ZOOM + 3;
+const REQUEST_MARGIN_PX = 40;
 
-function listPositions(vehicles) {
-  return vehicles.map((vehicle) => vehicle.lastPosition);
+/** Reports the visible bounds once the map has stopped moving. */
+function useBoundsReport({ camera, viewport }, onBoundsChange) {
+  const settledCamera = useDebouncedValue(camera);
+  useEffect(() => {
+    if (settledCamera) onBoundsChange?.(getVisibleBounds(settledCamera, viewport, REQUEST_MARGIN_PX));
+  }, [settledCamera, viewport, onBoundsChange]);
 }
 
 /** The selection is a driver, so that it outlives the change from one of their jobs to the next. */
-export default function VehicleMap({ vehicles }) {
+function findSelectedVehicle(fleet, selection) {
+  const vehicle = fleet.vehicles.find(({ driverId }) => driverId === selection?.driverId);
+  // A large fleet lacks the vehicles that are clustered or out of view.
+  return vehicle ?? (fleet.isComplete ? null : selection);
+}
+
+/** `fleet` is the result of useFleet. */
+export default function VehicleMap({ fleet, filter, onFilterChange, onBoundsChange, onRetry }) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState('all');
-  const [selectedDriverId, setSelectedDriverId] = useState(null);
+  const [selection, setSelection] = useState(null);
+  // `{ title, vehicles }` for vehicles that are loaded, or `{ title, criteria }` for a list from the server.
   const [vehicleList, setVehicleList] = useState(null);
 
-  const filteredVehicles = filter === 'all' ? vehicles : vehicles.filter(CONDITION_PREDICATES[filter]);
-  const locatedVehicles = filteredVehicles.filter((vehicle) => vehicle.lastPosition);
-  const selectedVehicle = vehicles.find((vehicle) => vehicle.driverId === selectedDriverId);
+  const selectedVehicle = findSelectedVehicle(fleet, selection);
   const jobQuery = useVehicleJob(selectedVehicle);
   const layers = useRouteLayers(jobQuery.job);
   const mapCamera = useMapCamera({
     subjectKey: selectedVehicle?.jobId ?? filter,
-    positions: selectedVehicle ? layers.positions : listPositions(locatedVehicles),
+    positions: selectedVehicle ? layers.positions : fleet.positions,
     followedPosition: layers.vehiclePosition,
   });
-  const fleet = mapCamera.camera
-    ? buildFleetMarkers(locatedVehicles, selectedVehicle, mapCamera)
+  useBoundsReport(mapCamera, fleet.isComplete ? null : onBoundsChange);
+
+  const selectedPosition = layers.vehiclePosition ?? selectedVehicle?.lastPosition;
+  const { markers, listClusterVehicles } = mapCamera.camera
+    ? buildFleetMarkers(fleet, { ...selectedVehicle, lastPosition: selectedPosition }, mapCamera)
     : { markers: [] };
 
-  const clearSelection = useCallback(() => setSelectedDriverId(null), []);
-  const changeFilter = useCallback((newFilter) => {
-    setFilter(newFilter);
-    setSelectedDriverId(null);
-  }, []);
+  const clearSelection = useCallback(() => setSelection(null), []);
+  const changeFilter = useCallback(
+    (newFilter) => {
+      onFilterChange(newFilter);
+      setSelection(null);
+    },
+    [onFilterChange],
+  );
+  const openSearch = useCallback(
+    () => setVehicleList({ title: t('map.vehicles.search'), criteria: {} }),
+    [t],
+  );
 
-  function selectDriver(driverId) {
+  function selectVehicle(vehicle) {
     setVehicleList(null);
-    setSelectedDriverId(driverId);
+    setSelection(vehicle);
   }
 
-  function openCluster(clusteredVehicles) {
-    const camera = fitCamera(listPositions(clusteredVehicles), mapCamera.viewport, MAX_CLUSTER_ZOOM);
+  function openCluster({ id, count }) {
+    const bounds = fleet.clusters.find((cluster) => cluster.id === id)?.bounds;
+    const vehicles = bounds ? undefined : listClusterVehicles(id);
+    const positions = bounds ? listBoundsCorners(bounds) : vehicles.map(({ lastPosition }) => lastPosition);
+    const camera = fitCamera(positions, mapCamera.viewport, MAX_CLUSTER_ZOOM);
     const canSeparateByZoom = camera.zoom < MAX_CLUSTER_ZOOM && camera.zoom > mapCamera.camera.zoom + 0.5;
     if (canSeparateByZoom) mapCamera.moveCamera(camera);
-    else {
+    else
       setVehicleList({
-        title: t('map.vehicles.cluster', { count: clusteredVehicles.length }),
-        vehicles: clusteredVehicles,
+        title: t('map.vehicles.cluster', { count }),
+        vehicles,
+        criteria: { ...bounds, filter },
       });
-    }
   }
 
   function handleMarkerPress(markerId) {
-    const marker = fleet.markers.find(({ id }) => id === markerId);
-    if (marker?.kind === 'cluster') openCluster(fleet.listClusterVehicles(markerId));
-    if (marker?.kind === 'vehicle') selectDriver(markerId);
+    const marker = markers.find(({ id }) => id === markerId);
+    if (marker?.kind === 'cluster') openCluster(marker);
+    if (marker?.kind === 'vehicle' && !marker.isSelected)
+      selectVehicle(fleet.vehicles.find(({ driverId }) => driverId === markerId));
   }
 
   const header = (
     <MapHeader>
       {!(selectedVehicle && mapCamera.isCompact) && (
-        <VehicleFilters
-          filter={filter}
-          allCount={vehicles.length}
-          issueCount={vehicles.filter(CONDITION_PREDICATES.issue).length}
-          lateCount={vehicles.filter(CONDITION_PREDICATES.late).length}
-          noSignalCount={vehicles.filter(CONDITION_PREDICATES.noSignal).length}
-          onChange={changeFilter}
+        <VehicleFilters filter={filter} {...fleet.counts} onChange={changeFilter} onSearch={openSearch} />
+      )}
+      {fleet.outdatedSince && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          text={t('map.vehicles.outdated', { time: formatTimestamp(fleet.outdatedSince) })}
+          action={{ label: t('common.retry'), onPress: () => onRetry() }}
         />
       )}
     </MapHeader>
@@ -93,16 +121,17 @@ export default function VehicleMap({ vehicles }) {
       onClose={clearSelection}
     />
   ) : (
-    <FleetFooter filter={filter} vehicles={filteredVehicles} onShowList={setVehicleList} />
+    <FleetFooter fleet={fleet} filter={filter} onShowList={setVehicleList} />
   );
-  const hasNothingToShow = !mapCamera.camera && !selectedVehicle && locatedVehicles.length === 0;
+  const hasNothingToShow = !mapCamera.camera && !selectedVehicle && fleet.positions.length === 0;
+  const ListComponent = vehicleList?.vehicles ? VehicleListSheet : VehicleSearchModal;
 
   return (
     <>
       <MapFrame
         mapCamera={mapCamera}
         lines={layers.lines}
-        markers={[...layers.markers, ...fleet.markers]}
+        markers={[...layers.markers, ...markers]}
         onMarkerPress={handleMarkerPress}
         header={header}
         footer={footer}
@@ -116,7 +145,7 @@ export default function VehicleMap({ vehicles }) {
         )}
       </MapFrame>
       {vehicleList && (
-        <VehicleListSheet {...vehicleList} onSelect={selectDriver} onClose={() => setVehicleList(null)} />
+        <ListComponent {...vehicleList} onSelect={selectVehicle} onClose={() => setVehicleList(null)} />
       )}
     </>
   );

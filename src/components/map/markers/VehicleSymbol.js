@@ -6,7 +6,10 @@ import { Icon, Text } from '../../ui';
 const CONDITIONS = {
   normal: { background: 'primary', foreground: 'onFill' },
   late: { background: 'accent', foreground: 'onAccent', icon: 'time' },
-  noSignal: { background: 'mapInactive', foreground: 'onFill', icon: 'cloud-offline' },
+  long_stop: { background: 'accent', foreground: 'onAccent', icon: 'pause' },
+  off_route: { background: 'accent', foreground: 'onAccent', icon: 'git-branch' },
+  long_wait: { background: 'accent', foreground: 'onAccent', icon: 'hourglass' },
+  no_signal: { background: 'mapInactive', foreground: 'onFill', icon: 'cloud-offline' },
   issue: { background: 'danger', foreground: 'onFill', icon: 'warning' },
 };
 
@@ -25,14 +28,19 @@ function HeadingArrow({ heading }) {
 }
 
 /** A vehicle. `condition` is a key of CONDITIONS, and `heading` is null for a vehicle that stands still. */
-export default function VehicleSymbol({ condition, heading, label, isSelected }) {
+export default function VehicleSymbol({ condition, heading, label, isSelected, isApproximate }) {
   const { colors } = useTheme();
   const { background, foreground, icon } = CONDITIONS[condition];
 
   return (
     <>
       <View
-        style={[styles.halo, isSelected && styles.selectedHalo, { backgroundColor: colors[background] }]}
+        style={[
+          styles.halo,
+          isSelected && styles.selectedHalo,
+          isApproximate && styles.approximateHalo,
+          { backgroundColor: colors[background] },
+        ]}
       />
       <View style={[styles.disc, { backgroundColor: colors[background], borderColor: colors.onFill }]}>
         {icon ? <Icon name={icon} size={16} color={foreground} /> : <HeadingArrow heading={heading} />}
@@ -51,6 +59,7 @@ export default function VehicleSymbol({ condition, heading, label, isSelected })
 const styles = StyleSheet.create({
   halo: { position: 'absolute', width: 46, height: 46, borderRadius: radii.pill, opacity: 0.2 },
   selectedHalo: { width: 56, height: 56 },
+  approximateHalo: { width: 80, height: 80 },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

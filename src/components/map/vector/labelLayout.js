@@ -3,7 +3,7 @@ const CHARACTER_WIDTH_PX = 7.4;
 const DOT_WIDTH_PX = 14;
 const LABEL_SPACING_PX = { horizontal: 16, vertical: 22 };
 // The half width and half height that each kind of marker keeps clear. A dot hides no label.
-const MARKER_CLEARANCES_PX = { cluster: [24, 24], site: [44, 40], vehicle: [40, 40] };
+const MARKER_CLEARANCES_PX = { cluster: [24, 24], site: [44, 40], stop: [72, 12], vehicle: [40, 40] };
 const LEGEND_SIZE_PX = { width: 150, height: 36 };
 const CONTROLS_SIZE_PX = { width: 64, height: 168 };
 

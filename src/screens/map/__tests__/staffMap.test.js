@@ -7,12 +7,14 @@ import {
   buildPosition,
   buildPositionUpdate,
   buildVehicle,
+  buildVehicleMap,
   getTimestamp,
   measureMap,
   receivePositions,
 } from '../../../../test/mapFixtures';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { VEHICLES_KEY } from '../../../queries/tracking';
+import { applySignalTimeout } from '../../../tracking/liveFields';
 
 const MINUTE_MS = 60_000;
 
@@ -20,14 +22,13 @@ function buildVehicleJob({ jobId, hasOpenIssue, ...fields }) {
   return buildJob({ id: jobId, ...fields, etaAt: getTimestamp(240), remainingKm: 312 });
 }
 
-async function renderStaffApp(vehicles, route) {
+async function renderStaffApp(vehicles, route, mapFields) {
   const runtime = createTestRuntime();
   const [firstVehicle] = vehicles;
-  runtime.server.setData('GET /vehicles', buildPage(vehicles));
-  runtime.server.setData(`GET /jobs/${firstVehicle.jobId}/route`, {
-    lastPosition: firstVehicle.lastPosition,
-    isRouteEstimated: true,
-  });
+  runtime.server.setData('GET /vehicle-map', buildVehicleMap(vehicles, mapFields));
+  runtime.server.setHandler(`GET /jobs/${firstVehicle.jobId}/route`, () => ({
+    data: { ...applySignalTimeout(firstVehicle, Date.now()), isRouteEstimated: true, trackVersion: 1 },
+  }));
   return renderApp({
     runtime,
     user: buildUser({ role: 'transporter' }),
@@ -36,8 +37,8 @@ async function renderStaffApp(vehicles, route) {
   });
 }
 
-async function renderStaffMap(vehicles) {
-  const runtime = await renderStaffApp(vehicles, { name: 'Map' });
+async function renderStaffMap(vehicles, mapFields) {
+  const runtime = await renderStaffApp(vehicles, { name: 'Map' }, mapFields);
   await measureMap();
   return runtime;
 }
@@ -105,6 +106,92 @@ test("calls the selected vehicle's driver", async () => {
   expect(linkOpener.callPhone).toHaveBeenCalledWith('+27825550142');
 });
 
+test("a cluster's list holds every vehicle, by registration", async () => {
+  const registrations = Array.from({ length: 55 }, (value, index) => `AA ${99 - index}`);
+  await renderStaffMap(
+    registrations.map((vehicleReg) => buildVehicleAt(vehicleReg, -26.5, { driverName: '' })),
+  );
+
+  await pressButton('55 trucks here');
+
+  expect(screen.getAllByText(/^AA/).map(({ props }) => props.children)).toEqual(registrations.reverse());
+});
+
+test('a search result selects its vehicle', async () => {
+  const vehicle = buildVehicle();
+  const { server } = await renderStaffMap([vehicle]);
+  server.setHandler('GET /vehicles', ({ params }) => ({
+    data: buildPage(params.query === 'sipho' ? [vehicle] : []),
+  }));
+
+  await pressButton('Find a truck');
+  fireEvent.changeText(screen.getByLabelText('Registration, driver or job'), ' sipho');
+  await pressButton(/^KX42RT MP · Sipho/);
+
+  expect(await screen.findByRole('button', { name: 'Open job' })).toBeOnTheScreen();
+});
+
+test('names the driver that a job is waiting for', async () => {
+  await renderStaffMap([buildVehicle({ lastPosition: null, isAwaitingTakeover: true })]);
+
+  await pressButton('1 truck has no position yet');
+
+  expect(screen.getByText(/Waiting for Sipho Mahlangu/)).toBeOnTheScreen();
+});
+
+test("keeps the warning of a driver's second job after a position", async () => {
+  const otherJobs = [{ ref: 'J-004830', isLate: true, hasOpenIssue: false, alertKinds: [] }];
+  const vehicle = buildVehicle({ isLate: true, otherJobs });
+  const runtime = await renderStaffMap([vehicle]);
+
+  await receivePositions(runtime, [buildPositionUpdate(vehicle)]);
+  await pressButton('KX42RT MP · Late');
+
+  expect(await screen.findByText('J-004830 · Late')).toBeOnTheScreen();
+});
+
+test("shows the preceding job in place of a second job's ETA", async () => {
+  const vehicle = buildVehicle({ precedingJobRef: 'J-004809' });
+
+  await renderStaffApp([vehicle], { name: 'JobRoute', params: { jobId: vehicle.jobId } });
+
+  expect(await screen.findByText(/After.J-004809/)).toBeOnTheScreen();
+  expect(screen.queryByText('To go')).toBeNull();
+});
+
+test('dates an ETA that is no longer updated', async () => {
+  await renderStaffMap([buildVehicle()]);
+  await pressButton('KX42RT MP');
+
+  await advanceTime(7 * MINUTE_MS);
+
+  expect(screen.getByText('as of 09:12')).toBeOnTheScreen();
+  expect(screen.queryByText('On time')).toBeNull();
+});
+
+test('requests the trail again after late positions', async () => {
+  const vehicle = buildVehicle();
+  const runtime = await renderStaffMap([vehicle]);
+  await pressButton('KX42RT MP');
+  await advanceTime(1000);
+
+  await receivePositions(runtime, [buildPositionUpdate(vehicle, { lastPosition: vehicle.lastPosition })]);
+  await advanceTime(6000);
+
+  expect(runtime.server.listRequests(`GET /jobs/${vehicle.jobId}/route`)).toHaveLength(2);
+});
+
+test("requests a large fleet's vehicles for the bounds in view", async () => {
+  const bounds = { west: 29, south: -27, east: 30, north: -26 };
+  const clusters = [{ lat: -26.2, lng: 29.2, count: 900, hasIssue: false, bounds }];
+  const { server } = await renderStaffMap([buildVehicle()], { isComplete: false, bounds, clusters });
+
+  await advanceTime(1000);
+
+  expect(listMarkers().map(getMarkerLabel)).toEqual(['KX42RT MP', '900 trucks here']);
+  expect(server.listRequests('GET /vehicle-map').at(-1).params.west).toBeCloseTo(28.4, 0);
+});
+
 describe('no-signal timeout', () => {
   test("appears on the selected vehicle's card when 10 minutes pass with no event", async () => {
     await renderStaffMap([buildVehicle()]);
@@ -112,7 +199,7 @@ describe('no-signal timeout', () => {
 
     await advanceTime(10 * MINUTE_MS);
 
-    expect(screen.getByText('No signal since 09:12')).toBeOnTheScreen();
+    expect(await screen.findByText('No signal since 09:12')).toBeOnTheScreen();
   });
 
   test('appears on Job detail when 10 minutes pass with no event', async () => {
@@ -122,7 +209,7 @@ describe('no-signal timeout', () => {
 
     await advanceTime(10 * MINUTE_MS);
 
-    expect(screen.getByText('No signal since 09:12')).toBeOnTheScreen();
+    expect(await screen.findByText('No signal since 09:12')).toBeOnTheScreen();
   });
 
   test('has the date on the job card when that is not today', async () => {
@@ -142,9 +229,23 @@ describe('no-signal timeout', () => {
     expect(listMarkers().map(getMarkerLabel)).toEqual(['KX42RT MP']);
   });
 
+  test('gives way to a notice while requests get no response', async () => {
+    const vehicle = buildVehicle();
+    const { server } = await renderStaffMap([vehicle]);
+    await pressButton('KX42RT MP');
+    for (const route of ['GET /vehicle-map', `GET /jobs/${vehicle.jobId}/route`])
+      server.setHandler(route, () => new Promise(() => {}));
+
+    await advanceTime(11 * MINUTE_MS);
+    await advanceTime(5000);
+
+    expect(screen.getByText(/^No update from the server since 09:13/)).toBeOnTheScreen();
+    expect(screen.queryByText(/No signal/)).toBeNull();
+  });
+
   test("is not derived while the viewer's own phone is offline", async () => {
     const { server, networkMonitor } = await renderStaffMap([buildVehicle()]);
-    server.setHandler('GET /vehicles', () => null);
+    server.setHandler('GET /vehicle-map', () => null);
     await act(async () => networkMonitor.emitChange(false));
 
     await advanceTime(10 * MINUTE_MS);
@@ -186,7 +287,7 @@ describe('with 500 vehicles', () => {
     await moveVehicle(runtime, vehicles[0]);
     await advanceTime(30_000);
 
-    expect(runtime.server.listRequests('GET /vehicles')).toHaveLength(1);
+    expect(runtime.server.listRequests('GET /vehicle-map')).toHaveLength(1);
   });
 
   test.each([
@@ -216,6 +317,6 @@ describe('with 500 vehicles', () => {
       await advanceTime(1000);
     }
 
-    expect(server.listRequests('GET /vehicles')).toHaveLength(2);
+    expect(server.listRequests('GET /vehicle-map')).toHaveLength(2);
   });
 });

@@ -1,16 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import TripFigures from '../../components/map/TripFigures';
-import WindowEndFigure from '../../components/map/WindowEndFigure';
-import { Badge, Figure, Row } from '../../components/ui';
 import { isAtSite } from '../../domain/jobs';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { Badge, Figure, Row } from '../ui';
+import { listAlertBadges } from './alertBadges';
 import RouteNotes from './RouteNotes';
+import TripFigures from './TripFigures';
+import WindowEndFigure from './WindowEndFigure';
 
 /** The middle of a vehicle's card. Each of `warnings` is the props of a Badge, or null. */
 export default function VehicleStatus({ job, layers, warnings }) {
   const { t } = useTranslation();
   const speedKmh = job.lastPosition?.speedKmh;
-  const hasCurrentSpeed = Number.isFinite(speedKmh) && !job.noSignalSince && !isAtSite(job);
-  const badges = warnings.filter(Boolean).map((warning) => <Badge key={warning.label} {...warning} />);
+  const hasCurrentSpeed =
+    Number.isFinite(speedKmh) && !job.noSignalSince && !job.etaOutdatedSince && !isAtSite(job);
+  const alertBadges = listAlertBadges(job, useCurrentTime());
+  const badges = [...warnings, ...alertBadges]
+    .filter(Boolean)
+    .map((warning) => <Badge key={warning.label} {...warning} />);
 
   return (
     <>

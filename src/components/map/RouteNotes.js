@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Notice, Row, Text } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
-import { formatTimestamp } from '../../utils/dates';
+import { i18n } from '../../i18n';
+import { formatTime } from '../../utils/dates';
+import { Icon, Notice, Row, Text } from '../ui';
 
 function NoteLine({ symbol, text }) {
   return (
@@ -28,17 +29,32 @@ function DashSample() {
   );
 }
 
-/** Shows which parts of the map and the figures are estimated, outdated or missing. */
+function formatEtaSource({ etaAt, etaSource, etaEarliestAt, etaLatestAt, precedingJobRef }, laneTripCount) {
+  if (!etaAt || !etaSource || precedingJobRef) return null;
+  if (etaSource !== 'lane') return i18n.t(`map.etaSource.${etaSource}`);
+
+  const count = Math.max(laneTripCount, 1);
+  if (!etaEarliestAt) return i18n.t('map.etaSource.lane', { count });
+  return i18n.t('map.etaSource.laneRange', {
+    tripCount: count,
+    earliest: formatTime(etaEarliestAt),
+    latest: formatTime(etaLatestAt),
+  });
+}
+
+/** Shows where the ETA comes from, and which parts of the map are estimated or missing. */
 export default function RouteNotes({ job, layers }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const etaSourceText = formatEtaSource(job, layers.laneTripCount);
 
   return (
     <>
-      {job.etaOutdatedSince && (
+      {etaSourceText && <NoteLine text={etaSourceText} />}
+      {job.isPositionApproximate && (
         <NoteLine
-          symbol={<Icon name="cloud-offline-outline" size={16} color="textMuted" />}
-          text={t('map.route.outdated', { time: formatTimestamp(job.etaOutdatedSince) })}
+          symbol={<Icon name="radio-outline" size={16} color="textMuted" />}
+          text={t('map.route.approximate')}
         />
       )}
       {layers.isRouteEstimated && <NoteLine symbol={<DashSample />} text={t('map.route.estimate')} />}

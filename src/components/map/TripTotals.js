@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { formatShortDuration } from '../../domain/map/stops';
+import { formatDistance } from '../../utils/geography';
+import { Figure, Row } from '../ui';
+
+/** The figures of the API's `TripTotals`. */
+export default function TripTotals({ totals, style }) {
+  const { t } = useTranslation();
+
+  return (
+    <Row align="flex-start" canWrap style={style}>
+      <Figure label={t('map.trip.driven')} value={formatDistance(totals.distanceKm * 1000)} />
+      <Figure label={t('map.trip.moving')} value={formatShortDuration(totals.movingSeconds * 1000)} />
+      <Figure label={t('map.trip.stopped')} value={formatShortDuration(totals.stoppedSeconds * 1000)} />
+    </Row>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ErrorState,
+  Icon,
+  IconTile,
+  ItemRow,
+  Notice,
+  RowGroup,
+  RowGroupSkeleton,
+} from '../../../components/ui';
+import { useLocationText } from '../../../hooks/useLocationText';
+import StopsSheet from './StopsSheet';
+import { useUsualStops } from './useUsualStops';
+
+function UsualStopRow({ usualStop, onPress }) {
+  const { text } = useLocationText(usualStop);
+  return (
+    <ItemRow
+      title={usualStop.name}
+      subtitle={text}
+      trailing={<Icon name="trash-outline" color="textMuted" />}
+      onPress={onPress}
+    />
+  );
+}
+
+function UsualStopList({ onSelect }) {
+  const { t } = useTranslation();
+  const { usualStops, error, refetch } = useUsualStops();
+
+  if (!usualStops) return error ? <ErrorState error={error} onRetry={refetch} /> : <RowGroupSkeleton />;
+  if (usualStops.length === 0) return <Notice text={t('map.usualStops.empty')} />;
+  return (
+    <RowGroup>
+      {usualStops.map((usualStop) => (
+        <UsualStopRow key={usualStop.id} usualStop={usualStop} onPress={() => onSelect({ usualStop })} />
+      ))}
+    </RowGroup>
+  );
+}
+
+/** A menu row for admins that opens the organisation's usual stops. */
+export default function UsualStopsRow() {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t('map.usualStops.title');
+
+  return (
+    <>
+      <ItemRow
+        leading={<IconTile icon="pause-circle-outline" />}
+        title={title}
+        subtitle={t('map.usualStops.subtitle')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <StopsSheet
+          title={title}
+          message={t('map.usualStops.explanation')}
+          renderList={(selectStop) => <UsualStopList onSelect={selectStop} />}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
