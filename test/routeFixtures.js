@@ -5,6 +5,7 @@ import { buildDocument, serveDocuments } from './documentBuilders';
 import { serveAccounts } from './fakeAccountServer';
 import { buildPage } from './fakeServer';
 import { buildVehicle } from './mapFixtures';
+import { serveOrders } from './orderFixtures';
 import { buildIssue, buildProofDetail, serveIssues, serveProofReviews } from './reviewFixtures';
 
 const BASE_JOB = buildJob({ status: 'en_route_to_offload', loadedWeightT: 34.18 });
@@ -24,6 +25,7 @@ export function createPopulatedRuntime() {
   serveJobs(server, [JOB, DELIVERED_JOB]);
   serveDocuments(server, [DOCUMENT]);
   serveIssues(server, [ISSUE]);
+  serveOrders(server);
   serveAccounts(server, { users: [LISTED_USER] });
   serveProofReviews(server, [buildProofDetail(JOB, PROOF)]);
   server.setData(`GET /documents/${DOCUMENT.id}`, DOCUMENT);

@@ -27,9 +27,13 @@ export const fileStore = {
   },
 
   /** Resolves with the file's URI. An interrupted download leaves nothing at `relativePath`. */
-  async downloadFile({ url, headers }, relativePath) {
+  async downloadFile({ url, headers, onProgress }, relativePath) {
+    // `totalBytes` is -1 for a response of unknown length.
+    const reportProgress = ({ bytesWritten, totalBytes }) =>
+      totalBytes > 0 && onProgress(bytesWritten / totalBytes);
+    const options = { headers, onProgress: onProgress && reportProgress };
     const temporaryFile = new File(Paths.cache, generateId());
-    await File.downloadFileAsync(url, temporaryFile, { headers }).catch((error) => {
+    await File.downloadFileAsync(url, temporaryFile, options).catch((error) => {
       // Android leaves the part that it has received.
       if (temporaryFile.exists) temporaryFile.delete();
       throw new AppError('download_failed', `Cannot download "${relativePath}"`, { cause: error });

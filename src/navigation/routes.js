@@ -12,6 +12,15 @@ import JobFormScreen from '../screens/jobs/form/JobFormScreen';
 import JobSearchScreen from '../screens/jobs/list/JobSearchScreen';
 import DeliveryCompleteScreen from '../screens/jobs/steps/DeliveryCompleteScreen';
 import JobRouteScreen from '../screens/map/JobRouteScreen';
+import OrderScreen from '../screens/orders/detail/OrderScreen';
+import OrderFormScreen from '../screens/orders/form/OrderFormScreen';
+import OrderListScreen from '../screens/orders/OrderListScreen';
+import ExcludedLoadsScreen from '../screens/orders/statements/ExcludedLoadsScreen';
+import StatementDraftScreen from '../screens/orders/statements/StatementDraftScreen';
+import StatementLinesScreen from '../screens/orders/statements/StatementLinesScreen';
+import StatementListScreen from '../screens/orders/statements/StatementListScreen';
+import StatementScreen from '../screens/orders/statements/StatementScreen';
+import MatchTicketsScreen from '../screens/orders/tickets/MatchTicketsScreen';
 import DataDeletionScreen from '../screens/profile/DataDeletionScreen';
 import PhoneCheckScreen from '../screens/profile/phoneCheck/PhoneCheckScreen';
 import PrivacyScreen from '../screens/profile/PrivacyScreen';
@@ -51,6 +60,16 @@ export const ROUTES = [
   { name: 'Deliveries', component: DeliveriesScreen },
   { name: 'DeliveryGroup', component: DeliveryGroupScreen },
   { name: 'AddDocument', component: AddDocumentScreen, isForm: true },
+
+  { name: 'OrderList', component: OrderListScreen },
+  { name: 'Order', component: OrderScreen },
+  { name: 'StatementList', component: StatementListScreen },
+  { name: 'StatementDraft', component: StatementDraftScreen },
+  { name: 'Statement', component: StatementScreen },
+  { name: 'StatementLines', component: StatementLinesScreen },
+  { name: 'ExcludedLoads', component: ExcludedLoadsScreen },
+  { name: 'OrderForm', component: OrderFormScreen, isForm: true },
+  { name: 'MatchTickets', component: MatchTicketsScreen, isForm: true },
 
   { name: 'UserList', component: UserListScreen },
   { name: 'User', component: UserScreen },

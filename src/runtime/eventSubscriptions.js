@@ -1,4 +1,5 @@
 import { storeMessage } from '../queries/messages';
+import { invalidateOrders } from '../queries/orders';
 
 /** In the background only urgent work is done. The return to the foreground refetches everything. */
 function resumeServices({ appStateMonitor, session }) {
@@ -28,6 +29,7 @@ function subscribeToServerEvents({
   socket.on('job:updated', positionFeed.scheduleVehicleRefresh);
   socket.on('positions:updated', positionFeed.storeUpdates);
   socket.on('documents:updated', documentSynchronizer.handleDocumentsUpdate);
+  socket.on('orders:updated', () => invalidateOrders(queryClient));
   socket.on('message:new', (message) => storeMessage(queryClient, message));
   socket.on('message:read', chatService.handleReadReceipt);
   socket.on('thread:updated', chatService.handleThreadUpdate);

@@ -7,9 +7,11 @@ import { createJobsApi } from './jobsApi';
 import { createMediaApi } from './mediaApi';
 import { createMessagesApi } from './messagesApi';
 import { createNotificationsApi } from './notificationsApi';
+import { createOrdersApi } from './ordersApi';
 import { createProfileApi } from './profileApi';
 import { createProofsApi } from './proofsApi';
 import { createReportsApi } from './reportsApi';
+import { createStatementsApi } from './statementsApi';
 import { createTrackingApi } from './trackingApi';
 import { createTrackingLinksApi } from './trackingLinksApi';
 
@@ -24,9 +26,11 @@ export function createApi(httpClient) {
     media: createMediaApi(httpClient),
     messages: createMessagesApi(httpClient),
     notifications: createNotificationsApi(httpClient),
+    orders: createOrdersApi(httpClient),
     profile: createProfileApi(httpClient),
     proofs: createProofsApi(httpClient),
     reports: createReportsApi(httpClient),
+    statements: createStatementsApi(httpClient),
     tracking: createTrackingApi(httpClient),
     trackingLinks: createTrackingLinksApi(httpClient),
   };

@@ -8,6 +8,7 @@ import issues from './issues.json';
 import jobs from './jobs.json';
 import map from './map.json';
 import notifications from './notifications.json';
+import orders from './orders.json';
 import profile from './profile.json';
 import proofs from './proofs.json';
 import queue from './queue.json';
@@ -26,6 +27,7 @@ export default {
   ...jobs,
   ...map,
   ...notifications,
+  ...orders,
   ...profile,
   ...proofs,
   ...queue,

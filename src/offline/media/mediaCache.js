@@ -57,10 +57,10 @@ export function createMediaCache({ apiUrl, fileStore, session }) {
   }
 
   /** Downloads `apiPath` with the session's token, and resolves with the file's URI. */
-  async function downloadFromApi(apiPath, relativePath) {
+  async function downloadFromApi(apiPath, relativePath, onProgress) {
     const token = await session.getToken();
     const headers = { Authorization: `Bearer ${token}` };
-    const uri = await fileStore.downloadFile({ url: apiUrl + apiPath, headers }, relativePath);
+    const uri = await fileStore.downloadFile({ url: apiUrl + apiPath, headers, onProgress }, relativePath);
     if (token === (await session.getToken())) return uri;
 
     await fileStore.removeFile(relativePath);

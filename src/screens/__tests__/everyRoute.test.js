@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildUser } from '../../../test/builders';
+import { ORDER_ROUTE_ROWS } from '../../../test/orderFixtures';
 import { renderApp } from '../../../test/renderApp';
 import {
   createPopulatedRuntime,
@@ -50,6 +51,7 @@ const ROOT_ROWS = [
   ['Document', EVERY_ROLE, DOCUMENT.title, { documentId: DOCUMENT.id }],
   ['Deliveries', STAFF, t('reports.empty.title')],
   ['DeliveryGroup', STAFF, DELIVERED_JOB.ref, { period: PERIOD, group: 'shortfall' }],
+  ...ORDER_ROUTE_ROWS,
   ['StaffProfile', STAFF, t('profile.signOut.action')],
   ['PhoneCheck', EVERY_ROLE, t('phoneCheck.storage.title')],
   ['Privacy', EVERY_ROLE, t('privacy.work.title')],
@@ -70,7 +72,7 @@ const TAB_ROWS = [
   ['Jobs', EVERY_ROLE, JOB.ref],
   ['Alerts', EVERY_ROLE, NOTIFICATION.title],
   ['Profile', DRIVER, t('profile.signOut.action')],
-  ['More', STAFF, t('more.users')],
+  ['Office', STAFF, t('office.openOrders')],
 ];
 const JOB_FORM_ROWS = [
   ['JobFields', STAFF, JOB.loading.name],
