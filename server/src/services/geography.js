@@ -83,6 +83,12 @@ export async function describeLocations(db, locations) {
   );
 }
 
+/** Gives each of `records`, which have `lat` and `lng`, a `locationDescription`. */
+export async function addLocationDescriptions(db, records) {
+  const descriptions = await describeLocations(db, records);
+  return records.map((record, index) => ({ ...record, locationDescription: descriptions[index] }));
+}
+
 export async function getLocationDescription({ db }, location) {
   const [description] = await describeLocations(db, [location]);
   return description;

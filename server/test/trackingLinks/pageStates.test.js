@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { postManualDelivery } from '../support/deliveryFixtures.js';
 import { buildJobInput, buildSite, fetchJob } from '../support/jobFixtures.js';
+import { addOrderJob, createOrderFixture } from '../support/orderFixtures.js';
 import { addReceipt } from '../support/reviewFixtures.js';
 import {
   buildPosition,
@@ -50,6 +51,13 @@ test('identifies the load', async () => {
     job.offloading.name,
   ];
   expect(expectedTexts.filter((expectedText) => !text.includes(expectedText))).toEqual([]);
+});
+
+test("shows the customer's reference of the job's order", async () => {
+  const fixture = await createOrderFixture(server);
+  const path = await shareJob(fixture.admin, await addOrderJob(fixture));
+
+  expect(await fetchPageText(server, path)).toContain('Your reference PO 7741');
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import { afterEach, describe, expect, test } from 'vitest';
 import { advanceJob, buildSite, postStatus } from '../support/jobFixtures.js';
+import { addOrderJob, createOrderFixture } from '../support/orderFixtures.js';
 import { addReceipt, postReview } from '../support/reviewFixtures.js';
 import { createTrackedJobFixture, MINUTE_MS } from '../support/trackingFixtures.js';
 import {
@@ -26,6 +27,13 @@ test("shows no user's name or number, and no internal text", async () => {
   const userTexts = Object.values(users).flatMap(({ name, phone }) => [...name.split(' '), phone.slice(-7)]);
   const privateTexts = [...userTexts, '5550142', 'Johan', 'N. Zulu', 'Wet load', 'Ridgeway', job.id];
   expect(privateTexts.filter((privateText) => text.includes(privateText))).toEqual([]);
+});
+
+test("shows no rate of the job's order", async () => {
+  const fixture = await createOrderFixture(server, { ratePerT: '417' });
+  const path = await shareJob(fixture.admin, await addOrderJob(fixture));
+
+  expect(await fetchPageText(server, path)).not.toContain('417');
 });
 
 test('hides the position before loading', async () => {
