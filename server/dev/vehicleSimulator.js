@@ -1,6 +1,6 @@
 import { joinTracking, LAST_POSITION_SQL } from '../src/repositories/tracking/fields.js';
 import { recordPositions } from '../src/services/tracking/positions.js';
-import { getCruisingSpeedKmh, hasSignal } from './seed/positions.js';
+import { getCruisingSpeedKmh, hasSignal, isStopped } from './seed/positions.js';
 import { createLeg, findRouteName, isEnRoute, SIMULATED_ACCURACY_M } from './simulatedDriving.js';
 
 const STEP_INTERVAL_MS = 5000;
@@ -22,7 +22,7 @@ async function listSimulatedJobs(db) {
 
 /** A vehicle parks at the end of its leg: only its driver changes the status. */
 function getNextPosition(job, at) {
-  if (!isEnRoute(job.status)) {
+  if (!isEnRoute(job.status) || isStopped(job.driverName)) {
     return { ...job.lastPosition, speedKmh: 0, accuracyM: SIMULATED_ACCURACY_M, at };
   }
 

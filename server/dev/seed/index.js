@@ -6,7 +6,7 @@ import { seedDocuments } from './documents.js';
 import { seedIssues } from './issues.js';
 import { seedJobs } from './jobs.js';
 import { seedNotificationStates } from './notifications.js';
-import { seedPositions } from './positions.js';
+import { seedPositions, seedUsualStops } from './positions.js';
 import { seedReviewCases } from './reviewCases.js';
 import { ADMIN, seedUsers } from './users.js';
 
@@ -23,6 +23,7 @@ export async function seedDatabase(serverDependencies) {
   const users = await seedUsers(dependencies);
   await seedReviewCases(dependencies, users);
   const openJobs = await seedJobs(dependencies, users);
+  await seedUsualStops(dependencies, users);
   await seedPositions(dependencies, openJobs);
   await seedIssues(dependencies, users, openJobs);
   await seedChats(dependencies, users, openJobs);

@@ -1,4 +1,5 @@
 import { changeJobStatus } from '../../src/services/jobs/status.js';
+import { seedPastPositions } from './positions.js';
 import { ROUTES } from './routes.js';
 import { seedTrip } from './trips.js';
 
@@ -33,6 +34,11 @@ const REGULAR_TRIPS = [
   { driver: 'Busi', route: 'maize' },
 ];
 
+const INTERRUPTED_TRIP_FIELDS = {
+  extraStop: { town: 'Vryheid', offsetKm: 14, minutes: 110 },
+  delayHours: 1.8,
+};
+
 function listPastTrips() {
   return Array.from({ length: PAST_DAY_COUNT }, (value, index) => PAST_DAY_COUNT - index).flatMap((daysAgo) =>
     REGULAR_TRIPS.slice(0, 2 + (daysAgo % 3)).map((trip, index) => ({
@@ -41,6 +47,8 @@ function listPastTrips() {
       pickupHours: -24 * daysAgo - 2 * index,
       loadFactor: 0.985 + ((daysAgo + index) % 5) * 0.007,
       isAccepted: daysAgo > 1,
+      delayHours: (((daysAgo * 3 + index) % 7) - 3) * 0.12,
+      ...(daysAgo === 1 && index === 0 && INTERRUPTED_TRIP_FIELDS),
     })),
   );
 }
@@ -50,10 +58,10 @@ export async function seedJobs(dependencies, { admin, drivers }) {
   async function seedJob(trip) {
     const driver = drivers[trip.driver];
     const job = await seedTrip(dependencies, { ...trip, admin, driver, route: ROUTES[trip.route] });
-    return { ...job, driver, routeName: trip.route };
+    return { ...job, driver, routeName: trip.route, extraStop: trip.extraStop };
   }
 
-  for (const trip of listPastTrips()) await seedJob(trip);
+  for (const trip of listPastTrips()) await seedPastPositions(dependencies, await seedJob(trip));
 
   const cancelledJob = await seedJob({ driver: 'Johan', route: 'coal', status: 'accepted', pickupHours: -6 });
   await changeJobStatus(dependencies, admin, cancelledJob.id, {

@@ -76,7 +76,12 @@ const TOWNS_BY_ROUTE = {
   },
 };
 
+export function getTownLocation(town) {
+  const [lat, lng] = TOWNS[town];
+  return { lat, lng };
+}
+
 /** @param {'loading' | 'offloading'} siteField */
 export function listTownLocations(routeName, siteField) {
-  return TOWNS_BY_ROUTE[routeName][siteField].map((town) => ({ lat: TOWNS[town][0], lng: TOWNS[town][1] }));
+  return TOWNS_BY_ROUTE[routeName][siteField].map(getTownLocation);
 }
