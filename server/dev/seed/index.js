@@ -6,6 +6,7 @@ import { seedDocuments } from './documents.js';
 import { seedIssues } from './issues.js';
 import { seedJobs } from './jobs.js';
 import { seedNotificationStates } from './notifications.js';
+import { seedOrders } from './orders.js';
 import { seedPositions, seedUsualStops } from './positions.js';
 import { seedReviewCases } from './reviewCases.js';
 import { ADMIN, seedUsers } from './users.js';
@@ -28,5 +29,6 @@ export async function seedDatabase(serverDependencies) {
   await seedIssues(dependencies, users, openJobs);
   await seedChats(dependencies, users, openJobs);
   await seedDocuments(dependencies, users, openJobs);
+  await seedOrders(dependencies, users);
   await seedNotificationStates(dependencies);
 }

@@ -4,7 +4,7 @@ import { createJob } from '../../src/services/jobs/creation.js';
 import { changeJobStatus } from '../../src/services/jobs/status.js';
 import { addProof } from '../../src/services/proofs/proofs.js';
 import { reviewProof } from '../../src/services/proofs/review.js';
-import { renderTicketImage } from '../sampleFiles.js';
+import { getTicketNo, renderTicketImage } from '../sampleFiles.js';
 import { writeUpload } from './uploads.js';
 
 const WINDOW_HOURS = 3;
@@ -45,7 +45,12 @@ async function seedProof(dependencies, trip, job, { proofType, site }) {
     printedAt: dependencies.clock.getCurrentTime(),
   };
   const uploadPath = await writeUpload(dependencies, image ?? (await renderTicketImage(ticket)));
-  const proof = await addProof(dependencies, driver, input, uploadPath);
+  const proof = await addProof(
+    dependencies,
+    driver,
+    { ticketNo: getTicketNo(ticket.printedAt), ...input },
+    uploadPath,
+  );
 
   if (isAccepted) await reviewProof(dependencies, admin, proof.id, { review: 'accepted' });
 }

@@ -3,7 +3,7 @@ import { getDistanceKm } from '../geography/geometry.js';
 const HOUR_MS = 60 * 60 * 1000;
 /** Faster movement is a GPS error. */
 export const MAX_VEHICLE_SPEED_KMH = 160;
-const MAX_ACCURACY_M = 200;
+export const MAX_ACCURACY_M = 200;
 const MIN_JUMP_KM = 2;
 /** This many consecutive positions that agree with each other overrule an earlier one. */
 export const OVERRULING_POSITION_COUNT = 3;
