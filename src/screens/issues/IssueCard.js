@@ -4,8 +4,8 @@ import IssueRow from '../../components/issues/IssueRow';
 import { Card, Column, Divider, Icon, Row, Text } from '../../components/ui';
 import { hasLocation } from '../../domain/issues';
 import { formatJobSubtitle } from '../../domain/jobText';
+import { useLocationText } from '../../hooks/useLocationText';
 import { spacing } from '../../theme/tokens';
-import { formatCoordinates } from '../../utils/geography';
 import { joinDetails } from '../../utils/text';
 
 function DetailLine({ icon, text }) {
@@ -17,6 +17,11 @@ function DetailLine({ icon, text }) {
       </Text>
     </Row>
   );
+}
+
+function LocationLine({ location }) {
+  const { text, secondaryText } = useLocationText(location);
+  return <DetailLine icon="location-outline" text={joinDetails(text, secondaryText)} />;
 }
 
 export default function IssueCard({ issue }) {
@@ -39,7 +44,7 @@ export default function IssueCard({ issue }) {
         <Column gap="xs">
           <DetailLine icon="person-outline" text={joinDetails(issue.driverName, issue.vehicleReg)} />
           <DetailLine icon="cube-outline" text={jobSubtitle} />
-          {hasLocation(issue) && <DetailLine icon="location-outline" text={formatCoordinates(issue)} />}
+          {hasLocation(issue) && <LocationLine key={issue.id} location={issue} />}
         </Column>
       </Column>
     </Card>

@@ -4,9 +4,9 @@ import MapFrame from '../../components/map/MapFrame';
 import { Card, IconButton, ItemRow, Notice } from '../../components/ui';
 import { hasLocation } from '../../domain/issues';
 import { useExternalApps } from '../../hooks/useExternalApps';
+import { useLocationText } from '../../hooks/useLocationText';
 import { useMapCamera } from '../../hooks/useMapCamera';
 import { spacing } from '../../theme/tokens';
-import { formatCoordinates } from '../../utils/geography';
 
 // Wide enough to include a town when the vehicle stands on an open road.
 const REGION_ZOOM = 8;
@@ -26,6 +26,7 @@ function IssueMap({ lat, lng }) {
 export default function IssueLocation({ issue }) {
   const { t } = useTranslation();
   const { openMaps } = useExternalApps();
+  const { text, secondaryText } = useLocationText(issue);
   if (!hasLocation(issue)) {
     return <Notice tone="neutral" icon="location-outline" text={t('issues.location.missing')} />;
   }
@@ -36,7 +37,7 @@ export default function IssueLocation({ issue }) {
       <IssueMap {...position} />
       <ItemRow
         title={t('issues.location.title')}
-        subtitle={formatCoordinates(position)}
+        subtitle={[text, secondaryText].filter(Boolean).join('\n')}
         trailing={
           <IconButton
             icon="navigate-outline"
