@@ -58,3 +58,15 @@ test('sending a message while scrolled back brings it into view', async ({ serve
 
   await expect(getVisibleText(getMessageList(page), 'At Gate 3 now.')).toBeInViewport();
 });
+
+test('the unread button scrolls to the first unread message in an earlier page', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openLongThread(server, openApp);
+
+  await pressButton(page, '60 unread messages');
+
+  await expect(getVisibleText(page, 'Unread messages')).toBeInViewport();
+  await expect(getVisibleText(page, 'Update 1')).toBeInViewport();
+});

@@ -9,6 +9,7 @@ import {
   pressButton,
   pressSheetButton,
 } from './support/actions.js';
+import { chooseJobAction } from './support/dispatchActions.js';
 import { expect, test } from './support/test.js';
 
 function getListedRefs(page) {
@@ -48,7 +49,7 @@ test('cancels a job with a reason', async ({ server, openApp }) => {
   const page = await openApp(transporter);
   await openJob(page, job);
 
-  await pressButton(page, 'Cancel job');
+  await chooseJobAction(page, 'Cancel job');
   await fillField(page, 'Reason', 'The mine is closed');
   await pressSheetButton(page, 'Cancel job');
 
@@ -67,7 +68,7 @@ test('a reassigned driver no longer sees the job or its chat', async ({ server, 
   await openJob(staffPage, job);
   await expect(getButton(staffPage, 'Chat, 1 unread')).toBeVisible();
 
-  await pressButton(staffPage, 'Reassign');
+  await chooseJobAction(staffPage, 'Reassign');
   await staffPage.getByRole('radio', { name: newDriver.name }).click();
   await pressSheetButton(staffPage, 'Reassign job');
 

@@ -16,7 +16,8 @@ const MESSAGES_URL = /\/messages/;
 async function createThreadFixture(server) {
   const fixture = await createJobFixture(server, { status: 'at_loading' });
   const { admin, driver, transporter, job } = fixture;
-  await addChatMessage(transporter, job, 'Use Gate 3 today. Gate 1 is closed for repairs.');
+  await addChatMessage(transporter, job, 'Use Gate 3 today.');
+  await addChatMessage(transporter, job, 'Gate 1 is closed for repairs.');
   await addChatMessage(driver, job, 'At Gate 3 now. Six trucks ahead of me.');
   const { body: photo } = await postPhoto(driver, job);
   await driver.client.post(`/jobs/${job.id}/messages`).send({ photoKey: photo.objectKey });
@@ -31,9 +32,9 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
     await captureScreen(page, `chat-unread-card${suffix}`, job.ref);
 
     await openJob(page, job);
-    await captureScreen(page, `chat-unread-detail${suffix}`, getButton(page, 'Chat, 2 unread'));
+    await captureScreen(page, `chat-unread-detail${suffix}`, getButton(page, 'Chat, 3 unread'));
 
-    await pressButton(page, 'Chat, 2 unread');
+    await pressButton(page, 'Chat, 3 unread');
     await captureScreen(page, `chat${suffix}`, 'Sent');
   });
 }
@@ -98,4 +99,7 @@ test('chat while loading', async ({ server, openApp }) => {
   await restartWithoutCache(page);
   await openChat(page, job);
   await captureScreen(page, 'chat-error', 'Could not load this');
+
+  await page.context().setOffline(true);
+  await captureScreen(page, 'chat-not-downloaded', 'Messages are not on this phone yet');
 });

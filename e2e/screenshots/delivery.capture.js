@@ -13,10 +13,11 @@ import {
 } from '../support/actions.js';
 import { captureScreen } from './support/captureScreen.js';
 import { PHONES, test } from './support/test.js';
+import { createTripFixture } from './support/tripFixtures.js';
 
 for (const [suffix, phone] of Object.entries(PHONES)) {
   test(`delivery complete${suffix}`, async ({ server, openApp }) => {
-    const { driver } = await createJobFixture(server, { status: 'at_offloading' });
+    const { driver } = await createTripFixture(server, 'at_offloading');
     const page = await openApp(driver, phone);
     await pressButton(page, 'Delivered');
     await attachReceiptPdf(page);
@@ -31,7 +32,7 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
 }
 
 test('a rejected proof and a replacement that the server refuses', async ({ server, openApp }) => {
-  const { admin, driver, job } = await createJobFixture(server, { status: 'at_loading' });
+  const { admin, driver, job } = await createTripFixture(server, 'at_loading');
   const { body: proof } = await postProof(driver, job);
   await admin.client
     .post(`/proofs/${proof.id}/review`)
@@ -90,7 +91,7 @@ test('a queue item that cannot be read', async ({ server, openApp }) => {
 });
 
 test('proof viewer', async ({ server, openApp }) => {
-  const { driver, job } = await createJobFixture(server, { status: 'at_offloading' });
+  const { driver, job } = await createTripFixture(server, 'at_offloading');
   await postProof(driver, job, {
     type: 'offloading_receipt',
     note: 'Signed by the gate controller.',

@@ -5,7 +5,7 @@ import {
 } from '../../server/test/support/accountFixtures.js';
 import { addJob, buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
 import { fillField, openJob, openTab, pressButton } from '../support/actions.js';
-import { pressRow, searchSite } from '../support/dispatchActions.js';
+import { chooseJobAction, pressRow, searchSite } from '../support/dispatchActions.js';
 import { failRequests } from './support/apiStates.js';
 import { captureRequestStates } from './support/captureRequestStates.js';
 import { captureScreen } from './support/captureScreen.js';
@@ -19,7 +19,7 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
     await captureScreen(page, `jobs-staff${suffix}`, 'Problems');
 
     await pressRow(page, 'J-');
-    await pressButton(page, 'Reassign');
+    await chooseJobAction(page, 'Reassign');
     await captureScreen(page, `reassign${suffix}`, 'On a job');
 
     await page.getByRole('radio', { checked: false }).first().click();
@@ -120,7 +120,7 @@ test('a repeated job without a response', async ({ server, openApp }) => {
   const { transporter, job } = await createJobFixture(server);
   const page = await openApp(transporter, SMALL_PHONE);
   await openJob(page, job);
-  await pressButton(page, 'Repeat job');
+  await chooseJobAction(page, 'Repeat job');
   await failRequests(page, /\/job-batches/);
   await pressButton(page, 'Assign job');
   await captureScreen(page, 'job-form-failed-small', /^No answer from Haulnote/);
@@ -140,7 +140,7 @@ test('an edit with long text and no signal', async ({ server, openApp }) => {
   );
   const page = await openApp(transporter);
   await openJob(page, job);
-  await pressButton(page, 'Edit job');
+  await chooseJobAction(page, 'Edit job');
   await captureScreen(page, 'job-form-long-text', 'Assigned');
 
   await page.context().setOffline(true);

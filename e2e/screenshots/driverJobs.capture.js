@@ -1,5 +1,4 @@
 import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
-import { createJobFixture } from '../../server/test/support/jobFixtures.js';
 import {
   confirmSheet,
   fillField,
@@ -19,6 +18,7 @@ import {
 } from './support/apiStates.js';
 import { captureScreen } from './support/captureScreen.js';
 import { PHONES, test } from './support/test.js';
+import { createTripFixture } from './support/tripFixtures.js';
 
 for (const [suffix, phone] of Object.entries(PHONES)) {
   test(`jobs list${suffix}`, async ({ seededUsers, openApp }) => {
@@ -30,7 +30,7 @@ for (const [suffix, phone] of Object.entries(PHONES)) {
   });
 
   test(`loading with no signal${suffix}`, async ({ server, openApp }) => {
-    const { driver, job } = await createJobFixture(server, { status: 'at_loading' });
+    const { driver, job } = await createTripFixture(server, 'at_loading');
     const page = await openApp(driver, phone);
     await openJob(page, job);
     await captureScreen(page, `job-detail${suffix}`, 'Accepted');

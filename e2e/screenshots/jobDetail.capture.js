@@ -1,8 +1,9 @@
-import { buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
-import { getVisibleText, openJob } from '../support/actions.js';
+import { advanceJob, buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
+import { getVisibleText, openJob, openTab } from '../support/actions.js';
 import { captureRequestStates } from './support/captureRequestStates.js';
 import { captureScreen } from './support/captureScreen.js';
 import { SMALL_PHONE, test } from './support/test.js';
+import { createTripFixture } from './support/tripFixtures.js';
 
 const JOB_DETAIL_URL = /\/jobs\/[0-9a-f-]{36}$/;
 
@@ -48,4 +49,18 @@ test('the error boundary', async ({ server, openApp }) => {
 
   await openJob(page, job);
   await captureScreen(page, 'crash', 'Start again');
+});
+
+test('a completed job that is not on the phone', async ({ server, openApp }) => {
+  const { driver, job } = await createTripFixture(server, 'at_offloading');
+  await advanceJob(driver, job, 'delivered');
+  const page = await openApp(driver);
+  await captureScreen(page, 'jobs-driver-empty-segment', 'No new jobs');
+  await openTab(page, 'Completed');
+  await getVisibleText(page, job.ref).waitFor();
+  await page.context().setOffline(true);
+
+  await openJob(page, job);
+
+  await captureScreen(page, 'job-detail-not-downloaded', 'Not saved on this phone');
 });

@@ -1,21 +1,20 @@
-import { renderTicketImage } from '../../server/dev/sampleFiles.js';
 import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
 import { addJob, createJobFixture, postProof } from '../../server/test/support/jobFixtures.js';
 import { postReview, REJECTION } from '../../server/test/support/reviewFixtures.js';
 import { getButton, getVisibleText, openJob, openTab, pressButton } from '../support/actions.js';
-import { failRequests } from './support/apiStates.js';
+import { failRequests, stallRequests } from './support/apiStates.js';
 import { captureRequestStates } from './support/captureRequestStates.js';
 import { captureScreen } from './support/captureScreen.js';
 import { PHONES, SMALL_PHONE, test } from './support/test.js';
+import { createTripFixture } from './support/tripFixtures.js';
 
 const SUSPECT_RECEIPT = { type: 'offloading_receipt', weightT: 33.42, lat: -28.6, lng: 32.04 };
 
 for (const [suffix, phone] of Object.entries(PHONES)) {
   test(`proof review${suffix}`, async ({ server, openApp }) => {
-    const users = await createJobFixture(server, { status: 'at_loading' });
+    const users = await createTripFixture(server, 'at_offloading');
     const { admin, driver, job } = users;
-    const file = await renderTicketImage({ siteName: 'Highveld Colliery' });
-    await postProof(driver, job, { weightT: 34.18, lat: -25.87, lng: 29.23, file }).expect(201);
+
     const { body: receipt } = await postProof(driver, job, SUSPECT_RECEIPT).expect(201);
     await addJob(users, { status: 'loaded' });
     const page = await openApp(admin, phone);
@@ -67,4 +66,15 @@ test('proof review states', async ({ server, openApp }) => {
   await captureScreen(page, 'issues-empty', 'No open problems');
 
   await captureRequestStates(page, 'review', /\/proofs/, () => openTab(page, 'Review'));
+});
+
+test('a review that is being saved', async ({ server, openApp }) => {
+  const { admin } = await createTripFixture(server, 'loaded');
+  const page = await openApp(admin);
+  await stallRequests(page, /\/review$/);
+  await openTab(page, 'Review');
+
+  await pressButton(page, 'Accept');
+
+  await captureScreen(page, 'review-saving', 'Saving 1 review');
 });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { fillField, getButton, pressButton } from './actions.js';
+import { fillField, getButton, pressButton, pressSheetButton } from './actions.js';
 
 const LOADING_SITE = {
   query: 'R555, eMalahleni',
@@ -61,4 +61,10 @@ export async function countTaps(page, performTask) {
   });
   await performTask();
   return tapCounter.evaluate(({ count }) => count);
+}
+
+/** Chooses an action from the menu of a staff Job detail. */
+export async function chooseJobAction(page, name) {
+  await pressButton(page, 'More actions');
+  await pressSheetButton(page, name);
 }

@@ -19,11 +19,11 @@ export default function NavigationBar({ title, subtitle, isForm = false, onBack,
           onPress={onBack ?? (() => navigation.goBack())}
         />
         <Column flex={1}>
-          <Text role="heading" variant="subheading" numberOfLines={1}>
+          <Text role="heading" variant="subheading" numberOfLines={2}>
             {title}
           </Text>
           {subtitle && (
-            <Text variant="small" color="textMuted" numberOfLines={1}>
+            <Text variant="small" color="textMuted" numberOfLines={2}>
               {subtitle}
             </Text>
           )}
@@ -36,5 +36,5 @@ export default function NavigationBar({ title, subtitle, isForm = false, onBack,
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 64, paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  row: { minHeight: 64, paddingVertical: spacing.xs, paddingLeft: spacing.xs, paddingRight: spacing.lg },
 });

@@ -17,8 +17,11 @@ export const JOB_SEGMENTS = [...OPEN_SEGMENTS, 'completed'];
 export const JOB_FILTERS = [
   'problems',
   'declined',
+  'long_stop',
+  'off_route',
   'late',
   'no_signal',
+  'long_wait',
   'rejected_proof',
   'weight_warning',
   'route_warning',
@@ -59,6 +62,7 @@ export function getNextStep(job) {
 
 /** @returns {'loading' | 'offloading'} The site that the vehicle is at or will reach next. */
 export function getCurrentSiteField(job) {
+  if (job.isManuallyDelivered) return 'offloading';
   return countCompletedSteps(job.status) < countCompletedSteps('loaded') ? 'loading' : 'offloading';
 }
 
@@ -74,6 +78,42 @@ export function findLeadingJob(jobs) {
 
 export function isDeclined(job) {
   return isJobOpen(job) && Boolean(job.declinedAt);
+}
+
+/** A job that an earlier release cached has no `isDriverActive`. */
+export function hasInactiveDriver(job) {
+  return isJobOpen(job) && job.isDriverActive === false;
+}
+
+export function isDelivered(job) {
+  return job.status === 'delivered' || Boolean(job.isManuallyDelivered);
+}
+
+/** The most recent weight that applies to the job's status. */
+export function getLoadWeightT(job) {
+  return (isDelivered(job) && job.deliveredWeightT) || job.loadedWeightT || job.plannedWeightT;
+}
+
+/** How far the ETA is past the end of the next site's window. Negative within it, and NaN with no ETA. */
+function getDelayMs(job) {
+  return Date.parse(job.etaAt) - Date.parse(job[getCurrentSiteField(job)].windowEnd);
+}
+
+function hasCurrentEstimate(job) {
+  return !job.noSignalSince && !job.etaOutdatedSince && !job.precedingJobRef;
+}
+
+/** False with no current ETA, and during a rest stop that moves the ETA past the window without making the job late. */
+export function isOnTime(liveJob) {
+  return !liveJob.isLate && hasCurrentEstimate(liveJob) && getDelayMs(liveJob) <= 0;
+}
+
+/** By how much a late job is expected to miss its window. Null when that is unknown or under a minute. */
+export function getLatenessMs(liveJob) {
+  const delayMs = getDelayMs(liveJob);
+  return liveJob.isLate && hasCurrentEstimate(liveJob) && !isAtSite(liveJob) && delayMs >= 60_000
+    ? delayMs
+    : null;
 }
 
 export function canDeclineJob(job) {

@@ -1,15 +1,17 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { applyPendingWrites } from '../offline/queue/pendingWrites';
 import { findListedJob, getJobDetailQuery, invalidateJob, storeJob } from '../queries/jobs';
 import { useQueueItems } from './useQueue';
 import { useRuntime } from './useRuntime';
+import { getStaleSince } from './useScreenQuery';
 import { useIsDriver } from './useSession';
 
 /** A job's detail with the pending writes applied. `job` is undefined until loaded. */
 export function useJob(jobId) {
   const { api, queryClient } = useRuntime();
-  const { data, error, refetch } = useQuery(getJobDetailQuery(api, jobId));
+  const query = useQuery(getJobDetailQuery(api, jobId));
+  const { data, error, refetch } = query;
   const queueItems = useQueueItems();
   const isDriver = useIsDriver();
 
@@ -20,7 +22,18 @@ export function useJob(jobId) {
     return serverJob && applyPendingWrites(serverJob, queueItems);
   }, [data, error, isDriver, jobId, queryClient, queueItems]);
 
-  return { job, error, refetch };
+  return { job, error, staleSince: getStaleSince(query), refetch };
+}
+
+/** Refetches the job on mount. `isRefetched` is true once that request has settled. */
+export function useJobRefetch(jobId) {
+  const { isFetchedAfterMount, error, refetch } = useQuery(getJobDetailQuery(useRuntime().api, jobId));
+
+  useEffect(() => {
+    refetch();
+  }, [refetch]);
+
+  return { isRefetched: isFetchedAfterMount, error, refetch };
 }
 
 /** A staff write, which needs a connection. `sendRequest(api, variables)` resolves with the changed job. */

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { getNotificationPermissionQuery, getNotificationsQuery } from '../queries/notifications';
 import { logUnexpectedError } from '../utils/logging';
 import { usePagedQuery } from './usePagedQuery';
@@ -22,8 +22,9 @@ export function useMarkNotificationRead() {
   return (notification) => notificationInbox.markRead(notification).catch(logUnexpectedError);
 }
 
-export function useMarkAllNotificationsRead(options) {
-  return useMutation({ mutationFn: useRuntime().notificationInbox.markAllRead, ...options });
+export function useMarkAllNotificationsRead() {
+  const { notificationInbox } = useRuntime();
+  return () => notificationInbox.markAllRead().catch(logUnexpectedError);
 }
 
 /** Like every query, it is checked again when the app returns to the foreground, as from the phone's settings. */

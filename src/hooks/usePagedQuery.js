@@ -11,6 +11,7 @@ export function usePagedQuery(options) {
     error: query.error,
     staleSince: getStaleSince(query),
     refetch: query.refetch,
+    isFetchedAfterMount: query.isFetchedAfterMount,
     hasNextPage: query.hasNextPage,
     isLoadingNextPage: query.isFetchingNextPage,
     loadNextPage() {

@@ -1,37 +1,61 @@
-import { invalidateNotifications, setCachedNotificationRead } from '../queries/notifications';
+import {
+  invalidateNotifications,
+  listCachedNotifications,
+  setAllCachedNotificationsRead,
+  setCachedNotificationRead,
+} from '../queries/notifications';
 import { isClientError } from '../utils/errors';
+import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
 
-const STORAGE_KEY = 'session/unsentNotificationReadIds';
+const READ_IDS_STORAGE_KEY = 'session/unsentNotificationReadIds';
+const READ_UNTIL_STORAGE_KEY = 'session/unsentNotificationReadUntil';
+
+// A notification that a newer message has replaced is not found.
+function ignoreClientError(error) {
+  if (!isClientError(error)) throw error;
+}
 
 /** A session service that lists notifications and marks them as read, offline too. */
 export function createNotificationInbox({ api, keyValueStore, pushGateway, queryClient }) {
   let unsentReadIds = [];
+  // The time of the newest notification that "Mark all read" covered, until the server has it.
+  let unsentReadUntil = null;
 
   function saveUnsentReadIds(ids) {
     unsentReadIds = ids;
     return ids.length > 0
-      ? keyValueStore.setItem(STORAGE_KEY, JSON.stringify(ids))
-      : keyValueStore.removeItem(STORAGE_KEY);
+      ? keyValueStore.setItem(READ_IDS_STORAGE_KEY, JSON.stringify(ids))
+      : keyValueStore.removeItem(READ_IDS_STORAGE_KEY);
   }
 
-  async function loadUnsentReadIds() {
-    unsentReadIds = JSON.parse(await keyValueStore.getItem(STORAGE_KEY)) ?? [];
+  function saveUnsentReadUntil(until) {
+    unsentReadUntil = until;
+    return until
+      ? keyValueStore.setItem(READ_UNTIL_STORAGE_KEY, until)
+      : keyValueStore.removeItem(READ_UNTIL_STORAGE_KEY);
   }
 
-  const sendReadIds = serializeRuns(async () => {
+  async function loadUnsentReads() {
+    unsentReadUntil = await keyValueStore.getItem(READ_UNTIL_STORAGE_KEY);
+    unsentReadIds = JSON.parse(await keyValueStore.getItem(READ_IDS_STORAGE_KEY)) ?? [];
+  }
+
+  const sendReads = serializeRuns(async () => {
+    const until = unsentReadUntil;
+    if (until) {
+      await api.notifications.markAllNotificationsRead({ until }).catch(ignoreClientError);
+      if (unsentReadUntil === until) await saveUnsentReadUntil(null);
+    }
     for (const notificationId of unsentReadIds) {
-      await api.notifications.markNotificationRead(notificationId).catch((error) => {
-        // A notification that a newer message has replaced is not found.
-        if (!isClientError(error)) throw error;
-      });
+      await api.notifications.markNotificationRead(notificationId).catch(ignoreClientError);
       await saveUnsentReadIds(unsentReadIds.filter((id) => id !== notificationId));
     }
   });
 
   async function listNotifications(params) {
     // Otherwise the response would show those notifications as unread again.
-    await sendReadIds();
+    await sendReads();
     return api.notifications.listNotifications(params);
   }
 
@@ -39,22 +63,32 @@ export function createNotificationInbox({ api, keyValueStore, pushGateway, query
     setCachedNotificationRead(queryClient, notification.id);
     await saveUnsentReadIds([...unsentReadIds, notification.id]);
     await pushGateway.dismissNotification(notification);
-    await sendReadIds();
+    await sendReads();
     await invalidateNotifications(queryClient);
   }
 
+  /** Covers the notifications that the phone has. One that arrives before the request is sent stays unread. */
   async function markAllRead() {
-    await api.notifications.markAllNotificationsRead();
+    setAllCachedNotificationsRead(queryClient);
+    await saveUnsentReadUntil(listCachedNotifications(queryClient)[0]?.createdAt);
     await pushGateway.dismissAllNotifications();
+    await sendReads();
     await invalidateNotifications(queryClient);
+  }
+
+  /** Handles `notifications:cleared`: `items` were read on another device, or no longer apply. */
+  async function dismissNotifications({ items }) {
+    invalidateNotifications(queryClient);
+    await Promise.all(items.map((item) => pushGateway.dismissNotification(item))).catch(logUnexpectedError);
   }
 
   return {
     listNotifications,
     markRead,
     markAllRead,
-    start: loadUnsentReadIds,
-    synchronize: sendReadIds,
-    stop: () => saveUnsentReadIds([]),
+    dismissNotifications,
+    start: loadUnsentReads,
+    synchronize: sendReads,
+    stop: () => Promise.all([saveUnsentReadIds([]), saveUnsentReadUntil(null)]),
   };
 }

@@ -20,8 +20,9 @@ export function createNotificationsApi(httpClient) {
     await httpClient.post(`/notifications/${notificationId}/read`);
   }
 
-  async function markAllNotificationsRead() {
-    await httpClient.post('/notifications/read-all');
+  /** @param {{ until?: string }} params */
+  async function markAllNotificationsRead(params) {
+    await httpClient.post('/notifications/read-all', undefined, { params });
   }
 
   /** @param {Schemas['PushTokenInput']['pushToken']} pushToken */

@@ -12,6 +12,8 @@ const COMMON_COLORS = {
   offlineBanner: '#171C30',
   mapInactive: '#6B7489',
   viewerBackground: '#2B2E37',
+  // Behind a transparent image, whose ink is usually black.
+  imageBackground: '#FFFFFF',
   scrim: 'rgba(14, 17, 30, 0.58)',
   transparent: 'transparent',
 };

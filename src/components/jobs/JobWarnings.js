@@ -1,19 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { useLiveJob } from '../../hooks/useLiveJob';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsDriver } from '../../hooks/useSession';
+import { listAlertBadges } from '../map/alertBadges';
 import { Badge, Row } from '../ui';
 import { getDriverWarning, getIssueWarning, getLateWarning, getNoSignalWarning } from './warningBadges';
 
-/** A badge for each thing about the job that needs attention. */
-export default function JobWarnings({ job }) {
+/** A badge for each thing about a live job that needs attention. `isLatenessShown` omits "Late". */
+export default function JobWarnings({ job, isLatenessShown = false }) {
   const { t } = useTranslation();
   const isDriver = useIsDriver();
-  const liveJob = useLiveJob(job);
+
+  const currentTimeMs = useCurrentTime();
   const warnings = [
     getIssueWarning(job),
     getDriverWarning(job, isDriver),
-    !job.isAwaitingTakeover && getNoSignalWarning(liveJob),
-    getLateWarning(liveJob),
+    !job.isAwaitingTakeover && getNoSignalWarning(job),
+    ...listAlertBadges(job, currentTimeMs),
+    !isLatenessShown && getLateWarning(job),
     job.hasRejectedProof && {
       tone: 'error',
       icon: 'close-circle-outline',

@@ -1,17 +1,11 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useJob } from '../../hooks/useJob';
+import { useJobRefetch } from '../../hooks/useJob';
 import { EmptyState, ErrorState, RowGroupSkeleton } from '../ui';
 
 /** For an issue or a proof that the cached job lacks. The cache may predate the record, so it is refetched first. */
 export default function MissingJobRecord({ jobId, icon, title }) {
   const { t } = useTranslation();
-  const { error, refetch } = useJob(jobId);
-  const [isRefetched, setIsRefetched] = useState(false);
-
-  useEffect(() => {
-    refetch().then(() => setIsRefetched(true));
-  }, [refetch]);
+  const { isRefetched, error, refetch } = useJobRefetch(jobId);
 
   if (!isRefetched) return <RowGroupSkeleton rowCount={3} />;
   if (error) return <ErrorState error={error} onRetry={refetch} />;

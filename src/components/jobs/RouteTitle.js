@@ -5,11 +5,11 @@ import { Icon, Row, Text } from '../ui';
 export default function RouteTitle({ job, variant = 'subheading', color = 'text' }) {
   return (
     <Row accessible role="heading" aria-label={formatRoute(job)} canWrap style={{ rowGap: 0 }}>
-      <Text variant={variant} color={color} numberOfLines={1}>
+      <Text variant={variant} color={color}>
         {job.loading.town}
       </Text>
       <Icon name="arrow-forward" size={17} color={color} />
-      <Text variant={variant} color={color} numberOfLines={1}>
+      <Text variant={variant} color={color}>
         {job.offloading.town}
       </Text>
     </Row>

@@ -1,5 +1,5 @@
 import { SEVERITY_APPEARANCES } from '../../domain/issues';
-import { isDeclined } from '../../domain/jobs';
+import { hasInactiveDriver, isDeclined } from '../../domain/jobs';
 import { i18n } from '../../i18n';
 import { formatTimestamp } from '../../utils/dates';
 
@@ -24,8 +24,11 @@ export function getIssueWarning({ openIssue }) {
   };
 }
 
-/** Badge props, or null while the job has a driver who has not declined it and need not take it over. */
+/** Badge props, or null while the job has an active driver who has not declined it and need not take it over. */
 export function getDriverWarning(job, isDriver) {
+  if (hasInactiveDriver(job)) {
+    return { tone: 'error', icon: 'person-remove-outline', label: i18n.t('jobs.warning.needsDriver') };
+  }
   if (isDeclined(job)) {
     return { tone: 'error', icon: 'hand-left-outline', label: i18n.t('jobs.warning.declined') };
   }

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { Button, IconButton, IconTile, Touchable } from '../ui';
+import ContainedImage from './ContainedImage';
 import PhotoModal from './PhotoModal';
 
 /** The preview of a form's photo. A tap enlarges it. */
@@ -21,13 +21,7 @@ export default function PickedPhoto({ file, picker, onRemove }) {
   return (
     <View style={[styles.frame, { backgroundColor: colors.viewerBackground }]}>
       <Touchable aria-label={t('files.enlarge')} onPress={enlargePhoto} style={StyleSheet.absoluteFill}>
-        <Image
-          source={{ uri: file.uri }}
-          accessibilityLabel={t('files.photoAttached')}
-          contentFit="contain"
-          cachePolicy="memory"
-          style={StyleSheet.absoluteFill}
-        />
+        <ContainedImage uri={file.uri} accessibilityLabel={t('files.photoAttached')} />
         <View style={styles.enlargeIcon}>
           <IconTile icon="expand-outline" tone="plain" size={sizes.touchTarget} />
         </View>

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import ContainedImage from './ContainedImage';
 import { createZoomGesture } from './createZoomGesture';
 
 export default function ZoomableImage({ uri, label, onError }) {
@@ -11,15 +11,13 @@ export default function ZoomableImage({ uri, label, onError }) {
     <GestureDetector gesture={gesture}>
       <View collapsable={false} onLayout={onLayout} style={styles.frame}>
         <Animated.View style={[styles.fill, { transform }]}>
-          <Image
-            source={{ uri }}
+          <ContainedImage
+            uri={uri}
             accessible
             accessibilityLabel={label}
-            contentFit="contain"
-            cachePolicy="memory"
+
             allowDownscaling={false}
             onError={onError}
-            style={styles.fill}
           />
         </Animated.View>
       </View>

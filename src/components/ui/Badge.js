@@ -26,5 +26,5 @@ export default function Badge({ label, icon, tone = 'info', ...props }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.field },
+  badge: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.field },
 });

@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  Easing,
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
@@ -11,7 +10,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
+import { useMountAnimation } from '../../hooks/useMountAnimation';
 import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../theme/tokens';
@@ -32,23 +31,15 @@ export default function SheetPanel({ title, message, icon, tone, onClose, childr
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useScrollToFocusedInput();
-  const isMotionReduced = useIsMotionReduced();
-  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
+  const translateY = useMountAnimation(SLIDE_DURATION_MS).interpolate({
+    inputRange: [0, 1],
+    outputRange: [SLIDE_DISTANCE, 0],
+  });
 
   // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
   useEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
-
-  useEffect(() => {
-    const easing = Easing.out(Easing.cubic);
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: SLIDE_DURATION_MS,
-      easing,
-      useNativeDriver: true,
-    }).start();
-  }, [translateY]);
 
   return (
     <>

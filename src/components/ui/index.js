@@ -22,6 +22,7 @@ export { default as GroupedRow } from './GroupedRow';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as IconTile } from './IconTile';
+export { default as InlineSheet } from './InlineSheet';
 export { default as ItemRow } from './ItemRow';
 export { default as Notice } from './Notice';
 export { default as ProgressBar } from './ProgressBar';

@@ -48,3 +48,36 @@ test('distinguishes deleted senders by their placeholder names', () => {
     true,
   ]);
 });
+
+test('starts no earlier day for a message that was written last night', () => {
+  const messages = ['2027-01-08T09:00', '2027-01-07T23:00', '2027-01-08T08:00'].map((sentAt) =>
+    buildMessage({ sentAt }),
+  );
+
+  expect(convertToChatMessages(messages).filter(({ isFirstOfDay }) => isFirstOfDay)).toHaveLength(1);
+});
+
+test.each([
+  ['joins one from the same sender', {}, false],
+  ['separates one from another sender', { senderId: 'admin-1' }, true],
+  ['separates one that is 6 minutes later', { sentAt: '2027-01-08T06:06:00.000Z' }, true],
+  ['separates one that is still queued', { queueItem: { uploadState: 'queued' } }, true],
+])('a group %s', (description, fields, isLastOfGroup) => {
+  const [, olderMessage] = convertToChatMessages([buildMessage(fields), buildMessage()], {
+    userId: 'manager-1',
+  });
+
+  expect(olderMessage).toMatchObject({ isLastOfGroup });
+});
+
+test.each([
+  ['manager-1', 'admin-1', 'sent'],
+  ['manager-1', 'driver-1', 'read'],
+  ['driver-1', 'admin-1', 'read'],
+])('a message from %s that %s has opened is "%s"', (senderId, readerId, deliveryState) => {
+  const messages = [buildMessage({ senderId, readBy: [readerId] })];
+
+  expect(convertToChatMessages(messages, { userId: senderId, driverId: 'driver-1' })).toMatchObject([
+    { deliveryState },
+  ]);
+});

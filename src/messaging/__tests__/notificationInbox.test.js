@@ -1,6 +1,7 @@
 import { buildNotification, buildUser } from '../../../test/builders';
 import { createTestRuntime, signInUser } from '../../../test/createTestRuntime';
 import { buildPage } from '../../../test/fakeServer';
+import { getNotificationsQuery } from '../../queries/notifications';
 
 const NOTIFICATION = buildNotification({ id: 'notification-1' });
 const READ_ROUTE = 'POST /notifications/notification-1/read';
@@ -61,5 +62,21 @@ describe('a notification that was read offline', () => {
     await runtime.session.synchronizeServices();
 
     expect(notification.read).toBe(false);
+  });
+});
+
+test('an offline "Mark all read" is sent after a restart, up to the newest notification on the phone', async () => {
+  const runtime = createTestRuntime();
+  serveNotification(runtime.server);
+  await signInUser(runtime, buildUser({ id: NOTIFICATION.userId }));
+  await runtime.queryClient.prefetchInfiniteQuery(getNotificationsQuery(runtime.notificationInbox));
+  await expect(runtime.notificationInbox.markAllRead()).rejects.toThrow();
+  const { server, session } = createTestRuntime({ device: runtime.device });
+
+  await session.restoreSession();
+  await session.synchronizeServices();
+
+  expect(server.listRequests('POST /notifications/read-all')[0].params).toEqual({
+    until: NOTIFICATION.createdAt,
   });
 });

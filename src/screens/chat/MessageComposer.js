@@ -9,6 +9,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsDriver } from '../../hooks/useSession';
+import { useTheme } from '../../hooks/useTheme';
 import { radii } from '../../theme/tokens';
 import AddPhotoButton from './AddPhotoButton';
 import MessageInput from './MessageInput';
@@ -17,6 +18,7 @@ import { useMessageDraft, useSendMessage } from './useChat';
 
 export default function MessageComposer({ job, initialPhoto = null }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { showError } = useFeedback();
   const isDriver = useIsDriver();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -59,7 +61,7 @@ export default function MessageComposer({ job, initialPhoto = null }) {
             source={photo.uri}
             cachePolicy="none"
             accessibilityLabel={t('files.photoAttached')}
-            style={styles.photo}
+            style={[styles.photo, { backgroundColor: colors.imageBackground }]}
           />
           <Text variant="small" color="textMuted" style={styles.photoHint}>
             {t('chat.composer.photoHint')}

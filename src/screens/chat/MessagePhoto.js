@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import ThumbnailImage from '../../components/media/ThumbnailImage';
 import { Icon, Touchable } from '../../components/ui';
 import { getMessagePhoto } from '../../domain/messages';
-import { useThumbnailSource } from '../../hooks/useMedia';
 import { useTheme } from '../../hooks/useTheme';
 import MessageText from './MessageText';
 
@@ -13,7 +12,6 @@ const WIDTH_FRACTION = 0.75;
 export default function MessagePhoto({ message, maxWidth, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const source = useThumbnailSource(getMessagePhoto(message));
 
   return (
     <View style={{ width: maxWidth * WIDTH_FRACTION }}>
@@ -23,9 +21,7 @@ export default function MessagePhoto({ message, maxWidth, onPress }) {
         style={[styles.photo, { backgroundColor: colors.border }]}
       >
         <Icon name="image-outline" size={32} color="textMuted" />
-        {source && (
-          <Image source={source} cachePolicy="memory" accessibilityLabel="" style={StyleSheet.absoluteFill} />
-        )}
+        <ThumbnailImage file={getMessagePhoto(message)} />
       </Touchable>
       {Boolean(message.text) && <MessageText message={message} />}
     </View>

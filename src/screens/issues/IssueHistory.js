@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ItemRow, Notice, RowGroup, Text } from '../../components/ui';
-import { spacing } from '../../theme/tokens';
+import { ItemRow, RowGroup, Text } from '../../components/ui';
 import { formatTimestamp } from '../../utils/dates';
 
 export default function IssueHistory({ issue }) {
@@ -13,30 +11,23 @@ export default function IssueHistory({ issue }) {
       title: t('issues.status.resolved'),
       at: issue.resolvedAt,
       name: issue.resolvedByName,
-      note: issue.resolutionNote,
     },
   ].filter((event) => event.at);
 
   return (
     <RowGroup title={t('jobs.timeline.title')}>
-      {events.map(({ title, at, name, note }) => (
-        <View key={title}>
-          <ItemRow
-            title={title}
-            subtitle={t('jobs.timeline.author', { name })}
-            trailing={
-              <Text variant="mono" color="textMuted">
-                {formatTimestamp(at)}
-              </Text>
-            }
-          />
-          {note && <Notice tone="success" text={note} style={styles.note} />}
-        </View>
+      {events.map(({ title, at, name }) => (
+        <ItemRow
+          key={title}
+          title={title}
+          subtitle={t('jobs.timeline.author', { name })}
+          trailing={
+            <Text variant="mono" color="textMuted">
+              {formatTimestamp(at)}
+            </Text>
+          }
+        />
       ))}
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { marginBottom: spacing.lg },
-});

@@ -13,7 +13,7 @@ function PhotoTile({ file, number, onRemove }) {
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.tile, { backgroundColor: colors.viewerBackground }]}>
+    <View style={[styles.tile, { backgroundColor: colors.imageBackground }]}>
       <Image
         source={{ uri: file.uri }}
         accessibilityLabel={t('issues.photo', { number })}

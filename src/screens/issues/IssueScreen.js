@@ -16,6 +16,7 @@ import IssueHistory from './IssueHistory';
 import IssueJob from './IssueJob';
 import IssueLoader from './IssueLoader';
 import IssueLocation from './IssueLocation';
+import IssueResolution from './IssueResolution';
 import ResolveIssueSheet from './ResolveIssueSheet';
 
 function IssueSections({ job, issue }) {
@@ -26,6 +27,7 @@ function IssueSections({ job, issue }) {
 
   return (
     <>
+      {issue.status === 'resolved' && <IssueResolution issue={issue} />}
       {isCriticalIssueUnsent(issue, isOnline) && <UnsentIssueAlert job={job} issue={issue} />}
       {queueItem && <QueueItemStatus item={queueItem} />}
       {isDriver && !queueItem && issue.status !== 'resolved' && (

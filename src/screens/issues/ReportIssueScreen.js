@@ -10,12 +10,11 @@ import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import { Button, ErrorNotice, Notice } from '../../components/ui';
-import { toDraftJob } from '../../domain/jobs';
 import { formatJobSubtitle } from '../../domain/jobText';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useFilePicker } from '../../hooks/useFilePicker';
+import { useJobFormDraft } from '../../hooks/useJobFormDraft';
 import IssuePhotosInput from './IssuePhotosInput';
 import IssuePickers from './IssuePickers';
 import UnsavedPhotosSheet from './UnsavedPhotosSheet';
@@ -39,17 +38,22 @@ function IssueForm({ job, isJobLost, defaultValues }) {
   const { control, getValues, setValue, handleSubmit } = useForm({ defaultValues });
   const values = useWatch({ control });
   const isCritical = values.severity === 'critical';
-  const discardGuard = useDiscardGuard(Boolean(values.text) || values.photos.length > 0);
-
-  const picker = useFilePicker({
-    getResumeRoute: () => ({
-      name: 'ReportIssue',
-      params: { jobId: job.id, draftJob: toDraftJob(job), draft: getValues() },
-    }),
+  const hasInput = Boolean(values.text) || values.photos.length > 0;
+  const { picker, closeDraft } = useJobFormDraft({
+    routeName: 'ReportIssue',
+    job,
+    values,
+    hasInput,
     onPicked: (file) => setValue('photos', [...getValues('photos'), file]),
   });
 
-  const report = useReportIssue(job, (issueId) => {
+  const report = useReportIssue(job, showSavedIssue);
+  const discardGuard = useDiscardGuard(hasInput, {
+    isSaving: hasInput && report.isSaving,
+    onExit: closeDraft,
+  });
+
+  function showSavedIssue(issueId) {
     discardGuard.allowExit();
     // The driver may have closed the form while the report waited for the GPS fix.
     if (navigation.isFocused()) navigation.goBack();
@@ -57,7 +61,7 @@ function IssueForm({ job, isJobLost, defaultValues }) {
     if (isCritical && isJobLost) navigation.navigate('UnsentItems');
     else if (isCritical) navigation.navigate('Issue', { jobId: job.id, issueId });
     else showSuccess(t('issues.form.saved'));
-  });
+  }
 
   const submitForm = handleSubmit((validValues) => {
     Keyboard.dismiss();

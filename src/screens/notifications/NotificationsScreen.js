@@ -21,23 +21,17 @@ function getDayTitle(notification) {
 
 function MarkAllReadButton() {
   const { t } = useTranslation();
-  const { showSuccess, showError } = useFeedback();
+  const { showSuccess } = useFeedback();
   const unreadCount = useUnreadNotificationCount();
-  const { mutate: markAllRead, isPending } = useMarkAllNotificationsRead({
-    onSuccess: () => showSuccess(t('notifications.allMarkedRead')),
-    onError: showError,
-  });
+  const markAllRead = useMarkAllNotificationsRead();
   if (unreadCount === 0) return null;
 
-  return (
-    <Button
-      variant="link"
-      size="inline"
-      label={t('notifications.markAllRead')}
-      isLoading={isPending}
-      onPress={() => markAllRead()}
-    />
-  );
+  function handlePress() {
+    markAllRead();
+    showSuccess(t('notifications.allMarkedRead'));
+  }
+
+  return <Button variant="link" size="inline" label={t('notifications.markAllRead')} onPress={handlePress} />;
 }
 
 export default function NotificationsScreen({ navigation }) {

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, SheetPanel } from '../../components/ui';
-import { useBackButton } from '../../hooks/useBackButton';
+import { Button, InlineSheet } from '../../components/ui';
 import { useQueueState } from '../../hooks/useQueue';
 
 const APPEARANCES = {
@@ -9,17 +7,6 @@ const APPEARANCES = {
   manualDeliveries: { icon: 'checkmark-done-circle-outline', tone: 'success' },
   handIns: { icon: 'cloud-done-outline', tone: 'success' },
 };
-
-// It can open at any time, and iOS cannot present a Modal over another one, the camera or the share sheet.
-function InlineSheet(props) {
-  useBackButton(props.onClose);
-
-  return (
-    <View role="dialog" aria-modal aria-label={props.title} style={StyleSheet.absoluteFill}>
-      <SheetPanel {...props} />
-    </View>
-  );
-}
 
 /** Shows what sending the queue has revealed about a job: that it has ended, or has gone to another driver. */
 export default function QueueNoticeSheet() {
@@ -30,6 +17,7 @@ export default function QueueNoticeSheet() {
   if (!noticeName) return null;
 
   const dismissSheet = () => setNoticeRefs(noticeName, []);
+  // It can open at any time, and iOS cannot present a Modal over another one, the camera or the share sheet.
   return (
     <InlineSheet
       {...APPEARANCES[noticeName]}

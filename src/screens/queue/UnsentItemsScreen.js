@@ -7,7 +7,33 @@ import Screen from '../../components/Screen';
 import { EmptyState, Notice } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useQueueActions, useQueueItems } from '../../hooks/useQueue';
+import { useUnsentWork } from '../../hooks/useUnsentWork';
 import UnsentItemCard from './UnsentItemCard';
+
+/** Positions are buffered outside the queue. */
+function EmptyQueue() {
+  const { t } = useTranslation();
+  const { positionCount, description } = useUnsentWork();
+
+  if (positionCount > 0) {
+    return (
+      <EmptyState
+        icon="cloud-upload-outline"
+        tone="warning"
+        title={description}
+        message={t('queue.positions.message')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="cloud-done-outline"
+      tone="success"
+      title={t('queue.empty.title')}
+      message={t('queue.empty.message')}
+    />
+  );
+}
 
 export default function UnsentItemsScreen() {
   const { t } = useTranslation();
@@ -36,14 +62,7 @@ export default function UnsentItemsScreen() {
           ) : null
         }
         renderItem={({ item }) => <UnsentItemCard item={item} onDiscard={() => setDiscardItemId(item.id)} />}
-        emptyState={
-          <EmptyState
-            icon="cloud-done-outline"
-            tone="success"
-            title={t('queue.empty.title')}
-            message={t('queue.empty.message')}
-          />
-        }
+        emptyState={<EmptyQueue />}
       />
       {itemToDiscard && (
         <DiscardItemSheet

@@ -52,6 +52,38 @@ describe('thread', () => {
     expect(await screen.findByText('Read')).toBeOnTheScreen();
   });
 
+  test('keeps the unread marker after its message has been read', async () => {
+    const message = buildMessage();
+    await renderChat({ messages: [message] });
+
+    await setVisibleMessages([message]);
+
+    expect(screen.getByText('Unread messages')).toBeOnTheScreen();
+  });
+
+  test('adds no unread marker for a message that arrives in the open thread', async () => {
+    const { socket } = await renderChat();
+    const message = buildMessage();
+
+    await act(async () => socket.receiveEvent('message:new', message));
+
+    await screen.findByText(message.text);
+    expect(screen.queryByText('Unread messages')).toBeNull();
+  });
+
+  test('invites a message when it is first opened offline', async () => {
+    const runtime = await renderApp({
+      user: DRIVER,
+      jobs: [JOB],
+      route: { name: 'Chat', params: { jobId: JOB.id } },
+    });
+    await screen.findByText('Could not load this');
+
+    await act(async () => runtime.connectionStore.getState().recordNetworkState(false));
+
+    expect(screen.getByText(/^You can still write/)).toBeOnTheScreen();
+  });
+
   test('loads earlier messages', async () => {
     const { server } = await renderChat({
       messages: [buildMessage({ sequenceNumber: 2 })],

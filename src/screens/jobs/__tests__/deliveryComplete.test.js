@@ -3,8 +3,12 @@ import { buildJob, buildProof } from '../../../../test/builders';
 import { serveJobWrites } from '../../../../test/fakeJobServer';
 import { pressButton, renderJobDetail } from '../../../../test/renderApp';
 
-async function renderArrivedJob() {
-  const job = buildJob({ status: 'at_offloading', proofs: [buildProof({ type: 'offloading_receipt' })] });
+async function renderArrivedJob(rejectedProofs = []) {
+  const job = buildJob({
+    status: 'at_offloading',
+    hasRejectedProof: rejectedProofs.length > 0,
+    proofs: [...rejectedProofs, buildProof({ type: 'offloading_receipt' })],
+  });
   const runtime = await renderJobDetail(job);
   await pressButton(/^Delivered$/);
   return { ...runtime, serverJob: { ...job, events: [] } };
@@ -25,6 +29,19 @@ test('says what is unsent while the server is unreachable', async () => {
   await pressButton('Confirm');
 
   expect(await screen.findByText(/1 item is saved on this phone/)).toBeOnTheScreen();
+});
+
+test('offers Retake for a rejected bill in place of saying that the server has everything', async () => {
+  const bill = buildProof({ review: 'rejected', rejectReason: 'Blurred.', isAwaitingReplacement: true });
+  const { server, serverJob } = await renderArrivedJob([bill]);
+  serveJobWrites(server, [serverJob]);
+
+  await pressButton('Confirm');
+
+  expect(
+    await screen.findByRole('button', { name: 'Weighbridge bill was rejected: Blurred. Retake' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/The office has all/)).toBeNull();
 });
 
 test("returns to the job's detail when it turns out to be cancelled", async () => {

@@ -69,10 +69,12 @@ test('loads the job on Retry after a failed request', async () => {
 
 test('keeps the typed cancellation reason after a tap on the scrim', async () => {
   await renderJobDetail(buildJob(), { user: buildUser({ role: 'transporter' }) });
+  await pressButton('More actions');
   await pressButton('Cancel job');
   await fillField('Reason', 'Mine closed');
   await pressButton('Close');
 
+  await pressButton('More actions');
   await pressButton('Cancel job');
 
   expect(screen.getByDisplayValue('Mine closed')).toBeOnTheScreen();

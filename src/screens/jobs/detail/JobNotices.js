@@ -1,5 +1,6 @@
 import { Notice } from '../../../components/ui';
-import { isDeclined, isDistantStep } from '../../../domain/jobs';
+import { hasInactiveDriver, isDeclined, isDistantStep } from '../../../domain/jobs';
+import { translateReason } from '../../../domain/reasons';
 import { describeShortfall, describeSurplus, formatWeight } from '../../../domain/weights';
 import { useIsDriver } from '../../../hooks/useSession';
 import { i18n } from '../../../i18n';
@@ -28,11 +29,21 @@ function getStateNotice(job, reader) {
       text: joinDetails(t('errors.job_cancelled'), reason),
     };
   }
+  if (hasInactiveDriver(job)) {
+    return {
+      tone: 'error',
+      icon: 'person-remove-outline',
+      text: t('jobs.notice.inactiveDriver', { name: job.driverName }),
+    };
+  }
   if (isDeclined(job)) {
     return {
       tone: 'error',
       icon: 'hand-left-outline',
-      text: t(`jobs.notice.declined.${reader}`, { name: job.driverName, reason: job.declineReason }),
+      text: t(`jobs.notice.declined.${reader}`, {
+        name: job.driverName,
+        reason: translateReason(job.declineReason),
+      }),
     };
   }
   return (

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import JobProgress from '../../../components/jobs/JobProgress';
 import RouteTitle from '../../../components/jobs/RouteTitle';
 import { GradientPanel, Row, Text } from '../../../components/ui';
+import { getLoadWeightT, isDelivered } from '../../../domain/jobs';
 import { formatJobStatus } from '../../../domain/jobText';
 import { formatWeight } from '../../../domain/weights';
 import { spacing } from '../../../theme/tokens';
@@ -11,13 +12,13 @@ export default function JobSummary({ job }) {
   return (
     <GradientPanel style={styles.panel}>
       <RouteTitle job={job} variant="heading" color="onFill" />
-      <JobProgress status={job.status} isOnFill />
+      <JobProgress status={isDelivered(job) ? 'delivered' : job.status} isOnFill />
       <Row justify="space-between" canWrap>
         <Text testID="job-status" variant="bodyStrong" color="onFill">
           {formatJobStatus(job)}
         </Text>
-        <Text variant="small" color="onFillMuted" numberOfLines={2}>
-          {joinDetails(job.cargo, formatWeight(job.loadedWeightT ?? job.plannedWeightT), job.vehicleReg)}
+        <Text variant="small" color="onFillMuted">
+          {joinDetails(job.cargo, formatWeight(getLoadWeightT(job)), job.vehicleReg)}
         </Text>
       </Row>
     </GradientPanel>

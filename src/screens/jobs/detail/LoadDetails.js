@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import JobContactRow from '../../../components/jobs/JobContactRow';
 import { RowGroup, ValueRow } from '../../../components/ui';
 import { formatWeight } from '../../../domain/weights';
 
 const WEIGHT_FIELDS = ['plannedWeightT', 'loadedWeightT', 'deliveredWeightT'];
 
-/** Cargo, weights and vehicle, and whom to call. */
-export default function LoadDetails({ job }) {
+/** Cargo, weights and vehicle. `children` are rows above them. */
+export default function LoadDetails({ job, children }) {
   const { t } = useTranslation();
 
   return (
     <RowGroup title={t('jobs.details.title')}>
-      <JobContactRow job={job} />
+      {children}
       <ValueRow label={t('jobs.details.cargo')} value={job.cargo} valueVariant="bodyStrong" />
       {WEIGHT_FIELDS.filter((field) => job[field]).map((field) => (
         <ValueRow key={field} label={t(`jobs.details.${field}`)} value={formatWeight(job[field])} />

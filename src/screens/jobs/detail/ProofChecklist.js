@@ -4,6 +4,7 @@ import { Badge, Button, IconTile, ItemRow, RowGroup } from '../../../components/
 import { getNextStep, hasReachedStatus, JOB_STEPS } from '../../../domain/jobs';
 import { isStepProofMissing, PROOF_ICONS } from '../../../domain/proofs';
 import { getDraftForType, getRetakeDraft } from '../../proofs/capture/proofValues';
+import MissingHistoryRow from './MissingHistoryRow';
 import ProofRow from './ProofRow';
 
 function needsMissingProofRow(job, step) {
@@ -14,6 +15,14 @@ function needsMissingProofRow(job, step) {
   if (invalidProofs.length === 0) return !hasReachedStatus(job, step.status);
   // The row of a rejected proof offers Retake.
   return !invalidProofs.some((proof) => proof.isAwaitingReplacement);
+}
+
+/** Those that await a replacement come first. */
+function orderProofs(proofs) {
+  return [
+    ...proofs.filter((proof) => proof.isAwaitingReplacement),
+    ...proofs.filter((proof) => !proof.isAwaitingReplacement),
+  ];
 }
 
 function MissingProofRow({ job, step, onPress }) {
@@ -57,14 +66,23 @@ export default function ProofChecklist({ job }) {
         />
       }
     >
-      {job.status === 'cancelled' && job.proofs.length === 0 && (
+      {job.isHistoryMissing && job.hasRejectedProof && (
+        <ItemRow
+          leading={<IconTile icon="close-circle-outline" tone="error" />}
+          title={t('jobs.warning.rejectedProof')}
+          subtitle={t('proofs.replacementNeeded')}
+          onPress={() => addProof()}
+        />
+      )}
+      {job.isHistoryMissing && <MissingHistoryRow jobId={job.id} />}
+      {job.status === 'cancelled' && job.proofs.length === 0 && !job.isHistoryMissing && (
         <ItemRow
           leading={<IconTile icon="receipt-outline" tone="neutral" />}
           title={t('proofs.emptyTitle')}
           subtitle={t('proofs.emptyMessage')}
         />
       )}
-      {job.proofs.map((proof) => (
+      {orderProofs(job.proofs).map((proof) => (
         <ProofRow
           key={proof.id}
           proof={proof}

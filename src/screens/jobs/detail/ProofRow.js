@@ -5,6 +5,7 @@ import Thumbnail from '../../../components/media/Thumbnail';
 import ProofStateBadge from '../../../components/proofs/ProofStateBadge';
 import QueueItemStatus from '../../../components/queue/QueueItemStatus';
 import { ItemRow, Notice } from '../../../components/ui';
+import { translateReason } from '../../../domain/reasons';
 import { formatWeight } from '../../../domain/weights';
 import { useQueueActions } from '../../../hooks/useQueue';
 import { spacing } from '../../../theme/tokens';
@@ -46,7 +47,7 @@ export default function ProofRow({ proof, hasAlternatives, onRetake }) {
       {proof.review === 'rejected' && (
         <Notice
           tone={onRetake ? 'error' : 'plain'}
-          text={proof.rejectReason}
+          text={translateReason(proof.rejectReason)}
           action={onRetake && { label: t('files.retake'), onPress: onRetake }}
           style={styles.detail}
         />

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui';
-import { spacing } from '../../../theme/tokens';
 
 export default function ReportIssueButton({ job }) {
   const { t } = useTranslation();
@@ -21,5 +20,5 @@ export default function ReportIssueButton({ job }) {
 }
 
 const styles = StyleSheet.create({
-  button: { gap: 6, marginLeft: spacing.xs, paddingHorizontal: 14 },
+  button: { gap: 6, paddingHorizontal: 14 },
 });

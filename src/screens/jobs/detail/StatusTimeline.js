@@ -1,14 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import UploadStateBadge from '../../../components/queue/UploadStateBadge';
-import { Card, GroupTitle } from '../../../components/ui';
+import { Card, GroupTitle, RowGroup } from '../../../components/ui';
 import { countCompletedSteps, isJobOpen, JOB_STEPS } from '../../../domain/jobs';
 import { spacing } from '../../../theme/tokens';
+import MissingHistoryRow from './MissingHistoryRow';
 import { listTimelineEntries } from './timelineEntries';
 import TimelineEntry from './TimelineEntry';
 
 export default function StatusTimeline({ job }) {
   const { t } = useTranslation();
+  if (job.isHistoryMissing) {
+    return (
+      <RowGroup title={t('jobs.timeline.title')}>
+        <MissingHistoryRow jobId={job.id} />
+      </RowGroup>
+    );
+  }
+
   const events = listTimelineEntries(job);
   const remainingCount = isJobOpen(job) ? JOB_STEPS.length - countCompletedSteps(job.status) : 0;
   const lastLineColor = remainingCount > 0 ? 'track' : undefined;

@@ -1,5 +1,6 @@
 import { isDistantStep } from '../../../domain/jobs';
 import { formatJobStatus } from '../../../domain/jobText';
+import { translateReason } from '../../../domain/reasons';
 import { i18n } from '../../../i18n';
 import { formatDistance } from '../../../utils/geography';
 import { joinDetails } from '../../../utils/text';
@@ -63,7 +64,7 @@ function listResponseEntries({ assignments = [], events }) {
           id,
           at: declinedAt,
           title: i18n.t('jobs.timeline.declined', { name }),
-          description: declineReason,
+          description: translateReason(declineReason),
         };
       }
       const isTakeover = events.some((event) => event.newDriverId === driverId && event.to !== 'assigned');

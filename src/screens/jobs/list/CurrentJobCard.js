@@ -7,18 +7,30 @@ import JobWarnings from '../../../components/jobs/JobWarnings';
 import RouteTitle from '../../../components/jobs/RouteTitle';
 import TripFigures from '../../../components/map/TripFigures';
 import { Column, Figure, GradientPanel, Text, Touchable } from '../../../components/ui';
+import { getLatenessMs, getLoadWeightT } from '../../../domain/jobs';
 import { formatPickup } from '../../../domain/jobText';
+import { DUE_SITE_BY_STATUS } from '../../../domain/tracking';
 import { formatWeight } from '../../../domain/weights';
 import { useLiveJob } from '../../../hooks/useLiveJob';
+import { i18n } from '../../../i18n';
 import { radii, shadows, spacing } from '../../../theme/tokens';
+import { formatDuration, formatTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import NextStepButton from '../steps/NextStepButton';
+
+function describeLateness(job, dueSite) {
+  const latenessMs = getLatenessMs(job);
+  const time = formatTimestamp(dueSite.windowEnd);
+  if (!latenessMs) return i18n.t('jobs.lateness.windowEnd', { siteName: dueSite.name, time });
+  return i18n.t('jobs.lateness.expected', { duration: formatDuration(latenessMs), time });
+}
 
 /** The job that the driver is working on, with its next step. */
 export default function CurrentJobCard({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const liveJob = useLiveJob(job);
+  const dueSite = job[DUE_SITE_BY_STATUS[job.status]];
 
   return (
     <GradientPanel style={styles.card}>
@@ -30,15 +42,16 @@ export default function CurrentJobCard({ job }) {
             {joinDetails(formatPickup(job), job.cargo)}
           </Text>
         </Column>
-        <JobProgress status={job.status} isOnFill />
+        <JobProgress key={job.id} status={job.status} isOnFill />
         <TripFigures job={liveJob} color="onFill">
-          <Figure
-            color="onFill"
-            label={t('jobs.load')}
-            value={formatWeight(job.loadedWeightT ?? job.plannedWeightT)}
-          />
+          <Figure color="onFill" label={t('jobs.load')} value={formatWeight(getLoadWeightT(job))} />
         </TripFigures>
-        <JobWarnings job={job} />
+        <JobWarnings job={liveJob} />
+        {liveJob.isLate && dueSite && (
+          <Text variant="smallStrong" color="onFill">
+            {describeLateness(liveJob, dueSite)}
+          </Text>
+        )}
       </Touchable>
       <NextStepButton key={job.id} jobId={job.id} variant="inverse" />
     </GradientPanel>

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import JobCard from '../../../components/jobs/JobCard';
@@ -10,14 +11,33 @@ import { Column, EmptyState, GroupTitle } from '../../../components/ui';
 import { findLeadingJob } from '../../../domain/jobs';
 import { useJobSegment } from '../../../hooks/useJobLists';
 import { useCurrentUser } from '../../../hooks/useSession';
+import { spacing } from '../../../theme/tokens';
+import { formatDay } from '../../../utils/dates';
+import DriverMonthCard from '../../reports/DriverMonthCard';
 import CurrentJobCard from './CurrentJobCard';
 import JobSegmentTabs from './JobSegmentTabs';
+
+/** The first job of each day has that day as a heading. */
+function CompletedJob({ job, newerJob }) {
+  const isFirstOfDay = !newerJob || !dayjs(job.statusChangedAt).isSame(newerJob.statusChangedAt, 'day');
+
+  return (
+    <Column gap="md">
+      {isFirstOfDay && (
+        <GroupTitle style={{ marginTop: spacing.xs }}>{formatDay(job.statusChangedAt)}</GroupTitle>
+      )}
+      <JobCard job={job} />
+    </Column>
+  );
+}
 
 export default function DriverJobsScreen() {
   const { t } = useTranslation();
   const { transporterName } = useCurrentUser();
   const assignedCount = useJobSegment('assigned').items?.length;
   const inProgressCount = useJobSegment('in_progress').items?.length;
+  const completedCount = useJobSegment('completed').items?.length;
+  const hasNoJobs = assignedCount + inProgressCount + completedCount === 0;
   const [chosenSegment, setChosenSegment] = useState(null);
   const segment = chosenSegment ?? (inProgressCount > 0 ? 'in_progress' : 'assigned');
 
@@ -35,7 +55,7 @@ export default function DriverJobsScreen() {
       />
     </TitleBar>
   );
-  const listHeader = currentJob && (
+  const currentJobHeader = currentJob && (
     <Column gap="xl">
       <CurrentJobCard job={currentJob} />
       {otherJobs.length > 0 && <GroupTitle>{t('jobs.upNext')}</GroupTitle>}
@@ -44,7 +64,7 @@ export default function DriverJobsScreen() {
   const emptyState = !currentJob && (
     <EmptyState
       icon="cube-outline"
-      title={t('jobs.empty.title')}
+      title={t(hasNoJobs ? 'jobs.empty.title' : `jobs.empty.segment.${segment}`)}
       message={t(`jobs.empty.driver.${segment}`, { transporterName })}
     />
   );
@@ -54,8 +74,14 @@ export default function DriverJobsScreen() {
       <PagedList
         key={segment}
         list={{ ...list, items: otherJobs }}
-        header={listHeader}
-        renderItem={({ item }) => <JobCard job={item} />}
+        header={segment === 'completed' && completedCount > 0 ? <DriverMonthCard /> : currentJobHeader}
+        renderItem={({ item, index }) =>
+          segment === 'completed' ? (
+            <CompletedJob job={item} newerJob={otherJobs[index - 1]} />
+          ) : (
+            <JobCard job={item} />
+          )
+        }
         skeleton={<JobListSkeleton />}
         emptyState={emptyState}
       />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui';
 import { useNextSetupStep } from '../useDispatch';
+import { useHasNoJobs } from './useHasNoJobs';
 
 const SETUP_STEPS = {
   inviteTransporter: { icon: 'business-outline', routeName: 'Invite', params: { role: 'transporter' } },
@@ -10,7 +11,7 @@ const SETUP_STEPS = {
 };
 
 /** The empty Assigned segment leads to whatever the organisation needs next in order to have a job. */
-function SetupEmptyState() {
+function SetupEmptyState({ title }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stepName = useNextSetupStep();
@@ -24,7 +25,7 @@ function SetupEmptyState() {
   return (
     <EmptyState
       icon="cube-outline"
-      title={t('jobs.empty.title')}
+      title={title}
       message={t(step ? `dispatch.setup.${stepName}.message` : 'jobs.empty.staff.assigned')}
       action={action}
     />
@@ -33,6 +34,8 @@ function SetupEmptyState() {
 
 export default function StaffEmptyState({ segment, filter, onClearFilter }) {
   const { t } = useTranslation();
+
+  const title = t(useHasNoJobs(segment) ? 'jobs.empty.title' : `jobs.empty.segment.${segment}`);
 
   if (filter) {
     return (
@@ -50,12 +53,6 @@ export default function StaffEmptyState({ segment, filter, onClearFilter }) {
       />
     );
   }
-  if (segment === 'assigned') return <SetupEmptyState />;
-  return (
-    <EmptyState
-      icon="cube-outline"
-      title={t('jobs.empty.title')}
-      message={t(`jobs.empty.staff.${segment}`)}
-    />
-  );
+  if (segment === 'assigned') return <SetupEmptyState title={title} />;
+  return <EmptyState icon="cube-outline" title={title} message={t(`jobs.empty.staff.${segment}`)} />;
 }

@@ -5,39 +5,25 @@ import { ScrollView, StyleSheet } from 'react-native';
 import HeaderSurface from '../../../components/HeaderSurface';
 import JobLoader from '../../../components/jobs/JobLoader';
 import Screen from '../../../components/Screen';
-import { Button, Column, GradientPanel, IconTile, Notice, Text } from '../../../components/ui';
+import { Button, Column, GradientPanel, IconTile, Text } from '../../../components/ui';
 import { formatJobSubtitle } from '../../../domain/jobText';
-import { useQueueItems } from '../../../hooks/useQueue';
 import { spacing } from '../../../theme/tokens';
+import NextLoadButton from '../../orders/jobs/NextLoadButton';
 import DeliverySummary from './DeliverySummary';
-
-/** Shows that the server has the proof only when that is true. */
-function SendStatus({ job }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const count = useQueueItems().filter((item) => item.jobId === job.id).length;
-  if (count === 0) return <Notice tone="success" icon="cloud-done-outline" text={t('delivery.sent')} />;
-
-  const action = { label: t('common.view'), onPress: () => navigation.navigate('UnsentItems') };
-  return (
-    <Notice
-      tone="warning"
-      icon="cloud-upload-outline"
-      text={t('delivery.unsent', { count })}
-      action={action}
-    />
-  );
-}
+import OutstandingWork from './OutstandingWork';
 
 function DeliveryComplete({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const footer = (
-    <Button
-      icon="cube"
-      label={t('jobs.backToJobs')}
-      onPress={() => navigation.popTo('Tabs', { screen: 'Jobs' })}
-    />
+    <>
+      <NextLoadButton variant="secondary" />
+      <Button
+        icon="cube"
+        label={t('jobs.backToJobs')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Jobs' })}
+      />
+    </>
   );
 
   return (
@@ -55,7 +41,7 @@ function DeliveryComplete({ job }) {
           </Column>
         </GradientPanel>
         <Column gap="md" style={styles.sections}>
-          <SendStatus job={job} />
+          <OutstandingWork job={job} />
           <DeliverySummary job={job} />
         </Column>
       </ScrollView>

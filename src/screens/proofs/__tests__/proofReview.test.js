@@ -68,6 +68,17 @@ describe('the review queue', () => {
     await act(async () => sendResponse(null));
   });
 
+  test('shows a saving state after the last proof until the server responds', async () => {
+    const [proof] = buildProofs();
+    const { server, toastStore } = await renderReview([proof]);
+    server.setHandler(`POST /proofs/${proof.id}/review`, () => new Promise(() => {}));
+
+    await acceptProof();
+
+    expect(screen.getByText('Saving 1 review')).toBeOnTheScreen();
+    expect(toastStore.getState().toast).toBeNull();
+  });
+
   test('ignores the second tap of a double tap', async () => {
     await renderReview(buildProofs());
     const button = await findEnabledAcceptButton();

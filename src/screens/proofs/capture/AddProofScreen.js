@@ -14,13 +14,13 @@ import { WEIGHED_PROOF_TYPES } from '../../../domain/proofs';
 import { formatWeight, getReferenceWeight, parseWeight } from '../../../domain/weights';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useJobFormDraft } from '../../../hooks/useJobFormDraft';
 import { useLocatedWrite } from '../../../hooks/useLocatedWrite';
 import { useIsDriver } from '../../../hooks/useSession';
 import ProofTextFields from './ProofTextFields';
 import ProofTypeChips from './ProofTypeChips';
 import { buildProofPayload, getDefaultProofValues, isWeightUnusual } from './proofValues';
 import ProofWeightField from './ProofWeightField';
-import { useProofCapture } from './useProofCapture';
 
 function UnusualWeightSheet({ job, values, onConfirm, onClose }) {
   const { t } = useTranslation();
@@ -49,7 +49,14 @@ function ProofForm({ job, isJobLost, draft }) {
   const values = useWatch({ control });
   const { type, isTypeFixed, file, weight, ticketNo, note } = values;
   const fileInput = useController({ control, name: 'file', rules: { required: t('files.required') } });
-  const { picker, closeDraft } = useProofCapture(job, values, fileInput.field.onChange);
+  // The driver may already have handed over the paper that `file` shows.
+  const { picker, closeDraft } = useJobFormDraft({
+    routeName: 'AddProof',
+    job,
+    values,
+    hasInput: Boolean(file),
+    onPicked: fileInput.field.onChange,
+  });
   const isEdited = form.formState.isDirty || !(values.replacesProofId || values.correctedItemId);
   const discardGuard = useDiscardGuard(Boolean(file) || (isEdited && Boolean(weight || ticketNo || note)), {
     isSaving,

@@ -63,7 +63,7 @@ export default function ProofFacts({ proof, onCorrectWeight, onCorrectTicket }) 
           <Text variant="subheading">{t(`proofs.type.${proof.type}`)}</Text>
           <SiteDistanceBadge proof={proof} />
         </Row>
-        <Text variant="small" color="textMuted" numberOfLines={1}>
+        <Text variant="small" color="textMuted">
           <Text variant="smallStrong" color="info">
             {proof.jobRef}
           </Text>

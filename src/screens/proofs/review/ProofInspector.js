@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import FileViewer from '../../../components/media/FileViewer';
 import { IconButton } from '../../../components/ui';
 import { useBottomMargin } from '../../../hooks/useBottomInset';
@@ -14,9 +14,11 @@ import RelatedProofs from './RelatedProofs';
 import ReviewOutcome from './ReviewOutcome';
 import { listProofWarnings } from './reviewText';
 
+const MIN_VIEWER_HEIGHT_FRACTION = 0.3;
+
 /**
  * What staff check a proof by: its file, its figures and its warnings. `proof` is a ProofDetail, `failure` comes
- * from useProofDecisions, and `viewerAction` lies over a corner of the file.
+ * from useProofDecisions, `viewerAction` lies over a corner of the file, and `viewerOverlay` over all of it.
  */
 export default function ProofInspector({
   proof,
@@ -24,10 +26,12 @@ export default function ProofInspector({
   isInQueue = false,
   hasFooter = true,
   viewerAction,
+  viewerOverlay,
 }) {
   const { t } = useTranslation();
-  const canReview = useCanReviewProofs();
+  const canReview = useCanReviewProofs() && !proof.isFrozen;
   const bottomMargin = useBottomMargin();
+  const minViewerHeight = useWindowDimensions().height * MIN_VIEWER_HEIGHT_FRACTION;
   const paddingBottom = hasFooter ? spacing.sm : bottomMargin;
   const [proofToCorrect, setProofToCorrect] = useState(null);
   const [ticketProof, setTicketProof] = useState(null);
@@ -51,7 +55,7 @@ export default function ProofInspector({
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         <ReviewOutcome proof={proof} failure={failure} isInQueue={isInQueue} />
-        <View style={styles.viewer}>
+        <View style={[styles.viewer, { minHeight: minViewerHeight }]}>
           <FileViewer file={proof} label={t(`proofs.type.${proof.type}`)} />
           {hasClippedWarnings && (
             <IconButton
@@ -63,6 +67,7 @@ export default function ProofInspector({
             />
           )}
           <View style={styles.viewerAction}>{viewerAction}</View>
+          {viewerOverlay}
         </View>
         <ProofFacts
           proof={proof}
@@ -82,7 +87,7 @@ export default function ProofInspector({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
-  viewer: { flexGrow: 1, minHeight: 124, overflow: 'hidden', borderRadius: radii.card },
+  viewer: { flexGrow: 1, overflow: 'hidden', borderRadius: radii.card },
   warningsButton: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   viewerAction: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

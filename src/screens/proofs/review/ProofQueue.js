@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ScrollBody from '../../../components/ScrollBody';
@@ -5,6 +6,7 @@ import { Button, Card, EmptyState, ErrorState, Row, Skeleton, SkeletonGroup } fr
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useFileUri } from '../../../hooks/useMedia';
 import { spacing } from '../../../theme/tokens';
+import DecidedProof from './DecidedProof';
 import DecisionButtons from './DecisionButtons';
 import ProofInspector from './ProofInspector';
 import { useProofDetail } from './useProofDecisions';
@@ -36,18 +38,30 @@ function CurrentProof({ queue }) {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset() + spacing.sm;
   const proof = useProofDetail(queue.proof);
+  const [lastDecision, setLastDecision] = useState(null);
   const isPending = proof.review === 'pending';
 
   const skipButton = isPending && queue.nextProof && (
     <Button variant="outline" size="pill" label={t('review.skip')} onPress={queue.skipProof} />
   );
 
+  function decideProof(decidedProof, decision) {
+    setLastDecision({ proof: decidedProof, review: decision.review });
+    queue.decideProof(decidedProof, decision);
+  }
+
   return (
     <>
-      <ProofInspector isInQueue proof={proof} failure={queue.failure} viewerAction={skipButton} />
+      <ProofInspector
+        isInQueue
+        proof={proof}
+        failure={queue.failure}
+        viewerAction={skipButton}
+        viewerOverlay={lastDecision && <DecidedProof key={lastDecision.proof.id} {...lastDecision} />}
+      />
       <View style={[styles.buttons, { paddingBottom }]}>
         {isPending ? (
-          <DecisionButtons proof={proof} failure={queue.failure} onDecide={queue.decideProof} />
+          <DecisionButtons proof={proof} failure={queue.failure} onDecide={decideProof} />
         ) : (
           <Button
             variant="secondary"
@@ -65,8 +79,20 @@ function CurrentProof({ queue }) {
 /** `queue` comes from useProofQueue. */
 export default function ProofQueue({ queue }) {
   const { t } = useTranslation();
-  const { proof, isLoaded, remainingCount, error, refetch } = queue;
+  const { proof, isLoaded, remainingCount, savingCount, error, refetch } = queue;
   if (proof) return <CurrentProof queue={queue} />;
+
+  if (savingCount > 0) {
+    return (
+      <ScrollBody>
+        <EmptyState
+          icon="cloud-upload-outline"
+          title={t('review.saving.title', { count: savingCount })}
+          message={t('review.saving.message')}
+        />
+      </ScrollBody>
+    );
+  }
 
   const pendingState = error ? <ErrorState error={error} onRetry={refetch} /> : <ProofQueueSkeleton />;
   return (

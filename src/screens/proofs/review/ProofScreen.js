@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import JobLoader from '../../../components/jobs/JobLoader';
 import MissingJobRecord from '../../../components/jobs/MissingJobRecord';
 import FileViewer from '../../../components/media/FileViewer';
@@ -7,11 +8,13 @@ import NavigationBar from '../../../components/NavigationBar';
 import ProofStateBadge from '../../../components/proofs/ProofStateBadge';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
-import { ItemRow, Notice } from '../../../components/ui';
+import { Card, ItemRow, Notice } from '../../../components/ui';
 import { formatJobSubtitle } from '../../../domain/jobText';
+import { translateReason } from '../../../domain/reasons';
 import { formatWeight } from '../../../domain/weights';
 import { useCanReviewProofs } from '../../../hooks/useProofReview';
 import { useIsDriver } from '../../../hooks/useSession';
+import { radii } from '../../../theme/tokens';
 import { formatDayAndTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import UnsentProofActions from '../capture/UnsentProofActions';
@@ -35,8 +38,9 @@ function ProofViewer({ job, proof }) {
   const { t } = useTranslation();
   const title = t(`proofs.type.${proof.type}`);
 
-  const footer = (
-    <>
+  const minViewerHeight = useWindowDimensions().height / 2;
+  const facts = (
+    <Card style={styles.facts}>
       <ItemRow
         title={proof.weightT ? formatWeight(proof.weightT) : title}
         subtitle={joinDetails(
@@ -46,15 +50,22 @@ function ProofViewer({ job, proof }) {
         )}
         trailing={<ProofStateBadge proof={proof} />}
       />
-      {proof.note && <Notice icon="chatbox-outline" text={proof.note} />}
-      {proof.rejectReason && <Notice tone="error" text={proof.rejectReason} />}
-      {proof.queueItem && <UnsentProofActions proof={proof} />}
-    </>
+    </Card>
   );
 
   return (
-    <Screen header={<ProofHeader job={job} proof={proof} />} footer={footer}>
-      <FileViewer file={proof} label={title} />
+    <Screen
+      header={<ProofHeader job={job} proof={proof} />}
+      footer={proof.queueItem && <UnsentProofActions proof={proof} />}
+    >
+      <ScrollBody alwaysBounceVertical={false}>
+        {proof.rejectReason && <Notice tone="error" text={translateReason(proof.rejectReason)} />}
+        <View style={[styles.viewer, { minHeight: minViewerHeight }]}>
+          <FileViewer file={proof} label={title} />
+        </View>
+        {facts}
+        {proof.note && <Notice tone="info" icon="chatbox-outline" text={proof.note} />}
+      </ScrollBody>
     </Screen>
   );
 }
@@ -63,7 +74,7 @@ function StaffProofViewer({ job, proof }) {
   const { ref: jobRef, driverName, vehicleReg, plannedWeightT, loadedWeightT } = job;
   const detail = useProofDetail({ ...proof, jobRef, driverName, vehicleReg, plannedWeightT, loadedWeightT });
   const { decideProof, failures, isPending } = useProofDecisions();
-  const canReview = useCanReviewProofs();
+  const canReview = useCanReviewProofs() && !detail.isFrozen;
   const failure = failures[proof.id];
 
   const footer = canReview && (
@@ -104,3 +115,8 @@ export default function ProofScreen({ route }) {
     </JobLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  viewer: { flexGrow: 1, overflow: 'hidden', borderRadius: radii.card },
+  facts: { paddingVertical: 0 },
+});

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui';
+import { translateReason } from '../../../domain/reasons';
 import { formatTimestamp } from '../../../utils/dates';
 import { getErrorText } from '../../../utils/errors';
 import { joinDetails } from '../../../utils/text';
@@ -16,13 +17,16 @@ export default function ReviewOutcome({ proof, failure, isInQueue }) {
       {isUnsaved && (
         <Notice tone="error" text={t('review.notSaved', { cause: getErrorText(failure.error) })} />
       )}
+      {proof.isFrozen && (
+        <Notice tone="neutral" icon="lock-closed-outline" text={t('errors.statement_closed')} />
+      )}
       {proof.review !== 'pending' && (
         <Notice
           tone={proof.review === 'accepted' ? 'success' : 'error'}
           text={joinDetails(
             t(textKey, { name: proof.reviewedByName }),
             formatTimestamp(proof.reviewedAt),
-            proof.rejectReason,
+            translateReason(proof.rejectReason),
           )}
         />
       )}

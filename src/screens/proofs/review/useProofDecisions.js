@@ -23,8 +23,8 @@ export function useReviewProof() {
 }
 
 /**
- * `decideProof(proof, { review, rejectReason })` confirms at once with Undo, and resolves with whether the server
- * stored the decision. `failures` maps a proof's ID to the `{ decision, error }` that was not stored.
+ * `decideProof(proof, { review, rejectReason })` resolves with whether the server stored the decision, and only
+ * then confirms it, with Undo. `failures` maps a proof's ID to the `{ decision, error }` that was not stored.
  */
 export function useProofDecisions({ onUndone } = {}) {
   const { t } = useTranslation();
@@ -36,24 +36,22 @@ export function useProofDecisions({ onUndone } = {}) {
     setFailures((currentFailures) => ({ ...currentFailures, [proof.id]: failure }));
   }
 
-  async function undoDecision(request, { review, rejectReason, isReplacementRequired }) {
+  async function undoDecision(reviewedProof, { review, rejectReason, isReplacementRequired }) {
     const restoredProof = await reviewProof({
-      proof: await request,
+      proof: reviewedProof,
       changes: { review, rejectReason, isReplacementRequired },
     });
     onUndone?.(restoredProof);
   }
 
   async function decideProof(proof, decision) {
-    const request = reviewProof({ proof, changes: decision });
     setFailure(proof, undefined);
-    showSuccess(t(`review.saved.${decision.review}`, { ref: proof.jobRef }), {
-      label: t('review.undo'),
-      onPress: () => undoDecision(request, proof).catch(showError),
-    });
-
     try {
-      await request;
+      const reviewedProof = await reviewProof({ proof, changes: decision });
+      showSuccess(t(`review.saved.${decision.review}`, { ref: proof.jobRef }), {
+        label: t('review.undo'),
+        onPress: () => undoDecision(reviewedProof, proof).catch(showError),
+      });
       return true;
     } catch (error) {
       setFailure(proof, { decision, error });

@@ -49,6 +49,7 @@ export function useProofQueue({ isVisible }) {
     nextProof: proofs.find(({ id }) => id !== shownProof.id),
     failure: decisions.failures[shownProof?.id],
     decidedCount: state.decidedIds.length,
+    savingCount: state.inFlightIds.length,
     remainingCount: pendingCount - ((items?.length ?? 0) - proofs.length),
     decideProof,
     skipProof: () => dispatch({ type: 'skipped', proof: shownProof }),

@@ -1,0 +1,55 @@
+import dayjs from 'dayjs';
+import { renderTicketImage } from '../../../server/dev/sampleFiles.js';
+import {
+  buildJobInput,
+  createJobFixture,
+  fetchJob,
+  postProof,
+  postStatus,
+} from '../../../server/test/support/jobFixtures.js';
+
+const MINUTES_IN_CURRENT_STATUS = 42;
+
+/** Each step's minutes since the job was created. */
+const STEPS = [
+  { status: 'accepted', minutes: 5 },
+  { status: 'en_route_to_load', minutes: 20 },
+  { status: 'at_loading', minutes: 65 },
+  { status: 'loaded', minutes: 140, proof: { weightT: 34.18, ticketNo: '0048213' } },
+  { status: 'en_route_to_offload', minutes: 150 },
+  { status: 'at_offloading', minutes: 655, siteField: 'offloading' },
+];
+
+/** Like `createJobFixture`, but its steps have the times and locations of a real trip. */
+export async function createTripFixture(server, status) {
+  const steps = STEPS.slice(0, STEPS.findIndex((step) => step.status === status) + 1);
+  const createdAt = dayjs().subtract(steps.at(-1).minutes + MINUTES_IN_CURRENT_STATUS, 'minute');
+  const buildWindow = (startHour) => ({
+    windowStart: createdAt.startOf('hour').add(startHour, 'hour').toISOString(),
+    windowEnd: createdAt
+      .startOf('hour')
+      .add(startHour + 4, 'hour')
+      .toISOString(),
+  });
+
+  const { loading, offloading } = buildJobInput({});
+  const { job, ...users } = await createJobFixture(server, {
+    loading: { ...loading, ...buildWindow(1) },
+    offloading: { ...offloading, ...buildWindow(10) },
+  });
+  await server.dependencies
+    .db('jobs')
+    .where({ id: job.id })
+    .update({ createdAt: createdAt.toDate(), statusChangedAt: createdAt.toDate() });
+
+  for (const { status: to, minutes, proof, siteField = 'loading' } of steps) {
+    const { lat, lng } = job[siteField];
+    const capture = { at: createdAt.add(minutes, 'minute').toISOString(), lat, lng };
+    if (proof) {
+      const file = await renderTicketImage({ siteName: 'Highveld Colliery' });
+      await postProof(users.driver, job, { ...proof, ...capture, file }).expect(201);
+    }
+    await postStatus(users.driver, job, to, capture).expect(200);
+  }
+  return { ...users, job: await fetchJob(users.driver, job) };
+}

@@ -1,0 +1,22 @@
+import { hasInactiveDriver } from '../../domain/jobs';
+import { spacing } from '../../theme/tokens';
+import { joinDetails } from '../../utils/text';
+import { Avatar, Column, Row, Text } from '../ui';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+/** The driver, transporter and vehicle on a job's card. */
+export default function JobDriverRow({ job, trailing }) {
+  return (
+    <Row style={{ marginTop: spacing.xxs }}>
+      <Avatar isSmall name={job.driverName} tone={hasInactiveDriver(job) ? 'neutral' : 'info'} />
+      <Column flex={1}>
+        <Text variant="control">{job.driverName}</Text>
+        <Text variant="small" color="textMuted">
+          {joinDetails(job.transporterName, job.vehicleReg.replaceAll(' ', NO_BREAK_SPACE))}
+        </Text>
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
