@@ -33,8 +33,12 @@ function formatValidity(expiresOn, daysUntilExpiry) {
   });
 }
 
-/** "Permit · until 29 Jan 2027" */
-export function formatTypeAndValidity({ type, expiresOn }, daysUntilExpiry) {
+/** "Permit · KX42RT MP · until 29 Jan 2027" */
+export function formatTypeAndValidity({ type, vehicleReg, expiresOn }, daysUntilExpiry) {
   const typeName = OFFERED_DOCUMENT_TYPES.includes(type) ? i18n.t(`documents.type.${type}`) : type;
-  return joinDetails(typeName, formatValidity(expiresOn, daysUntilExpiry));
+  return joinDetails(
+    typeName,
+    vehicleReg && preventLineBreaks(vehicleReg),
+    formatValidity(expiresOn, daysUntilExpiry),
+  );
 }

@@ -16,5 +16,7 @@ export function getExpiryTone(daysUntilExpiry) {
 /** The earliest expiry first, and documents that never expire last. */
 export function sortByExpiry(documents) {
   const getSortKey = (document) => Date.parse(document.expiresOn ?? NO_EXPIRY_SORT_KEY);
-  return [...documents].sort((first, second) => getSortKey(first) - getSortKey(second));
+  return [...documents].sort(
+    (first, second) => getSortKey(first) - getSortKey(second) || first.title.localeCompare(second.title),
+  );
 }

@@ -8,6 +8,7 @@ import {
   getDocumentQuery,
   getOfflineDocumentsQuery,
 } from '../queries/documents';
+import { refetchAfterConflict } from '../queries/edits';
 import { findInCachedPages } from '../queries/pagination';
 import { usePagedQuery } from './usePagedQuery';
 import { useRequestId } from './useRequestId';
@@ -67,6 +68,18 @@ export function useAddDocument() {
   });
 
   return { ...mutation, progress };
+}
+
+export function useEditDocument(documentId) {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (changes) => api.documents.editDocument(documentId, changes),
+    onSuccess(document) {
+      queryClient.setQueryData(documentKeys.document(documentId), document);
+      invalidateDocumentLists(queryClient);
+    },
+    onError: (error) => refetchAfterConflict(queryClient, documentKeys.document(documentId), error),
+  });
 }
 
 export function useDeleteDocument(documentId, onDeleted) {

@@ -6,10 +6,10 @@ import {
   getUserQuery,
   getUsersQuery,
 } from '../queries/accounts';
+import { refetchAfterConflict } from '../queries/edits';
 import { getDriverJobsQuery } from '../queries/jobs';
 import { findInCachedPages } from '../queries/pagination';
 import { usePagedQuery } from './usePagedQuery';
-import { useRequestId } from './useRequestId';
 import { useRuntime } from './useRuntime';
 import { useCurrentUser } from './useSession';
 
@@ -29,7 +29,7 @@ export function useInvitations(filters) {
 
 export function useTransporters() {
   const { api } = useRuntime();
-  return usePagedQuery(getTransportersQuery(api));
+  return usePagedQuery({ ...getTransportersQuery(api), ...REFETCH_OPTIONS });
 }
 
 /** Until the request succeeds, `user` is the row of a cached list, if any. */
@@ -46,30 +46,19 @@ export function useDriverJobs(driverId) {
   return { items: data, error, refetch };
 }
 
-function useAccountMutation(mutationFn, onSuccess) {
+export function useAccountMutation(mutationFn, options) {
   const { queryClient } = useRuntime();
   return useMutation({
     mutationFn,
-    onSuccess,
+    ...options,
     onSettled() {
       queryClient.invalidateQueries({ queryKey: accountKeys.all });
     },
   });
 }
 
-export function useCreateInvitation() {
-  const { api } = useRuntime();
-  const getRequestId = useRequestId();
-  return useAccountMutation((input) => api.accounts.createInvitation({ id: getRequestId(input), ...input }));
-}
-
-export function useRevokeInvitation() {
-  const { api } = useRuntime();
-  return useAccountMutation((invitationId) => api.accounts.revokeInvitation(invitationId));
-}
-
 /** `sendRequest(api, variables)` resolves with the changed user. */
-function useUserMutation(sendRequest, onStored) {
+function useUserMutation(userId, sendRequest, onStored) {
   const { api, queryClient, session } = useRuntime();
   const currentUser = useCurrentUser();
 
@@ -79,17 +68,20 @@ function useUserMutation(sendRequest, onStored) {
     onStored?.();
   }
 
-  return useAccountMutation((variables) => sendRequest(api, variables), storeUser);
+  return useAccountMutation((variables) => sendRequest(api, variables), {
+    onSuccess: storeUser,
+    onError: (error) => refetchAfterConflict(queryClient, accountKeys.user(userId), error),
+  });
 }
 
 export function useEditUser(userId) {
-  return useUserMutation((api, changes) => api.accounts.editUser(userId, changes));
+  return useUserMutation(userId, (api, changes) => api.accounts.editUser(userId, changes));
 }
 
 export function useDeactivateUser(userId) {
-  return useUserMutation((api) => api.accounts.deactivateUser(userId));
+  return useUserMutation(userId, (api) => api.accounts.deactivateUser(userId));
 }
 
 export function useReactivateUser(userId, onReactivated) {
-  return useUserMutation((api) => api.accounts.reactivateUser(userId), onReactivated);
+  return useUserMutation(userId, (api) => api.accounts.reactivateUser(userId), onReactivated);
 }

@@ -1,4 +1,4 @@
-import { getPagedQuery, TRANSIENT_QUERY_OPTIONS } from './pagination';
+import { fetchAllItems, getPagedQuery, TRANSIENT_QUERY_OPTIONS } from './pagination';
 
 // The prefix is part of the persisted cache's format.
 export const accountKeys = {
@@ -27,10 +27,26 @@ export function getInvitationsQuery(api, filters) {
   };
 }
 
+/** All transporters as one page, because forms compare a typed name with each. */
 export function getTransportersQuery(api) {
-  return getPagedQuery(accountKeys.transporters, (cursor) => api.accounts.listTransporters({ cursor }));
+  return getPagedQuery(accountKeys.transporters, async () => ({
+    items: await fetchAllItems(api.accounts.listTransporters),
+    nextCursor: null,
+  }));
 }
 
 export function getUserQuery(api, userId) {
   return { queryKey: accountKeys.user(userId), queryFn: () => api.accounts.getUser(userId) };
+}
+
+/**
+ * A session store listener. A query that no screen shows is not refetched, so it would keep a deleted user's name and
+ * phone on a staff member's phone.
+ */
+export function evictDeletedUsers(queryClient, { user }, { user: previousUser }) {
+  const hasNewDeletion =
+    previousUser && user?.lastDeletionAt && user.lastDeletionAt !== previousUser.lastDeletionAt;
+  if (!hasNewDeletion || user.role === 'driver') return;
+  queryClient.removeQueries({ type: 'inactive' });
+  queryClient.invalidateQueries();
 }

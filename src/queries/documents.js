@@ -6,13 +6,17 @@ export const documentKeys = {
   list: (filters) => ['documents', 'list', filters],
   offlineList: ['documents', 'list', 'offline'],
   document: (documentId) => ['documents', 'document', documentId],
+  vehicleWarnings: (registrations) => ['vehicleWarnings', registrations],
 };
 
-/** @param {{ scope: string, jobId?: string, driverId?: string }} filters */
+/** @param {{ scope: string, jobId?: string, driverId?: string, vehicleReg?: string, query?: string }} filters */
 export function getDocumentListQuery(api, filters) {
-  return getPagedQuery(documentKeys.list(filters), (cursor) =>
-    api.documents.listDocuments({ ...filters, cursor }),
-  );
+  return {
+    ...getPagedQuery(documentKeys.list(filters), (cursor) =>
+      api.documents.listDocuments({ ...filters, cursor }),
+    ),
+    ...(filters.query && TRANSIENT_QUERY_OPTIONS),
+  };
 }
 
 /**
@@ -36,6 +40,22 @@ export function getDocumentQuery(api, documentId) {
     // A cached copy would keep the file on the phone after the document has left the lists.
     gcTime: 0,
   };
+}
+
+export function getVehicleWarningsQuery(api, registrations) {
+  return {
+    queryKey: documentKeys.vehicleWarnings(registrations),
+    queryFn: () => api.documents.listVehicleWarnings(registrations),
+    ...TRANSIENT_QUERY_OPTIONS,
+  };
+}
+
+/** Access to a job's documents ends with access to the job, so an open one is requested again. */
+export function invalidateOpenJobDocuments(queryClient, jobId) {
+  queryClient.invalidateQueries({
+    queryKey: documentKeys.all,
+    predicate: ({ state }) => state.data?.jobId === jobId,
+  });
 }
 
 export function isDocumentKey([scope]) {

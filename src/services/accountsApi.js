@@ -1,3 +1,5 @@
+import { postMultipart } from './postMultipart';
+
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 /** @typedef {import('./apiTypes').operations} Operations */
 
@@ -84,6 +86,75 @@ export function createAccountsApi(httpClient) {
     return response.data;
   }
 
+  /**
+   * @param {string} invitationId
+   * @returns {Promise<Schemas['Invitation']>}
+   */
+  async function renewInvitation(invitationId) {
+    const response = await httpClient.post(`/invitations/${invitationId}/renew`);
+    return response.data;
+  }
+
+  /**
+   * @param {string} invitationId
+   * @returns {Promise<Schemas['Invitation']>}
+   */
+  async function sendInvitationSms(invitationId) {
+    const response = await httpClient.post(`/invitations/${invitationId}/sms`);
+    return response.data;
+  }
+
+  /**
+   * @param {string} invitationId
+   * @returns {Promise<Schemas['SignInCode']>}
+   */
+  async function issueInvitationCode(invitationId) {
+    const response = await httpClient.post(`/invitations/${invitationId}/sign-in-code`);
+    return response.data;
+  }
+
+  /**
+   * @param {string} userId
+   * @returns {Promise<Schemas['SignInCode']>}
+   */
+  async function issueUserCode(userId) {
+    const response = await httpClient.post(`/users/${userId}/sign-in-code`);
+    return response.data;
+  }
+
+  /**
+   * @param {Schemas['InvitationBatchInput']} batch
+   * @returns {Promise<Schemas['InvitationBatch']>}
+   */
+  async function createInvitationBatch(batch) {
+    const response = await httpClient.post('/invitation-batches', batch);
+    return response.data;
+  }
+
+  /**
+   * @param {Schemas['DriverImportUpload']} upload
+   * @returns {Promise<Schemas['DriverImport']>}
+   */
+  async function previewDriverImport(upload, options) {
+    const response = await postMultipart(httpClient, '/driver-imports', upload, options);
+    return response.data;
+  }
+
+  /**
+   * @param {string} transporterId
+   * @param {Schemas['TransporterChanges']} changes
+   * @returns {Promise<Schemas['Transporter']>}
+   */
+  async function editTransporter(transporterId, changes) {
+    const response = await httpClient.patch(`/transporters/${transporterId}`, changes);
+    return response.data;
+  }
+
+  /** @param {string} transporterId */
+  async function deleteTransporter(transporterId) {
+    await httpClient.delete(`/transporters/${transporterId}`);
+  }
+
   return {
     listUsers,
     getUser,
@@ -94,5 +165,13 @@ export function createAccountsApi(httpClient) {
     listInvitations,
     createInvitation,
     revokeInvitation,
+    renewInvitation,
+    sendInvitationSms,
+    issueInvitationCode,
+    issueUserCode,
+    createInvitationBatch,
+    previewDriverImport,
+    editTransporter,
+    deleteTransporter,
   };
 }

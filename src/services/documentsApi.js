@@ -30,10 +30,31 @@ export function createDocumentsApi(httpClient) {
     return response.data;
   }
 
+  /**
+   * @param {string} documentId
+   * @param {Schemas['DocumentChanges']} changes
+   * @returns {Promise<Schemas['Document']>}
+   */
+  async function editDocument(documentId, changes) {
+    const response = await httpClient.patch(`/documents/${documentId}`, changes);
+    return response.data;
+  }
+
   /** @param {Schemas['Document']['id']} documentId */
   async function deleteDocument(documentId) {
     await httpClient.delete(`/documents/${documentId}`);
   }
 
-  return { listDocuments, getDocument, addDocument, deleteDocument };
+  /**
+   * @param {string[]} registrations Without commas.
+   * @returns {Promise<Schemas['VehicleWarnings']>}
+   */
+  async function listVehicleWarnings(registrations) {
+    const response = await httpClient.get('/vehicle-warnings', {
+      params: { registrations: registrations.join(',') },
+    });
+    return response.data;
+  }
+
+  return { listDocuments, getDocument, addDocument, editDocument, deleteDocument, listVehicleWarnings };
 }

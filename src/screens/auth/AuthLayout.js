@@ -3,15 +3,41 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import logoImage from '../../../assets/logo.png';
 import HeaderSurface from '../../components/HeaderSurface';
-import { Column, GradientPanel, Text } from '../../components/ui';
+import { Column, GradientPanel, Row, Text } from '../../components/ui';
 import { useBottomMargin } from '../../hooks/useBottomInset';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
 
-/** The brand panel above a form. The brand gives way to the keyboard, so that a small phone shows the whole form. */
-export default function AuthLayout({ title, message, footer, children }) {
+function Brand({ isCompact }) {
   const { t } = useTranslation();
+  const appName = (
+    <Text role="heading" variant="display" color="onFill">
+      {t('auth.appName')}
+    </Text>
+  );
+
+  if (isCompact) {
+    return (
+      <Row gap="md">
+        <Image source={logoImage} accessibilityLabel="" style={styles.compactLogo} />
+        {appName}
+      </Row>
+    );
+  }
+  return (
+    <>
+      <Image source={logoImage} accessibilityLabel="" style={styles.logo} />
+      {appName}
+      <Text variant="lead" color="onFillMuted">
+        {t('auth.tagline')}
+      </Text>
+    </>
+  );
+}
+
+/** The brand panel above a form. The brand gives way to the keyboard, so that a small phone shows the whole form. */
+export default function AuthLayout({ isBrandCompact = false, title, message, footer, children }) {
   const { colors } = useTheme();
   const paddingBottom = useBottomMargin();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -30,17 +56,7 @@ export default function AuthLayout({ title, message, footer, children }) {
         contentContainerStyle={styles.scrollContent}
       >
         <GradientPanel style={[styles.brand, isKeyboardVisible && styles.collapsedBrand]}>
-          {!isKeyboardVisible && (
-            <>
-              <Image source={logoImage} accessibilityLabel="" style={styles.logo} />
-              <Text role="heading" variant="display" color="onFill">
-                {t('auth.appName')}
-              </Text>
-              <Text variant="lead" color="onFillMuted">
-                {t('auth.tagline')}
-              </Text>
-            </>
-          )}
+          {!isKeyboardVisible && <Brand isCompact={isBrandCompact} />}
         </GradientPanel>
         <Column gap="md" style={[styles.form, surfaceStyle]}>
           <Text role="heading" variant="heading">
@@ -69,6 +85,7 @@ const styles = StyleSheet.create({
   },
   collapsedBrand: { flexGrow: 0, paddingBottom: spacing.lg },
   logo: { width: 72, height: 72, marginBottom: spacing.xs },
+  compactLogo: { width: 56, height: 56 },
   form: {
     flexGrow: 1,
     marginTop: -radii.sheet,

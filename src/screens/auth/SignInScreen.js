@@ -12,13 +12,16 @@ import { getCountry } from './countries';
 import CountryButton from './CountryButton';
 import LanguageButton from './LanguageButton';
 
+// After these the user may still have a code: from staff, or from an earlier or delayed SMS.
+const UNSENT_CODE_ERRORS = ['sms_unavailable', 'rate_limited'];
+
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const deviceInfo = useDeviceInfo();
   const hasSessionExpired = useSessionState().hasExpired;
   const [country, setCountry] = useState(() => getCountry(deviceInfo.getCountry()));
   const { control, handleSubmit } = useForm({ defaultValues: { phone: '' } });
-  const { mutate: requestCode, isPending, error } = useRequestCode();
+  const { mutate: requestCode, variables: requestedPhone, isPending, error } = useRequestCode();
   const canRetry = error && !isClientError(error);
 
   const submitForm = handleSubmit((values) => {
@@ -59,6 +62,18 @@ export default function SignInScreen({ navigation }) {
         />
       </Row>
       <ErrorNotice error={error} />
+      {UNSENT_CODE_ERRORS.includes(error?.code) && (
+        <Notice
+          tone="info"
+          icon="help-circle-outline"
+          text={t('auth.code.staffHint')}
+          action={{
+            label: t('auth.code.haveCode'),
+            onPress: () =>
+              navigation.navigate('VerifyCode', { phone: requestedPhone, isSmsUnconfirmed: true }),
+          }}
+        />
+      )}
       {hasSessionExpired && !error && <Notice tone="info" text={t('auth.sessionExpired')} />}
     </AuthLayout>
   );

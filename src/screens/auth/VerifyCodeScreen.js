@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, TextField } from '../../components/ui';
+import { Button, Notice, Row } from '../../components/ui';
 import { useVerifyCode } from '../../hooks/useSession';
 import { getErrorText, isClientError } from '../../utils/errors';
 import { formatPhone } from '../../utils/phoneNumbers';
-import { normalizeDigits } from '../../utils/text';
+import { normalizeDigits, preventLineBreaks } from '../../utils/text';
 import AuthLayout from './AuthLayout';
+import CodeInput from './CodeInput';
 import ResendButton from './ResendButton';
 
 const CODE_LENGTH = 6;
 
 export default function VerifyCodeScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { phone } = route.params;
+  const { phone, isSmsUnconfirmed } = route.params;
   const [code, setCode] = useState('');
   const { mutate: verifyCode, reset: clearError, isPending, error } = useVerifyCode();
   const canRetry = error && !isClientError(error);
@@ -27,8 +28,11 @@ export default function VerifyCodeScreen({ navigation, route }) {
 
   return (
     <AuthLayout
+      isBrandCompact
       title={t('auth.code.title')}
-      message={t('auth.code.message', { phone: formatPhone(phone) })}
+      message={t(isSmsUnconfirmed ? 'auth.code.unsentMessage' : 'auth.code.message', {
+        phone: preventLineBreaks(formatPhone(phone)),
+      })}
       footer={
         <Button
           label={t(canRetry ? 'common.retry' : 'auth.code.submit')}
@@ -38,15 +42,11 @@ export default function VerifyCodeScreen({ navigation, route }) {
         />
       }
     >
-      <TextField
-        label={t('auth.code.label')}
-        value={code}
-        onChangeText={changeCode}
+      <CodeInput
+        code={code}
+        length={CODE_LENGTH}
         errorText={error ? getErrorText(error) : undefined}
-        textVariant="monoDisplay"
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
+        onChange={changeCode}
       />
       <Row justify="space-between" canWrap>
         <Button
@@ -57,6 +57,7 @@ export default function VerifyCodeScreen({ navigation, route }) {
         />
         <ResendButton phone={phone} onResent={() => changeCode('')} />
       </Row>
+      <Notice tone="info" icon="help-circle-outline" text={t('auth.code.staffHint')} />
     </AuthLayout>
   );
 }

@@ -1,12 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import DocumentLinkRow from '../../components/documents/DocumentLinkRow';
+import ListToolbar from '../../components/ListToolbar';
 import NavigationBar from '../../components/NavigationBar';
-import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
-import { Button, EmptyState, GroupedRow, RowGroupSkeleton } from '../../components/ui';
+import { Button, SearchField } from '../../components/ui';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDocumentList } from '../../hooks/useDocuments';
 import { useCurrentUser } from '../../hooks/useSession';
-import { flattenGroups } from '../../utils/rowGroups';
+import DocumentList from './DocumentList';
 import ScopeTabs from './ScopeTabs';
 
 /** The staff's documents. Params: optionally `scope`. */
@@ -14,7 +15,9 @@ export default function DocumentLibraryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const scope = route.params?.scope ?? 'job';
-  const list = useDocumentList({ scope });
+  const [searchText, setSearchText] = useState('');
+  const query = useDebouncedValue(searchText.trim()) || undefined;
+  const list = useDocumentList({ scope, query });
   const isOwnerShown = scope !== 'company' || user.role === 'admin';
   const addDocument = () => navigation.navigate('AddDocument', { draft: { scope } });
 
@@ -30,23 +33,16 @@ export default function DocumentLibraryScreen({ navigation, route }) {
 
   return (
     <Screen header={header}>
-      <PagedList
+      <ListToolbar>
+        <SearchField label={t('documents.search')} value={searchText} onChangeText={setSearchText} />
+      </ListToolbar>
+      <DocumentList
         key={scope}
-        list={{ ...list, items: list.items && flattenGroups([{ items: list.items }]) }}
-        renderItem={({ item: row }) => (
-          <GroupedRow {...row.frame}>
-            <DocumentLinkRow document={row.item} isOwnerShown={isOwnerShown} />
-          </GroupedRow>
-        )}
-        skeleton={<RowGroupSkeleton />}
-        emptyState={
-          <EmptyState
-            icon="document-text-outline"
-            title={t('documents.empty.title')}
-            message={t(`documents.empty.staff.${scope}`)}
-            action={{ icon: 'add', label: t('documents.add'), onPress: addDocument }}
-          />
-        }
+        list={list}
+        isOwnerShown={isOwnerShown}
+        isSearch={Boolean(query)}
+        emptyMessage={t(`documents.empty.staff.${scope}`)}
+        onAdd={addDocument}
       />
     </Screen>
   );

@@ -1,33 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import DocumentSummaryRow from '../../components/documents/DocumentSummaryRow';
 import FileViewer from '../../components/media/FileViewer';
 import ShareFileButton from '../../components/media/ShareFileButton';
 import NavigationBar from '../../components/NavigationBar';
-import PendingRecordScreen from '../../components/PendingRecordScreen';
 import Screen from '../../components/Screen';
 import { Row } from '../../components/ui';
 import { getDocumentOwnerName } from '../../domain/documents';
-import { useDocument } from '../../hooks/useDocuments';
 import { useIsDriver } from '../../hooks/useSession';
 import DeleteDocumentButton from './DeleteDocumentButton';
+import DocumentActions from './DocumentActions';
+import DocumentLoader from './DocumentLoader';
 
-/** Params: `documentId`. */
-export default function DocumentScreen({ route }) {
-  const { t } = useTranslation();
+function DocumentViewer({ document }) {
   const isDriver = useIsDriver();
-  const { document, error, refetch } = useDocument(route.params.documentId);
-
-  if (!document) {
-    return (
-      <PendingRecordScreen
-        title={t('documents.document')}
-        missingIcon="document-outline"
-        missingTitle={t('documents.missing')}
-        error={error}
-        onRetry={refetch}
-      />
-    );
-  }
 
   const actions = (
     <Row>
@@ -41,9 +25,23 @@ export default function DocumentScreen({ route }) {
       header={
         <NavigationBar title={document.title} subtitle={getDocumentOwnerName(document)} actions={actions} />
       }
-      footer={<DocumentSummaryRow document={document} />}
+      footer={
+        <>
+          <DocumentSummaryRow document={document} />
+          {!isDriver && <DocumentActions document={document} />}
+        </>
+      }
     >
       <FileViewer file={document} label={document.title} />
     </Screen>
+  );
+}
+
+/** Params: `documentId`. */
+export default function DocumentScreen({ route }) {
+  return (
+    <DocumentLoader documentId={route.params.documentId}>
+      {(document) => <DocumentViewer document={document} />}
+    </DocumentLoader>
   );
 }

@@ -1,40 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, RowGroup, Sheet, ValueRow } from '../../components/ui';
-import { canManageUser, formatRoleAndTransporter } from '../../domain/users';
+import { Button, ErrorNotice, Sheet } from '../../components/ui';
+import { formatRoleAndTransporter } from '../../domain/users';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useCurrentUser } from '../../hooks/useSession';
-import { useRevokeInvitation } from '../../hooks/useUsers';
-import { formatDay } from '../../utils/dates';
-import { formatPhone } from '../../utils/phoneNumbers';
-import { useInvitationSms } from './useInvitationSms';
-
-function InvitationDetails({ invitation, onRevoke }) {
-  const { t } = useTranslation();
-  const composeInvitationSms = useInvitationSms();
-  const canRevoke = canManageUser(useCurrentUser(), invitation);
-
-  return (
-    <>
-      <RowGroup>
-        <ValueRow label={t('users.phone')} value={formatPhone(invitation.phone)} />
-        <ValueRow
-          label={t('users.group.invited')}
-          value={formatDay(invitation.createdAt)}
-          valueVariant="bodyStrong"
-        />
-      </RowGroup>
-      <Button
-        icon="chatbubble-outline"
-        label={t('users.invitation.tell')}
-        onPress={() => composeInvitationSms(invitation)}
-      />
-      {canRevoke && (
-        <Button variant="dangerLink" size="medium" label={t('users.invitation.revoke')} onPress={onRevoke} />
-      )}
-    </>
-  );
-}
+import InvitationDetails from './InvitationDetails';
+import SignInCodePanel from './SignInCodePanel';
+import { useIssueInvitationCode, useRevokeInvitation } from './useAccountActions';
 
 function RevokeConfirmation({ invitation, onClose }) {
   const { t } = useTranslation();
@@ -61,11 +32,20 @@ function RevokeConfirmation({ invitation, onClose }) {
   );
 }
 
-export default function InvitationSheet({ invitation, onClose }) {
+export default function InvitationSheet({ invitation: listedInvitation, onClose }) {
   const { t } = useTranslation();
-  const [isRevoking, setIsRevoking] = useState(false);
+  const [invitation, setInvitation] = useState(listedInvitation);
+  const [step, setStep] = useState('details');
+  const issuance = useIssueInvitationCode(invitation.id);
 
-  if (isRevoking) {
+  if (step === 'code') {
+    return (
+      <Sheet title={t('users.code.title', { name: invitation.name })} onClose={onClose}>
+        <SignInCodePanel phone={invitation.phone} issuance={issuance} onClose={onClose} />
+      </Sheet>
+    );
+  }
+  if (step === 'revoke') {
     return (
       <Sheet
         title={t('users.invitation.revokeTitle')}
@@ -78,7 +58,12 @@ export default function InvitationSheet({ invitation, onClose }) {
   }
   return (
     <Sheet title={invitation.name} message={formatRoleAndTransporter(invitation)} onClose={onClose}>
-      <InvitationDetails invitation={invitation} onRevoke={() => setIsRevoking(true)} />
+      <InvitationDetails
+        invitation={invitation}
+        onChange={setInvitation}
+        onGiveCode={() => setStep('code')}
+        onRevoke={() => setStep('revoke')}
+      />
     </Sheet>
   );
 }

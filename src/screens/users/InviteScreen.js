@@ -1,17 +1,23 @@
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ChoiceChips from '../../components/forms/ChoiceChips';
-import FormTextField from '../../components/forms/FormTextField';
 import OnlineFormScreen from '../../components/forms/OnlineFormScreen';
-import { GroupTitle, Text } from '../../components/ui';
+import { ConfirmSheet, GroupTitle, Text } from '../../components/ui';
+import { findTransporterByName } from '../../domain/users';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useCurrentUser } from '../../hooks/useSession';
-import { useCreateInvitation, useTransporters } from '../../hooks/useUsers';
+import { useTransporters } from '../../hooks/useUsers';
 import { spacing } from '../../theme/tokens';
 import { formatPhone, parsePhone } from '../../utils/phoneNumbers';
 import NameField from './NameField';
+import { getPhoneErrorKey, showPhoneError } from './phoneErrors';
+import PhoneField from './PhoneField';
+import PhoneHolderNotice from './PhoneHolderNotice';
+import SmsCheckbox from './SmsCheckbox';
 import TransporterFields from './TransporterFields';
+import { useCreateInvitation } from './useAccountActions';
 import { useInvitationSms } from './useInvitationSms';
 
 const INVITABLE_ROLES = ['driver', 'transporter', 'admin'];
@@ -22,6 +28,7 @@ const EMPTY_VALUES = {
   transporter: null,
   transporterName: '',
   registrationNo: '',
+  isSmsRequested: false,
 };
 
 /** Null when the invitation names no transporter: an admin has none, and a transporter invites to their own. */
@@ -38,44 +45,66 @@ function buildTransporterInput({ transporter, transporterName, registrationNo },
     : { transporterId: transporter.id };
 }
 
-/** The text key for an API error about the phone, otherwise null. The API's check is stricter than `parsePhone`. */
-function getPhoneErrorKey(error) {
-  if (error?.code === 'phone_in_use') return 'errors.phone_in_use';
-  return error?.fieldErrors?.some(({ path }) => path === 'phone') ? 'forms.phone.invalid' : null;
-}
-
-/** Params: optionally `role`, which only an admin can change. */
+/** Params: optionally `name`, `phone` and `role`, which only an admin can change. */
 export default function InviteScreen({ route }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isAdmin = user.role === 'admin';
   const { showSuccess } = useFeedback();
   const composeInvitationSms = useInvitationSms();
-  const { mutate: createInvitation, isPending, error } = useCreateInvitation();
-  const hasTransporters = useTransporters().items?.length !== 0;
+  const { mutate: createInvitation, variables: sentInput, isPending, error } = useCreateInvitation();
+  const transporters = useTransporters();
+  const hasTransporters = transporters.items?.length !== 0;
+  const [nameMatch, setNameMatch] = useState(null);
   const form = useForm({
-    defaultValues: { ...EMPTY_VALUES, role: isAdmin ? (route.params?.role ?? 'transporter') : 'driver' },
+    defaultValues: {
+      ...EMPTY_VALUES,
+      ...route.params,
+      role: isAdmin ? (route.params?.role ?? 'transporter') : 'driver',
+    },
   });
   const values = useWatch({ control: form.control });
   const { name, role } = values;
   const phone = parsePhone(values.phone, user.country);
   const transporterMode = getTransporterMode(user, values, hasTransporters);
 
-  function submitInvitation(validValues, closeForm) {
-    const input = { name, phone, role, ...buildTransporterInput(validValues, transporterMode) };
+  function sendInvitation(transporterInput, closeForm) {
+    const input = {
+      name,
+      phone,
+      role,
+      ...transporterInput,
+      isSmsRequested: values.isSmsRequested || undefined,
+    };
     createInvitation(input, {
       onSuccess(invitation) {
-        showSuccess(t('users.invite.saved', { name: invitation.name }), {
+        const smsAction = {
           label: t('users.invitation.tell'),
           onPress: () => composeInvitationSms(invitation),
-        });
+        };
+        showSuccess(
+          t('users.invite.saved', { name: invitation.name }),
+          input.isSmsRequested ? undefined : smsAction,
+        );
         closeForm();
       },
-      onError(requestError) {
-        const errorKey = getPhoneErrorKey(requestError);
-        if (errorKey) form.setError('phone', { message: t(errorKey) }, { shouldFocus: true });
-      },
+      onError: (requestError) => showPhoneError(form, requestError),
     });
+  }
+
+  async function submitInvitation(validValues, closeForm) {
+    const transporterInput = buildTransporterInput(validValues, transporterMode);
+    // The API joins a known name to its transporter, which a colleague may have added since the form opened.
+    const transporter =
+      transporterMode === 'newTransporter' &&
+      findTransporterByName((await transporters.refetch()).data, validValues.transporterName);
+    if (transporter) setNameMatch({ transporter, closeForm });
+    else sendInvitation(transporterInput, closeForm);
+  }
+
+  function joinMatchingTransporter() {
+    setNameMatch(null);
+    sendInvitation({ transporterId: nameMatch.transporter.id }, nameMatch.closeForm);
   }
 
   return (
@@ -84,7 +113,11 @@ export default function InviteScreen({ route }) {
       subtitle={user.transporterName ?? user.organisationName}
       form={form}
       hasUnsavedInput={Boolean(name || values.phone || values.transporterName || values.registrationNo)}
-      submitButton={{ icon: 'person-add', label: t(`users.invite.submit.${role}`), isLoading: isPending }}
+      submitButton={{
+        icon: 'person-add',
+        label: t(`users.invite.submit.${role}`),
+        isLoading: isPending || form.formState.isSubmitting,
+      }}
       error={getPhoneErrorKey(error) ? null : error}
       onSubmit={submitInvitation}
     >
@@ -105,18 +138,34 @@ export default function InviteScreen({ route }) {
         </>
       )}
       <NameField control={form.control} />
-      <FormTextField
+      <PhoneField
         control={form.control}
-        name="phone"
-        label={t('forms.phone.label')}
         hint={phone ? t('users.invite.phoneHint', { phone: formatPhone(phone) }) : t('users.invite.codeHint')}
-        requiredText={t('forms.phone.required')}
-        validate={(text) => (parsePhone(text, user.country) ? undefined : t('forms.phone.invalid'))}
-        textVariant="mono"
-        inputMode="tel"
       />
+      {error?.code === 'phone_in_use' && sentInput.phone === phone && (
+        <PhoneHolderNotice invitation={sentInput} />
+      )}
       {transporterMode && (
         <TransporterFields form={form} mode={transporterMode} canChangeMode={hasTransporters} />
+      )}
+      <SmsCheckbox
+        isChecked={values.isSmsRequested}
+        onChange={(isChecked) => form.setValue('isSmsRequested', isChecked)}
+      />
+      {nameMatch && (
+        <ConfirmSheet
+          icon="business-outline"
+          tone="warning"
+          title={t('users.invite.sameName.title', { name: nameMatch.transporter.name })}
+          message={t('users.invite.sameName.message', { inviteeName: name })}
+          confirmButton={{
+            icon: 'person-add',
+            label: t('users.invite.sameName.join'),
+            onPress: joinMatchingTransporter,
+          }}
+          cancelLabel={t('users.invite.sameName.rename')}
+          onClose={() => setNameMatch(null)}
+        />
       )}
     </OnlineFormScreen>
   );

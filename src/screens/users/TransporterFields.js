@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import ChoiceChips from '../../components/forms/ChoiceChips';
 import FormSelectField from '../../components/forms/FormSelectField';
-import FormTextField from '../../components/forms/FormTextField';
 import { GroupTitle } from '../../components/ui';
 import TransporterOptions from '../../components/users/TransporterOptions';
-import { MAX_NAME_LENGTH } from '../../domain/limits';
+import TransporterNameFields from './transporters/TransporterNameFields';
 
 const TRANSPORTER_MODES = ['existingTransporter', 'newTransporter'];
-const MAX_REGISTRATION_NO_LENGTH = 40;
 
 /** The transporter of an admin's invitation. `mode` is one of TRANSPORTER_MODES. */
 export default function TransporterFields({ form, mode, canChangeMode }) {
@@ -23,7 +21,7 @@ export default function TransporterFields({ form, mode, canChangeMode }) {
           values={TRANSPORTER_MODES}
           getLabel={(option) => t(`users.invite.${option}`)}
           value={mode}
-          onChange={(newMode) => form.setValue('companyMode', newMode)}
+          onChange={(newMode) => form.setValue('transporterMode', newMode)}
         />
       )}
       {mode === 'existingTransporter' ? (
@@ -36,24 +34,7 @@ export default function TransporterFields({ form, mode, canChangeMode }) {
           Options={TransporterOptions}
         />
       ) : (
-        <>
-          <FormTextField
-            control={control}
-            name="transporterName"
-            label={t('users.invite.transporterName')}
-            requiredText={t('users.invite.transporterNameRequired')}
-            maxLength={MAX_NAME_LENGTH}
-            autoCapitalize="words"
-          />
-          <FormTextField
-            control={control}
-            name="registrationNo"
-            label={t('users.invite.registrationNo')}
-            maxLength={MAX_REGISTRATION_NO_LENGTH}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-        </>
+        <TransporterNameFields control={control} />
       )}
     </>
   );

@@ -11,28 +11,33 @@ import {
   EmptyState,
   GroupedRow,
   ItemRow,
-  Notice,
   RowGroupSkeleton,
   SearchField,
 } from '../../components/ui';
 import UserStatusBadge from '../../components/users/UserStatusBadge';
+import { formatRoleAndTransporter } from '../../domain/users';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useCurrentUser } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { joinDetails, normalizeDigits, preventLineBreaks } from '../../utils/text';
+import FleetActions from './FleetActions';
 import InvitationSheet from './InvitationSheet';
 import UserRow from './UserRow';
 import { useUserRows } from './useUserRows';
 
 function InvitationRow({ invitation, onPress }) {
   const { t } = useTranslation();
+  const isAdmin = useCurrentUser().role === 'admin';
   return (
     <ItemRow
       leading={<Avatar name={invitation.name} tone="neutral" />}
       title={invitation.name}
-      subtitle={joinDetails(t(`roles.${invitation.role}`), preventLineBreaks(formatPhone(invitation.phone)))}
-      trailing={<UserStatusBadge status="pending" />}
+      subtitle={joinDetails(
+        isAdmin ? formatRoleAndTransporter(invitation) : t(`roles.${invitation.role}`),
+        preventLineBreaks(formatPhone(invitation.phone)),
+      )}
+      trailing={<UserStatusBadge status={invitation.isExpired ? 'expired' : 'pending'} />}
       onPress={onPress}
     />
   );
@@ -78,7 +83,7 @@ export default function UserListScreen({ navigation }) {
       />
       <PagedList
         list={list}
-        header={isOnlyUser ? <Notice tone="info" text={t(`users.onlyUser.${currentUser.role}`)} /> : null}
+        header={searchText ? null : <FleetActions isOnlyUser={isOnlyUser} />}
         renderItem={({ item: row }) => <GroupedRow {...row.frame}>{renderRowContent(row.item)}</GroupedRow>}
         skeleton={<RowGroupSkeleton />}
         emptyState={

@@ -14,6 +14,7 @@ import { formatDate } from '../../utils/dates';
 import DeactivateSheet from './DeactivateSheet';
 import DriverJobsCard from './DriverJobsCard';
 import ReactivateButton from './ReactivateButton';
+import SignInCodeRow from './SignInCodeRow';
 import UserLoader from './UserLoader';
 import UserSummary from './UserSummary';
 
@@ -60,6 +61,7 @@ function UserOverview({ user, refetch }) {
         <UserDetails user={user} />
         {user.role === 'driver' && (
           <>
+            {user.active && <SignInCodeRow driver={user} />}
             <DriverJobsCard driver={user} />
             <DriverDocumentsCard driver={user} />
           </>
@@ -71,6 +73,17 @@ function UserOverview({ user, refetch }) {
             icon="person-remove-outline"
             label={t('users.deactivate.action')}
             onPress={() => setIsDeactivating(true)}
+          />
+        )}
+        {!user.active && currentUser.role === 'admin' && (
+          <Button
+            variant="secondary"
+            size="medium"
+            icon="swap-horizontal"
+            label={t('users.invite.elsewhere')}
+            onPress={() =>
+              navigation.navigate('Invite', { role: user.role, name: user.name, phone: user.phone })
+            }
           />
         )}
       </ScrollBody>

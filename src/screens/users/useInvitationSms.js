@@ -3,7 +3,7 @@ import { useExternalApps } from '../../hooks/useExternalApps';
 import { useCurrentUser } from '../../hooks/useSession';
 import { formatPhone } from '../../utils/phoneNumbers';
 
-/** The server sends nothing for an invitation, so the inviter can send an SMS from their own phone. */
+/** An SMS from the inviter's own phone, which needs no gateway. */
 export function useInvitationSms() {
   const { t } = useTranslation();
   const { composeSms } = useExternalApps();

@@ -92,3 +92,16 @@ test('resends a code after 30 seconds', async () => {
 
   expect(server.listRequests(REQUEST_CODE_ROUTE)).toHaveLength(2);
 });
+
+test.each([
+  [429, 'rate_limited'],
+  [503, 'sms_unavailable'],
+])('offers the code input after %i "%s"', async (status, errorCode) => {
+  const { server } = await renderApp({ user: null });
+  server.setError(REQUEST_CODE_ROUTE, status, errorCode);
+  await submitPhone();
+
+  await pressButton(/I have a code/);
+
+  expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+});

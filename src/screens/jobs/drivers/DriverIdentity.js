@@ -12,7 +12,7 @@ export default function DriverIdentity({ driver, subtitle }) {
             {driver.name}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="small" color="textMuted" numberOfLines={1}>
+            <Text variant="small" color="textMuted" numberOfLines={3}>
               {subtitle}
             </Text>
           )}

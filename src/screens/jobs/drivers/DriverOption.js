@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 import { Icon, Touchable } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { spacing } from '../../../theme/tokens';
-import { joinDetails } from '../../../utils/text';
+import { formatPhone } from '../../../utils/phoneNumbers';
+import { joinDetails, preventLineBreaks } from '../../../utils/text';
 import DriverIdentity from './DriverIdentity';
 
 const ICONS_BY_ROLE = {
@@ -18,7 +19,11 @@ export default function DriverOption({ driver, role, isSelected, onPress }) {
     <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.row}>
       <DriverIdentity
         driver={driver}
-        subtitle={joinDetails(driver.lastVehicleReg, isAdmin && driver.transporterName)}
+        subtitle={joinDetails(
+          driver.lastVehicleReg,
+          isAdmin && driver.transporterName,
+          preventLineBreaks(formatPhone(driver.phone)),
+        )}
       />
       <Icon
         name={isSelected ? icons.selected : icons.unselected}

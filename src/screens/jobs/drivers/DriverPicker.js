@@ -49,11 +49,11 @@ export default function DriverPicker({ selectedIds, canSelectMany = false, trans
   return (
     <>
       <ListToolbar>
-        <SearchField label={t('dispatch.drivers.search')} value={searchText} onChangeText={setSearchText} />
+        <SearchField label={t('driverPicker.search')} value={searchText} onChangeText={setSearchText} />
       </ListToolbar>
       <PagedList
         list={list}
-        header={header}
+        header={searchText && canSelectMany ? undefined : header}
         renderItem={renderDriver}
         extraData={selectedIds}
         skeleton={<RowGroupSkeleton />}

@@ -1,14 +1,30 @@
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import VehicleWarnings from '../../../components/documents/VehicleWarnings';
 import { Card, Icon, IconButton, Row, Touchable } from '../../../components/ui';
 import { sizes, spacing } from '../../../theme/tokens';
+import { formatPhone } from '../../../utils/phoneNumbers';
+import { joinDetails } from '../../../utils/text';
 import DriverIdentity from '../drivers/DriverIdentity';
 import VehicleFields from '../drivers/VehicleFields';
 import { useDriverRecord } from '../useDispatch';
 
+/** It watches every vehicle, so that the cards share one request. */
+function AssignmentWarnings({ driverId, jobId }) {
+  const [drivers, vehicles] = useWatch({ name: ['drivers', 'vehicles'] });
+  return (
+    <VehicleWarnings
+      vehicle={vehicles[driverId]}
+      allVehicles={drivers.map(({ id }) => vehicles[id])}
+      driverId={driverId}
+      jobId={jobId}
+    />
+  );
+}
+
 /** One driver of the job form, with their vehicle. */
-export default function AssignmentCard({ driver, onPress, onRemove }) {
+export default function AssignmentCard({ driver, jobId, hasNamesake, onPress, onRemove }) {
   const { t } = useTranslation();
   const { control } = useFormContext();
   const driverRecord = useDriverRecord(driver);
@@ -17,7 +33,12 @@ export default function AssignmentCard({ driver, onPress, onRemove }) {
     <Card style={styles.card}>
       <Row gap="xs">
         <Touchable onPress={onPress} style={styles.driver}>
-          <DriverIdentity driver={driverRecord} />
+          <DriverIdentity
+            driver={driverRecord}
+            subtitle={
+              hasNamesake && joinDetails(driverRecord.transporterName, formatPhone(driverRecord.phone ?? ''))
+            }
+          />
           {!onRemove && <Icon name="chevron-forward" size={18} color="textMuted" />}
         </Touchable>
         {onRemove && (
@@ -31,6 +52,7 @@ export default function AssignmentCard({ driver, onPress, onRemove }) {
         )}
       </Row>
       <VehicleFields control={control} name={`vehicles.${driver.id}`} />
+      <AssignmentWarnings driverId={driver.id} jobId={jobId} />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import DiscardSheet from '../../../components/forms/DiscardSheet';
 import NavigationBar from '../../../components/NavigationBar';
 import Screen from '../../../components/Screen';
 import { Button, CountBadge, Notice } from '../../../components/ui';
+import FreeDriverChips from '../../../components/users/FreeDriverChips';
 import { MAX_JOB_BATCH_SIZE } from '../../../domain/limits';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import DriverPicker from '../drivers/DriverPicker';
@@ -61,6 +62,11 @@ export default function DriverSelectionScreen({ navigation, route }) {
     <Screen header={header} footer={footer}>
       <DriverPicker
         canSelectMany={canSelectMany}
+        header={
+          canSelectMany ? (
+            <FreeDriverChips selectedDrivers={selectedDrivers} onChange={setSelectedDrivers} />
+          ) : undefined
+        }
         selectedIds={selectedDrivers.map(({ id }) => id)}
         onPress={canSelectMany ? toggleDriver : (driver) => saveDrivers([driver])}
       />

@@ -7,7 +7,8 @@ import FormSection from './FormSection';
 import { setFormValues } from './jobValues';
 import RowError from './RowError';
 
-export default function DriversSection({ canSelectMany }) {
+/** `jobId` is the job that is being edited. */
+export default function DriversSection({ canSelectMany, jobId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useFormContext();
@@ -50,6 +51,8 @@ export default function DriversSection({ canSelectMany }) {
         <AssignmentCard
           key={driver.id}
           driver={driver}
+          jobId={jobId}
+          hasNamesake={drivers.some(({ id, name }) => id !== driver.id && name === driver.name)}
           onPress={openPicker}
           onRemove={canSelectMany ? () => removeDriver(driver) : undefined}
         />

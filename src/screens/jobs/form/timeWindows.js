@@ -2,12 +2,16 @@ import dayjs from 'dayjs';
 
 const DEFAULT_WINDOW_DURATION_MS = 2 * 60 * 60 * 1000;
 
-/** The fewest whole days that move `time` past `earliestTime`; 0 when it is already past it. */
-function countDaysUntilAfter(time, earliestTime) {
-  const elapsedDayCount = Math.max(0, dayjs(earliestTime).diff(time, 'day'));
-  return dayjs(time).add(elapsedDayCount, 'day').isAfter(earliestTime)
-    ? elapsedDayCount
-    : elapsedDayCount + 1;
+/**
+ * The days from a window to its next occurrence that ends after `earliestTime`. It is -1 when tomorrow's window has
+ * not ended today. A window that is further ahead was planned for its date, and stays.
+ */
+function countDaysToNextWindow({ windowEnd }, earliestTime) {
+  const hasEnded = (dayCount) => !dayjs(windowEnd).add(dayCount, 'day').isAfter(earliestTime);
+  if (!hasEnded(-2)) return 0;
+
+  const elapsedDayCount = dayjs(earliestTime).diff(windowEnd, 'day');
+  return hasEnded(elapsedDayCount) ? elapsedDayCount + 1 : elapsedDayCount;
 }
 
 // Calendar days, unlike multiples of 24 hours, keep the time of day across a daylight saving change.
@@ -19,14 +23,14 @@ function addDaysToWindow(site, dayCount) {
   };
 }
 
-/** Moves a site's window to the first date on which it starts after `earliestTime`. */
+/** Moves a site's window to the first date on which it ends after `earliestTime`. */
 export function moveWindowAfter(site, earliestTime) {
-  return addDaysToWindow(site, countDaysUntilAfter(site.windowStart, earliestTime));
+  return addDaysToWindow(site, countDaysToNextWindow(site, earliestTime));
 }
 
-/** Moves both windows by the same number of days, so that loading starts after `earliestTime`. */
+/** Moves both windows by the same number of days, so that loading ends after `earliestTime`. */
 export function moveRouteAfter({ loading, offloading }, earliestTime) {
-  const dayCount = countDaysUntilAfter(loading.windowStart, earliestTime);
+  const dayCount = countDaysToNextWindow(loading, earliestTime);
   return { loading: addDaysToWindow(loading, dayCount), offloading: addDaysToWindow(offloading, dayCount) };
 }
 

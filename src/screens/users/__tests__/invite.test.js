@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { buildUser } from '../../../../test/builders';
 import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { serveAccounts } from '../../../../test/fakeAccountServer';
+import { buildPage } from '../../../../test/fakeServer';
 import { fillField, pressButton, renderApp } from '../../../../test/renderApp';
+import { pressControl } from '../../../../test/renderStaffApp';
 
 const TRANSPORTER = { id: 'transporter-2', name: 'Karoo Bulk', registrationNo: '' };
 
@@ -114,4 +116,37 @@ test('asks before discarding typed input', async () => {
   await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe("a new transporter with an existing one's name", () => {
+  async function submitExistingName() {
+    const runtime = await renderInvite({ userRole: 'admin', role: 'driver' });
+    await pressControl('radio', 'New company');
+    await fillField('Company name', 'karoo  BULK');
+    await submitInvitation();
+    await screen.findByText('Karoo Bulk is already here');
+    return runtime;
+  }
+
+  test('is not sent without confirmation', async () => {
+    expect(getSentInvitation(await submitExistingName())).toBeUndefined();
+  });
+
+  test('is sent as the existing one after confirmation', async () => {
+    const runtime = await submitExistingName();
+
+    await pressButton('Join this company');
+
+    expect(getSentInvitation(runtime).transporterId).toBe(TRANSPORTER.id);
+  });
+});
+
+test("offers Reactivate for the phone of the transporter's deactivated driver", async () => {
+  const { server } = await renderInvite();
+  server.setData('GET /users', buildPage([buildUser({ phone: '+27821234567', active: false })]));
+  server.setError('POST /invitations', 409, 'phone_in_use');
+
+  await submitInvitation();
+
+  expect(await screen.findByRole('button', { name: /Reactivate/ })).toBeOnTheScreen();
 });

@@ -39,7 +39,7 @@ test('shows the date of a requested deletion', async () => {
   expect(await screen.findByText(/The account is removed on 22 Jan 2027/)).toBeOnTheScreen();
 });
 
-test('sends an edited licence', async () => {
+test('sends only the edited fields, with their original values', async () => {
   const driver = buildUser();
   const { server } = await renderUser(driver);
   await pressButton('Edit');
@@ -49,9 +49,9 @@ test('sends an edited licence', async () => {
   await pressButton('Save changes');
 
   expect(server.listRequests(`PATCH /users/${driver.id}`)[0].body).toEqual({
-    name: driver.name,
     licenceNo: '4029 0001 7KDP',
     licenceExpiry: '2030-03-14',
+    original: { licenceNo: null, licenceExpiry: null },
   });
 });
 
@@ -90,4 +90,41 @@ test('says that a deleted user is no longer listed', async () => {
   });
 
   expect(await screen.findByText('This person is no longer listed')).toBeOnTheScreen();
+});
+
+describe("after a colleague's change to the same field", () => {
+  async function submitConflictingName() {
+    const driver = buildUser();
+    const { server } = await renderUser(driver);
+    await pressButton('Edit');
+    await fillField('Full name', 'Sipho Dlamini');
+    server.setData(`GET /users/${driver.id}`, { ...driver, name: 'S. Mahlangu' });
+    server.setError(`PATCH /users/${driver.id}`, 409, 'edit_conflict', { errors: [{ path: 'name' }] });
+    await pressButton('Save changes');
+    return () => server.listRequests(`PATCH /users/${driver.id}`);
+  }
+
+  test("shows the colleague's value", async () => {
+    await submitConflictingName();
+
+    expect(await screen.findByText(/A colleague has just saved Full name: S\. Mahlangu/)).toBeOnTheScreen();
+  });
+
+  test('a second save replaces it', async () => {
+    const listEdits = await submitConflictingName();
+    await screen.findByText(/S\. Mahlangu\. Save again/);
+
+    await pressButton('Save changes');
+
+    expect(listEdits()[1].body).toEqual({ name: 'Sipho Dlamini', original: { name: 'S. Mahlangu' } });
+  });
+});
+
+test('warns that a new phone signs the driver out', async () => {
+  await renderUser(buildUser());
+  await pressButton('Edit');
+
+  await fillField('Phone number', '083 555 0190');
+
+  expect(screen.getByText(/They will be signed out/)).toBeOnTheScreen();
 });

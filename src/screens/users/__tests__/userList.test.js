@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../../test/builders';
 import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { buildInvitation, serveAccounts } from '../../../../test/fakeAccountServer';
 import { buildPage } from '../../../../test/fakeServer';
 import { fillField, pressButton, renderApp } from '../../../../test/renderApp';
+import { accountKeys } from '../../../queries/accounts';
 
 const TRANSPORTER = buildUser({ role: 'transporter', name: 'Lerato Mokoena' });
 const RENDER_OPTIONS = { user: TRANSPORTER, jobs: [], route: { name: 'UserList' } };
@@ -83,4 +84,26 @@ test("offers a transporter no revocation of a colleague's invitation", async () 
 
   expect(screen.getByRole('button', { name: 'Text them' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Revoke invitation' })).toBeNull();
+});
+
+test('offers a sign-in code once an expired invitation is renewed', async () => {
+  const invitation = buildInvitation({ isExpired: true });
+  const { server } = await renderUserList({ invitations: [invitation] });
+  server.setData(`POST /invitations/${invitation.id}/renew`, { ...invitation, isExpired: false });
+  await pressButton(/Zanele Khumalo/);
+
+  await pressButton('Renew for 30 days');
+
+  expect(await screen.findByRole('button', { name: 'Give a sign-in code' })).toBeOnTheScreen();
+});
+
+test('evicts the cached record of a user who is deleted', async () => {
+  const driver = buildUser();
+  const { queryClient, server, socket } = await renderUserList({});
+  queryClient.setQueryData(accountKeys.user(driver.id), driver);
+  server.setData('GET /me', { ...TRANSPORTER, lastDeletionAt: '2027-01-22T06:00:00.000Z' });
+
+  await act(async () => socket.receiveEvent('user:deleted'));
+
+  await waitFor(() => expect(queryClient.getQueryData(accountKeys.user(driver.id))).toBeUndefined());
 });
