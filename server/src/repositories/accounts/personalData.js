@@ -1,15 +1,5 @@
 // One character, so that a redacted value never exceeds its column's length limit.
 const REDACTED_TEXT = '…';
-const NO_POSITION = {
-  positionAt: null,
-  lat: null,
-  lng: null,
-  speedKmh: null,
-  heading: null,
-  remainingKm: null,
-  etaAt: null,
-  isMoving: false,
-};
 
 // The free-text columns that outlive their author.
 const AUTHORED_TEXT_COLUMNS = [
@@ -117,16 +107,6 @@ export async function deleteUserNotifications(transaction, userId) {
 export async function deletePhoneRecords(transaction, phones) {
   await transaction('invitations').whereIn('phone', phones).whereNot({ status: 'pending' }).delete();
   await transaction('signInCodes').whereIn('phone', phones).delete();
-}
-
-/** Deletes the driver's positions, and the last positions and routes that derive from them. */
-export async function deleteLocationData(transaction, driverId) {
-  const jobIds = transaction('jobs').where({ driverId }).select('id');
-  await transaction('positions').where({ driverId }).delete();
-  await transaction('jobRoutes').whereIn('jobId', jobIds).delete();
-  await transaction('jobTracking')
-    .whereIn('jobId', jobIds)
-    .update({ ...NO_POSITION, version: transaction.raw('version + 1') });
 }
 
 export function lockOpenJobs(transaction, driverId) {

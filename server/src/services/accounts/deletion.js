@@ -8,7 +8,6 @@ import { ForbiddenError } from '../../domain/errors.js';
 import { isStaff } from '../../domain/roles.js';
 import {
   anonymizeMessages,
-  deleteLocationData,
   deletePhoneRecords,
   deleteUserNotifications,
   listUserIdsDueForDeletion,
@@ -25,6 +24,7 @@ import { scheduleFileRemovals } from '../../repositories/media.js';
 import { publishJobAfterCommit } from '../jobs/modifyJob.js';
 import { removePendingFiles } from '../media/cleanup.js';
 import { notifyResponsibleStaff } from '../notifications/notifications.js';
+import { deleteDriverLocationData } from '../tracking/retention.js';
 import { getProfile } from './profile.js';
 import { assertNotLastAdmin } from './users.js';
 
@@ -63,7 +63,7 @@ async function deletePersonalData(transaction, user, deletedAt) {
   await deleteUserNotifications(transaction, user.id);
   await deletePhoneRecords(transaction, [user.phone, ...user.previousPhones]);
   await deleteStaffCodes(transaction, user.id);
-  await deleteLocationData(transaction, user.id);
+  await deleteDriverLocationData(transaction, user.id, deletedAt);
   await scheduleFileRemovals(transaction, await deleteDocuments(transaction, { driverId: user.id }));
   await updateUser(transaction, user.id, {
     name: getAnonymousName(user),
