@@ -2,9 +2,9 @@ import { MAX_STEP_DISTANCE_M } from '../domain/jobs/status.js';
 import { COLORS, CONTENT_WIDTH, drawHeading, drawRow, measureRow } from './pdfLayout.js';
 import { describeChange } from './recordChanges.js';
 import {
-  formatCoordinates,
   formatEnumValue,
   formatInstant,
+  formatLocation,
   formatSiteDistance,
   STATUS_TEXTS,
 } from './recordText.js';
@@ -35,7 +35,7 @@ function describeEvent(event, timeZone) {
     ],
     [{ text: formatInstant(event.at, timeZone) }],
     [
-      { text: formatCoordinates(event), color: COLORS.textMuted },
+      { text: formatLocation(event), color: COLORS.textMuted },
       {
         text: event.siteDistanceM > MAX_STEP_DISTANCE_M ? formatSiteDistance(event.siteDistanceM) : null,
         variant: 'caption',
@@ -55,7 +55,7 @@ function describeIssue(issue, timeZone) {
       { text: [issue.driverName, issue.vehicleReg].filter(Boolean).join(' · '), variant: 'caption' },
     ],
     [{ text: formatInstant(issue.createdAt, timeZone) }],
-    [{ text: formatCoordinates(issue), color: COLORS.textMuted }],
+    [{ text: formatLocation(issue), color: COLORS.textMuted }],
     [
       { text: formatEnumValue(issue.status) },
       { text: issue.resolvedAt && formatInstant(issue.resolvedAt, timeZone), variant: 'caption' },

@@ -10,7 +10,7 @@ import {
   measureParagraphs,
   reserveSpace,
 } from './pdfLayout.js';
-import { formatCoordinates, formatEnumValue, formatInstant, formatTonnes } from './recordText.js';
+import { formatEnumValue, formatInstant, formatLocation, formatTonnes } from './recordText.js';
 
 const FRAME_WIDTH = 335;
 const FRAME_HEIGHT = 325;
@@ -36,7 +36,7 @@ function describeProof(proof, timeZone) {
     { text: proof.ticketNo && `Ticket ${proof.ticketNo}` },
     { text: proof.receivedBy && `Received by ${proof.receivedBy}` },
     { text: formatInstant(proof.createdAt, timeZone) },
-    { text: formatCoordinates(proof), variant: 'caption' },
+    { text: formatLocation(proof), variant: 'caption' },
     { text: `${proof.isHandedIn ? 'Handed in' : 'Uploaded'} by ${proof.uploadedByName}`, variant: 'caption' },
     { text: proof.note && `Note: ${proof.note}`, variant: 'caption' },
     { text: describeReview(proof), variant: 'strong', color: REVIEW_COLORS[proof.review] },

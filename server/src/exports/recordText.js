@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
+import { formatLocationDescription } from '../i18n/locationText.js';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
@@ -42,6 +43,14 @@ export function formatMinutes(minutes) {
 
 export function formatCoordinates({ lat, lng }) {
   return lat === null ? 'No location' : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+/** "18 km north of Ermelo", above the coordinates. */
+export function formatLocation({ lat, lng, locationDescription }) {
+  const coordinates = formatCoordinates({ lat, lng });
+  return locationDescription
+    ? `${formatLocationDescription('en', locationDescription)}\n${coordinates}`
+    : coordinates;
 }
 
 /** Turns `load_problem` into "Load problem". */

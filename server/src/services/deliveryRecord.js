@@ -2,6 +2,7 @@ import { UnsupportedFileError } from '../domain/errors.js';
 import { PDF_TYPE } from '../domain/media.js';
 import { findProfile } from '../repositories/accounts/users.js';
 import { getDeliveryMeasures } from '../repositories/reports/deliveries.js';
+import { addLocationDescriptions } from './geography.js';
 import { getJobDetail } from './jobs/jobs.js';
 
 const IMAGE_SIDE_PX = 1400;
@@ -38,6 +39,9 @@ export async function exportDeliveryRecord(dependencies, user, jobId, signal) {
   const { db, clock, pdfWorkers } = dependencies;
   // The record is in English, whatever the reader's language.
   const job = await getJobDetail(dependencies, { ...user, language: 'en' }, jobId);
+  for (const field of ['events', 'issues', 'proofs']) {
+    job[field] = await addLocationDescriptions(db, job[field]);
+  }
   const [measures, { organisationName, timeZone }, proofFiles] = await Promise.all([
     getDeliveryMeasures(db, jobId),
     findProfile(db, user.id),
