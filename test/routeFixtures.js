@@ -4,7 +4,7 @@ import { createTestRuntime, serveJobs } from './createTestRuntime';
 import { buildDocument, serveDocuments } from './documentBuilders';
 import { serveAccounts } from './fakeAccountServer';
 import { buildPage } from './fakeServer';
-import { buildVehicle } from './mapFixtures';
+import { buildVehicle, buildVehicleMap } from './mapFixtures';
 import { serveOrders } from './orderFixtures';
 import { buildIssue, buildProofDetail, serveIssues, serveProofReviews } from './reviewFixtures';
 
@@ -34,6 +34,6 @@ export function createPopulatedRuntime() {
   server.setData('GET /reports/deliveries', { jobCount: 0 });
   server.setData('GET /reports/deliveries/jobs', buildPage([DELIVERED_JOB]));
   server.setData('GET /sites', buildPage([JOB.loading]));
-  server.setData('GET /vehicles', buildPage([buildVehicle({ jobId: JOB.id })]));
+  server.setData('GET /vehicle-map', buildVehicleMap([buildVehicle({ jobId: JOB.id })]));
   return runtime;
 }
