@@ -3,6 +3,8 @@ import ChatScreen from '../screens/chat/ChatScreen';
 import AddDocumentScreen from '../screens/documents/AddDocumentScreen';
 import DocumentLibraryScreen from '../screens/documents/DocumentLibraryScreen';
 import DocumentScreen from '../screens/documents/DocumentScreen';
+import EditDocumentScreen from '../screens/documents/EditDocumentScreen';
+import VehicleDocumentsScreen from '../screens/documents/VehicleDocumentsScreen';
 import IssuePhotoScreen from '../screens/issues/IssuePhotoScreen';
 import IssueScreen from '../screens/issues/IssueScreen';
 import ReportIssueScreen from '../screens/issues/ReportIssueScreen';
@@ -32,7 +34,10 @@ import DeliveriesScreen from '../screens/reports/DeliveriesScreen';
 import DeliveryGroupScreen from '../screens/reports/DeliveryGroupScreen';
 import LocationAccessScreen from '../screens/tracking/LocationAccessScreen';
 import EditUserScreen from '../screens/users/EditUserScreen';
+import ImportDriversScreen from '../screens/users/import/ImportDriversScreen';
 import InviteScreen from '../screens/users/InviteScreen';
+import EditTransporterScreen from '../screens/users/transporters/EditTransporterScreen';
+import TransporterListScreen from '../screens/users/transporters/TransporterListScreen';
 import UserListScreen from '../screens/users/UserListScreen';
 import UserScreen from '../screens/users/UserScreen';
 
@@ -59,7 +64,9 @@ export const ROUTES = [
   { name: 'Document', component: DocumentScreen },
   { name: 'Deliveries', component: DeliveriesScreen },
   { name: 'DeliveryGroup', component: DeliveryGroupScreen },
+  { name: 'VehicleDocuments', component: VehicleDocumentsScreen },
   { name: 'AddDocument', component: AddDocumentScreen, isForm: true },
+  { name: 'EditDocument', component: EditDocumentScreen, isForm: true },
 
   { name: 'OrderList', component: OrderListScreen },
   { name: 'Order', component: OrderScreen },
@@ -77,6 +84,9 @@ export const ROUTES = [
   { name: 'PhoneCheck', component: PhoneCheckScreen },
   { name: 'Privacy', component: PrivacyScreen },
   { name: 'DataDeletion', component: DataDeletionScreen },
+  { name: 'TransporterList', component: TransporterListScreen },
+  { name: 'EditTransporter', component: EditTransporterScreen, isForm: true },
+  { name: 'ImportDrivers', component: ImportDriversScreen, isForm: true },
   { name: 'Invite', component: InviteScreen, isForm: true },
   { name: 'EditUser', component: EditUserScreen, isForm: true },
 ];

@@ -1,3 +1,5 @@
+import { evictDeletedUsers } from '../queries/accounts';
+import { invalidateOpenJobDocuments } from '../queries/documents';
 import { storeMessage } from '../queries/messages';
 import { invalidateOrders } from '../queries/orders';
 
@@ -26,10 +28,12 @@ function subscribeToServerEvents({
   socket.on('connect', positionSubscription.resumeAfterConnect);
 
   socket.on('job:updated', jobSynchronizer.handleJobUpdate);
+  socket.on('job:updated', ({ jobId }) => invalidateOpenJobDocuments(queryClient, jobId));
   socket.on('job:updated', positionFeed.scheduleVehicleRefresh);
   socket.on('positions:updated', positionFeed.storeUpdates);
   socket.on('documents:updated', documentSynchronizer.handleDocumentsUpdate);
   socket.on('orders:updated', () => invalidateOrders(queryClient));
+  socket.on('user:deleted', session.synchronizeServices);
   socket.on('message:new', (message) => storeMessage(queryClient, message));
   socket.on('message:read', chatService.handleReadReceipt);
   socket.on('thread:updated', chatService.handleThreadUpdate);
@@ -66,4 +70,7 @@ function subscribeToDeviceEvents({
 export function subscribeToEvents(runtime) {
   subscribeToServerEvents(runtime);
   subscribeToDeviceEvents(runtime);
+  runtime.sessionStore.subscribe((state, previousState) =>
+    evictDeletedUsers(runtime.queryClient, state, previousState),
+  );
 }

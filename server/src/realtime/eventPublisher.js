@@ -1,6 +1,13 @@
 import { belongsToJobTransporter } from '../domain/visibility.js';
 import { getJobRoom, getScopeRoom, getSessionRoom, getUserRoom, listViewerRooms } from './rooms.js';
 
+function listStaffRooms({ orgId, transporterId }) {
+  return [
+    getScopeRoom({ field: 'orgId', id: orgId }),
+    getScopeRoom({ field: 'transporterId', id: transporterId }),
+  ];
+}
+
 /** Services call these after their transaction has committed. Events reach the sockets of every process. */
 export function createEventPublisher(io, positionBroadcaster) {
   /** Excludes the job's transporter and driver from the events of a message that belongs to another transporter. */
@@ -52,11 +59,9 @@ export function createEventPublisher(io, positionBroadcaster) {
     },
 
     publishDocumentsUpdated({ orgId, transporterId, driverIds }) {
-      const staffScopes = [
-        { field: 'orgId', id: orgId },
-        { field: 'transporterId', id: transporterId },
-      ];
-      io.to([...staffScopes.map(getScopeRoom), ...driverIds.map(getUserRoom)]).emit('documents:updated');
+      io.to([...listStaffRooms({ orgId, transporterId }), ...driverIds.map(getUserRoom)]).emit(
+        'documents:updated',
+      );
     },
 
     /** An order or a statement has changed, and with it possibly many jobs. */
@@ -66,6 +71,10 @@ export function createEventPublisher(io, positionBroadcaster) {
         ...transporterIds.map((id) => ({ field: 'transporterId', id })),
       ];
       io.to(staffScopes.map(getScopeRoom)).emit('orders:updated');
+    },
+
+    publishUserDeleted(user) {
+      io.to(listStaffRooms(user)).emit('user:deleted');
     },
 
     disconnectSession(sessionId) {

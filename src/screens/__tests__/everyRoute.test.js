@@ -63,6 +63,16 @@ const ROOT_ROWS = [
   ['Invite', STAFF, t('users.invite.codeHint')],
   ['EditUser', STAFF, t('users.edit.submit'), { userId: LISTED_USER.id }],
   ['AddDocument', STAFF, t('documents.form.prompt')],
+  ['EditDocument', STAFF, t('documents.edit'), { documentId: DOCUMENT.id }],
+  ['VehicleDocuments', STAFF, t('documents.vehicle.empty'), { vehicleReg: JOB.vehicleReg }],
+  ['TransporterList', ['admin'], t('transporters.empty.title')],
+  [
+    'EditTransporter',
+    ['admin'],
+    t('transporters.edit'),
+    { transporter: { name: 'Karoo', registrationNo: '' } },
+  ],
+  ['ImportDrivers', STAFF, t('driverImport.intro.title')],
 ];
 const TAB_ROWS = [
   ['Map', DRIVER, t('map.route.estimate')],

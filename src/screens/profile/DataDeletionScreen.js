@@ -72,12 +72,13 @@ function WithdrawButton() {
 
 export default function DataDeletionScreen() {
   const { t } = useTranslation();
-  const { deletionScheduledAt } = useCurrentUser();
+  const { deletionScheduledAt, canRequestDeletion = true } = useCurrentUser();
+  const button = deletionScheduledAt ? <WithdrawButton /> : <RequestButton />;
 
   return (
     <Screen
       header={<NavigationBar title={t('deletion.title')} />}
-      footer={deletionScheduledAt ? <WithdrawButton /> : <RequestButton />}
+      footer={canRequestDeletion ? button : <Notice tone="warning" text={t('deletion.staffCode')} />}
     >
       <ScrollBody>
         {deletionScheduledAt ? (
