@@ -13,6 +13,7 @@ function subscribeToServerEvents({
   chatService,
   documentSynchronizer,
   jobSynchronizer,
+  notificationInbox,
   notificationService,
   positionFeed,
   positionSubscription,
@@ -37,6 +38,7 @@ function subscribeToServerEvents({
   socket.on('message:new', (message) => storeMessage(queryClient, message));
   socket.on('message:read', chatService.handleReadReceipt);
   socket.on('thread:updated', chatService.handleThreadUpdate);
+  socket.on('notifications:cleared', notificationInbox.dismissNotifications);
   pushGateway.onNotification(notificationService.handleNotification);
 }
 
