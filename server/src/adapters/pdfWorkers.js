@@ -6,6 +6,10 @@ const IDLE_TIMEOUT_MS = 60 * 1000;
 const MEMORY_CHECK_INTERVAL_MS = 50;
 const VALIDATOR = { modulePath: '../exports/pdfReader.js', timeoutMs: 20_000, maxGrowthMb: 250 };
 const RENDERER = { modulePath: '../exports/pdfWorker.js', timeoutMs: 120_000, maxGrowthMb: 600 };
+const LIMIT_DEFECT = {
+  reason: 'too_complex',
+  message: `file needs over ${VALIDATOR.timeoutMs} ms or ${VALIDATOR.maxGrowthMb} MB to open`,
+};
 
 function getRssMb() {
   return process.memoryUsage.rss() / 1024 / 1024;
@@ -51,14 +55,17 @@ export function createPdfWorkers() {
   const validator = createWorker(VALIDATOR);
   const renderer = createWorker(RENDERER);
 
-  async function assertPdfReadable(filePath) {
-    const defect = await validator.callFunction('findPdfDefect', filePath).catch((error) => {
-      if (error.name !== 'AbortError') throw error;
-      return {
-        reason: 'too_complex',
-        message: `file needs over ${VALIDATOR.timeoutMs} ms or ${VALIDATOR.maxGrowthMb} MB to open`,
-      };
+  function findDefect(filePath) {
+    return validator.callFunction('findPdfDefect', filePath).catch((error) => {
+      if (error.name === 'AbortError') return LIMIT_DEFECT;
+      throw error;
     });
+  }
+
+  async function assertPdfReadable(filePath) {
+    let defect = await findDefect(filePath);
+    // Memory is measured for the whole process, so an export may have caused the growth.
+    if (defect === LIMIT_DEFECT) defect = await findDefect(filePath);
     if (defect) throw new UnsupportedFileError(defect.reason, defect.message);
   }
 

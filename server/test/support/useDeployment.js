@@ -1,30 +1,14 @@
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import http from 'node:http';
 import os from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, inject } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
-import { createSmsInbox } from '../../dev/smsInbox.js';
+import { startSmsGateway } from '../../dev/smsInbox.js';
 import { systemClock } from '../../src/adapters/systemClock.js';
 import { readConfig } from '../../src/config.js';
 import { connectToDatabase } from '../../src/database/connection.js';
 import { createClient } from './accountFixtures.js';
 import { spawnServerProcess } from './serverProcess.js';
-
-/** An SMS inbox behind a loopback stand-in for Kannel's `sendsms`. */
-async function startSmsGateway() {
-  const gateway = { ...createSmsInbox(), isResponding: true, responseDelayMs: 0 };
-  const httpServer = http.createServer((request, response) => {
-    gateway.sendSms(Object.fromEntries(new URL(request.url, gateway.url).searchParams));
-    if (gateway.isResponding) setTimeout(() => response.writeHead(202).end(), gateway.responseDelayMs);
-  });
-  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
-
-  gateway.url = `http://127.0.0.1:${httpServer.address().port}/cgi-bin/sendsms?password=gateway-password`;
-  gateway.stop = () => httpServer.close().closeAllConnections();
-  return gateway;
-}
 
 /** The same user, with a `client` that calls `server`. */
 export function switchServer(user, server) {
