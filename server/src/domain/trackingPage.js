@@ -13,7 +13,6 @@ const STAGE_BY_STATUS = {
   delivered: 'delivered',
   cancelled: 'cancelled',
 };
-const LOADED_STAGES = ['inTransit', 'arrived'];
 // About 2 km.
 const POSITION_GRID_DEGREES = 0.02;
 const MAX_ROUTE_START_DISTANCE_KM = 5;
@@ -57,6 +56,8 @@ export function toPublicJob(job, tracking) {
   // A job that an admin counted as delivered has status `cancelled`.
   const status = job.deliveredAt ? 'delivered' : job.status;
   const stage = STAGE_BY_STATUS[status];
+  // After the arrival, a stale position would contradict it.
+  const isVehicleVisible = stage === 'inTransit' || (stage === 'arrived' && !tracking.noSignalSince);
   return {
     status,
     stage,
@@ -74,7 +75,7 @@ export function toPublicJob(job, tracking) {
     loadedAt: job.loadedAt,
     statusChangedAt: job.deliveredAt ?? job.statusChangedAt,
     isLate: tracking.isLate,
-    vehicle: LOADED_STAGES.includes(stage) ? toPublicVehicle(tracking, job.loadedAt) : null,
+    vehicle: isVehicleVisible ? toPublicVehicle(tracking, job.loadedAt) : null,
     route: toPublicRoute(tracking, job.loading),
   };
 }

@@ -26,7 +26,7 @@ export async function getTrackingPage(dependencies, token) {
   return {
     job,
     map: { bounds, ...basemap },
-    nearestTown: locationDescription?.town,
+    locationDescription,
     receipt: receipt && { ticketNo: receipt.ticketNo },
     currentTime: clock.getCurrentTime(),
   };

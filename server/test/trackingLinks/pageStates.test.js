@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { postManualDelivery } from '../support/deliveryFixtures.js';
-import { buildJobInput, buildSite, fetchJob } from '../support/jobFixtures.js';
+import { advanceJob, buildJobInput, buildSite, fetchJob } from '../support/jobFixtures.js';
 import { addOrderJob, createOrderFixture } from '../support/orderFixtures.js';
 import { addReceipt } from '../support/reviewFixtures.js';
 import {
@@ -103,6 +103,15 @@ test.each([
   server.dependencies.clock.advanceTime(minutes * MINUTE_MS);
 
   expect(await fetchPageText(server, path)).toContain(expectedText);
+});
+
+test('hides a stale position after the arrival', async () => {
+  const { driver, job, path } = await createTransitFixture();
+  server.dependencies.clock.advanceTime(300 * MINUTE_MS);
+
+  await advanceJob(driver, job, 'at_offloading');
+
+  expect(await fetchPageText(server, path)).not.toContain('Near Ermelo');
 });
 
 test('does not present the ETA at the loading site as the arrival', async () => {

@@ -3,6 +3,7 @@ import { formatLocationDescription } from '../../i18n/locationText.js';
 import { createTimeFormatter, createTranslator } from './formatters.js';
 
 const WEIGHT_FORMAT = new Intl.NumberFormat('en', { maximumFractionDigits: 3 });
+const MAX_NEAR_TOWN_DISTANCE_KM = 20;
 const MINUTE_MS = 60 * 1000;
 
 function joinDetails(...details) {
@@ -60,17 +61,25 @@ function formatPositionAge({ job: { vehicle }, currentTime, t, times }) {
   return minutes < 1 ? t('map.justNow') : t('map.minutesAgo', { minutes });
 }
 
+function formatApproximateLocation({ language, locationDescription: { town, distanceKm, direction } }) {
+  const isNearTown = distanceKm <= MAX_NEAR_TOWN_DISTANCE_KM;
+  return formatLocationDescription(language, {
+    town,
+    distanceKm,
+    direction: isNearTown ? 'near' : direction,
+  });
+}
+
 function buildMapCaption(context) {
-  const { job, nearestTown, t } = context;
+  const { job, locationDescription, t } = context;
   const routeText = t('map.route', { origin: job.loading.town, destination: job.offloading.town });
   if (!job.vehicle)
     return { title: routeText, detail: job.stage === 'scheduled' ? t('map.afterLoading') : '' };
 
   const { remainingKm } = job.vehicle;
   const remainingText = remainingKm && t('map.remaining', { distanceKm: Math.ceil(remainingKm) });
-  const description = { town: nearestTown, direction: 'near' };
   return {
-    title: nearestTown ? formatLocationDescription(context.language, description) : routeText,
+    title: locationDescription ? formatApproximateLocation(context) : routeText,
     detail: joinDetails(remainingText, formatPositionAge(context)),
   };
 }

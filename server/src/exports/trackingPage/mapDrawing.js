@@ -69,6 +69,6 @@ export function drawMap({ bounds, land, borders, towns }, job) {
       point: vehiclePoint,
       rotation: getRotationDegrees(vehiclePoint, destination.point),
     },
-    ...layOutLabels([origin, destination], projectedTowns, vehiclePoint),
+    ...layOutLabels([origin, destination], projectedTowns, vehiclePoint, [...drivenLines, ...remainingLines]),
   };
 }

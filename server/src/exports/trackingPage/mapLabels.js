@@ -1,4 +1,5 @@
 // Sizes are in map pixels, at the largest font size of page.css. Boxes have the shape of geographic bounds.
+import { bboxClip } from '@turf/bbox-clip';
 import { hasIntersection } from '../../domain/geography/bounds.js';
 import { MAP_SIZE } from '../../domain/geography/mapProjection.js';
 
@@ -23,6 +24,11 @@ function isInsideMap({ west, south, east, north }) {
   return west >= 0 && south >= 0 && east <= MAP_SIZE.width && north <= MAP_SIZE.height;
 }
 
+function isCrossedByLines({ west, south, east, north }, lines) {
+  const { geometry } = bboxClip({ type: 'MultiLineString', coordinates: lines }, [west, south, east, north]);
+  return geometry.coordinates.length > 0;
+}
+
 function buildSiteLabel({ name, point: [x, y] }, offset) {
   const text = name.length > MAX_NAME_LENGTH ? `${name.slice(0, MAX_NAME_LENGTH)}…` : name;
   const halfWidth = (text.length * CHARACTER_WIDTH) / 2;
@@ -31,7 +37,7 @@ function buildSiteLabel({ name, point: [x, y] }, offset) {
 }
 
 /** Labels both `sites` on the side away from the route, and then the largest `towns` that fit. */
-export function layOutLabels(sites, towns, vehiclePoint) {
+export function layOutLabels(sites, towns, vehiclePoint, routeLines) {
   const [upperSite, lowerSite] = sites.toSorted((first, second) => first.point[1] - second.point[1]);
   const siteLabels = [
     buildSiteLabel(upperSite, -SITE_LABEL_OFFSET),
@@ -47,8 +53,8 @@ export function layOutLabels(sites, towns, vehiclePoint) {
   for (const town of towns) {
     const box = buildBox(town.point, TOWN_DOT_WIDTH, TOWN_DOT_WIDTH + town.name.length * CHARACTER_WIDTH);
     const isSiteTown = sites.some(({ name }) => name === town.name);
-    if (isSiteTown || !isInsideMap(box) || occupiedBoxes.some((otherBox) => hasIntersection(box, otherBox)))
-      continue;
+    const isOccupied = occupiedBoxes.some((otherBox) => hasIntersection(box, otherBox));
+    if (isSiteTown || isOccupied || !isInsideMap(box) || isCrossedByLines(box, routeLines)) continue;
     occupiedBoxes.push(box);
     townLabels.push(town);
   }
