@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import DocumentsCard from '../../../components/documents/DocumentsCard';
+import VehicleDocumentsRow from '../../../components/documents/VehicleDocumentsRow';
 import { formatJobSubtitle } from '../../../domain/jobText';
 import { useJobDocuments } from '../../../hooks/useDocuments';
 import { useIsDriver } from '../../../hooks/useSession';
@@ -11,11 +12,14 @@ export default function JobDocuments({ job }) {
   if (isDriver && !list.items?.length) return null;
 
   return (
-    <DocumentsCard
-      list={list}
-      scope="job"
-      owner={{ id: job.id, name: formatJobSubtitle(job) }}
-      emptyText={t('documents.noneForJob')}
-    />
+    <>
+      <DocumentsCard
+        list={list}
+        scope="job"
+        owner={{ id: job.id, name: formatJobSubtitle(job) }}
+        emptyText={t('documents.noneForJob')}
+      />
+      {!isDriver && <VehicleDocumentsRow job={job} />}
+    </>
   );
 }

@@ -6,8 +6,9 @@ import { formatDistance } from '../../../utils/geography';
 import { joinDetails } from '../../../utils/text';
 import { formatValueChange } from '../changeText';
 
-function formatAuthor({ byUserName }) {
-  return byUserName && i18n.t('jobs.timeline.author', { name: byUserName });
+function formatAuthor({ byUserName, codeIssuerName }) {
+  const key = codeIssuerName ? 'users.code.stepAuthor' : 'jobs.timeline.author';
+  return byUserName && i18n.t(key, { name: byUserName, codeIssuerName });
 }
 
 /** Another transporter's step has neither an author nor a location. */

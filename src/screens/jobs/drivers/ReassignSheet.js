@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import VehicleWarnings from '../../../components/documents/VehicleWarnings';
 import OfflineNotice from '../../../components/forms/OfflineNotice';
 import { Chip, ConfirmSheet, Row } from '../../../components/ui';
 import { hasReachedStatus, isBeforeDeparture } from '../../../domain/jobs';
@@ -34,7 +35,7 @@ export default function ReassignSheet({ job: currentJob, driver, onClose }) {
   const vehicle =
     !isSameTransporter || (hasOtherVehicle && isBeforeDeparture(job)) ? vehicles.last : vehicles.same;
   const { control, handleSubmit, setValue } = useForm({ defaultValues: { vehicle } });
-  const vehicleReg = useWatch({ control, name: 'vehicle.vehicleReg' });
+  const { vehicleReg, trailerReg } = useWatch({ control, name: 'vehicle' });
 
   const textPrefix = isSameDriver ? 'dispatch.reassign.vehicleChange' : 'dispatch.reassign.driverChange';
   const textValues = { ref: job.ref, name: driver.name, previousName: job.driverName };
@@ -80,6 +81,7 @@ export default function ReassignSheet({ job: currentJob, driver, onClose }) {
       )}
       <VehicleFields control={control} name="vehicle" />
       {job.orderId && !isSameTransporter && <TransferNotice job={job} driver={driver} />}
+      <VehicleWarnings vehicle={{ vehicleReg, trailerReg }} driverId={driver.id} jobId={job.id} />
       {!error && <OfflineNotice />}
     </ConfirmSheet>
   );

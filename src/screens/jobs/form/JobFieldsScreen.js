@@ -25,7 +25,7 @@ function SubmitNotice({ error, conflictText, isEditing }) {
   return error ? <ErrorNotice error={error} /> : <OfflineNotice />;
 }
 
-export default function JobFieldsScreen({ mode, subtitle, mutation, conflictText, onSubmit }) {
+export default function JobFieldsScreen({ mode, jobId, subtitle, mutation, conflictText, onSubmit }) {
   const { t } = useTranslation();
   const { control } = useFormContext();
   const jobCount = Math.max(1, useWatch({ control, name: 'drivers' }).length);
@@ -59,7 +59,7 @@ export default function JobFieldsScreen({ mode, subtitle, mutation, conflictText
         <JobFormOrderSection isEditing={isEditing} />
         <LoadSection />
         <RouteSection />
-        <DriversSection canSelectMany={!isEditing} />
+        <DriversSection canSelectMany={!isEditing} jobId={jobId} />
       </ScrollBody>
     </Screen>
   );

@@ -83,6 +83,7 @@ function EditJobForm({ job }) {
   return (
     <JobFormStack
       mode="editJob"
+      jobId={job.id}
       subtitle={formatJobSubtitle(job)}
       initialValues={initialValues}
       mutation={mutation}

@@ -16,6 +16,7 @@ const Stack = createNativeStackNavigator();
  */
 export default function JobFormStack({
   mode,
+  jobId,
   subtitle,
   initialValues,
   mutation,
@@ -50,6 +51,7 @@ export default function JobFormStack({
           {() => (
             <JobFieldsScreen
               mode={mode}
+              jobId={jobId}
               subtitle={subtitle}
               mutation={mutation}
               conflictText={conflictText}

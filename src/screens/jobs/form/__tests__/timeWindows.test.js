@@ -12,8 +12,10 @@ function buildWindow(localStart, localEnd) {
 describe('moveWindowAfter', () => {
   test.each([
     ['today when its start is still ahead', '2027-01-08 07:59', '2027-01-08'],
-    ['tomorrow when it starts at this instant', '2027-01-08 08:00', '2027-01-09'],
-    ['tomorrow when it has already started', '2027-01-08 09:00', '2027-01-09'],
+    ['today while it is open', '2027-01-08 10:59', '2027-01-08'],
+    ['tomorrow when it ends at this instant', '2027-01-08 11:00', '2027-01-09'],
+    ["today from tomorrow, before today's has ended", '2027-01-03 07:00', '2027-01-03'],
+    ["its own date, tomorrow, once today's has ended", '2027-01-03 12:00', '2027-01-04'],
     ['the same times of day half a year later', '2027-07-08 07:30', '2027-07-08'],
     ['its own date when that is in the future', '2026-12-20 12:00', '2027-01-04'],
   ])('moves a window to %s', (description, currentTime, expectedDate) => {
