@@ -18,7 +18,7 @@ test('returns to the Jobs tab on "Start again"', async () => {
 
   await pressButton('Start again');
 
-  expect(await screen.findByText('No jobs yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No new jobs')).toBeOnTheScreen();
 });
 
 test('logs the error of a screen that throws', async () => {
