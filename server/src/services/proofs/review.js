@@ -10,7 +10,6 @@ import {
 import { getProofWarnings } from '../../domain/proofs/warnings.js';
 import { assertRole, isStaff } from '../../domain/roles.js';
 import { belongsToJobTransporter } from '../../domain/visibility.js';
-import { deleteProofNotifications } from '../../repositories/notifications/notifications.js';
 import {
   countPendingProofs,
   getVisibleProofDetail,
@@ -18,6 +17,7 @@ import {
 } from '../../repositories/proofs/details.js';
 import { getLastSequenceNumber, getVisibleProof, updateProof } from '../../repositories/proofs/proofs.js';
 import { modifyJob } from '../jobs/modifyJob.js';
+import { withdrawProofNotifications } from '../notifications/clearing.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { publishDuplicateTicketJobs, refreshProofSummary } from './proofs.js';
 
@@ -42,7 +42,7 @@ export async function listPendingProofs({ db }, user, page) {
 
 /** Withdraws the notification of an earlier rejection, and sends a new one if `proof` is rejected. */
 async function replaceRejectionNotification(dependencies, transaction, job, proof) {
-  await deleteProofNotifications(transaction, proof.id);
+  await withdrawProofNotifications(dependencies, transaction, proof.id);
   if (proof.review !== 'rejected' || !belongsToJobTransporter(proof, job)) return;
   await notifyDriver(dependencies, transaction, job, {
     kind: 'proof_rejected',
