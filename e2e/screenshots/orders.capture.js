@@ -154,7 +154,7 @@ test('long order offline', async ({ server, openApp }) => {
       targetWeightT: 2_500_000,
     },
   );
-  await addLoad(fixture);
+  await addLoad(fixture, { cargo: fixture.order.cargo });
   await postVoiding(fixture.admin, await closeDraft(fixture));
   const page = await openApp(fixture.admin, SMALL_PHONE);
   await openFromOffice(page, 'Statements');

@@ -31,19 +31,21 @@ function toFileRow({ createdAt, ticketNo, vehicleReg, weightT }) {
   };
 }
 
-/** The export of the coal terminal's weighbridge: its unsettled receipts, another company's load and an unfinished weighing. */
+/** The coal terminal's export. It lacks the month's first receipt, and adds an unknown load and an unfinished weighing. */
 export async function renderWeighbridgeFile(db) {
   const receipts = await db('proofs')
     .join('jobs', 'jobs.id', 'proofs.jobId')
-    .where({ 'proofs.type': 'offloading_receipt', 'jobs.statementId': null })
+    .where({ 'proofs.type': 'offloading_receipt' })
     .whereRaw("jobs.offloading ->> 'name' = ?", [ROUTES.coal.offloading.name])
-    .whereNotNull('jobs.orderId')
+
     .whereNotNull('proofs.ticketNo')
     .orderBy('proofs.createdAt')
-    .select('proofs.createdAt', 'proofs.ticketNo', 'proofs.weightT', 'jobs.vehicleReg');
+    .select('proofs.createdAt', 'proofs.ticketNo', 'proofs.weightT', 'jobs.vehicleReg', 'jobs.statementId');
+  const monthStart = dayjs(receipts.find(({ statementId }) => !statementId)?.createdAt).startOf('month');
+  const monthReceipts = receipts.filter(({ createdAt }) => monthStart.isBefore(createdAt));
   const otherWeighings = [
     { ticketNo: '0077120', vehicleReg: 'DK71PL MP', weightT: 33.56 },
     { ticketNo: '0077121', vehicleReg: 'FR20XC GP', weightT: null },
   ];
-  return renderCsv(COLUMNS, [...receipts, ...otherWeighings].map(toFileRow));
+  return renderCsv(COLUMNS, [...monthReceipts.slice(1), ...otherWeighings].map(toFileRow));
 }

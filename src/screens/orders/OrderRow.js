@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/ui';
 import { formatDay } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { formatOrderTitle } from './orderText';
 import ProgressRow from './ProgressRow';
 
@@ -24,7 +24,7 @@ export default function OrderRow({ order, hasReference = false }) {
         hasReference && order.ref,
         order.customerName,
         hasReference && order.customerRef,
-        dateText,
+        preventLineBreaks(dateText),
       )}
       {isOpen && order.pace === 'behind' && (
         <>

@@ -3,12 +3,12 @@ import { formatRate } from '../../domain/money';
 import { formatWeight } from '../../domain/weights';
 import { i18n } from '../../i18n';
 import { formatDay, formatDuration } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 
 const TOTAL_FORMAT = new Intl.NumberFormat('en', { maximumFractionDigits: 3 });
-const MIN_WHOLE_TONNES = 100;
+const MIN_WHOLE_TONNES = 50;
 
-// Beside hundreds of tonnes, decimals are noise.
+// Decimals matter only for about one load.
 function roundTotal(weightT) {
   return weightT >= MIN_WHOLE_TONNES ? Math.round(weightT) : weightT;
 }
@@ -20,7 +20,7 @@ export function formatTotalWeight(weightT) {
 
 /** "1,428 / 3,000 t" */
 export function formatDeliveredShare({ deliveredWeightT, targetWeightT }) {
-  return `${TOTAL_FORMAT.format(Math.floor(deliveredWeightT))} / ${formatWeight(targetWeightT)}`;
+  return `${TOTAL_FORMAT.format(roundTotal(deliveredWeightT))} / ${formatWeight(targetWeightT)}`;
 }
 
 /** "208 t left" or "4 t over" */
@@ -77,4 +77,14 @@ export function formatStandingTerms({ freeSiteMinutes, standingRatePerHour }, cu
 /** "O-000012 · Indlovu Energy · PO 7741" */
 export function formatOrderIdentity({ ref, customerName, customerRef, status }) {
   return joinDetails(ref, customerName, customerRef, status === 'closed' && i18n.t('orders.status.closed'));
+}
+
+/** "42 delivered · 15 on the road · 8 assigned" */
+export function formatLoadCounts(totals) {
+  const fields = ['deliveredCount', 'inTransitCount', 'assignedCount'].filter((field) => totals[field] > 0);
+  return joinDetails(
+    ...fields.map((field) =>
+      preventLineBreaks(i18n.t(`orders.loadCount.${field}`, { loadCount: totals[field] })),
+    ),
+  );
 }

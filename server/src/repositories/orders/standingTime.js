@@ -1,8 +1,7 @@
 import { ORDER_SITE_RADIUS_KM } from '../../domain/orders/orderJobs.js';
-import { MAX_VEHICLE_SPEED_KMH } from '../../domain/tracking/outliers.js';
+import { MAX_ACCURACY_M, MAX_VEHICLE_SPEED_KMH } from '../../domain/tracking/outliers.js';
 
 const KM_PER_DEGREE = 111.195;
-const MAX_ACCURACY_M = 200;
 
 const STEPS_BY_SITE = {
   loading: { arrivalStatus: 'at_loading', departureStatus: 'loaded' },

@@ -33,7 +33,7 @@ export default function AllocationsCard({ order }) {
         >
           {joinDetails(
             allocation.inTransitCount > 0 &&
-              t('orders.inTransitCount', { loadCount: allocation.inTransitCount }),
+              t('orders.loadCount.inTransitCount', { loadCount: allocation.inTransitCount }),
             formatRemainder(allocation),
             formatHaulageRate(allocation, order),
           )}

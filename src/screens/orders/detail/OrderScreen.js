@@ -11,7 +11,7 @@ import { spacing } from '../../../theme/tokens';
 import { formatDate } from '../../../utils/dates';
 import { toOrderFilter } from '../filters/jobFilters';
 import OrderLoader from '../OrderLoader';
-import { describePace } from '../orderText';
+import { describePace, formatLoadCounts } from '../orderText';
 import TicketsExportRow from '../TicketsExportRow';
 import { useIsAdmin } from '../useOrders';
 import AllocationsCard from './AllocationsCard';
@@ -76,11 +76,7 @@ function OrderDetail({ order, query }) {
               <ItemRow
                 leading={<IconTile icon="cube-outline" />}
                 title={t('reports.loads', { count: loadCount })}
-                subtitle={t('orders.loadCounts', {
-                  deliveredCount: order.deliveredCount,
-                  inTransitCount: order.inTransitCount,
-                  assignedCount: order.assignedCount,
-                })}
+                subtitle={formatLoadCounts(order)}
                 onPress={() => navigation.navigate('JobSearch', { filters: { order: toOrderFilter(order) } })}
               />
               <TicketsExportRow path={`/orders/${order.id}`} reference={order.ref} />

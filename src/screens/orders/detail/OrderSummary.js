@@ -4,7 +4,7 @@ import RouteTitle from '../../../components/jobs/RouteTitle';
 import { Column, Figure, FigureText, GradientPanel, Row, Text } from '../../../components/ui';
 import { formatWeight } from '../../../domain/weights';
 import { spacing } from '../../../theme/tokens';
-import { joinDetails, preventLineBreaks } from '../../../utils/text';
+import { joinDetails } from '../../../utils/text';
 import { formatPeriod } from '../../reports/reportPeriods';
 import OrderProgressBar from '../OrderProgressBar';
 import { formatTotalWeight } from '../orderText';
@@ -17,12 +17,7 @@ export default function OrderSummary({ order }) {
       <Column>
         <RouteTitle job={order} variant="heading" color="onFill" />
         <Text variant="small" color="onFillMuted">
-          {joinDetails(
-            order.cargo,
-            order.customerName,
-            order.customerRef,
-            preventLineBreaks(formatPeriod(order)),
-          )}
+          {`${joinDetails(order.cargo, order.customerName, order.customerRef)}\n${formatPeriod(order)}`}
         </Text>
       </Column>
       <Row accessible align="baseline" canWrap>

@@ -2,6 +2,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconButton, IconTile, ItemRow, Notice, RowGroup } from '../../../components/ui';
 import { findAllocation, findOrderMismatch } from '../../../domain/orders';
+import { joinDetails, preventLineBreaks } from '../../../utils/text';
 import { setFormValues } from '../../jobs/form/jobValues';
 import RowError from '../../jobs/form/RowError';
 import { formatOrderIdentity, formatRemainder } from '../orderText';
@@ -38,8 +39,11 @@ function SelectedOrder({ orderId, isEditing, onRemove }) {
       <>
         <ItemRow
           leading={<IconTile icon="layers-outline" />}
-          title={order ? formatOrderIdentity(order) : t('orders.order')}
-          subtitle={order && formatRemainder(order)}
+          title={joinDetails(t('orders.order'), order?.ref)}
+          subtitle={
+            order &&
+            joinDetails(order.customerName, order.customerRef, preventLineBreaks(formatRemainder(order)))
+          }
           trailing={removeButton}
         />
         <RowError error={fieldState.error} />
