@@ -2,6 +2,7 @@ import { MAX_STEP_DISTANCE_M } from '../domain/jobs/status.js';
 import { COLORS, CONTENT_WIDTH, drawHeading, drawRow, measureRow } from './pdfLayout.js';
 import { describeChange } from './recordChanges.js';
 import {
+  formatCoordinates,
   formatEnumValue,
   formatInstant,
   formatLocation,
@@ -35,7 +36,8 @@ function describeEvent(event, timeZone) {
     ],
     [{ text: formatInstant(event.at, timeZone) }],
     [
-      { text: formatLocation(event), color: COLORS.textMuted },
+      { text: formatLocation(event) },
+      { text: formatCoordinates(event), variant: 'caption' },
       {
         text: event.siteDistanceM > MAX_STEP_DISTANCE_M ? formatSiteDistance(event.siteDistanceM) : null,
         variant: 'caption',
@@ -55,7 +57,7 @@ function describeIssue(issue, timeZone) {
       { text: [issue.driverName, issue.vehicleReg].filter(Boolean).join(' · '), variant: 'caption' },
     ],
     [{ text: formatInstant(issue.createdAt, timeZone) }],
-    [{ text: formatLocation(issue), color: COLORS.textMuted }],
+    [{ text: formatLocation(issue) }, { text: formatCoordinates(issue), variant: 'caption' }],
     [
       { text: formatEnumValue(issue.status) },
       { text: issue.resolvedAt && formatInstant(issue.resolvedAt, timeZone), variant: 'caption' },

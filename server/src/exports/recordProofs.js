@@ -10,7 +10,13 @@ import {
   measureParagraphs,
   reserveSpace,
 } from './pdfLayout.js';
-import { formatEnumValue, formatInstant, formatLocation, formatTonnes } from './recordText.js';
+import {
+  formatCoordinates,
+  formatEnumValue,
+  formatInstant,
+  formatLocation,
+  formatTonnes,
+} from './recordText.js';
 
 const FRAME_WIDTH = 335;
 const FRAME_HEIGHT = 325;
@@ -37,6 +43,7 @@ function describeProof(proof, timeZone) {
     { text: proof.receivedBy && `Received by ${proof.receivedBy}` },
     { text: formatInstant(proof.createdAt, timeZone) },
     { text: formatLocation(proof), variant: 'caption' },
+    { text: formatCoordinates(proof), variant: 'caption' },
     { text: `${proof.isHandedIn ? 'Handed in' : 'Uploaded'} by ${proof.uploadedByName}`, variant: 'caption' },
     { text: proof.note && `Note: ${proof.note}`, variant: 'caption' },
     { text: describeReview(proof), variant: 'strong', color: REVIEW_COLORS[proof.review] },

@@ -45,12 +45,9 @@ export function formatCoordinates({ lat, lng }) {
   return lat === null ? 'No location' : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
-/** "18 km north of Ermelo", above the coordinates. */
-export function formatLocation({ lat, lng, locationDescription }) {
-  const coordinates = formatCoordinates({ lat, lng });
-  return locationDescription
-    ? `${formatLocationDescription('en', locationDescription)}\n${coordinates}`
-    : coordinates;
+/** "18 km north of Ermelo", or null for a record without a location. */
+export function formatLocation({ locationDescription }) {
+  return locationDescription && formatLocationDescription('en', locationDescription);
 }
 
 /** Turns `load_problem` into "Load problem". */
