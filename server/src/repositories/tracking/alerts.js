@@ -12,7 +12,8 @@ const FREE_SITE_MINUTES_SQL = `coalesce(
 )`;
 
 // A stop and a detour last as long as positions show them, so a phone that goes offline raises neither.
-// `offset 0` keeps the planner from parsing the track again for each use of a field.
+// `offset 0` keeps the planner from parsing the track again for each use of a field. The order gives concurrent
+// runs the same lock order.
 const DUE_ALERTS_SQL = `
   select jobs.id as job_id, jobs.org_id, jobs.loading, jobs.offloading, job_tracking.lat, job_tracking.lng,
     conditions.kind, conditions.started_at, conditions.started_at + conditions.timeout as due_at
@@ -44,7 +45,8 @@ const DUE_ALERTS_SQL = `
   ) as conditions (kind, started_at, observed_at, timeout)
   where jobs.segment = 'in_progress' and (cast(:orgId as uuid) is null or jobs.org_id = :orgId)
     and ${buildAlertStatusSql('conditions')}
-    and conditions.started_at + conditions.timeout <= conditions.observed_at`;
+    and conditions.started_at + conditions.timeout <= conditions.observed_at
+  order by jobs.id, conditions.kind`;
 
 /** The conditions that have lasted long enough for an alert, wherever the vehicle stands. `orgId` may be null. */
 export async function listDueAlerts(db, currentTime, orgId) {
@@ -75,7 +77,7 @@ export function claimAlerts(db, alerts) {
     .onConflict(['jobId', 'kind'])
     .merge()
     .whereRaw('job_alerts.due_at < excluded.started_at')
-    .returning(['jobId', 'kind']);
+    .returning(['jobId', 'kind', 'startedAt', 'town']);
 }
 
 export async function setAlertsActive(db, alerts, isActive) {

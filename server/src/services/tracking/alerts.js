@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { enqueueTask } from '../../database/tasks.js';
 import { classifyStop } from '../../domain/tracking/stops.js';
+import { listResponsibleStaffIds } from '../../repositories/notifications/recipients.js';
 import {
   claimAlerts,
   deleteEndedJobAlerts,
@@ -12,7 +13,7 @@ import {
 import { selectUsualStops } from '../../repositories/tracking/usualStops.js';
 import { describeLocations } from '../geography.js';
 import { publishJobAfterCommit } from '../jobs/modifyJob.js';
-import { notifyResponsibleStaff } from '../notifications/notifications.js';
+import { notifyEachUser, toJobContent } from '../notifications/notifications.js';
 
 // Cron runs a task once a minute at most, which alone could report an alert after more than 60 s.
 const FOLLOW_UP_DELAY_MS = 30 * 1000;
@@ -56,7 +57,17 @@ function buildNotification(job, { kind, startedAt, town }, currentTime) {
   };
 }
 
-async function raiseAlerts(dependencies, newAlerts, currentTime) {
+/** Jobs with the same transporter and creator have the same recipients, so a run reads each list once. */
+function createRecipientLookup(db) {
+  const recipientIdsByKey = new Map();
+  return function listRecipientIds(job) {
+    const key = `${job.transporterId} ${job.createdBy}`;
+    if (!recipientIdsByKey.has(key)) recipientIdsByKey.set(key, listResponsibleStaffIds(db, job));
+    return recipientIdsByKey.get(key);
+  };
+}
+
+async function raiseAlerts(dependencies, newAlerts, currentTime, listRecipientIds) {
   const { db } = dependencies;
   const locations = await describeLocations(
     db,
@@ -64,19 +75,18 @@ async function raiseAlerts(dependencies, newAlerts, currentTime) {
   );
   const alerts = newAlerts.map((alert, index) => ({ ...alert, town: locations[index]?.town ?? null }));
 
+  const jobs = await listAlertedJobs(db, alerts);
+  for (const job of jobs) job.recipientIds = await listRecipientIds(job);
+
   await db.transaction(async (transaction) => {
-    const claimedKeys = (await claimAlerts(transaction, alerts)).map(getAlertKey);
-    const jobs = await listAlertedJobs(transaction, alerts);
-    for (const alert of alerts.filter((candidate) => claimedKeys.includes(getAlertKey(candidate)))) {
+    const claimedAlerts = await claimAlerts(transaction, alerts);
+    const notifications = claimedAlerts.flatMap((alert) => {
       const job = jobs.find(({ id }) => id === alert.jobId);
-      await notifyResponsibleStaff(
-        dependencies,
-        transaction,
-        { job },
-        buildNotification(job, alert, currentTime),
-      );
-      publishJobAfterCommit(dependencies, transaction, job);
-    }
+      const content = toJobContent(job, buildNotification(job, alert, currentTime));
+      return job.recipientIds.map((userId) => ({ ...content, userId }));
+    });
+    await notifyEachUser(dependencies, transaction, notifications);
+    for (const job of jobs) publishJobAfterCommit(dependencies, transaction, job);
   });
 }
 
@@ -106,10 +116,11 @@ export async function updateTrackingAlerts(dependencies, orgId = null) {
   await changeAlertActivity(dependencies, endedAlerts, false);
   await changeAlertActivity(dependencies, resumedAlerts, true);
 
+  const listRecipientIds = createRecipientLookup(db);
   const batches = [];
   while (newAlerts.length > 0) batches.push(newAlerts.splice(0, TRANSACTION_ALERT_COUNT));
   await pLimit(TRANSACTION_CONCURRENCY).map(batches, (alerts) =>
-    raiseAlerts(dependencies, alerts, currentTime),
+    raiseAlerts(dependencies, alerts, currentTime, listRecipientIds),
   );
 }
 
