@@ -15,7 +15,7 @@ const STAGE_BY_STATUS = {
 };
 // About 2 km.
 const POSITION_GRID_DEGREES = 0.02;
-const MAX_ROUTE_START_DISTANCE_KM = 5;
+const LOADING_AREA_RADIUS_KM = 3;
 
 function roundToGrid(degrees) {
   return Math.round(degrees / POSITION_GRID_DEGREES) * POSITION_GRID_DEGREES;
@@ -41,11 +41,15 @@ function toPublicVehicle(tracking, loadedAt) {
   };
 }
 
-/** Null for a route that does not start at the loading site: it starts at an exact position of the vehicle. */
+/**
+ * A provider's route starts at an exact position of the vehicle. A route is therefore shown only when it starts in the
+ * loading area, and without its points there.
+ */
 function toPublicRoute({ routePolyline, isRouteEstimated }, loadingSite) {
   if (isRouteEstimated) return null;
+  const isOutsideLoadingArea = (location) => getDistanceKm(location, loadingSite) > LOADING_AREA_RADIUS_KM;
   const locations = decodePolyline(routePolyline);
-  return getDistanceKm(locations[0], loadingSite) <= MAX_ROUTE_START_DISTANCE_KM ? locations : null;
+  return isOutsideLoadingArea(locations[0]) ? null : locations.filter(isOutsideLoadingArea);
 }
 
 /**

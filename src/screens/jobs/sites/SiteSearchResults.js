@@ -7,6 +7,7 @@ import { joinDetails } from '../../../utils/text';
 function LocationRow({ location, onPress }) {
   const { t } = useTranslation();
   const { isExact, isRemote, town, region, country } = location;
+  const exactTitle = t(isRemote ? 'sites.nearestTown' : 'dispatch.siteSearch.nearTown', { town });
 
   return (
     <ItemRow
@@ -16,7 +17,7 @@ function LocationRow({ location, onPress }) {
           tone={isExact && !isRemote ? 'success' : 'neutral'}
         />
       }
-      title={isExact ? t('dispatch.siteSearch.nearTown', { town }) : town}
+      title={isExact ? exactTitle : town}
       subtitle={joinDetails(isExact ? formatCoordinates(location) : region, getCountryName(country))}
       onPress={onPress}
     />
