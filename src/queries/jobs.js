@@ -47,6 +47,10 @@ export function isJobDetailKey([scope, , resource]) {
   return scope === 'job' && resource === 'detail';
 }
 
+export function isJobSegmentKey([scope, resource]) {
+  return scope === 'jobs' && resource === 'segment';
+}
+
 export function listCachedSegment(queryClient, segment) {
   return flattenPages(queryClient.getQueryData(jobKeys.segment(segment))) ?? [];
 }

@@ -4,6 +4,7 @@ import { getIssuesQuery } from '../../queries/issues';
 import {
   getJobDetailQuery,
   getJobSegmentQuery,
+  isJobSegmentKey,
   jobKeys,
   listCachedDetails,
   listCachedSegment,
@@ -88,8 +89,11 @@ export function createJobSynchronizer({
     }
 
     replaceListedJob(queryClient, jobId, job);
-    // A response in flight may predate the change.
-    invalidateAllAfterResponse(queryClient, { queryKey: jobKeys.lists, fetchStatus: 'fetching' });
+    invalidateAllAfterResponse(queryClient, {
+      queryKey: jobKeys.lists,
+      // A segment now has the change, unless a response in flight predates it.
+      predicate: ({ queryKey, state }) => !isJobSegmentKey(queryKey) || state.fetchStatus === 'fetching',
+    });
     await saveCache();
   }
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -7,10 +7,8 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useIsDriver } from '../../../hooks/useSession';
 import { useLocationAccess, useSharingStatus } from '../../../hooks/useTracking';
 import { useUnsentWork } from '../../../hooks/useUnsentWork';
+import { logUnexpectedError } from '../../../utils/logging';
 import { listChecks } from './checks';
-
-// Opening the screen makes a request, so an older contact means that it has had no response.
-const MAX_CONTACT_AGE_MS = 60_000;
 
 /** `checks` is undefined until the phone's state has been read. It is read again on each return to the foreground. */
 export function usePhoneCheck() {
@@ -22,21 +20,20 @@ export function usePhoneCheck() {
   const access = useLocationAccess();
   const sharingStatus = useSharingStatus();
   const unsentWork = useUnsentWork();
+  const [hasRequestFailed, setHasRequestFailed] = useState(false);
 
-  const {
-    mutateAsync: runChecks,
-    isPending,
-    submittedAt,
-  } = useMutation({
-    mutationFn: () =>
-      Promise.allSettled([phoneCheck.synchronize(), tracker.synchronize(), api.profile.getProfile()]),
+  const { mutate, mutateAsync, isPending } = useMutation({
+    mutationFn() {
+      phoneCheck.synchronize().catch(logUnexpectedError);
+      tracker.synchronize();
+      return api.profile.getProfile();
+    },
+    onSettled: (profile, error) => setHasRequestFailed(Boolean(error)),
   });
-  useEffect(() => {
-    runChecks();
-  }, [runChecks]);
+  useEffect(() => mutate(), [mutate]);
 
   const isLoaded = access !== null && deviceState.hasNotificationPermission !== null;
-  const isReachable = isOnline && lastContactTimeMs > submittedAt - MAX_CONTACT_AGE_MS;
+  const isReachable = isOnline && !hasRequestFailed;
   const state = {
     ...deviceState,
     access,
@@ -48,7 +45,7 @@ export function usePhoneCheck() {
   };
   return {
     checks: isLoaded ? listChecks(state) : undefined,
-    runChecks: () => runChecks(),
+    runChecks: () => mutateAsync().catch(logUnexpectedError),
     isChecking: isPending,
   };
 }
