@@ -1,4 +1,7 @@
+import dayjs from 'dayjs';
 import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
+import { buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
+import { buildPosition, postPositions } from '../../server/test/support/trackingFixtures.js';
 import {
   confirmSheet,
   fillField,
@@ -71,4 +74,19 @@ test('jobs list states', async ({ server, openApp }) => {
   await failRequests(page, /\/jobs\?/);
   await restartWithoutCache(page);
   await captureScreen(page, 'jobs-error', 'Could not load this');
+});
+
+test('a late current job', async ({ server, openApp }) => {
+  const { driver, job } = await createJobFixture(server, {
+    status: 'en_route_to_load',
+    loading: buildSite({
+      windowStart: dayjs().subtract(2, 'hour').toISOString(),
+      windowEnd: dayjs().add(20, 'minute').toISOString(),
+    }),
+  });
+  await postPositions(driver, job, [buildPosition(server, { lat: -26.3, lng: 29.6 })]).expect(200);
+
+  const page = await openApp(driver, { geolocation: { latitude: -26.3, longitude: 29.6 } });
+
+  await captureScreen(page, 'jobs-driver-late', /after the window ends/);
 });

@@ -1,7 +1,8 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { getIssueQuery, getIssuesQuery, storeIssue } from '../queries/issues';
 import { usePagedQuery } from './usePagedQuery';
 import { useRuntime } from './useRuntime';
+import { useScreenQuery } from './useScreenQuery';
 import { useIsDriver } from './useSession';
 
 /** @param {'unresolved' | 'resolved'} status */
@@ -11,8 +12,7 @@ export function useIssueList(status) {
 
 /** For an issue whose job has moved to another transporter. Any other is part of its job. */
 export function useIssue(issueId) {
-  const { data, error, refetch } = useQuery(getIssueQuery(useRuntime().api, issueId));
-  return { issue: data, error, refetch };
+  return useScreenQuery(getIssueQuery(useRuntime().api, issueId));
 }
 
 function summarizeIssues({ pages: [{ items, unresolvedCount, unacknowledgedCriticalCount }] }) {

@@ -19,7 +19,7 @@ export const MAX_FONT_SCALE = 1.6;
 const HEADING = 'DMSans_700Bold';
 const REGULAR = 'Inter_400Regular';
 const SEMIBOLD = 'Inter_600SemiBold';
-const MONO = 'DMMono_500Medium';
+export const MONO = 'DMMono_500Medium';
 
 const TEXT_STYLES = {
   display: { fontFamily: HEADING, fontSize: 38, lineHeight: 46 },

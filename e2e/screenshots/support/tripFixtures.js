@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { renderTicketImage } from '../../../server/dev/sampleFiles.js';
+import { getTicketNo, renderTicketImage } from '../../../server/dev/sampleFiles.js';
 import {
   buildJobInput,
   createJobFixture,
@@ -15,7 +15,7 @@ const STEPS = [
   { status: 'accepted', minutes: 5 },
   { status: 'en_route_to_load', minutes: 20 },
   { status: 'at_loading', minutes: 65 },
-  { status: 'loaded', minutes: 140, proof: { weightT: 34.18, ticketNo: '0048213' } },
+  { status: 'loaded', minutes: 140, weightT: 34.18 },
   { status: 'en_route_to_offload', minutes: 150 },
   { status: 'at_offloading', minutes: 655, siteField: 'offloading' },
 ];
@@ -42,14 +42,22 @@ export async function createTripFixture(server, status) {
     .where({ id: job.id })
     .update({ createdAt: createdAt.toDate(), statusChangedAt: createdAt.toDate() });
 
-  for (const { status: to, minutes, proof, siteField = 'loading' } of steps) {
+  for (const { status: to, minutes, weightT, siteField = 'loading' } of steps) {
     const { lat, lng } = job[siteField];
     const capture = { at: createdAt.add(minutes, 'minute').toISOString(), lat, lng };
-    if (proof) {
-      const file = await renderTicketImage({ siteName: 'Highveld Colliery' });
-      await postProof(users.driver, job, { ...proof, ...capture, file }).expect(201);
+    if (weightT) {
+      const printedAt = new Date(capture.at);
+      const file = await renderTicketImage({ siteName: job.loading.name, weightT, printedAt });
+      await postProof(users.driver, job, {
+        ...capture,
+        weightT,
+        ticketNo: getTicketNo(printedAt),
+        file,
+      }).expect(201);
     }
     await postStatus(users.driver, job, to, capture).expect(200);
   }
+  const { lat: latitude, lng: longitude } = job[steps.at(-1).siteField ?? 'loading'];
+  users.driver.geolocation = { latitude, longitude };
   return { ...users, job: await fetchJob(users.driver, job) };
 }

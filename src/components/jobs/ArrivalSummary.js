@@ -1,13 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { getLatenessMs, isAtSite, isOnTime } from '../../domain/jobs';
+import { formatShortDuration } from '../../domain/map/stops';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { i18n } from '../../i18n';
-import { formatDuration, formatTimestamp } from '../../utils/dates';
+import { formatTimestamp } from '../../utils/dates';
 import { Column, Text } from '../ui';
 
 function describeEstimate(job) {
   const latenessMs = getLatenessMs(job);
-  if (latenessMs) return i18n.t('jobs.lateBy', { duration: formatDuration(latenessMs) });
+  if (latenessMs) return i18n.t('jobs.lateBy', { duration: formatShortDuration(latenessMs) });
   if (job.etaOutdatedSince) return i18n.t('map.asOf', { time: formatTimestamp(job.etaOutdatedSince) });
   return isOnTime(job) ? i18n.t('map.onTime') : i18n.t('map.figure.arrive');
 }
@@ -15,7 +16,7 @@ function describeEstimate(job) {
 function getSummary(job, currentTimeMs) {
   if (isAtSite(job)) {
     return {
-      value: formatDuration(currentTimeMs - Date.parse(job.statusChangedAt)),
+      value: formatShortDuration(currentTimeMs - Date.parse(job.statusChangedAt)),
       note: i18n.t('map.figure.onSite'),
     };
   }

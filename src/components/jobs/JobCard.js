@@ -8,7 +8,7 @@ import { useIsDriver } from '../../hooks/useSession';
 import { useLanguage } from '../../hooks/useSettings';
 import { spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
-import { Card, Text } from '../ui';
+import { Card, Column, Text } from '../ui';
 import ArrivalSummary from './ArrivalSummary';
 import JobCardHeader from './JobCardHeader';
 import JobDriverRow from './JobDriverRow';
@@ -44,10 +44,12 @@ function JobCard({ job }) {
       style={{ marginBottom: spacing.md }}
     >
       <JobCardHeader job={job} />
-      <RouteTitle job={job} />
-      <Text variant="small" color="textMuted">
-        {joinDetails(formatPickup(job), job.cargo, formatWeight(getLoadWeightT(job)))}
-      </Text>
+      <Column gap="xxs">
+        <RouteTitle job={job} />
+        <Text variant="small" color="textMuted">
+          {joinDetails(formatPickup(job), job.cargo, formatWeight(getLoadWeightT(job)))}
+        </Text>
+      </Column>
       {isDriver && !isJobOpen(job) && <ProofStatusLine job={job} />}
       <LiveSection job={job} isDriver={isDriver} />
     </Card>

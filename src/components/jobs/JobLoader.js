@@ -7,7 +7,7 @@ import ScrollBody from '../ScrollBody';
 import { EmptyState, ErrorState, RowGroupSkeleton } from '../ui';
 
 /**
- * Renders `children(job, refetch)` once the job is available, and until then a screen that says why it is not.
+ * Renders `children(job, query)` once the job is available, and until then a screen that says why it is not.
  *
  *   <JobLoader jobId={jobId} title="Job chat">{(job) => <ChatThread job={job} />}</JobLoader>
  */
@@ -20,8 +20,9 @@ export default function JobLoader({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { job, error, refetch } = useJob(jobId);
-  if (job) return children(job, refetch);
+  const query = useJob(jobId);
+  const { job, error, refetch } = query;
+  if (job) return children(job, query);
 
   const isUnavailable = error?.code === 'not_found';
   if (isUnavailable && unavailableScreen) return unavailableScreen;

@@ -1,4 +1,6 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
+import { useTextStyles } from '../../hooks/useSettings';
+import { MONO } from '../../theme/typography';
 import Text from './Text';
 
 /**
@@ -7,13 +9,15 @@ import Text from './Text';
  *   <FigureText value="312 km" />
  */
 export default function FigureText({ value, variant = 'monoLarge', color }) {
+  const isMonospaced = useTextStyles()[variant].fontFamily === MONO;
+
   return (
     <Text variant={variant} color={color}>
       {value.split(/(\s)/).map((part, index) =>
         part.trim() ? (
           part
         ) : (
-          <NativeText key={index} style={styles[variant]}>
+          <NativeText key={index} style={isMonospaced && styles[variant]}>
             {part}
           </NativeText>
         ),

@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { sizes, spacing } from '../../theme/tokens';
 import Text from './Text';
 import Touchable from './Touchable';
 
 /**
- * Underlined tabs for a TitleBar. A count above zero follows its label.
+ * Underlined tabs for a TitleBar. A count above zero follows its label. With large text they scroll sideways.
  *
  *   <SegmentTabs tabs={[{ value: 'assigned', label: 'Assigned', count: 2 }]} value={segment} onChange={setSegment} />
  */
@@ -13,7 +13,15 @@ export default function SegmentTabs({ tabs, value, onChange }) {
   const { colors } = useTheme();
 
   return (
-    <View role="tablist" style={styles.tabList}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.tabList}
+    >
       {tabs.map((tab) => {
         const isSelected = tab.value === value;
         return (
@@ -35,15 +43,16 @@ export default function SegmentTabs({ tabs, value, onChange }) {
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  tabList: { flexDirection: 'row', paddingHorizontal: spacing.sm },
+  scrollView: { flexGrow: 0 },
+  tabList: { flexGrow: 1, paddingHorizontal: spacing.sm },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
+
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,

@@ -8,6 +8,7 @@ export default function JumpToUnreadButton({ count, isLoading, onPress }) {
 
   return (
     <Button
+      variant="outline"
       size="pill"
       icon="arrow-up"
       label={t('chat.unreadCount', { count })}

@@ -11,33 +11,33 @@ import { useIsDriver } from '../../hooks/useSession';
 
 function TransferredIssueLoader({ issueId, title, children }) {
   const { t } = useTranslation();
-  const { issue, error, refetch } = useIssue(issueId);
-  if (issue) return children(issue, undefined, refetch);
+  const query = useIssue(issueId);
+  if (query.data) return children(query.data, undefined, query);
   return (
     <PendingRecordScreen
       title={title}
       missingIcon="warning-outline"
       missingTitle={t('issues.missingTitle')}
-      error={error}
-      onRetry={refetch}
+      error={query.error}
+      onRetry={query.refetch}
     />
   );
 }
 
 /**
- * Renders `children(issue, job, refetch)` once the issue is available. Staff keep an issue whose job has moved to
+ * Renders `children(issue, job, query)` once the issue is available. Staff keep an issue whose job has moved to
  * another transporter, and `job` is then undefined.
  */
 export default function IssueLoader({ jobId, issueId, title, children }) {
   const { t } = useTranslation();
   const isDriver = useIsDriver();
 
-  function renderIssue(job, refetch) {
+  function renderIssue(job, query) {
     const issue = job.issues.find(({ id }) => id === issueId);
-    if (issue) return children(issue, job, refetch);
+    if (issue) return children(issue, job, query);
     return (
       <Screen header={<NavigationBar title={title} subtitle={formatJobSubtitle(job)} />}>
-        <ScrollBody onRefresh={refetch}>
+        <ScrollBody onRefresh={query.refetch}>
           <MissingJobRecord jobId={jobId} icon="warning-outline" title={t('issues.missingTitle')} />
         </ScrollBody>
       </Screen>

@@ -5,6 +5,7 @@ import NavigationBar from '../../components/NavigationBar';
 import QueueItemStatus from '../../components/queue/QueueItemStatus';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
+import StaleDataNotice from '../../components/StaleDataNotice';
 import { Notice } from '../../components/ui';
 import { isCriticalIssueUnsent } from '../../domain/issues';
 import { formatJobSubtitle } from '../../domain/jobText';
@@ -45,7 +46,7 @@ function IssueSections({ job, issue }) {
 }
 
 /** `job` is undefined when it has moved to another transporter. */
-function IssueDetail({ job, issue, onRefresh }) {
+function IssueDetail({ job, issue, query }) {
   const { t } = useTranslation();
   const canAct = !useIsDriver() && issue.status !== 'resolved';
   const [isResolving, setIsResolving] = useState(false);
@@ -57,7 +58,8 @@ function IssueDetail({ job, issue, onRefresh }) {
       }
       footer={canAct && <IssueActions issue={issue} onResolve={() => setIsResolving(true)} />}
     >
-      <ScrollBody onRefresh={onRefresh}>
+      <ScrollBody onRefresh={query.refetch}>
+        <StaleDataNotice query={query} />
         <IssueSections job={job} issue={issue} />
       </ScrollBody>
       {isResolving && <ResolveIssueSheet issue={issue} job={job} onClose={() => setIsResolving(false)} />}
@@ -72,7 +74,7 @@ export default function IssueScreen({ route }) {
 
   return (
     <IssueLoader jobId={jobId} issueId={issueId} title={t('issues.title')}>
-      {(issue, job, refetch) => <IssueDetail key={issue.id} job={job} issue={issue} onRefresh={refetch} />}
+      {(issue, job, query) => <IssueDetail key={issue.id} job={job} issue={issue} query={query} />}
     </IssueLoader>
   );
 }

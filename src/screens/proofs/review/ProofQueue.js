@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ScrollBody from '../../../components/ScrollBody';
+import StaleDataNotice from '../../../components/StaleDataNotice';
 import { Button, Card, EmptyState, ErrorState, Row, Skeleton, SkeletonGroup } from '../../../components/ui';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useFileUri } from '../../../hooks/useMedia';
@@ -94,10 +95,12 @@ export default function ProofQueue({ queue }) {
     );
   }
 
+  const isEmpty = isLoaded && remainingCount <= 0;
   const pendingState = error ? <ErrorState error={error} onRetry={refetch} /> : <ProofQueueSkeleton />;
   return (
     <ScrollBody onRefresh={refetch}>
-      {isLoaded && remainingCount <= 0 ? (
+      {isEmpty && <StaleDataNotice query={queue} />}
+      {isEmpty ? (
         <EmptyState
           icon="checkmark-done"
           tone="success"

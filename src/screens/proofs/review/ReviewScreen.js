@@ -45,7 +45,7 @@ function AdminReview({ segment, onSegmentChange }) {
     <>
       <QueueProgress queue={queue} />
       <IconButton
-        icon="checkmark-done"
+        icon="git-compare-outline"
         tone="plain"
         label={t('tickets.title')}
         onPress={() => navigation.navigate('MatchTickets')}

@@ -14,7 +14,7 @@ const MIN_LOADED_PROOF_COUNT = 3;
  */
 export function useProofQueue({ isVisible }) {
   const { api, queryClient } = useRuntime();
-  const { items, error, refetch, loadNextPage } = usePagedQuery(getPendingProofsQuery(api));
+  const { items, error, staleSince, refetch, loadNextPage } = usePagedQuery(getPendingProofsQuery(api));
   const pendingCount = usePendingProofCount();
   const [state, dispatch] = useReducer(reduceProofQueue, INITIAL_QUEUE_STATE);
   const decisions = useProofDecisions({ onUndone: (proof) => dispatch({ type: 'restored', proof }) });
@@ -44,6 +44,7 @@ export function useProofQueue({ isVisible }) {
   return {
     isLoaded: items !== undefined,
     error,
+    staleSince,
     refetch,
     proof: shownProof,
     nextProof: proofs.find(({ id }) => id !== shownProof.id),
