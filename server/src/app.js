@@ -5,7 +5,6 @@ import { TRACKING_PAGE_PATH } from './domain/trackingLinks.js';
 import { authenticateRequests, reauthenticateSlowRequests } from './middleware/authentication.js';
 import { validateContract } from './middleware/contractValidation.js';
 import { rejectUnknownRoute, sendErrorResponse } from './middleware/errorResponses.js';
-import { shedPositionRequests } from './middleware/loadShedding.js';
 import { identifyPositionRequests, isPositionRequest, skipWhen } from './middleware/positionRequests.js';
 import { limitRequestRate } from './middleware/rateLimiting.js';
 import { logFailedPositionRequests, logRequests } from './middleware/requestLogging.js';
@@ -36,7 +35,7 @@ export function createApp(dependencies) {
     // The app reads `Date` to measure its clock offset.
     app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Date', 'Retry-After', 'X-Request-Id'] }));
   }
-  app.use(shedPositionRequests(dependencies));
+  app.use(dependencies.loadShedder.admitRequest);
   app.use(skipWhen(isPositionRequest, compression({ level: GZIP_LEVEL })));
   app.use(TRACKING_PAGE_PATH, createTrackingPageRouter(dependencies));
 

@@ -7,6 +7,7 @@ import { createBatchedQueries } from './database/batchedQueries.js';
 import { connectToDatabase, LONG_RUNNING_POOL, REQUEST_POOL } from './database/connection.js';
 import { createHttpServer, disableKeepAlive, startListening } from './httpServer.js';
 import { countSmsFailures, createMetrics, startMetricsServer } from './metrics.js';
+import { createLoadShedder } from './middleware/loadShedding.js';
 import { createEventPublisher } from './realtime/eventPublisher.js';
 import { startPositionBroadcaster } from './realtime/positionBroadcaster.js';
 import { startReauthorisation } from './realtime/reauthorisation.js';
@@ -35,12 +36,14 @@ export async function startServer(adapters) {
     pdfWorkers: createPdfWorkers(),
     exportLimit: createExportLimit(),
     routeProvider: config.routeProviderUrl ? createValhallaRouteProvider(config.routeProviderUrl) : null,
+    loadShedder: createLoadShedder({ logger, metrics }),
     metrics,
     ...adapters,
     smsGateway: countSmsFailures(adapters.smsGateway, metrics),
   };
 
   const httpServer = createHttpServer(createApp(dependencies));
+  httpServer.on('connection', dependencies.loadShedder.pauseAdmission);
   socketServer.io.attach(httpServer);
   registerSocketHandlers(socketServer.io, dependencies);
   await startListening(httpServer, config);

@@ -7,22 +7,25 @@ const MAX_LIVE_BODY_BYTES = 2048;
 const LIVE_LIMITS = { maxRunningCount: 64, maxWaitMs: 1000 };
 const BACKLOG_LIMITS = { maxRunningCount: 6, maxWaitMs: 250 };
 const MAX_UNSHED_COUNT = 64;
+// Each waiting request holds a connection. Beyond this number, a request is refused at once.
+const MAX_QUEUE_LENGTH = 1000;
 // A request whose body is still arriving after this time costs no CPU, so it gives up its slot.
 const BODY_ARRIVAL_TIMEOUT_MS = 100;
+const MAX_PAUSE_MS = 20;
 const RETRY_AFTER_SECONDS = 5;
 const LOG_INTERVAL_MS = 10_000;
 const OVERLOAD_BODY = JSON.stringify(
   new OverloadError('The server has more position requests than it can process'),
 );
 
-/** Starts requests in order of arrival. `onTimeout` decides whether one that has waited `maxWaitMs` is refused. */
-function createAdmissionQueue({ maxRunningCount, maxWaitMs }, onTimeout) {
+/** Starts requests in order of arrival. `shedRequest(response)` returns whether it has refused a surplus one. */
+function createAdmissionQueue({ maxRunningCount, maxWaitMs }, { isPaused, shedRequest }) {
   const runningEntries = new Set();
   const waitingEntries = new Set();
 
   function startWaitingRequests() {
     for (const entry of waitingEntries) {
-      if (runningEntries.size >= maxRunningCount) return;
+      if (runningEntries.size >= maxRunningCount || isPaused()) return;
       waitingEntries.delete(entry);
       runningEntries.add(entry);
       clearTimeout(entry.timer);
@@ -44,11 +47,12 @@ function createAdmissionQueue({ maxRunningCount, maxWaitMs }, onTimeout) {
   }
 
   function expireEntry(entry) {
-    if (onTimeout(entry.response)) removeEntry(entry);
+    if (shedRequest(entry.response)) removeEntry(entry);
     else entry.timer.refresh();
   }
 
   function addRequest(request, response, next) {
+    if (waitingEntries.size >= MAX_QUEUE_LENGTH && shedRequest(response)) return;
     const entry = { request, response, next, timer: null };
     entry.timer = setTimeout(expireEntry, maxWaitMs, entry);
     waitingEntries.add(entry);
@@ -56,16 +60,19 @@ function createAdmissionQueue({ maxRunningCount, maxWaitMs }, onTimeout) {
     startWaitingRequests();
   }
 
-  return { addRequest, countRequests: () => runningEntries.size + waitingEntries.size };
+  return { addRequest, startWaitingRequests, countRequests: () => runningEntries.size + waitingEntries.size };
 }
 
 /**
  * Limits position requests before they are authenticated or parsed, and refuses the surplus with 503. No other request
  * is shed: a phone keeps its positions and sends them again, and no user waits for them.
  */
-export function shedPositionRequests({ logger, metrics }) {
-  const liveQueue = createAdmissionQueue(LIVE_LIMITS, shedRequest);
-  const backlogQueue = createAdmissionQueue(BACKLOG_LIMITS, shedRequest);
+export function createLoadShedder({ logger, metrics }) {
+  const queueOptions = { isPaused: () => pendingResumption !== null, shedRequest };
+  const liveQueue = createAdmissionQueue(LIVE_LIMITS, queueOptions);
+  const backlogQueue = createAdmissionQueue(BACKLOG_LIMITS, queueOptions);
+  let pendingResumption = null;
+  let pauseStartMs = 0;
   let nextLogTimeMs = 0;
 
   /** Returns whether it has responded. It throws no error, whose stack trace and log line would add to the load. */
@@ -86,9 +93,31 @@ export function shedPositionRequests({ logger, metrics }) {
     return true;
   }
 
-  return (request, response, next) => {
+  function admitRequest(request, response, next) {
     if (!isPositionRequest(request)) return next();
     const isLive = Number(request.headers['content-length']) <= MAX_LIVE_BODY_BYTES;
     (isLive ? liveQueue : backlogQueue).addRequest(request, response, next);
-  };
+  }
+
+  function resumeAdmission() {
+    pendingResumption = null;
+    liveQueue.startWaitingRequests();
+    backlogQueue.startWaitingRequests();
+  }
+
+  /**
+   * Node accepts one connection for each turn of the event loop, so long turns would leave new clients waiting for
+   * seconds. After a connection, no position request starts until a whole turn has passed without another, or for
+   * MAX_PAUSE_MS.
+   */
+  function pauseAdmission() {
+    if (pendingResumption === null) pauseStartMs = performance.now();
+    clearImmediate(pendingResumption);
+    if (performance.now() - pauseStartMs > MAX_PAUSE_MS) return resumeAdmission();
+    pendingResumption = setImmediate(() => {
+      pendingResumption = setImmediate(resumeAdmission);
+    });
+  }
+
+  return { admitRequest, pauseAdmission };
 }
