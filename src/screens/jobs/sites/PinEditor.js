@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import MapFrame from '../../../components/map/MapFrame';
 import NavigationBar from '../../../components/NavigationBar';
 import Screen from '../../../components/Screen';
-import { Button, Row, Text } from '../../../components/ui';
+import { Button, DoubleTapOverlay, Row, Text } from '../../../components/ui';
 import { useMapCamera } from '../../../hooks/useMapCamera';
 import { formatCoordinates, formatDistance, getDistanceM } from '../../../utils/geography';
 import CenterPin from './CenterPin';
@@ -61,6 +61,7 @@ export default function PinEditor({ position, onSave, onClose }) {
           </MapFrame>
         </Screen>
       </GestureHandlerRootView>
+      <DoubleTapOverlay />
     </Modal>
   );
 }
