@@ -10,7 +10,7 @@ import { createJobFixture } from '../../server/test/support/jobFixtures.js';
 import {
   fillInvitation,
   getRelativeDate,
-  openFromMore,
+  openFromOffice,
   openRow,
   openUser,
 } from '../support/accountActions.js';
@@ -120,7 +120,7 @@ test('transporters', async ({ server, openApp }) => {
   });
   await admin.client.post(`/invitations/${invitation.id}/revoke`).expect(200);
   const page = await openApp(admin);
-  await openFromMore(page, 'People');
+  await openFromOffice(page, 'People');
   await openRow(page, 'Companies');
   await captureScreen(page, 'companies', 'Ridgeway Haulage');
 
@@ -171,7 +171,7 @@ test('vehicle documents and warnings', async ({ server, openApp }) => {
   await signInDrivers(server, admin, buildDrivers(3).slice(1), 'Vaal Freight');
 
   const page = await openApp(admin);
-  await openFromMore(page, 'Documents');
+  await openFromOffice(page, 'Documents');
   await openTab(page, 'Company');
   await fillField(page, 'Title, driver, company or truck', vehicleReg.toLowerCase());
   await captureScreen(page, 'documents-search', 'Roadworthy');

@@ -1,6 +1,6 @@
 import { generatePhone, signInUser } from '../../server/test/support/accountFixtures.js';
 import { buildWorkbook } from '../../server/test/support/spreadsheetFixtures.js';
-import { openFromMore, openRow } from './accountActions.js';
+import { openFromOffice, openRow } from './accountActions.js';
 import { pressButton } from './actions.js';
 
 export const TRANSPORTER_NAMES = [
@@ -80,7 +80,7 @@ export async function buildDriverListFile(drivers) {
 }
 
 export async function openImport(page) {
-  await openFromMore(page, 'People');
+  await openFromOffice(page, 'People');
   await openRow(page, 'Import drivers');
 }
 
