@@ -11,6 +11,7 @@ import { getDriverJobsQuery } from '../queries/jobs';
 import { findInCachedPages } from '../queries/pagination';
 import { usePagedQuery } from './usePagedQuery';
 import { useRuntime } from './useRuntime';
+import { getStaleSince } from './useScreenQuery';
 import { useCurrentUser } from './useSession';
 
 // No socket event reports a first sign-in or a deletion request, so each mount refetches.
@@ -35,9 +36,15 @@ export function useTransporters() {
 /** Until the request succeeds, `user` is the row of a cached list, if any. */
 export function useUser(userId) {
   const { api, queryClient } = useRuntime();
-  const { data, error, refetch } = useQuery({ ...getUserQuery(api, userId), ...REFETCH_OPTIONS });
+  const query = useQuery({ ...getUserQuery(api, userId), ...REFETCH_OPTIONS });
+  const { data, error, refetch } = query;
   if (error?.code === 'not_found') return { error, refetch };
-  return { user: data ?? findInCachedPages(queryClient, accountKeys.all, userId), error, refetch };
+  return {
+    user: data ?? findInCachedPages(queryClient, accountKeys.all, userId),
+    error,
+    staleSince: getStaleSince(query),
+    refetch,
+  };
 }
 
 export function useDriverJobs(driverId) {

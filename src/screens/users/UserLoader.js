@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import PendingRecordScreen from '../../components/PendingRecordScreen';
 import { useUser } from '../../hooks/useUsers';
 
-/** Renders `children(user, refetch)` once the user is available. */
+/** Renders `children(user, query)` once the user is available. */
 export default function UserLoader({ userId, children }) {
   const { t } = useTranslation();
-  const { user, error, refetch } = useUser(userId);
-  if (user) return children(user, refetch);
+  const query = useUser(userId);
+  const { user, error, refetch } = query;
+  if (user) return children(user, query);
 
   return (
     <PendingRecordScreen

@@ -5,6 +5,7 @@ import DocumentsCard from '../../components/documents/DocumentsCard';
 import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
+import StaleDataNotice from '../../components/StaleDataNotice';
 import { Button, Notice } from '../../components/ui';
 import UserDetails from '../../components/users/UserDetails';
 import { canManageUser } from '../../domain/users';
@@ -26,7 +27,7 @@ function DriverDocumentsCard({ driver: { id, name } }) {
   );
 }
 
-function UserOverview({ user, refetch }) {
+function UserOverview({ user, query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentUser = useCurrentUser();
@@ -49,7 +50,8 @@ function UserOverview({ user, refetch }) {
       header={<NavigationBar title={t(`roles.${user.role}`)} actions={editButton} />}
       footer={canManage && !user.active && <ReactivateButton user={user} />}
     >
-      <ScrollBody onRefresh={refetch}>
+      <ScrollBody onRefresh={query.refetch}>
+        <StaleDataNotice query={query} />
         <UserSummary user={user} canContact={!isCurrentUser} />
         {user.deletionScheduledAt && (
           <Notice
@@ -96,7 +98,7 @@ function UserOverview({ user, refetch }) {
 export default function UserScreen({ route }) {
   return (
     <UserLoader userId={route.params.userId}>
-      {(user, refetch) => <UserOverview user={user} refetch={refetch} />}
+      {(user, query) => <UserOverview user={user} query={query} />}
     </UserLoader>
   );
 }

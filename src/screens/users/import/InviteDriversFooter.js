@@ -17,7 +17,7 @@ export default function InviteDriversFooter({ driverCount, unconfirmedCount, has
   const { showSuccess } = useFeedback();
   const [isSmsRequested, setIsSmsRequested] = useState(true);
   const { mutate: inviteDrivers, isPending, error, sentCount } = useInviteDrivers();
-  const discardGuard = useDiscardGuard(hasChoices || isPending);
+  const discardGuard = useDiscardGuard(hasChoices, { isSaving: isPending, saveError: error });
   const progressText = t('driverImport.progress', { sentCount, totalCount: driverCount });
 
   function handleInvited(count) {
