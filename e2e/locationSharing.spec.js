@@ -57,7 +57,7 @@ test('a trip done wholly offline keeps its track', async ({ server, openApp }) =
 
   await completeStep(page, 'Accept job');
   await completeStep(page, 'Drive to loading');
-  await driveOffline(page, [-25.85, -25.86]);
+  await driveOffline(page, [-25.855, -25.865]);
   await completeStep(page, 'Arrived at loading');
   await pressButton(page, 'Loaded');
   await captureWeighbridgeBill(page);
@@ -74,7 +74,7 @@ test('a trip done wholly offline keeps its track', async ({ server, openApp }) =
   await expect.poll(() => fetchJob(transporter, job)).toMatchObject({ status: 'delivered' });
   await expect
     .poll(() => listTrackLatitudes(transporter, job))
-    .toEqual(expect.arrayContaining([-25.85, -25.86, -25.88, -25.89, -25.9]));
+    .toEqual(expect.arrayContaining([-25.855, -25.865, -25.88, -25.89, -25.9]));
 });
 
 test('the driver confirms an arrival from the prompt near the site', async ({ server, openApp }) => {

@@ -2,9 +2,10 @@ import { memo, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import PlatformMap, { Marker, Polyline } from 'react-native-maps';
 import { LINE_STYLES } from '../components/map/lineStyles';
-import { getMarkerZIndex } from '../components/map/markers/markerKinds';
+import { getMarkerZIndex, MARKER_ANIMATION_MS } from '../components/map/markers/markerKinds';
 import MarkerSymbol from '../components/map/markers/MarkerSymbol';
 import { getDegreesPerPixel, getZoomForSpan } from '../domain/map/camera';
+import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
 import { useTheme } from '../hooks/useTheme';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -39,8 +40,24 @@ const NativeLine = memo(function NativeLine({ kind, positions, zIndex }) {
   );
 });
 
+/** Animates the marker to a new location. The returned coordinate follows afterwards, because a change of it is a jump. */
+function useSettledCoordinate(markerRef, latitude, longitude, isAnimated) {
+  const [coordinate, setCoordinate] = useState({ latitude, longitude });
+  const hasMoved = isAnimated && (coordinate.latitude !== latitude || coordinate.longitude !== longitude);
+
+  useEffect(() => {
+    if (!hasMoved) return undefined;
+    markerRef.current.animateMarkerToCoordinate({ latitude, longitude }, MARKER_ANIMATION_MS);
+    const timeoutId = setTimeout(() => setCoordinate({ latitude, longitude }), MARKER_ANIMATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [markerRef, hasMoved, latitude, longitude]);
+  return isAnimated ? coordinate : { latitude, longitude };
+}
+
 const NativeMarker = memo(function NativeMarker({ id, lat, lng, buttonLabel, onPress, ...symbolProps }) {
   const markerRef = useRef(null);
+  const isAnimated = !useIsMotionReduced() && symbolProps.kind === 'vehicle';
+  const coordinate = useSettledCoordinate(markerRef, lat, lng, isAnimated);
 
   // Android shows a bitmap of the symbol, and does not notice a change that leaves its size the same.
   useEffect(() => {
@@ -50,7 +67,7 @@ const NativeMarker = memo(function NativeMarker({ id, lat, lng, buttonLabel, onP
   return (
     <Marker
       ref={markerRef}
-      coordinate={{ latitude: lat, longitude: lng }}
+      coordinate={coordinate}
       anchor={CENTER_ANCHOR}
       zIndex={getMarkerZIndex(symbolProps)}
       accessibilityLabel={buttonLabel}

@@ -125,12 +125,13 @@ export function useRouteLayers(job, routeOptions) {
 
   const dots = recentPositions.map(({ at, lat, lng }) => ({ id: at, kind: 'dot', lat, lng }));
   const stops = route?.stops ?? [];
+  const markedStops = isJobOpen(job) ? stops.filter(({ isUnexpected }) => isUnexpected) : stops;
   const linePositions = lines.flatMap((line) => line.positions);
   return {
     lines,
     markers: [
       ...(vehiclePosition ? dots : []),
-      ...buildStopMarkers(stops),
+      ...buildStopMarkers(markedStops),
       ...SITE_FIELDS.map((siteField) => buildSiteMarker(job, siteField)),
     ],
     positions: [job.loading, job.offloading, vehiclePosition, ...linePositions].filter(Boolean),

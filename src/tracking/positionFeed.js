@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { VEHICLES_KEY } from '../queries/tracking';
 
-// A large fleet changes a job every second, and the vehicle list is not paged.
+// A large fleet changes a job every second.
 const VEHICLE_REFRESH_INTERVAL_MS = 10_000;
 
 /**
@@ -24,9 +24,16 @@ export function createPositionFeed({ queryClient }) {
   }
 
   function scheduleVehicleRefresh() {
-    const queryState = queryClient.getQueryState(VEHICLES_KEY);
-    if (!queryState) return;
-    const ageMs = queryState.fetchStatus === 'fetching' ? 0 : Date.now() - queryState.dataUpdatedAt;
+    const queryStates = queryClient
+      .getQueryCache()
+      .findAll({ queryKey: VEHICLES_KEY })
+      .map(({ state }) => state);
+    if (queryStates.length === 0) return;
+    const ageMs = Math.min(
+      ...queryStates.map(({ fetchStatus, dataUpdatedAt }) =>
+        fetchStatus === 'fetching' ? 0 : Date.now() - dataUpdatedAt,
+      ),
+    );
     refreshTimeoutId ??= setTimeout(refreshVehicles, Math.max(VEHICLE_REFRESH_INTERVAL_MS - ageMs, 0));
   }
 

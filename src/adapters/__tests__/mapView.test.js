@@ -6,7 +6,7 @@ import { CAMERA, renderMap, VEHICLE_MARKER } from '../../../test/renderMap';
 import { selectMapAdapter } from '../mapView';
 import NativeMap from '../NativeMap';
 
-const mockCommands = { animateToRegion: jest.fn(), redraw: jest.fn() };
+const mockCommands = { animateToRegion: jest.fn(), animateMarkerToCoordinate: jest.fn(), redraw: jest.fn() };
 
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 jest.mock('react-native-maps', () => {
@@ -177,6 +177,17 @@ describe('NativeMap', () => {
     fireEvent.press(screen.getByTestId('native-marker'));
 
     expect(onMarkerPress).toHaveBeenCalledWith('driver-1');
+  });
+
+  test('animates a vehicle to its next position', async () => {
+    const { setProps } = await renderReadyMap({ markers: [VEHICLE_MARKER] });
+
+    await setProps({ markers: [{ ...VEHICLE_MARKER, lat: -26, lng: 30 }] });
+
+    expect(mockCommands.animateMarkerToCoordinate).toHaveBeenCalledWith(
+      { latitude: -26, longitude: 30 },
+      1000,
+    );
   });
 
   test('redraws only the changed marker, and only on Android', async () => {

@@ -34,7 +34,13 @@ function TripPreviewMap({ job, layers }) {
   return (
     <View style={styles.map}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <MapFrame mapCamera={mapCamera} lines={lines} markers={markers} hasControls={false} />
+        <MapFrame
+          mapCamera={mapCamera}
+          lines={lines}
+          markers={markers}
+          hasControls={false}
+          header={!vehiclePosition && <View style={styles.siteLabelSpace} />}
+        />
       </View>
       <Row gap="xs" style={[styles.hint, { backgroundColor: colors.surface }]}>
         <Icon name="expand-outline" size={14} color="info" />
@@ -88,6 +94,7 @@ export default function LiveTripCard({ job }) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   map: { height: MAP_HEIGHT, pointerEvents: 'none' },
+  siteLabelSpace: { height: spacing.xl },
   hint: {
     position: 'absolute',
     top: spacing.sm,

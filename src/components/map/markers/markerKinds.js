@@ -17,6 +17,9 @@ export const MARKER_KINDS = {
   vehicle: { SymbolComponent: VehicleSymbol, width: 104, height: 84, zIndex: 4 },
 };
 
+// On Apple Maps, react-native-maps rounds a marker's animation down to whole seconds.
+export const MARKER_ANIMATION_MS = 1000;
+
 export function getMarkerZIndex({ kind, isSelected }) {
   return MARKER_KINDS[kind].zIndex + (isSelected ? 1 : 0);
 }

@@ -56,7 +56,13 @@ export default function VectorMap({ camera, viewport, lines, markers, onCameraCh
             inverseScale={inverseScale}
           />
           {visibleMarkers.map(({ lat, lng, ...marker }) => (
-            <VectorMarker key={marker.id} {...marker} inverseScale={inverseScale} onPress={onMarkerPress} />
+            <VectorMarker
+              key={marker.id}
+              {...marker}
+              projection={projection}
+              inverseScale={inverseScale}
+              onPress={onMarkerPress}
+            />
           ))}
         </Animated.View>
         <MapLegend camera={camera} viewport={viewport} />

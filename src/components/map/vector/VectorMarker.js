@@ -1,14 +1,39 @@
-import { memo } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { useIsMotionReduced } from '../../../hooks/useIsMotionReduced';
 import { sizes } from '../../../theme/tokens';
 import { Touchable } from '../../ui';
-import { getMarkerZIndex } from '../markers/markerKinds';
+import { getMarkerZIndex, MARKER_ANIMATION_MS } from '../markers/markerKinds';
 import MarkerSymbol from '../markers/MarkerSymbol';
 
+const NO_OFFSET = { x: 0, y: 0 };
 const HALF_SIZE = sizes.touchTarget / 2;
 
+/** The offset that slides a marker from its previous point. A change of `projection` moves the whole map at once. */
+function useSlideOffset(x, y, projection) {
+  const isMotionReduced = useIsMotionReduced();
+  const [offset] = useState(() => new Animated.ValueXY());
+  const previousRef = useRef({});
+
+  useLayoutEffect(() => {
+    const previous = previousRef.current;
+    previousRef.current = { x, y, projection };
+    if (isMotionReduced || previous.projection !== projection) return undefined;
+
+    offset.setValue({ x: previous.x - x, y: previous.y - y });
+    Animated.timing(offset, {
+      toValue: NO_OFFSET,
+      duration: MARKER_ANIMATION_MS,
+      useNativeDriver: true,
+    }).start();
+    return () => offset.setValue(NO_OFFSET);
+  }, [x, y, projection, isMotionReduced, offset]);
+  return offset;
+}
+
 /** `inverseScale` keeps the marker's size while the map is pinched. */
-function VectorMarker({ id, x, y, buttonLabel, inverseScale, onPress, ...symbolProps }) {
+function VectorMarker({ id, x, y, projection, buttonLabel, inverseScale, onPress, ...symbolProps }) {
+  const offset = useSlideOffset(x, y, projection);
   const layout = {
     left: x - HALF_SIZE,
     top: y - HALF_SIZE,
@@ -17,9 +42,9 @@ function VectorMarker({ id, x, y, buttonLabel, inverseScale, onPress, ...symbolP
   };
   // The symbol's box overflows the touch target, and must not take the touches of its neighbours.
   const symbol = (
-    <View style={styles.untouchable}>
+    <Animated.View style={[styles.untouchable, { transform: offset.getTranslateTransform() }]}>
       <MarkerSymbol {...symbolProps} />
-    </View>
+    </Animated.View>
   );
 
   if (!buttonLabel) {

@@ -2,15 +2,21 @@ import dayjs from 'dayjs';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormDateField from '../../../components/forms/FormDateField';
+import LaneWindowNotice from '../../../components/map/LaneWindowNotice';
 import { Notice } from '../../../components/ui';
 import FormSection from '../form/FormSection';
+import { setFormValues } from '../form/jobValues';
 import { getWindowEnd } from '../form/timeWindows';
 import TimeZoneNotice from './TimeZoneNotice';
 
-export default function WindowSection({ form }) {
+/** `loadingSite` is set for an offloading site, whose window its lane can suggest. */
+export default function WindowSection({ form, loadingSite }) {
   const { t } = useTranslation();
   const { control } = form;
-  const [windowStart, windowEnd] = useWatch({ control, name: ['windowStart', 'windowEnd'] });
+  const [windowStart, windowEnd, position] = useWatch({
+    control,
+    name: ['windowStart', 'windowEnd', 'position'],
+  });
   const hasEnded = Boolean(windowEnd) && dayjs().isAfter(windowEnd);
 
   function moveWindowEnd(newStart) {
@@ -24,6 +30,11 @@ export default function WindowSection({ form }) {
 
   return (
     <FormSection title={t('dispatch.site.window')}>
+      <LaneWindowNotice
+        loading={loadingSite}
+        offloading={{ ...position, windowStart, windowEnd }}
+        onApply={(timeWindow) => setFormValues(form, timeWindow)}
+      />
       <FormDateField
         control={control}
         name="windowStart"

@@ -48,12 +48,14 @@ export default function UsualStopsRow() {
 
   return (
     <>
-      <ItemRow
-        leading={<IconTile icon="pause-circle-outline" />}
-        title={title}
-        subtitle={t('map.usualStops.subtitle')}
-        onPress={() => setIsOpen(true)}
-      />
+      <RowGroup>
+        <ItemRow
+          leading={<IconTile icon="pause-circle-outline" />}
+          title={title}
+          subtitle={t('map.usualStops.subtitle')}
+          onPress={() => setIsOpen(true)}
+        />
+      </RowGroup>
       {isOpen && (
         <StopsSheet
           title={title}
