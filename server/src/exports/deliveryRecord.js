@@ -12,9 +12,10 @@ import {
   drawWeights,
 } from './recordSummary.js';
 import { formatInstant } from './recordText.js';
+import { drawTrip } from './recordTrip.js';
 
 /**
- * Runs in a worker thread, so `record` holds only data. It also has `measures`, `organisationName`, `timeZone`
+ * Runs in a worker thread, so `record` holds only data. It also has `measures`, `trip`, `organisationName`, `timeZone`
  * and `createdAt`.
  * @param {object} record
  * @param {object} record.job The contract's `JobDetail`, as the reader may see it.
@@ -33,6 +34,7 @@ export async function renderDeliveryRecord(record) {
   drawParties(document, record);
   drawSites(document, record);
   drawTimeline(document, record);
+  drawTrip(document, record);
   drawChanges(document, record);
   drawIssues(document, record);
   drawProofs(document, { ...record, proofFiles });

@@ -12,7 +12,7 @@ import {
 
 const COLUMN_WIDTHS = [175, 105, 120, 115];
 
-function drawTable(document, { heading, columnLabels, rows, emptyText }) {
+export function drawTable(document, { heading, columnLabels, rows, emptyText }) {
   if (rows.length === 0) {
     const emptyRow = [[{ text: emptyText, color: COLORS.textMuted }]];
     drawHeading(document, heading, measureRow(document, [CONTENT_WIDTH], emptyRow));

@@ -4,6 +4,7 @@ import { findProfile } from '../repositories/accounts/users.js';
 import { getDeliveryMeasures } from '../repositories/reports/deliveries.js';
 import { addLocationDescriptions } from './geography.js';
 import { getJobDetail } from './jobs/jobs.js';
+import { getTrip } from './tracking/trips.js';
 
 const IMAGE_SIDE_PX = 1400;
 const MAX_IMAGE_COUNT = 50;
@@ -42,13 +43,22 @@ export async function exportDeliveryRecord(dependencies, user, jobId, signal) {
   for (const field of ['events', 'issues', 'proofs']) {
     job[field] = await addLocationDescriptions(db, job[field]);
   }
-  const [measures, { organisationName, timeZone }, proofFiles] = await Promise.all([
+  const [measures, { organisationName, timeZone }, proofFiles, trip] = await Promise.all([
     getDeliveryMeasures(db, jobId),
     findProfile(db, user.id),
     readProofFiles(dependencies, job.proofs, signal),
+    getTrip(dependencies, user, job),
   ]);
 
-  const record = { job, measures, proofFiles, organisationName, timeZone, createdAt: clock.getCurrentTime() };
+  const record = {
+    job,
+    measures,
+    trip,
+    proofFiles,
+    organisationName,
+    timeZone,
+    createdAt: clock.getCurrentTime(),
+  };
   return {
     fileName: `delivery-record-${job.ref}.pdf`,
     content: await pdfWorkers.renderPdf('renderDeliveryRecord', record, signal),
