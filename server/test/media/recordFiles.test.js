@@ -81,3 +81,12 @@ test('returns 404 for the thumbnail of a missing file', async () => {
 
   expect(response.status).toBe(404);
 });
+
+test('returns 415 for the thumbnail of a stored image that cannot be read', async () => {
+  const fixture = await createProofsFixture([TICKET_JPEG]);
+  await writeFile(getStoredPath(fixture), TICKET_JPEG.subarray(0, 20));
+
+  const response = await fixture.admin.client.get(`/media/${fixture.proofs[0].objectKey}/thumbnail`);
+
+  expect(response.status).toBe(415);
+});
