@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import LaneWindowNotice from '../../../components/map/LaneWindowNotice';
 import { IconTile, ItemRow, RowGroup } from '../../../components/ui';
 import { formatWindow } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import FormSection from './FormSection';
+import { setFormValues } from './jobValues';
 import RowError from './RowError';
 
 const SITE_ICONS = { loading: 'arrow-up-circle-outline', offloading: 'arrow-down-circle-outline' };
@@ -32,6 +34,8 @@ function SiteRow({ siteField, validate }) {
 
 export default function RouteSection() {
   const { t } = useTranslation();
+  const form = useFormContext();
+  const [loadingSite, offloadingSite] = useWatch({ name: ['loading', 'offloading'] });
 
   function validateWindowOrder(offloading, { loading }) {
     const endsBeforeLoading = loading && dayjs(offloading.windowEnd).isBefore(loading.windowStart);
@@ -44,6 +48,12 @@ export default function RouteSection() {
         <SiteRow siteField="loading" />
         <SiteRow siteField="offloading" validate={validateWindowOrder} />
       </RowGroup>
+      <LaneWindowNotice
+        loading={loadingSite}
+        offloading={offloadingSite}
+        isWarningOnly
+        onApply={(timeWindow) => setFormValues(form, { offloading: { ...offloadingSite, ...timeWindow } })}
+      />
     </FormSection>
   );
 }
