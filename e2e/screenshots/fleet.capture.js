@@ -74,6 +74,13 @@ test('import states', async ({ server, openApp }) => {
   await pressSheetButton(page, /^Phone/);
   await page.getByRole('radio', { name: 'Nommer' }).click();
   await pressSheetButton(page, 'Done');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Invite 1 driver');
+  await captureScreen(page, 'import-offline', /Cannot reach Haulnote/);
+
+  await page.context().setOffline(false);
+  // A turning spinner never gives a stable layout.
+  await page.addStyleTag({ content: '* { animation-play-state: paused !important; }' });
   await page.route('**/invitation-batches', () => {});
   await pressButton(page, 'Invite 1 driver');
   await captureScreen(page, 'import-progress', '0 of 1 invited');

@@ -1,6 +1,6 @@
 import { i18n } from '../i18n';
 import { formatDate } from '../utils/dates';
-import { joinDetails, preventLineBreaks } from '../utils/text';
+import { joinDetails, preventLineBreaks, toSearchKey } from '../utils/text';
 
 export const DOCUMENT_SCOPES = ['job', 'company', 'driver'];
 
@@ -41,4 +41,15 @@ export function formatTypeAndValidity({ type, vehicleReg, expiresOn }, daysUntil
     vehicleReg && preventLineBreaks(vehicleReg),
     formatValidity(expiresOn, daysUntilExpiry),
   );
+}
+
+/** The registrations of a vehicle and its trailer that are not blank. */
+export function listRegistrations(vehicle) {
+  return [vehicle?.vehicleReg, vehicle?.trailerReg].filter(
+    (registration) => registration && toSearchKey(registration),
+  );
+}
+
+export function listRegistrationKeys(vehicles) {
+  return vehicles.flatMap(listRegistrations).map(toSearchKey);
 }

@@ -52,6 +52,7 @@ test.each([
   ['a byte order mark and CRLF', () => `\ufeff${DRIVER_LIST.replaceAll('\n', '\r\n')}`],
   ['mixed line ends', () => DRIVER_LIST.replace('\n', '\r')],
   ['semicolons below a title', () => `Drivers, January 2027\n\n${DRIVER_LIST.replaceAll(',', ';')}`],
+  ['a line of dashes', () => `${DRIVER_LIST}-----,-----`],
   ['tabs', () => DRIVER_LIST.replaceAll(',', '\t')],
   ['reversed columns', () => DRIVER_CELLS.map((cells) => cells.toReversed().join(', ')).join('\n')],
   ['an empty first column', () => DRIVER_LIST.replace(/^/gm, ',')],

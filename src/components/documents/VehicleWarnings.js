@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { listRegistrationKeys, listRegistrations } from '../../domain/documents';
 import { useVehicleWarnings } from '../../hooks/useFleet';
 import { toSearchKey } from '../../utils/text';
 import { Notice } from '../ui';
 
-function listRegistrations(vehicle) {
-  return [vehicle?.vehicleReg, vehicle?.trailerReg].filter(
-    (registration) => registration && toSearchKey(registration),
-  );
-}
-
 /**
- * Why `vehicle`, which holds form values, may not suit `driverId`. `allVehicles` are requested together, and `jobId`
- * is the job that is being changed.
+ * Why `vehicle`, which holds form values, may not suit `driverId`. Instances with the same `requestedKeys` share one
+ * request. `jobId` is the job that is being changed.
  */
-export default function VehicleWarnings({ vehicle, allVehicles = [vehicle], driverId, jobId }) {
+export default function VehicleWarnings({
+  vehicle,
+  requestedKeys = listRegistrationKeys([vehicle]),
+  driverId,
+  jobId,
+}) {
   const { t } = useTranslation();
-  const warnings = useVehicleWarnings(allVehicles.flatMap(listRegistrations).map(toSearchKey)).filter(
+  const warnings = useVehicleWarnings(requestedKeys).filter(
     (warning) =>
       warning.type !== 'job_in_progress' || (warning.driverId !== driverId && warning.jobId !== jobId),
   );

@@ -5,14 +5,12 @@ import { useTransporters } from '../../hooks/useUsers';
 import { Chip, ChipRow, Column, GroupTitle } from '../ui';
 
 /**
- * One chip for each transporter, or only for `transporterId`, which selects all of its free drivers or clears them.
+ * One chip for each transporter, which selects all of its free drivers or clears them.
  * `onChange` takes an updater of `selectedDrivers`.
  */
-export default function FreeDriverChips({ transporterId, selectedDrivers, onChange }) {
+export default function FreeDriverChips({ selectedDrivers, onChange }) {
   const { t } = useTranslation();
-  const transporters = (useTransporters().items ?? []).filter(
-    ({ id, freeDriverCount }) => freeDriverCount > 0 && id === (transporterId ?? id),
-  );
+  const transporters = (useTransporters().items ?? []).filter(({ freeDriverCount }) => freeDriverCount > 0);
   const { mutate: selectFreeDrivers } = useFetchFreeDrivers((freeDrivers) =>
     onChange((drivers) => [
       ...drivers,

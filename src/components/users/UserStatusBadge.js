@@ -3,6 +3,7 @@ import { Badge } from '../ui';
 
 const STATUS_TONES = {
   pending: 'warning',
+  expired: 'error',
   deleting: 'error',
   deactivated: 'neutral',
   onJob: 'info',

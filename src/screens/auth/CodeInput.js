@@ -38,6 +38,7 @@ export default function CodeInput({ code, length, errorText, onChange }) {
         maxLength={MAX_PASTE_LENGTH}
         renderCell={renderCell}
         rootStyle={styles.row}
+        textInputStyle={{ color: colors.transparent }}
         inputMode="numeric"
         keyboardAppearance={isDark ? 'dark' : 'light'}
         // Android offers Paste only with a visible caret.
@@ -55,6 +56,7 @@ export default function CodeInput({ code, length, errorText, onChange }) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm },
+
   cell: {
     flex: 1,
     alignItems: 'center',

@@ -61,7 +61,7 @@ function UserForm({ user }) {
   });
   const savedFields = {
     name: [t('users.name'), name],
-    phone: [t('forms.phone.label'), formatPhone(phone)],
+    phone: [t('forms.phone.label'), preventLineBreaks(formatPhone(phone))],
     licenceNo: [t('users.licenceNo'), licenceNo],
     licenceExpiry: [t('users.licenceExpiry'), licenceExpiry && formatDate(licenceExpiry)],
   };

@@ -76,7 +76,8 @@ export function parseTable(sheetRows, fields, chosenColumns) {
   return { headers, columns, rows };
 }
 
-/** A row for `parseTable`, or null when `cells` has no value. */
+/** A row for `parseTable`, or null when `cells` has no letter or digit, as in an empty row or a line of dashes. */
 export function toSheetRow(cells, rowNumber) {
-  return cells.some(getCellText) ? { rowNumber, cells: cells.slice(0, MAX_COLUMN_COUNT) } : null;
+  const hasValue = cells.some((cell) => /[\p{L}\p{N}]/u.test(cell ?? ''));
+  return hasValue ? { rowNumber, cells: cells.slice(0, MAX_COLUMN_COUNT) } : null;
 }

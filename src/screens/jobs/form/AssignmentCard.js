@@ -1,7 +1,6 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import VehicleWarnings from '../../../components/documents/VehicleWarnings';
 import { Card, Icon, IconButton, Row, Touchable } from '../../../components/ui';
 import { sizes, spacing } from '../../../theme/tokens';
 import { formatPhone } from '../../../utils/phoneNumbers';
@@ -10,21 +9,8 @@ import DriverIdentity from '../drivers/DriverIdentity';
 import VehicleFields from '../drivers/VehicleFields';
 import { useDriverRecord } from '../useDispatch';
 
-/** It watches every vehicle, so that the cards share one request. */
-function AssignmentWarnings({ driverId, jobId }) {
-  const [drivers, vehicles] = useWatch({ name: ['drivers', 'vehicles'] });
-  return (
-    <VehicleWarnings
-      vehicle={vehicles[driverId]}
-      allVehicles={drivers.map(({ id }) => vehicles[id])}
-      driverId={driverId}
-      jobId={jobId}
-    />
-  );
-}
-
 /** One driver of the job form, with their vehicle. */
-export default function AssignmentCard({ driver, jobId, hasNamesake, onPress, onRemove }) {
+export default function AssignmentCard({ driver, hasNamesake, onPress, onRemove }) {
   const { t } = useTranslation();
   const { control } = useFormContext();
   const driverRecord = useDriverRecord(driver);
@@ -52,7 +38,6 @@ export default function AssignmentCard({ driver, jobId, hasNamesake, onPress, on
         )}
       </Row>
       <VehicleFields control={control} name={`vehicles.${driver.id}`} />
-      <AssignmentWarnings driverId={driver.id} jobId={jobId} />
     </Card>
   );
 }
