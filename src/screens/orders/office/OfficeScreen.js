@@ -8,6 +8,7 @@ import { Avatar, Notice, Skeleton, SkeletonGroup, Touchable } from '../../../com
 import { useCurrentUser } from '../../../hooks/useSession';
 import { spacing } from '../../../theme/tokens';
 import { getErrorText } from '../../../utils/errors';
+import UsualStopsRow from '../../map/stops/UsualStopsRow';
 import MatchTicketsRow from '../tickets/MatchTicketsRow';
 import { useOfficeSummary } from '../useOrders';
 import OfficeTiles from './OfficeTiles';
@@ -66,6 +67,7 @@ export default function OfficeScreen({ navigation }) {
         <OfficeFigures query={query} />
         <OfficeTiles summary={query.data} />
         {user.role === 'admin' && <MatchTicketsRow />}
+        {user.role === 'admin' && <UsualStopsRow />}
       </ScrollBody>
     </Screen>
   );
