@@ -76,8 +76,9 @@ function convertToChatMessage(message, previousMessage, { userId, driverId, firs
  */
 export function convertToChatMessages(messages, context = {}) {
   const chatMessages = [];
-  for (const message of [...messages].reverse())
+  for (const message of [...messages].reverse()) {
     chatMessages.push(convertToChatMessage(message, chatMessages.at(-1), context));
+  }
 
   return chatMessages
     .map((message, index) => ({ ...message, isLastOfGroup: chatMessages[index + 1]?.isFirstOfGroup ?? true }))

@@ -18,8 +18,9 @@ function QueueProgress({ queue: { decidedCount, remainingCount, savingCount } })
   const { t } = useTranslation();
   const isSavingSlowly = useDebouncedValue(savingCount > 0, SAVING_BADGE_DELAY_MS) && savingCount > 0;
 
-  if (isSavingSlowly)
+  if (isSavingSlowly) {
     return <Badge icon="cloud-upload-outline" label={t('review.saving.count', { count: savingCount })} />;
+  }
   if (remainingCount <= 0) return null;
   return (
     <Text color="textMuted">
