@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { advanceJob, buildSite } from '../../server/test/support/jobFixtures.js';
+import { advanceJob, buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
 import { postReview } from '../../server/test/support/reviewFixtures.js';
 import { buildPosition, MINUTE_MS, postPositions } from '../../server/test/support/trackingFixtures.js';
 import {
@@ -7,8 +7,10 @@ import {
   revokeLink,
   shareJob,
 } from '../../server/test/support/trackingLinkFixtures.js';
+import { openJob, pressButton, pressSheetButton } from '../support/actions.js';
+import { failRequests } from './support/apiStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { DARK_PHONE, SMALL_PHONE, test } from './support/test.js';
+import { DARK_PHONE, PHONES, SMALL_PHONE, test } from './support/test.js';
 
 const NEAR_PIET_RETIEF = { lat: -26.86, lng: 30.72 };
 const PHONE = { viewport: { width: 390, height: 1000 } };
@@ -18,6 +20,8 @@ const DESKTOP = { viewport: { width: 1280, height: 900 } };
 async function capturePage({ browser, server }, path, name, contextOptions) {
   const page = await browser.newPage({ ...PHONE, ...contextOptions });
   await page.goto(server.url + path);
+  // axe reports every timed refresh. It cannot see that the page has a link to pause this one.
+  await page.evaluate(() => document.querySelector('meta[http-equiv=refresh]')?.remove());
   await captureScreen(page, `tracking-page-${name}`, page.getByRole('heading'));
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(page.viewportSize().width);
   await page.close();
@@ -78,3 +82,21 @@ test('tracking page of a cancelled job with long names', async ({ browser, serve
     viewport: { ...SMALL_PHONE.viewport, height: 1000 },
   });
 });
+
+for (const [suffix, phone] of Object.entries(PHONES)) {
+  test(`tracking link sheet${suffix}`, async ({ server, openApp }) => {
+    const { admin, job } = await createJobFixture(server, { status: 'en_route_to_offload' });
+    const page = await openApp(admin, phone);
+    await openJob(page, job);
+    await failRequests(page, /tracking-link/);
+    await pressButton(page, 'Share tracking link');
+    await captureScreen(page, `tracking-link-error${suffix}`, 'Retry');
+
+    await page.unrouteAll();
+    await pressSheetButton(page, 'Retry');
+    await captureScreen(page, `tracking-link${suffix}`, /\/track\//);
+
+    await pressSheetButton(page, 'Stop sharing');
+    await captureScreen(page, `tracking-link-revocation${suffix}`, 'Keep sharing');
+  });
+}
