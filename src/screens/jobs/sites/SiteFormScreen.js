@@ -51,7 +51,12 @@ export default function SiteFormScreen({ navigation, route }) {
           control={control}
           onSearch={() => navigation.navigate('SiteSearch', { siteField })}
         />
-        {hasWindow && <WindowSection form={form} />}
+        {hasWindow && (
+          <WindowSection
+            form={form}
+            loadingSite={siteField === 'offloading' ? jobForm.getValues('loading') : null}
+          />
+        )}
         <ContactSection control={control} />
       </ScrollBody>
       <DiscardSheet guard={discardGuard} />
