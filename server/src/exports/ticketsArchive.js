@@ -10,6 +10,9 @@ const EXTENSIONS = {
   'application/pdf': 'pdf',
 };
 const SITE_FIELD_BY_TYPE = { weighbridge_bill: 'loading', offloading_receipt: 'offloading' };
+// Once the central directory has 65,535 bytes, yazl counts a ZIP64 trailer in the total size without writing it.
+// Fewer entries than this never reach that size, and with more the trailer is forced.
+const MIN_ZIP64_ENTRY_COUNT = 400;
 const INDEX_COLUMNS = {
   fileName: 'File',
   jobRef: 'Reference',
@@ -68,6 +71,7 @@ export async function createTicketsArchive(tickets, timeZone, signal) {
       callback(null, createReadStream(filePath, { signal }).on('error', failArchive)),
     );
   }
-  const sizeBytes = await new Promise((resolve) => archive.end(resolve));
+  const options = { forceZip64Format: tickets.length >= MIN_ZIP64_ENTRY_COUNT };
+  const sizeBytes = await new Promise((resolve) => archive.end(options, resolve));
   return { content: archive.outputStream, sizeBytes };
 }

@@ -1,4 +1,7 @@
+import { statSync } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
+import { createTicketsArchive } from '../../src/exports/ticketsArchive.js';
 import {
   fetchArchiveFiles,
   fetchStatementCsvRows,
@@ -103,4 +106,25 @@ test("leaves another transporter's tickets out of an order's archive", async () 
 
   expect(Object.keys(files)).toEqual(['index.csv']);
   expect(parseCsv(files['index.csv'].toString())).toEqual([]);
+});
+
+test.each([399, 1000])('announces the exact size of an archive of %i tickets', async (ticketCount) => {
+  const ticket = {
+    jobRef: 'J-10000000',
+    type: 'offloading_receipt',
+    ticketNo: '9'.repeat(40),
+    review: 'accepted',
+    mime: 'image/webp',
+    createdAt: new Date(),
+    filePath: import.meta.filename,
+    sizeBytes: statSync(import.meta.filename).size,
+  };
+
+  const { content, sizeBytes } = await createTicketsArchive(
+    Array(ticketCount).fill(ticket),
+    'UTC',
+    new AbortController().signal,
+  );
+
+  expect((await buffer(content)).length).toBe(sizeBytes);
 });
