@@ -6,8 +6,14 @@ export function migrateTaskSchema(databaseUrl) {
   return runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
 }
 
+async function applyPendingMigrations(db) {
+  const [, appliedNames] = await db.migrate.latest();
+  // A rewritten table has no visibility map, and so no index-only scans, until it is vacuumed.
+  if (appliedNames.length > 0) await db.raw('vacuum analyze');
+}
+
 export async function migrateSchema(databaseUrl) {
-  await useDatabase(databaseUrl, (db) => db.migrate.latest());
+  await useDatabase(databaseUrl, applyPendingMigrations);
   await migrateTaskSchema(databaseUrl);
 }
 
