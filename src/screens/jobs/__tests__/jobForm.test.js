@@ -159,10 +159,10 @@ describe('the site search', () => {
     lng: 29.98,
   };
 
-  async function searchLoadingSite(query, usedSites, locations) {
+  async function searchLoadingSite(query, usedSites, locations, errorCode) {
     await renderJobForm(undefined, {
       'GET /sites': buildPage(usedSites),
-      'GET /geocode': buildPage(locations),
+      'GET /geocode': buildPage(locations, { errorCode }),
     });
     await pressButton(/^Loading site/);
     await fillField('Site, address or map link', query);
@@ -179,9 +179,9 @@ describe('the site search', () => {
   });
 
   test('says that a shortened link cannot be read', async () => {
-    await searchLoadingSite('https://maps.app.goo.gl/x1', [], []);
+    await searchLoadingSite('https://maps.app.goo.gl/x1', [], [], 'unreadable_link');
 
-    expect(await screen.findByText(/Shortened links cannot be read/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^This link cannot be read/)).toBeOnTheScreen();
   });
 });
 
