@@ -3,7 +3,7 @@ import { buildWorkbook } from '../../server/test/support/spreadsheetFixtures.js'
 import { openFromOffice, openRow } from './accountActions.js';
 import { pressButton } from './actions.js';
 
-export const TRANSPORTER_NAMES = [
+const TRANSPORTER_NAMES = [
   'Karoo Bulk',
   'Umvoti Carriers',
   'Delta Tippers',

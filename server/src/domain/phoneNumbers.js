@@ -42,8 +42,9 @@ export function parseMobilePhone(text, country) {
 
 export function normalizeMobilePhone(text, country, fieldPath = 'phone') {
   const { phone } = parseMobilePhone(text, country);
-  if (!phone)
+  if (!phone) {
     throw createPhoneError(fieldPath, 'phone number, with all the digits of a mobile number,', country);
+  }
   return phone;
 }
 

@@ -23,8 +23,9 @@ export default function ColumnsCard({ fields, spreadsheet }) {
 
   function finishEditing(chosenColumns) {
     setIsEditing(false);
-    if (fields.some(({ name }) => chosenColumns[name] !== columns[name]))
+    if (fields.some(({ name }) => chosenColumns[name] !== columns[name])) {
       spreadsheet.changeColumns(chosenColumns);
+    }
   }
 
   const changeButton = (

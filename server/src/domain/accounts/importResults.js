@@ -33,8 +33,9 @@ function getPhoneResult(row, { user, accountsByPhone, currentTime }) {
 
   // A row that names no transporter can be a driver of any.
   const transporterId = row.transporterName ? row.transporterId : holder.transporterId;
-  if (hasSameMembership(holder, { ...membership, transporterId }))
+  if (hasSameMembership(holder, { ...membership, transporterId })) {
     return { status: 'existing', errorCode: null };
+  }
   return createInvalidResult({ field: 'phone', code: 'phone_in_use', text: row.phone });
 }
 

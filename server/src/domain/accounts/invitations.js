@@ -19,8 +19,9 @@ export function toInvitation(row, currentTime) {
 }
 
 export function assertInvitationPending({ id, status }) {
-  if (status !== 'pending')
+  if (status !== 'pending') {
     throw new ConflictError(`invitation_${status}`, `Invitation "${id}" is already ${status}`);
+  }
 }
 
 export function assertInvitationUsable(invitation, currentTime) {

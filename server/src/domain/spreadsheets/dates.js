@@ -33,8 +33,9 @@ function listDateReadings(text) {
     .replace(ORDINAL_SUFFIX_PATTERN, '')
     .replace(COMPACT_DATE_PATTERN, '$1-$2-$3');
   const repeatReading = (date) => [date, date];
-  if (SERIAL_PATTERN.test(dateText))
+  if (SERIAL_PATTERN.test(dateText)) {
     return repeatReading(addDays(SERIAL_EPOCH, Number.parseInt(dateText, 10)));
+  }
 
   const parts = dateText.match(/\d+|\p{L}+/gu) ?? [];
   if (parts.length !== 3) return repeatReading(null);

@@ -132,11 +132,12 @@ function storeInvitations({ db, clock }, user, inputs, isSmsRequested) {
       rows.map(({ phone }) => phone),
     );
     await insertInvitations(transaction, rows);
-    if (isSmsRequested)
+    if (isSmsRequested) {
       await scheduleInvitationSms(
         transaction,
         rows.map(({ id }) => id),
       );
+    }
 
     const invitations = await listVisibleInvitations(transaction, user, ids);
     const invitationsById = new Map(invitations.map((row) => [row.id, toInvitation(row, currentTime)]));

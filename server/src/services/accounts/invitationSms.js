@@ -25,8 +25,9 @@ export function scheduleInvitationSms(transaction, invitationIds) {
 function claimSms(db, { id, phone }, currentTime) {
   return db.transaction(async (transaction) => {
     await lockPhones(transaction, [phone]);
-    if (await hasInvitationSmsSince(transaction, phone, new Date(currentTime - SMS_INTERVAL_MS)))
+    if (await hasInvitationSmsSince(transaction, phone, new Date(currentTime - SMS_INTERVAL_MS))) {
       return false;
+    }
     await updatePendingInvitation(transaction, id, { smsSentAt: currentTime });
     return true;
   });
@@ -46,8 +47,9 @@ async function sendDailySms({ db, clock, config, smsGateway }, invitation) {
     await smsGateway.sendSms({ to: phone, text });
   } catch (error) {
     // After a timeout the gateway may still deliver the SMS.
-    if (!(error instanceof SmsTimeoutError))
+    if (!(error instanceof SmsTimeoutError)) {
       await updatePendingInvitation(db, id, { smsSentAt: invitation.smsSentAt });
+    }
     throw error;
   }
   return true;

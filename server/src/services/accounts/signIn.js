@@ -12,10 +12,10 @@ import {
   insertUser,
   lockActiveUserByPhone,
 } from '../../repositories/accounts/users.js';
+import { notifyAboutAccount } from './notifications.js';
 import { getProfile } from './profile.js';
 import { createSession } from './sessions.js';
 import { consumeCodeQuota, releaseCodeQuota, resetCodeQuota } from './signInLimits.js';
-import { notifyAboutAccount } from './staffCodes.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 

@@ -4,20 +4,9 @@ import { ConflictError, ForbiddenError } from '../../domain/errors.js';
 import { updatePendingInvitation } from '../../repositories/accounts/invitations.js';
 import { replaceStaffCode } from '../../repositories/accounts/signInCodes.js';
 import { lockUser, updateUser } from '../../repositories/accounts/users.js';
-import { notifyUsers } from '../notifications/notifications.js';
 import { lockManagedInvitation } from './invitations.js';
+import { notifyAboutAccount } from './notifications.js';
 import { getManagedUser } from './users.js';
-
-/** Tells a user what `staffUser` has done to their account. */
-export function notifyAboutAccount(dependencies, transaction, userId, { template, staffUser }) {
-  return notifyUsers(dependencies, transaction, [userId], {
-    kind: 'job_changed',
-    target: { type: 'profile', id: userId },
-    template,
-    parameters: { staffName: staffUser.name },
-    subjectUserId: staffUser.id,
-  });
-}
 
 /** `account` is a user or an invitation. */
 function assertDriverAccount({ role }) {

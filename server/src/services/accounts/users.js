@@ -15,8 +15,8 @@ import {
   selectUserPage,
   updateUser,
 } from '../../repositories/accounts/users.js';
+import { notifyAboutAccount } from './notifications.js';
 import { reservePhone } from './phones.js';
-import { notifyAboutAccount } from './staffCodes.js';
 
 export async function listUsers({ db, clock }, user, filters) {
   assertRole(user, STAFF_ROLES);

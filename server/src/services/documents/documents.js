@@ -79,8 +79,9 @@ export async function addDocument(dependencies, user, { id = randomUUID(), ...in
     if (await findVisibleDocument(transaction, user, id)) return;
 
     const viewers = await lockDocumentOwner(transaction, user, owner);
-    if (input.replacedDocumentId)
+    if (input.replacedDocumentId) {
       await removeReplacedDocument(transaction, user, owner, input.replacedDocumentId);
+    }
     await insertDocument(transaction, {
       ...owner,
       ...fields,

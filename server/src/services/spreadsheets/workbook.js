@@ -33,8 +33,9 @@ function countSheetCells(xml) {
 
   // A row that has only formatting is allocated too.
   let rowCount = 0;
-  for (const [, rowNumber] of xml.matchAll(ROW_TAG_PATTERN))
+  for (const [, rowNumber] of xml.matchAll(ROW_TAG_PATTERN)) {
     rowCount = Math.max(rowCount, Number(rowNumber) || 0);
+  }
   return rowCount + Math.max(0, ...rowNumbers) * columnCount;
 }
 
