@@ -5,6 +5,7 @@ import { createOrganisationFixture, createTransporterFixture } from '../support/
 import { createReassignedJobFixture, createTransferFixture } from '../support/assignmentFixtures.js';
 import { addDelivery, postManualDelivery } from '../support/deliveryFixtures.js';
 import { createJobFixture } from '../support/jobFixtures.js';
+import { completeRoadTrip } from '../support/laneFixtures.js';
 import { addBill, createReviewFixture } from '../support/reviewFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 
@@ -126,4 +127,13 @@ test('has nothing of the previous transporter for the next one', async () => {
   await transferJob();
 
   expect((await fetchRecordTexts(nextTransporter, job)).join()).not.toMatch(/Sipho|Ridgeway|KX42RT|LT09VB/);
+});
+
+test('states the totals and stops of the trip', async () => {
+  const users = await createOrganisationFixture(server);
+  const { job } = await completeRoadTrip(server, users, 45);
+
+  expect(await fetchRecordTexts(users.admin, job)).toEqual(
+    expect.arrayContaining(['106 km', '1 h 40 min', '45 min', 'Not a usual stop']),
+  );
 });
