@@ -3,12 +3,15 @@ import { isPositionRequest } from './positionRequests.js';
 
 // About 12 positions. A larger body is the backlog of a phone that was offline.
 const MAX_LIVE_BODY_BYTES = 2048;
-// Few requests run at once, so that each turn of the event loop stays short for the requests that users wait for.
-const LIVE_LIMITS = { maxRunningCount: 64, maxWaitMs: 1000 };
-const BACKLOG_LIMITS = { maxRunningCount: 6, maxWaitMs: 250 };
+// Larger batches are cheaper, but lengthen each turn of the event loop. So the lower `yieldingCount` applies for
+// YIELD_DURATION_MS after another kind of request, if one has been shed within OVERLOAD_DURATION_MS.
+const LIVE_LIMITS = { maxRunningCount: 256, yieldingCount: 32, maxWaitMs: 1000 };
+const BACKLOG_LIMITS = { maxRunningCount: 48, yieldingCount: 8, maxWaitMs: 250 };
+const YIELD_DURATION_MS = 250;
+const OVERLOAD_DURATION_MS = 1000;
 const MAX_UNSHED_COUNT = 64;
 // Each waiting request holds a connection. Beyond this number, a request is refused at once.
-const MAX_QUEUE_LENGTH = 1000;
+const MAX_QUEUE_LENGTH = 2000;
 // A request whose body is still arriving after this time costs no CPU, so it gives up its slot.
 const BODY_ARRIVAL_TIMEOUT_MS = 100;
 const MAX_PAUSE_MS = 20;
@@ -19,13 +22,16 @@ const OVERLOAD_BODY = JSON.stringify(
 );
 
 /** Starts requests in order of arrival. `shedRequest(response)` returns whether it has refused a surplus one. */
-function createAdmissionQueue({ maxRunningCount, maxWaitMs }, { isPaused, shedRequest }) {
+function createAdmissionQueue(
+  { maxRunningCount, yieldingCount, maxWaitMs },
+  { isPaused, isYielding, shedRequest },
+) {
   const runningEntries = new Set();
   const waitingEntries = new Set();
 
   function startWaitingRequests() {
     for (const entry of waitingEntries) {
-      if (runningEntries.size >= maxRunningCount || isPaused()) return;
+      if (runningEntries.size >= (isYielding() ? yieldingCount : maxRunningCount) || isPaused()) return;
       waitingEntries.delete(entry);
       runningEntries.add(entry);
       clearTimeout(entry.timer);
@@ -68,12 +74,18 @@ function createAdmissionQueue({ maxRunningCount, maxWaitMs }, { isPaused, shedRe
  * is shed: a phone keeps its positions and sends them again, and no user waits for them.
  */
 export function createLoadShedder({ logger, metrics }) {
-  const queueOptions = { isPaused: () => pendingResumption !== null, shedRequest };
+  const queueOptions = { isPaused: () => pendingResumption !== null, isYielding, shedRequest };
   const liveQueue = createAdmissionQueue(LIVE_LIMITS, queueOptions);
   const backlogQueue = createAdmissionQueue(BACKLOG_LIMITS, queueOptions);
   let pendingResumption = null;
   let pauseStartMs = 0;
+  let overloadEndMs = 0;
+  let yieldEndMs = 0;
   let nextLogTimeMs = 0;
+
+  function isYielding() {
+    return performance.now() < Math.min(overloadEndMs, yieldEndMs);
+  }
 
   /** Returns whether it has responded. It throws no error, whose stack trace and log line would add to the load. */
   function shedRequest(response) {
@@ -86,6 +98,7 @@ export function createLoadShedder({ logger, metrics }) {
     });
     response.end(OVERLOAD_BODY);
     metrics.shedRequests.inc();
+    overloadEndMs = performance.now() + OVERLOAD_DURATION_MS;
     if (performance.now() >= nextLogTimeMs) {
       nextLogTimeMs = performance.now() + LOG_INTERVAL_MS;
       logger.warn('Shedding position requests');
@@ -94,7 +107,10 @@ export function createLoadShedder({ logger, metrics }) {
   }
 
   function admitRequest(request, response, next) {
-    if (!isPositionRequest(request)) return next();
+    if (!isPositionRequest(request)) {
+      yieldEndMs = performance.now() + YIELD_DURATION_MS;
+      return next();
+    }
     const isLive = Number(request.headers['content-length']) <= MAX_LIVE_BODY_BYTES;
     (isLive ? liveQueue : backlogQueue).addRequest(request, response, next);
   }
