@@ -198,7 +198,7 @@ test('trucks in one yard', async ({ server, openApp }) => {
     await postPositions(driver, job, [buildPosition(server, { distanceKm: 0, speedKmh: 0 })]);
   }
   await pressButton(page, '2 trucks here');
-  await captureScreen(page, 'map-staff-yard', getVisibleText(page.getByRole('dialog'), 'FZ63HN GP'));
+  await captureScreen(page, 'map-staff-yard', getButton(page.getByRole('dialog'), /^FZ63HN GP/));
 
   await failRequests(page, /\/route$/);
   await pressButton(page.getByRole('dialog'), /KX42RT MP/);

@@ -49,8 +49,9 @@ export function applyEstimateAge(job, currentTimeMs) {
 
 /** Sets `noSignalSince` once the timeout has passed. */
 export function applySignalTimeout(record, currentTimeMs) {
-  if (record.noSignalSince || record.isAwaitingTakeover || getJobSegment(record) !== 'in_progress')
+  if (record.noSignalSince || record.isAwaitingTakeover || getJobSegment(record) !== 'in_progress') {
     return record;
+  }
   const lastSignalAt = record.lastPosition?.at ?? record.updatedAt;
   const hasTimedOut = getSilenceMs(record, currentTimeMs) >= NO_SIGNAL_TIMEOUT_MS;
   return hasTimedOut ? { ...record, noSignalSince: lastSignalAt } : record;

@@ -54,8 +54,9 @@ function listStatusPositions(job, event, nextEvent, endTime) {
     { length: minuteCount },
     (value, index) => new Date(event.at.getTime() + index * MINUTE_MS),
   );
-  if (!isEnRoute(event.to))
+  if (!isEnRoute(event.to)) {
     return times.map((at) => leg.buildPosition(event.to === 'loaded' ? 0 : leg.lengthKm, 0, at));
+  }
 
   const stops = event.to === 'en_route_to_offload' ? listPlannedStops(job, leg) : [];
   const drivingMinutes = minuteCount - ARRIVAL_LEAD_MINUTES - sumValues(stops.map(({ minutes }) => minutes));

@@ -73,7 +73,8 @@ export async function completeRoadTrip(server, users, restMinutes = 0) {
 export async function createLaneFixture(server, restMinutesByTrip) {
   const users = await createOrganisationFixture(server);
   const earlierTrips = [];
-  for (const restMinutes of restMinutesByTrip)
+  for (const restMinutes of restMinutesByTrip) {
     earlierTrips.push(await completeRoadTrip(server, users, restMinutes));
+  }
   return { ...users, earlierTrips, trip: await startRoadTrip(server, users) };
 }

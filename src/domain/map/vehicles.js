@@ -28,8 +28,9 @@ export function matchesVehicleFilter(vehicle, filter) {
 
 export function countVehiclesByFilter(vehicles) {
   const counts = { all: vehicles.length };
-  for (const condition of vehicles.flatMap(listVehicleConditions))
+  for (const condition of vehicles.flatMap(listVehicleConditions)) {
     counts[condition] = (counts[condition] ?? 0) + 1;
+  }
   return counts;
 }
 

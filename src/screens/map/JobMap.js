@@ -10,10 +10,13 @@ import TripCard from './TripCard';
 import UntrackedJobCard from './UntrackedJobCard';
 import VehicleCard from './VehicleCard';
 
-function selectCardComponent(job, { totals, stops }, isDriver) {
-  if (getJobSegment(job) === 'in_progress') return isDriver ? TripCard : VehicleCard;
-  const hasTrip = totals?.distanceKm > 0 || stops.length > 0;
-  return hasTrip ? EndedTripPanel : UntrackedJobCard;
+function JobMapCard(props) {
+  const { job, layers } = props;
+  const isDriver = useIsDriver();
+  if (getJobSegment(job) === 'in_progress')
+    return isDriver ? <TripCard {...props} /> : <VehicleCard {...props} />;
+  const hasTrip = layers.totals?.distanceKm > 0 || layers.stops.length > 0;
+  return hasTrip ? <EndedTripPanel {...props} /> : <UntrackedJobCard {...props} />;
 }
 
 /** One job's route, breadcrumb, vehicle and card. `untrackedAction` is shown for a job that is not in progress. */
@@ -29,11 +32,10 @@ export default function JobMap({ job, header, untrackedAction }) {
     markers.push(isDriver ? buildOwnMarker(vehiclePosition) : buildLabelledMarker(liveJob));
   }
 
-  const CardComponent = selectCardComponent(job, layers, isDriver);
   const card = (
-    <CardComponent job={liveJob} layers={layers} isCompact={mapCamera.isCompact}>
+    <JobMapCard job={liveJob} layers={layers} isCompact={mapCamera.isCompact}>
       {untrackedAction}
-    </CardComponent>
+    </JobMapCard>
   );
 
   return <MapFrame mapCamera={mapCamera} lines={lines} markers={markers} header={header} footer={card} />;

@@ -82,19 +82,21 @@ export default function VehicleMap({ fleet, filter, onFilterChange, onBoundsChan
     const camera = fitCamera(positions, mapCamera.viewport, MAX_CLUSTER_ZOOM);
     const canSeparateByZoom = camera.zoom < MAX_CLUSTER_ZOOM && camera.zoom > mapCamera.camera.zoom + 0.5;
     if (canSeparateByZoom) mapCamera.moveCamera(camera);
-    else
+    else {
       setVehicleList({
         title: t('map.vehicles.cluster', { count }),
         vehicles,
         criteria: { ...bounds, filter },
       });
+    }
   }
 
   function handleMarkerPress(markerId) {
     const marker = markers.find(({ id }) => id === markerId);
     if (marker?.kind === 'cluster') openCluster(marker);
-    if (marker?.kind === 'vehicle' && !marker.isSelected)
+    if (marker?.kind === 'vehicle' && !marker.isSelected) {
       selectVehicle(fleet.vehicles.find(({ driverId }) => driverId === markerId));
+    }
   }
 
   const header = (

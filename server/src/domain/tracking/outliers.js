@@ -42,8 +42,9 @@ export function applyOutlierRule(filter, position) {
   const lastCandidate = filter.candidates.at(-1);
   const candidates =
     lastCandidate && canReach(lastCandidate, position) ? [...filter.candidates, position] : [position];
-  if (candidates.length < OVERRULING_POSITION_COUNT)
+  if (candidates.length < OVERRULING_POSITION_COUNT) {
     return { filter: { ...filter, candidates }, accepted: [] };
+  }
   return { filter: acceptingFilter, accepted: candidates, hasOverruled: true };
 }
 

@@ -57,8 +57,9 @@ export async function recordLaneTrip(dependencies, { jobId }) {
   const { db, clock } = dependencies;
   const job = await findJobWithLegTimes(db, jobId);
   if (!job?.arrivedAt || (await hasRetainedTrail(db, jobId))) return;
-  if (!(await db.transaction((transaction) => addTripToLane(transaction, job, clock.getCurrentTime()))))
+  if (!(await db.transaction((transaction) => addTripToLane(transaction, job, clock.getCurrentTime())))) {
     return;
+  }
 
   for (const otherJobId of await listJobIdsAwaitingLane(db, job)) {
     await db.transaction(async (transaction) => {

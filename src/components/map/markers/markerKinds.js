@@ -12,7 +12,7 @@ import VehicleSymbol from './VehicleSymbol';
 export const MARKER_KINDS = {
   dot: { SymbolComponent: DotSymbol, width: 10, height: 10, zIndex: 1 },
   site: { SymbolComponent: SiteSymbol, width: 124, height: 84, zIndex: 2 },
-  stop: { SymbolComponent: StopSymbol, width: 168, height: 48, zIndex: 2 },
+  stop: { SymbolComponent: StopSymbol, width: 168, height: 48, zIndex: 3 },
   cluster: { SymbolComponent: ClusterSymbol, width: 56, height: 56, zIndex: 3 },
   vehicle: { SymbolComponent: VehicleSymbol, width: 104, height: 84, zIndex: 4 },
 };

@@ -233,8 +233,9 @@ describe('no-signal timeout', () => {
     const vehicle = buildVehicle();
     const { server } = await renderStaffMap([vehicle]);
     await pressButton('KX42RT MP');
-    for (const route of ['GET /vehicle-map', `GET /jobs/${vehicle.jobId}/route`])
+    for (const route of ['GET /vehicle-map', `GET /jobs/${vehicle.jobId}/route`]) {
       server.setHandler(route, () => new Promise(() => {}));
+    }
 
     await advanceTime(11 * MINUTE_MS);
     await advanceTime(5000);

@@ -68,12 +68,13 @@ export default function StopsSheet({ title, message, initialStop, renderList, on
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   const [stop, setStop] = useState(initialStop);
-  if (!stop)
+  if (!stop) {
     return (
       <Sheet title={title} message={message} onClose={onClose}>
         {renderList(setStop)}
       </Sheet>
     );
+  }
 
   function finishEditing(text) {
     showSuccess(text);
