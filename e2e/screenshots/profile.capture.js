@@ -30,7 +30,7 @@ test('profile with unsent items', async ({ server, openApp }) => {
   await page.context().setOffline(true);
   await completeStep(page, 'Drive to loading');
   await openTab(page, 'Profile');
-  await captureScreen(page, 'profile-offline', '1 item on this phone');
+  await captureScreen(page, 'profile-offline', /^1 item on this phone/);
 
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'profile-sign-out', 'Sign out?');

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { ALL_JOBS } from '../tracking/positionSubscription';
 import { useRuntime } from './useRuntime';
 
 /** Has the server send the job's positions to `positionFeed` while the screen is focused. `jobId` may be null. */
@@ -11,8 +10,4 @@ export function useJobPositionSubscription(jobId) {
     () => (isFocused && jobId ? subscribeToJob(jobId) : undefined),
     [isFocused, jobId, subscribeToJob],
   );
-}
-
-export function useFleetPositionSubscription() {
-  useJobPositionSubscription(ALL_JOBS);
 }
