@@ -7,6 +7,9 @@ import { fillField, pressButton, renderApp } from '../../../../test/renderApp';
 const UNSENT_TITLE = 'The office does not know yet';
 const JOB = buildJob({ status: 'loaded' });
 
+// A real retry timer of the queue could fire outside `act`.
+beforeEach(() => jest.useFakeTimers());
+
 // The server has no handler for reports, so they stay in the queue.
 function renderIssueForm(params) {
   return renderApp({ jobs: [JOB], route: { name: 'ReportIssue', params: { jobId: JOB.id, ...params } } });
