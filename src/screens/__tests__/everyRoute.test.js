@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildUser } from '../../../test/builders';
 import { ORDER_ROUTE_ROWS } from '../../../test/orderFixtures';
 import { renderApp } from '../../../test/renderApp';
@@ -125,6 +125,8 @@ test.each(CASES)('renders $name for role $role', async ({ role, route, expectedT
   await renderRoute(role, route);
 
   await screen.findAllByText(expectedText);
+  // Lets the work that the screen starts on mount, such as a location request, settle.
+  await act(async () => {});
   expect(listStringsOutsideText(screen.UNSAFE_root)).toEqual([]);
 });
 
