@@ -73,8 +73,9 @@ function formatApproximateLocation({ language, locationDescription: { town, dist
 function buildMapCaption(context) {
   const { job, locationDescription, t } = context;
   const routeText = t('map.route', { origin: job.loading.town, destination: job.offloading.town });
-  if (!job.vehicle)
+  if (!job.vehicle) {
     return { title: routeText, detail: job.stage === 'scheduled' ? t('map.afterLoading') : '' };
+  }
 
   const { remainingKm } = job.vehicle;
   const remainingText = remainingKm && t('map.remaining', { distanceKm: Math.ceil(remainingKm) });
