@@ -44,6 +44,7 @@ export async function startServer(adapters) {
 
   const httpServer = createHttpServer(createApp(dependencies));
   httpServer.on('connection', dependencies.loadShedder.pauseAdmission);
+  socketServer.io.on('connection', (socket) => socket.onAny(dependencies.loadShedder.startYielding));
   socketServer.io.attach(httpServer);
   registerSocketHandlers(socketServer.io, dependencies);
   await startListening(httpServer, config);

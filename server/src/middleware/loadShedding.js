@@ -4,14 +4,13 @@ import { isPositionRequest } from './positionRequests.js';
 // About 12 positions. A larger body is the backlog of a phone that was offline.
 const MAX_LIVE_BODY_BYTES = 2048;
 // Larger batches are cheaper, but lengthen each turn of the event loop. So the lower `yieldingCount` applies for
-// YIELD_DURATION_MS after another kind of request, if one has been shed within OVERLOAD_DURATION_MS.
-const LIVE_LIMITS = { maxRunningCount: 256, yieldingCount: 32, maxWaitMs: 1000 };
-const BACKLOG_LIMITS = { maxRunningCount: 48, yieldingCount: 8, maxWaitMs: 250 };
+// YIELD_DURATION_MS after each request or socket event that a user may be waiting for.
+const LIVE_LIMITS = { maxRunningCount: 256, yieldingCount: 64, maxWaitMs: 1000 };
+const BACKLOG_LIMITS = { maxRunningCount: 48, yieldingCount: 6, maxWaitMs: 250 };
 const YIELD_DURATION_MS = 250;
-const OVERLOAD_DURATION_MS = 1000;
 const MAX_UNSHED_COUNT = 64;
 // Each waiting request holds a connection. Beyond this number, a request is refused at once.
-const MAX_QUEUE_LENGTH = 2000;
+const MAX_QUEUE_LENGTH = 1000;
 // A request whose body is still arriving after this time costs no CPU, so it gives up its slot.
 const BODY_ARRIVAL_TIMEOUT_MS = 100;
 const MAX_PAUSE_MS = 20;
@@ -79,12 +78,15 @@ export function createLoadShedder({ logger, metrics }) {
   const backlogQueue = createAdmissionQueue(BACKLOG_LIMITS, queueOptions);
   let pendingResumption = null;
   let pauseStartMs = 0;
-  let overloadEndMs = 0;
   let yieldEndMs = 0;
   let nextLogTimeMs = 0;
 
   function isYielding() {
-    return performance.now() < Math.min(overloadEndMs, yieldEndMs);
+    return performance.now() < yieldEndMs;
+  }
+
+  function startYielding() {
+    yieldEndMs = performance.now() + YIELD_DURATION_MS;
   }
 
   /** Returns whether it has responded. It throws no error, whose stack trace and log line would add to the load. */
@@ -98,7 +100,6 @@ export function createLoadShedder({ logger, metrics }) {
     });
     response.end(OVERLOAD_BODY);
     metrics.shedRequests.inc();
-    overloadEndMs = performance.now() + OVERLOAD_DURATION_MS;
     if (performance.now() >= nextLogTimeMs) {
       nextLogTimeMs = performance.now() + LOG_INTERVAL_MS;
       logger.warn('Shedding position requests');
@@ -108,7 +109,7 @@ export function createLoadShedder({ logger, metrics }) {
 
   function admitRequest(request, response, next) {
     if (!isPositionRequest(request)) {
-      yieldEndMs = performance.now() + YIELD_DURATION_MS;
+      startYielding();
       return next();
     }
     const isLive = Number(request.headers['content-length']) <= MAX_LIVE_BODY_BYTES;
@@ -135,5 +136,5 @@ export function createLoadShedder({ logger, metrics }) {
     });
   }
 
-  return { admitRequest, pauseAdmission };
+  return { admitRequest, pauseAdmission, startYielding };
 }
