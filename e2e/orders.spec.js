@@ -115,7 +115,6 @@ test('two weighbridge files and under 30 taps lead to a closed statement', async
     await expect(getButton(page, 'Void statement')).toBeVisible();
   });
 
-  console.log('TAPS', tapCount, expectedTotal);
   expect(tapCount).toBeLessThan(30);
   const transporterPage = await openApp(transporter);
   await openTab(transporterPage, 'Alerts');

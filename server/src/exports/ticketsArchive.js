@@ -13,6 +13,7 @@ const SITE_FIELD_BY_TYPE = { weighbridge_bill: 'loading', offloading_receipt: 'o
 // Once the central directory has 65,535 bytes, yazl counts a ZIP64 trailer in the total size without writing it.
 // Fewer entries than this never reach that size, and with more the trailer is forced.
 const MIN_ZIP64_ENTRY_COUNT = 400;
+const READ_CHUNK_SIZE_BYTES = 256 * 1024;
 const INDEX_COLUMNS = {
   fileName: 'File',
   jobRef: 'Reference',
@@ -68,7 +69,10 @@ export async function createTicketsArchive(tickets, timeZone, signal) {
     (ticket) => ticket.filePath,
   )) {
     archive.addReadStreamLazy(fileName, { compress: false, size: sizeBytes, mtime: createdAt }, (callback) =>
-      callback(null, createReadStream(filePath, { signal }).on('error', failArchive)),
+      callback(
+        null,
+        createReadStream(filePath, { signal, highWaterMark: READ_CHUNK_SIZE_BYTES }).on('error', failArchive),
+      ),
     );
   }
   const options = { forceZip64Format: tickets.length >= MIN_ZIP64_ENTRY_COUNT };

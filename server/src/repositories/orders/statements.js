@@ -6,8 +6,6 @@ import { LINE_SORT, selectLinePage } from './drafts.js';
 
 const NEWEST_FIRST_SORT = { table: 'statements', field: 'closedAt', direction: 'desc' };
 const LINE_MONEY_FIELDS = ['ratePerT', 'standingRatePerHour', 'haulageAmount', 'standingAmount', 'amount'];
-// A query takes at most 65,535 parameters.
-const LINE_BATCH_SIZE = 1000;
 
 /** Selects each of `fields` again, as text. The later column replaces the one that the driver would read as a float. */
 function selectAsText(db, fields) {
@@ -66,6 +64,18 @@ export function selectStatementJobIds(db, statementId) {
   return db('statementLines').where({ statementId }).select('id');
 }
 
+/** Sends one JSON parameter, because knex takes far longer to bind each value of thousands of rows. */
+async function insertLines(db, lines) {
+  const columns = Object.keys(lines[0]).map((field) => [field, field.replace(/[A-Z]/g, '_$&').toLowerCase()]);
+  const rows = lines.map((line) =>
+    Object.fromEntries(columns.map(([field, column]) => [column, line[field]])),
+  );
+  await db.raw(
+    'insert into statement_lines select * from json_populate_recordset(null::statement_lines, ?)',
+    [JSON.stringify(rows)],
+  );
+}
+
 /** Also freezes the jobs of `lines`, which the caller has locked. */
 export async function insertStatement(transaction, statement, lines) {
   const statementId = statement.id;
@@ -74,10 +84,10 @@ export async function insertStatement(transaction, statement, lines) {
     charges: JSON.stringify(statement.charges),
     organisationName: transaction('organisations').where({ id: statement.orgId }).select('name'),
   });
-  for (let index = 0; index < lines.length; index += LINE_BATCH_SIZE) {
-    const batch = lines.slice(index, index + LINE_BATCH_SIZE);
-    await transaction('statementLines').insert(batch.map((line) => ({ ...line, statementId })));
-  }
+  await insertLines(
+    transaction,
+    lines.map((line) => ({ ...line, statementId })),
+  );
   await transaction('jobs')
     .whereRaw('id = any(?)', [lines.map(({ id }) => id)])
     .update({ statementId });
