@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { FigureText, GradientPanel, RowGroup, Text, ValueRow } from '../../../components/ui';
+import { FigureText, GradientPanel, RowGroup, Text } from '../../../components/ui';
 import { formatMoney } from '../../../domain/money';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { radii, shadows, spacing } from '../../../theme/tokens';
+import AmountRow from './AmountRow';
 import { describeCharge, formatLoadTotals } from './statementText';
 
 const DISPLAY_CHARACTER_WIDTH = 19.2;
@@ -32,7 +33,7 @@ export default function StatementFigures({ figures }) {
       {figures.charges.length > 0 && (
         <RowGroup>
           {figures.charges.map((charge) => (
-            <ValueRow
+            <AmountRow
               key={charge.kind + charge.rate}
               label={describeCharge(charge, figures)}
               value={formatMoney(charge.amount, figures)}

@@ -6,6 +6,7 @@ import { formatDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { formatMinutes } from '../orderText';
 import { useIsAdmin } from '../useOrders';
+import AmountRow from './AmountRow';
 import { describeCharge } from './statementText';
 import { useStandingWaiver } from './useStatements';
 
@@ -65,12 +66,12 @@ export default function StatementLineSheet({ line, currencyFields, isDraft, onCl
       onClose={onClose}
     >
       <RowGroup>
-        <ValueRow
+        <AmountRow
           label={describeCharge(haulage, currencyFields)}
           value={formatMoney(line.haulageAmount, currencyFields)}
         />
         {standing.minutes > 0 && (
-          <ValueRow
+          <AmountRow
             label={describeCharge(standing, currencyFields)}
             value={formatMoney(line.standingAmount, currencyFields)}
           />
