@@ -13,8 +13,9 @@ import VehicleCard from './VehicleCard';
 function JobMapCard(props) {
   const { job, layers } = props;
   const isDriver = useIsDriver();
-  if (getJobSegment(job) === 'in_progress')
+  if (getJobSegment(job) === 'in_progress') {
     return isDriver ? <TripCard {...props} /> : <VehicleCard {...props} />;
+  }
   const hasTrip = layers.totals?.distanceKm > 0 || layers.stops.length > 0;
   return hasTrip ? <EndedTripPanel {...props} /> : <UntrackedJobCard {...props} />;
 }
