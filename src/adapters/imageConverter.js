@@ -15,8 +15,9 @@ function canHaveTransparency(header) {
       !OPAQUE_PNG_COLOR_TYPES.includes(header.charCodeAt(PNG_COLOR_TYPE_OFFSET)) || header.includes('tRNS')
     );
   }
-  if (header.startsWith('WEBPVP8X', 8))
+  if (header.startsWith('WEBPVP8X', 8)) {
     return Boolean(header.charCodeAt(WEBP_FLAGS_OFFSET) & WEBP_ALPHA_FLAG);
+  }
   return header.startsWith('WEBPVP8L', 8) || header.startsWith('GIF89a');
 }
 

@@ -109,8 +109,9 @@ export function createNotificationService({
 
   function handleNotification(notification) {
     invalidateNotifications(queryClient);
-    if (PROFILE_TARGET_TYPES.includes(notification.target.type))
+    if (PROFILE_TARGET_TYPES.includes(notification.target.type)) {
       profileSynchronizer.synchronize().catch(logUnexpectedError);
+    }
     return deliverNotifications([notification]).catch(logUnexpectedError);
   }
 

@@ -44,8 +44,9 @@ export function createProfileSynchronizer({ api, queryClient, session, sessionSt
   settingsStore.subscribe(({ language, accountLanguage }, previousSettings) => {
     if (language === previousSettings.language) return;
     i18n.changeLanguage(language);
-    if (sessionStore.getState().user && language !== accountLanguage)
+    if (sessionStore.getState().user && language !== accountLanguage) {
       synchronizeProfile().catch(logUnexpectedError);
+    }
   });
 
   return {

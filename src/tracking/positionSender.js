@@ -12,8 +12,9 @@ const MAX_LIVE_POSITION_COUNT = 10;
 
 /** An overloaded API refuses large requests first, so the newest position of a backlog has a request of its own. */
 function splitIntoBatches(positions, isNewestChunk) {
-  if (isNewestChunk && positions.length > MAX_LIVE_POSITION_COUNT)
+  if (isNewestChunk && positions.length > MAX_LIVE_POSITION_COUNT) {
     return [positions.slice(-1), positions.slice(0, -1)];
+  }
   return positions.length > 0 ? [positions] : [];
 }
 

@@ -71,8 +71,9 @@ export function createTracker({
     if (!hasChanged) return;
 
     trackingStore.setState({ activeJobs, isSendingAfterJob });
-    if (activeJobs.length === 0)
+    if (activeJobs.length === 0) {
       trackingStore.setState({ position: null, searchStartedAt: null, uploadResult: null });
+    }
     checkUpdates();
   }
 
@@ -108,8 +109,9 @@ export function createTracker({
     const { activeJobs, isSendingAfterJob } = trackingStore.getState();
     const hasActiveJob = activeJobs.length > 0;
     if (hasActiveJob) await recordFixes(fixes);
-    if ((hasActiveJob || isSendingAfterJob) && !appStateMonitor.isForeground())
+    if ((hasActiveJob || isSendingAfterJob) && !appStateMonitor.isForeground()) {
       await backgroundPoller.pollIfDue();
+    }
     if (trackingStore.getState().activeJobs.length > 0) return;
     await requestJobRefresh();
     await checkUpdates();

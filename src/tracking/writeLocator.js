@@ -47,8 +47,9 @@ export function createWriteLocator({ appStateMonitor, locationProvider, serverCl
       if (store.getState().position === undefined) store.setState({ position: null });
     }, SEARCH_TIMEOUT_MS);
     const unsubscribe = trackingStore.subscribe(({ position }, previousState) => {
-      if (position !== previousState.position && findRecentPosition())
+      if (position !== previousState.position && findRecentPosition()) {
         store.setState({ position: findRecentPosition() });
+      }
     });
 
     return function stopLocating() {

@@ -55,8 +55,9 @@ export function closePicker(content) {
   phone.openPicker = null;
   const isCancelled = content === null;
   if (!isCancelled) writeContent(file, content);
-  if (process === phone.process)
+  if (process === phone.process) {
     deliverResult({ canceled: isCancelled, assets: isCancelled ? null : [{ uri: file.uri }] });
+  }
 }
 
 /** The open picker's promise then never settles, and its result becomes the pending one. */

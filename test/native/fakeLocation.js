@@ -24,8 +24,9 @@ function canDeliverFix({ options, lastFixTimeMs }) {
   if (
     isParked &&
     (options.distanceInterval !== 0 || (!isAndroid && options.pausesUpdatesAutomatically !== false))
-  )
+  ) {
     return false;
+  }
   // The app has no permission for background location, only for updates that it has started in the foreground.
   if (!isAppInForeground() && !phone.hasBackgroundSession) return false;
   const intervalMs = isAndroid ? options.timeInterval : IOS_FIX_INTERVAL_MS;
@@ -52,8 +53,9 @@ export const fakeLocation = {
   getForegroundPermissionsAsync: async () => phone.locationPermission,
 
   async requestForegroundPermissionsAsync() {
-    if (phone.locationPermission.canAskAgain && phone.isPromptAccepted)
+    if (phone.locationPermission.canAskAgain && phone.isPromptAccepted) {
       phone.locationPermission = { granted: true, status: 'granted' };
+    }
     return phone.locationPermission;
   },
 
@@ -65,8 +67,9 @@ export const fakeLocation = {
 
   async startLocationUpdatesAsync(name, options) {
     const isAndroid = Platform.OS === 'android';
-    if (isAndroid && !isAppInForeground())
+    if (isAndroid && !isAppInForeground()) {
       throw new Error('A foreground service cannot start in the background');
+    }
     phone.registeredTasks.set(name, {
       name,
       type: 'location',

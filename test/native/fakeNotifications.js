@@ -16,8 +16,9 @@ function getPermission() {
 
 async function showNotification(request) {
   const behavior = await phone.process?.notificationHandler?.handleNotification({ request });
-  if (!isAppInForeground() || behavior?.shouldShowList)
+  if (!isAppInForeground() || behavior?.shouldShowList) {
     phone.shownNotifications.set(request.identifier, request);
+  }
 }
 
 export async function showDueNotifications() {

@@ -19,8 +19,9 @@ function isAccessIncomplete(access) {
 
 /** The illustration's `icon` and `tone`, and the key of the title and message. */
 function describeState(access, status, isSendingAfterJob) {
-  if (isSendingAfterJob && !isAccessIncomplete(access))
+  if (isSendingAfterJob && !isAccessIncomplete(access)) {
     return { icon: 'cloud-upload-outline', tone: 'info', textKey: 'tracking.status.sending' };
+  }
   if (!isAccessIncomplete(access)) {
     return { ...SHARING_APPEARANCES[status], textKey: `tracking.status.${status}` };
   }

@@ -21,8 +21,9 @@ function getText(key, values) {
 }
 
 function formatSize(sizeBytes) {
-  if (sizeBytes < BYTES_PER_GIGABYTE)
+  if (sizeBytes < BYTES_PER_GIGABYTE) {
     return getText('storage.megabytes', { value: Math.floor(sizeBytes / BYTES_PER_MEGABYTE) });
+  }
   return getText('storage.gigabytes', { value: Number((sizeBytes / BYTES_PER_GIGABYTE).toFixed(1)) });
 }
 
