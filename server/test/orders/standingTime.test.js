@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { expect, test } from 'vitest';
+import { removeExpiredPositions } from '../../src/services/tracking/retention.js';
 import { deleteAccount } from '../support/deletionFixtures.js';
 import { postManualDelivery } from '../support/deliveryFixtures.js';
 import { buildJobInput, postStatus } from '../support/jobFixtures.js';
@@ -11,6 +12,7 @@ import {
   fetchDraft,
   fetchDraftLines,
   fetchStatementLines,
+  postVoiding,
 } from '../support/orderFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 
@@ -66,6 +68,11 @@ async function createStandingFixture({
     ? postManualDelivery(admin, job, { deliveredAt: getTime(850) }).expect(200)
     : postStep('delivered', 850));
   return { ...fixture, job };
+}
+
+function expirePositions() {
+  server.dependencies.clock.setCurrentTime(START_TIME.add(9, 'day').toISOString());
+  return removeExpiredPositions({ ...server.dependencies, config: { positionRetentionDays: 7 } });
 }
 
 function putWaiver({ admin, job }, site) {
@@ -152,4 +159,31 @@ test("keeps a closed statement's amounts when its driver is deleted", async () =
   expect(await fetchStatementLines(fixture.admin, statement)).toMatchObject([
     { loadingStandingMinutes: 20, amount: '14240.00' },
   ]);
+});
+
+test("keeps a draft's standing time when its driver is deleted", async () => {
+  const fixture = await createStandingFixture({ positions: [{ ...OUTSIDE_LOADING, minute: 200 }] });
+
+  await deleteAccount(server, fixture.driver);
+
+  expect(await fetchDraftLines(fixture)).toMatchObject([{ loadingStandingMinutes: 20, amount: '14240.00' }]);
+});
+
+test('keeps the standing time of a load whose statement is voided after its positions expired', async () => {
+  const fixture = await createStandingFixture({ positions: [{ ...OUTSIDE_LOADING, minute: 200 }] });
+  const statement = await closeDraft(fixture);
+  await expirePositions();
+
+  await postVoiding(fixture.admin, statement).expect(200);
+
+  expect(await fetchDraftLines(fixture)).toMatchObject([{ loadingStandingMinutes: 20, amount: '14240.00' }]);
+});
+
+test('deletes the expired positions of a load that is in no statement', async () => {
+  const { admin, job } = await createStandingFixture({ positions: [{ ...OUTSIDE_LOADING, minute: 200 }] });
+
+  await expirePositions();
+
+  const { body: route } = await admin.client.get(`/jobs/${job.id}/route`).expect(200);
+  expect(route.positionCount).toBe(0);
 });

@@ -55,8 +55,9 @@ export function getStandingMinutesSql(siteField) {
     greatest(arrival.at, (jobs.${siteField} ->> 'windowStart')::timestamptz)
       + coalesce(rates.free_site_minutes, 0) * interval '1 minute'
   )`;
+  const standingEndSql = `least(departure.at, arrival.site_exit_at, ${getExitTimeSql(siteField)})`;
   return `greatest(0, (
-    select floor(extract(epoch from least(departure.at, ${getExitTimeSql(siteField)}) - ${freeTimeEndSql}) / 60)::integer
+    select floor(extract(epoch from ${standingEndSql} - ${freeTimeEndSql}) / 60)::integer
     from status_events as arrival, status_events as departure
     where rates.standing_rate_per_hour is not null
       and arrival.job_id = jobs.id and arrival.to_status = '${arrivalStatus}' and arrival.new_driver_id is null
@@ -64,4 +65,28 @@ export function getStandingMinutesSql(siteField) {
       and arrival.site_distance_m <= ${ORDER_SITE_RADIUS_KM * 1000}
       and departure.at > ${freeTimeEndSql}
   ))`;
+}
+
+/**
+ * Stores the exit times that the positions of the jobs show, so that deleting them does not add standing time.
+ * @param {{ jobId: string } | { driverId: string }} assignmentFilter Selects the jobs by their assignments.
+ */
+export async function storeSiteExitTimes(db, assignmentFilter) {
+  const jobIds = db('jobAssignments').where(assignmentFilter).select('jobId');
+  for (const [siteField, { arrivalStatus, departureStatus }] of Object.entries(STEPS_BY_SITE)) {
+    await db.raw(
+      `with exits as materialized (
+        select arrival.id, ${getExitTimeSql(siteField)} as at
+        from jobs, status_events as arrival, lateral (
+          select coalesce(min(at), 'infinity') as at from status_events
+          where job_id = jobs.id and to_status = :departureStatus and new_driver_id is null
+        ) as departure
+        where jobs.id in :jobIds
+          and arrival.job_id = jobs.id and arrival.to_status = :arrivalStatus and arrival.new_driver_id is null
+      )
+      update status_events set site_exit_at = least(site_exit_at, exits.at)
+      from exits where status_events.id = exits.id and exits.at is not null`,
+      { jobIds, arrivalStatus, departureStatus },
+    );
+  }
 }

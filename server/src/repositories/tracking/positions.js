@@ -1,7 +1,6 @@
 import { getVisibilityFilter } from '../../domain/visibility.js';
 
-// Reads one index entry for each job, however many positions it has. A load that awaits its statement keeps its
-// positions, because they decide its standing time.
+// Reads one index entry for each job, however many positions it has.
 const JOBS_WITH_POSITIONS_SQL = `
   with recursive tracked_jobs (id) as (
     (select job_id from positions order by job_id limit 1)
@@ -11,8 +10,7 @@ const JOBS_WITH_POSITIONS_SQL = `
     where id is not null
   )
   select id from tracked_jobs join jobs using (id)
-  where segment = 'completed' and status_changed_at < ?
-    and (order_id is null or delivered_at is null or statement_id is not null)`;
+  where segment = 'completed' and status_changed_at < ?`;
 
 export function toEpochMsSql(timestampSql) {
   return `round(date_part('epoch', ${timestampSql}) * 1000)::bigint`;

@@ -1,4 +1,5 @@
 import { splitTrails, summarizeTrail } from '../../domain/tracking/trails.js';
+import { storeSiteExitTimes } from '../../repositories/orders/standingTime.js';
 import {
   deleteDriverPositions,
   deleteJobPositions,
@@ -19,6 +20,7 @@ export async function removeExpiredPositions({ db, clock, config }) {
   for (const jobId of await listEndedJobIdsWithPositions(db, endThreshold)) {
     await db.transaction(async (transaction) => {
       await lockJobDrivers(transaction, jobId);
+      await storeSiteExitTimes(transaction, { jobId });
       for (const trail of splitTrails(await deleteJobPositions(transaction, jobId))) {
         await insertRetainedTrail(transaction, jobId, trail[0].driverId, summarizeTrail(trail));
       }
@@ -26,8 +28,9 @@ export async function removeExpiredPositions({ db, clock, config }) {
   }
 }
 
-/** Deletes the driver's positions, and all that derives from them. */
+/** Deletes the driver's positions, and all that derives from them except each job's site exit times. */
 export async function deleteDriverLocationData(transaction, driverId, currentTime) {
+  await storeSiteExitTimes(transaction, { driverId });
   await deleteDriverPositions(transaction, driverId);
   await clearDriverTracking(transaction, driverId);
   await removeDriverFromLanes(transaction, driverId, currentTime);
