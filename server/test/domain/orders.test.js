@@ -92,6 +92,45 @@ describe('matchTickets', () => {
     expect(rows).toMatchObject([{ status: 'different', difference: 'several_proofs' }]);
   });
 
+  test('reports both copies of a row that agrees with two proofs as ambiguous', () => {
+    const rows = matchTickets([ROW, { ...ROW, rowNumber: 3 }], [PROOF, { ...PROOF, id: 'proof-2' }]);
+
+    expect(rows.map(({ difference }) => difference)).toEqual(['several_proofs', 'several_proofs']);
+  });
+
+  test("matches no row that also agrees with another row's proof", () => {
+    const rows = matchTickets(
+      [ROW, { ...ROW, rowNumber: 3, vehicleReg: null }],
+      [PROOF, { ...PROOF, id: 'proof-2', vehicleReg: 'HB17LM MP' }],
+    );
+
+    expect(rows.map(({ status }) => status)).toEqual(['matched', 'different']);
+  });
+
+  test('pairs a proof with the closest weight when the file repeats its number', () => {
+    const rows = matchTickets(
+      [
+        { ...ROW, weightT: 28 },
+        { ...ROW, weightT: 34.28 },
+      ],
+      [PROOF],
+    );
+
+    expect(rows.map(({ proofId }) => proofId)).toEqual([null, 'proof-1']);
+  });
+
+  test('pairs a row with the closest weight when two proofs have its number', () => {
+    const [row] = matchTickets(
+      [ROW],
+      [
+        { ...PROOF, weightT: 28 },
+        { ...PROOF, id: 'proof-2', weightT: 34.28 },
+      ],
+    );
+
+    expect(row.proofId).toBe('proof-2');
+  });
+
   test('reports a proof with no weight as different', () => {
     expect(matchTickets([ROW], [{ ...PROOF, weightT: null }])).toMatchObject([{ difference: 'weight' }]);
   });

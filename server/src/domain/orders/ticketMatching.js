@@ -6,36 +6,59 @@ const WEIGHT_TOLERANCE_KG = 10;
 // A row is paired with the proof whose difference comes first.
 const DIFFERENCES = ['weight', 'vehicle', 'weight_and_vehicle'];
 
+/** A proof with no weight counts as 0 t. */
+function getWeightGapKg(row, proof) {
+  return Math.abs(toKilograms(row.weightT) - toKilograms(proof.weightT ?? 0));
+}
+
 /** One of DIFFERENCES, or null when the row agrees with the proof. A registration that either lacks is not compared. */
 function findDifference(row, proof) {
-  const hasSameWeight =
-    proof.weightT !== null &&
-    Math.abs(toKilograms(row.weightT) - toKilograms(proof.weightT)) <= WEIGHT_TOLERANCE_KG;
+  const hasSameWeight = proof.weightT !== null && getWeightGapKg(row, proof) <= WEIGHT_TOLERANCE_KG;
   const hasSameVehicle =
     !row.vehicleReg || !proof.vehicleReg || toSearchKey(row.vehicleReg) === toSearchKey(proof.vehicleReg);
   if (hasSameVehicle) return hasSameWeight ? null : 'weight';
   return hasSameWeight ? 'vehicle' : 'weight_and_vehicle';
 }
 
+function findClosestProof(row, proofs) {
+  return proofs.reduce((closestProof, proof) =>
+    getWeightGapKg(row, proof) < getWeightGapKg(row, closestProof) ? proof : closestProof,
+  );
+}
+
+function sortByWeightGap(rows, proofs) {
+  return rows
+    .map((row) => ({ row, gapKg: getWeightGapKg(row, findClosestProof(row, proofs)) }))
+    .sort((first, second) => first.gapKg - second.gapKg)
+    .map(({ row }) => row);
+}
+
 /**
- * Pairs the rows and proofs of one ticket number, best agreement first, so that a number which the weighbridge has
- * used twice never takes the proof of the row that matches it. Adds each paired row to `outcomesByRow`.
+ * Pairs the rows and proofs of one ticket number, by agreement and then by closest weight, so that a number which
+ * the weighbridge has used twice never takes the proof of its other row. Adds each paired row to `outcomesByRow`.
  * @returns {object[]} The proofs that no row refers to.
  */
 function pairTicketGroup({ rows, proofs }, outcomesByRow) {
+  const sortedRows = sortByWeightGap(rows, proofs);
   let unpairedProofs = proofs;
   for (const difference of [null, ...DIFFERENCES]) {
-    for (const row of rows.filter((candidate) => !outcomesByRow.has(candidate))) {
-      const candidates = unpairedProofs.filter((proof) => findDifference(row, proof) === difference);
-      if (candidates.length === 0) continue;
+    for (const row of sortedRows.filter((candidate) => !outcomesByRow.has(candidate))) {
+      const hasDifference = (proof) => findDifference(row, proof) === difference;
+      const candidates = unpairedProofs.filter(hasDifference);
+      // A proof that is paired with another row still makes this row ambiguous.
+      const agreeingProofs = difference === null ? proofs.filter(hasDifference) : [];
 
-      const isAmbiguous = difference === null && candidates.length > 1;
-      const pairedProofs = isAmbiguous ? candidates : [candidates[0]];
-      outcomesByRow.set(row, {
-        proof: pairedProofs.at(-1),
-        difference: isAmbiguous ? 'several_proofs' : difference,
-      });
-      unpairedProofs = unpairedProofs.filter((proof) => !pairedProofs.includes(proof));
+      if (agreeingProofs.length > 1) {
+        outcomesByRow.set(row, {
+          proof: candidates.at(-1) ?? agreeingProofs[0],
+          difference: 'several_proofs',
+        });
+        unpairedProofs = unpairedProofs.filter((proof) => !hasDifference(proof));
+      } else if (candidates.length > 0) {
+        const closestProof = findClosestProof(row, candidates);
+        outcomesByRow.set(row, { proof: closestProof, difference });
+        unpairedProofs = unpairedProofs.filter((proof) => proof !== closestProof);
+      }
     }
   }
   return unpairedProofs;
