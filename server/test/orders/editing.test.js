@@ -1,10 +1,13 @@
 import { expect, test } from 'vitest';
+import { postManualDelivery } from '../support/deliveryFixtures.js';
 import { fetchNotificationTitles } from '../support/notificationFixtures.js';
 import {
   addOrderJob,
+  addTicket,
   buildAllocation,
   createOrderFixture,
   createSharedOrderFixture,
+  fetchDraft,
   patchAllocation,
   patchOrder,
 } from '../support/orderFixtures.js';
@@ -50,6 +53,18 @@ test('refuses another cargo once the order has a job', async () => {
   const { body } = await patchOrder(fixture, { cargo: 'Chrome' }).expect(409);
 
   expect(body.code).toBe('order_has_jobs');
+});
+
+test("does not pay a cancelled job of the order's previous cargo after a manual delivery", async () => {
+  const fixture = await createOrderFixture(server);
+  const job = await addOrderJob(fixture, { status: 'cancelled' });
+  await addTicket(fixture, job);
+  await addTicket(fixture, job, { type: 'offloading_receipt' });
+  await patchOrder(fixture, { cargo: 'Chrome' }).expect(200);
+
+  await postManualDelivery(fixture.admin, job).expect(200);
+
+  expect(await fetchDraft(fixture)).toMatchObject({ loadCount: 0, exclusions: [{ reason: 'no_order' }] });
 });
 
 test('refuses to remove an allocation that has a job', async () => {

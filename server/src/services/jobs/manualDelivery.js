@@ -6,6 +6,7 @@ import { insertJobChanges } from '../../repositories/jobs/changes.js';
 import { updateJob } from '../../repositories/jobs/jobs.js';
 import { listProofRows } from '../../repositories/proofs/proofs.js';
 import { notifyDriver, notifyResponsibleStaff } from '../notifications/notifications.js';
+import { unlinkMismatchedJob } from '../orders/links.js';
 import { getJobDetail } from './jobs.js';
 import { modifyJob } from './modifyJob.js';
 import { recordStep } from './status.js';
@@ -50,6 +51,7 @@ export async function recordManualDelivery(dependencies, user, jobId, input) {
     const proofs = await listProofRows(transaction, job);
     for (const status of ['loaded', 'delivered']) assertProofPresent(proofs, status);
 
+    await unlinkMismatchedJob(transaction, user, job);
     const isOpen = !isFinalStatus(job.status);
     if (isOpen) await recordStep(dependencies, transaction, user, job, { to: 'cancelled', note });
     await notifyDriver(dependencies, transaction, job, {

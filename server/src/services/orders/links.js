@@ -15,6 +15,13 @@ export async function lockOrderForJob(transaction, user, orderId) {
   return addAllocations(transaction, await lockVisibleOrderForShare(transaction, user, orderId));
 }
 
+/** An edit of an order ignores its cancelled jobs, so one that starts to count again may no longer fit it. */
+export async function unlinkMismatchedJob(transaction, user, job) {
+  if (!job.orderId) return;
+  const order = await lockVisibleOrderForShare(transaction, user, job.orderId);
+  if (listLoadMismatches(order, job).length > 0) await updateJob(transaction, job.id, { orderId: null });
+}
+
 /** A closed order accepts a link too, so that its history can be corrected. */
 export async function linkJobToOrder(dependencies, user, jobId, input) {
   const orderId = input.orderId?.toLowerCase() ?? null;
