@@ -91,6 +91,14 @@ describe('duplicate files', () => {
     expect((await fetchJob(admin, job)).hasDuplicateFile).toBe(false);
   });
 
+  test("clears the flag of the original's job when the copy is rejected", async () => {
+    const { admin, job, otherJob } = await createDuplicateFixture();
+
+    await postReview(admin, otherJob.proofs[0], REJECTION).expect(200);
+
+    expect((await fetchJob(admin, job)).hasDuplicateFile).toBe(false);
+  });
+
   test('ignores copies on the same job or in another organisation', async () => {
     await createReviewFixture(server);
     const { admin, proof } = await createReviewFixture(server);

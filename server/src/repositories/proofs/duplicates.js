@@ -22,11 +22,13 @@ const SITE_DISTANCE_KM_SQL = `${KM_PER_DEGREE} * sqrt(
 const IS_PAIR_CLEARED_SQL = `greatest(proofs.duplicate_cleared_at, duplicates.duplicate_cleared_at)
   >= greatest(proofs.ticket_set_at, duplicates.ticket_set_at)`;
 
+/** Rejecting either proof of a pair resolves it. */
 function queryOtherJobsProofs(db) {
   return db('proofs as duplicates')
     .join('jobs as duplicateJobs', 'duplicateJobs.id', 'duplicates.jobId')
     .where('duplicates.orgId', db.ref('proofs.orgId'))
     .whereNot('duplicates.jobId', db.ref('proofs.jobId'))
+    .whereRaw("'rejected' not in (proofs.review, duplicates.review)")
     .whereRaw('not proofs.is_after_statement and not duplicates.is_after_statement');
 }
 
@@ -43,16 +45,14 @@ export function queryDuplicateTickets(db) {
     .whereRaw(
       `duplicates.created_at between proofs.created_at - ${periodSql} and proofs.created_at + ${periodSql}`,
     )
-    .whereRaw("'rejected' not in (proofs.review, duplicates.review)")
     .whereRaw(`(${IS_PAIR_CLEARED_SQL}) is not true`)
     .whereRaw(`${SITE_DISTANCE_KM_SQL} <= ${DUPLICATE_TICKET_RADIUS_KM}`);
 }
 
-/** Whether `duplicatesQuery` has a row for any proof of an outer `jobs` row that is not rejected. */
+/** Whether `duplicatesQuery` has a row for any proof of an outer `jobs` row. */
 export function selectDuplicateFlag(db, duplicatesQuery) {
   const duplicateCount = db('proofs')
     .where({ 'proofs.jobId': db.ref('jobs.id'), 'proofs.transporterId': db.ref('jobs.transporterId') })
-    .whereNot('proofs.review', 'rejected')
     .whereExists(duplicatesQuery)
     .count();
   return db.raw('? > 0', [duplicateCount]);
