@@ -3225,7 +3225,7 @@ components:
       properties:
         jobCount: { type: integer }
         deliveredWeightT: { type: number, description: The sum over the jobs that have a delivered weight. }
-        acceptedProofCount: { type: integer, description: Jobs with neither unreviewed nor rejected proof. }
+        acceptedProofCount: { type: integer, description: 'Jobs with an accepted bill and receipt, and neither unreviewed nor rejected proof.' }
         missingWeightCount: { type: integer, description: Jobs with no delivered weight. }
         unreviewedProofCount: { type: integer, description: Jobs with a proof that awaits review. }
         unreviewedWeightT: { type: number, description: The part of `deliveredWeightT` on those jobs. }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { fetchCurrentReport } from '../support/deliveryFixtures.js';
 import { createJobFixture, fetchJob } from '../support/jobFixtures.js';
 import {
   addReceipt,
@@ -73,4 +74,14 @@ test('a delivery above the load matches the filter "weight_warning"', async () =
   const { body } = await transporter.client.get('/jobs').query({ filter: 'weight_warning' });
 
   expect(body.items).toMatchObject([{ id: job.id, hasWeightSurplus: true }]);
+});
+
+test('a delivery whose only receipt is rejected with no replacement does not count as having accepted proof', async () => {
+  const { admin, job } = await createJobFixture(server, { status: 'delivered' });
+  const [bill, receipt] = job.proofs;
+  await postReview(admin, bill).expect(200);
+
+  await postReview(admin, receipt, { ...REJECTION, isReplacementRequired: false }).expect(200);
+
+  expect(await fetchCurrentReport(admin)).toMatchObject({ jobCount: 1, acceptedProofCount: 0 });
 });

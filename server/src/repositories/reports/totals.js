@@ -20,10 +20,14 @@ const LOAD_COLUMNS = 'count(*) as job_count, coalesce(sum(jobs.delivered_weight_
 
 const ON_TIME_COLUMN = 'round(avg(measures.is_on_time::integer), 4) as on_time_share';
 
+// A rejection that requires no replacement sets no flag, also when it leaves the job without a bill or a receipt.
+const HAS_ACCEPTED_PROOF_SQL = `not (jobs.has_pending_proof or jobs.has_rejected_proof)
+  and jobs.loading_proof_id is not null and jobs.offloading_proof_id is not null`;
+
 // The contract's `DeliveryTotals`. Aggregates skip nulls, so an unknown value never counts as zero.
 const TOTAL_COLUMNS = `
   ${LOAD_COLUMNS},
-  count(*) filter (where not (jobs.has_pending_proof or jobs.has_rejected_proof)) as accepted_proof_count,
+  count(*) filter (where ${HAS_ACCEPTED_PROOF_SQL}) as accepted_proof_count,
   count(*) filter (where ${DELIVERY_GROUPS.missing_weight}) as missing_weight_count,
   count(*) filter (where ${DELIVERY_GROUPS.unreviewed_proof}) as unreviewed_proof_count,
   count(*) filter (where ${DELIVERY_GROUPS.rejected_proof}) as rejected_proof_count,
