@@ -3117,6 +3117,7 @@ components:
           properties:
             jobRef: { type: string }
             driverName: { type: string }
+            jobDriverName: { type: string, description: The current driver is notified of a rejection. }
             vehicleReg: { type: string, nullable: true }
             plannedWeightT: { type: number }
             loadedWeightT: { type: number, nullable: true }
@@ -3180,6 +3181,7 @@ components:
         ticketNo: { $ref: '#/components/schemas/TicketNo' }
         receivedBy: { type: string, nullable: true }
         isCounted: { type: boolean, description: 'Its weight is the loaded or delivered weight of the job.' }
+        isFromPreviousTransporter: { type: boolean, description: 'It satisfies no gate and sets no weight, whatever its review.' }
         isHandedIn: { type: boolean, description: 'From a previous driver. It satisfies no gate and sets no weight until it is accepted.' }
         isReplacementRequired: { type: boolean }
         isAwaitingReplacement: { type: boolean }

@@ -38,6 +38,11 @@ function describeProof(proof, timeZone) {
     { text: formatEnumValue(proof.type), variant: 'strong' },
     { text: proof.weightT && formatTonnes(proof.weightT), variant: 'figure', color: COLORS.primaryDark },
     { text: proof.isCounted ? 'This weight counts' : null, variant: 'caption' },
+    {
+      text: proof.isFromPreviousTransporter ? 'From an earlier company. It does not count.' : null,
+      variant: 'caption',
+      color: COLORS.warning,
+    },
     { text: describeWeightEdit(proof), variant: 'caption' },
     { text: proof.ticketNo && `Ticket ${proof.ticketNo}` },
     { text: proof.receivedBy && `Received by ${proof.receivedBy}` },

@@ -129,6 +129,12 @@ describe('a handed-in bill', () => {
     });
   });
 
+  test('names the driver who would be asked to replace it', async () => {
+    const { admin, reliefDriver, proof } = await createHandInFixture();
+
+    expect((await fetchProof(admin, proof)).jobDriverName).toBe(reliefDriver.name);
+  });
+
   test("notifies the transporter's staff", async () => {
     const { transporter } = await createHandInFixture();
 

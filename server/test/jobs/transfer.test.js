@@ -7,7 +7,7 @@ import { addMessage, connectToThread } from '../support/messageFixtures.js';
 import { fetchNotificationTitles } from '../support/notificationFixtures.js';
 import { addBill, addReceipt, postReview, REJECTION } from '../support/reviewFixtures.js';
 import { waitForEvent } from '../support/sockets.js';
-import { buildPosition, postPositions } from '../support/trackingFixtures.js';
+import { buildPosition, getServerTime, postPositions } from '../support/trackingFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 const server = useTestServer();
@@ -168,4 +168,44 @@ test('a job that returns to its first transporter has their weight again', async
   const { body } = await postReassignment(admin, job, driver);
 
   expect(body.loadedWeightT).toBe(34);
+});
+
+describe("an admin's record that arrives after a change of transporter", () => {
+  test('stays with the previous one when it is a message that was written before', async () => {
+    const { admin, nextTransporter, job, transferJob } = await createTransferFixture(server);
+    const { timeBefore } = await transferJob();
+
+    await addMessage(admin, job, { sentAt: timeBefore });
+
+    expect((await nextTransporter.client.get(`/jobs/${job.id}/messages`)).body.items).toEqual([]);
+  });
+
+  test('sets no weight when it is a bill that was captured before', async () => {
+    const { admin, job, transferJob } = await createTransferFixture(server);
+    const { timeBefore } = await transferJob();
+
+    await addBill(admin, job, { at: timeBefore });
+
+    expect((await fetchJob(admin, job)).loadedWeightT).toBeNull();
+  });
+
+  test("reaches the next one when only the phone's clock is a minute behind", async () => {
+    const { admin, nextDriver, job } = await createTransferFixture(server);
+    await postReassignment(admin, job, nextDriver).expect(200);
+
+    await addMessage(admin, job, { sentAt: getServerTime(server, -1).toISOString() });
+
+    expect((await fetchJob(nextDriver, job)).unreadMessageCount).toBe(1);
+  });
+});
+
+test("marks for an admin which proofs are a previous transporter's", async () => {
+  const { admin, driver, nextDriver, job, transferJob } = await createTransferFixture(server);
+  await addBill(driver, job);
+  await transferJob();
+  await addBill(nextDriver, job);
+
+  const { proofs } = await fetchJob(admin, job);
+
+  expect(proofs.map((proof) => proof.isFromPreviousTransporter)).toEqual([true, false]);
 });

@@ -36,6 +36,7 @@ function selectProofDetails(db, user) {
   return selectVisibleProofs(db, user)
     .join('jobAssignments as assignments', 'assignments.id', 'proofs.assignmentId')
     .join('users as drivers', 'drivers.id', 'assignments.driverId')
+    .join('users as jobDrivers', 'jobDrivers.id', 'jobs.driverId')
     .select(
       'assignments.vehicleReg',
       'jobs.plannedWeightT',
@@ -46,6 +47,7 @@ function selectProofDetails(db, user) {
     .select({
       jobRef: 'jobs.ref',
       driverName: selectUserName(db, user, 'drivers'),
+      jobDriverName: selectUserName(db, user, 'jobDrivers'),
       relatedProofs: selectRelatedProofs(db, user),
     })
     .select(isStaff(user) ? buildDuplicateFields(db, user) : []);

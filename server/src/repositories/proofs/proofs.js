@@ -52,6 +52,7 @@ function selectProofs(db, user) {
       reviewedByName: selectUserName(db, user, 'reviewers'),
       weightEditedByName: selectUserName(db, user, 'weightEditors'),
       isCounted: db.raw(getIsCountedSql('proofs')),
+      isFromPreviousTransporter: db.raw('proofs.transporter_id <> jobs.transporter_id'),
       isFrozen: db.raw('jobs.statement_id is not null and proofs.transporter_id = jobs.transporter_id'),
       uploadState: db.raw("'done'"),
     });

@@ -1,11 +1,17 @@
-import { resolveDeviceTime } from '../../domain/deviceTime.js';
+import { MAX_CLOCK_ERROR_MS, resolveDeviceTime } from '../../domain/deviceTime.js';
 import { NotFoundError } from '../../domain/errors.js';
 import { findAssignmentAt, listWritableAssignments } from '../../domain/jobs/assignments.js';
 import { isStaff } from '../../domain/roles.js';
-import { getRecordScope } from '../../domain/visibility.js';
-import { getCurrentAssignment, listAssignmentRows } from '../../repositories/jobs/assignments.js';
+import { getRecordScope, isRecordVisible } from '../../domain/visibility.js';
+import { listAssignmentRows } from '../../repositories/jobs/assignments.js';
 import { lockJob, lockVisibleJob } from '../../repositories/jobs/jobs.js';
 import { publishJobAfterCommit } from './modifyJob.js';
+
+/** A record that was queued before a change of transporter must not reach the next one. */
+function findStaffAssignment(assignments, staffUser, capturedAt) {
+  const visibleAssignments = assignments.filter((assignment) => isRecordVisible(assignment, staffUser));
+  return findAssignmentAt(visibleAssignments, capturedAt.getTime() + MAX_CLOCK_ERROR_MS);
+}
 
 /**
  * Locks the job to which `user` adds a record, and finds the assignment that the record belongs to. It also admits
@@ -17,13 +23,8 @@ export async function lockRecordOwner({ clock }, transaction, user, { jobId, dev
   const capturedAt = resolveDeviceTime(deviceTime, receivedAt);
   if (isStaff(user)) {
     const job = await lockVisibleJob(transaction, user, jobId);
-    return {
-      job,
-      assignment: await getCurrentAssignment(transaction, jobId),
-      handedOverAt: null,
-      capturedAt,
-      receivedAt,
-    };
+    const assignment = findStaffAssignment(await listAssignmentRows(transaction, jobId), user, capturedAt);
+    return { job, assignment, handedOverAt: null, capturedAt, receivedAt };
   }
 
   const job = await lockJob(transaction, jobId);
