@@ -1,11 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import Button from './Button';
-import ErrorNotice from './ErrorNotice';
+import ConfirmActions from './ConfirmActions';
 import Sheet from './Sheet';
 
 /**
- * A Sheet that ends in a main button and a way out. `confirmButton` holds Button props. While that button is
- * loading the sheet stays open, because closing it would not stop the action.
+ * A Sheet that ends in ConfirmActions.
  *
  *   <ConfirmSheet title="Sign out?" confirmButton={{ label: 'Sign out', variant: 'danger', onPress }} onClose={close} />
  */
@@ -17,23 +14,14 @@ export default function ConfirmSheet({
   children,
   ...sheetProps
 }) {
-  const { t } = useTranslation();
-
-  function closeUnlessLoading() {
-    if (!confirmButton.isLoading) onClose();
-  }
-
   return (
-    <Sheet {...sheetProps} onClose={closeUnlessLoading}>
+    <Sheet {...sheetProps} onClose={onClose}>
       {children}
-      <ErrorNotice error={error} />
-      <Button {...confirmButton} />
-      <Button
-        variant="quiet"
-        size="medium"
-        label={cancelLabel ?? t('common.notNow')}
-        isDisabled={confirmButton.isLoading}
-        onPress={onClose}
+      <ConfirmActions
+        confirmButton={confirmButton}
+        cancelLabel={cancelLabel}
+        error={error}
+        onCancel={onClose}
       />
     </Sheet>
   );

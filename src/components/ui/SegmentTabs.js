@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
   tabList: { flexGrow: 1, paddingHorizontal: spacing.sm },
   tab: {
     flexGrow: 1,
-
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,

@@ -6,6 +6,7 @@ export { default as Card } from './Card';
 export { default as Chip } from './Chip';
 export { default as ChipRow } from './ChipRow';
 export { default as Column } from './Column';
+export { default as ConfirmActions } from './ConfirmActions';
 export { default as ConfirmSheet } from './ConfirmSheet';
 export { default as CountBadge } from './CountBadge';
 export { default as Divider } from './Divider';

@@ -3,6 +3,7 @@ import { Button, ErrorNotice, Notice, RowGroup, ValueRow } from '../../component
 import { canManageUser, formatLastCode } from '../../domain/users';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useCurrentUser } from '../../hooks/useSession';
+import { useSheetLock } from '../../hooks/useSheetLock';
 import { formatDate, formatDay, formatDayAndTime } from '../../utils/dates';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { useRenewInvitation, useSendInvitationSms } from './useAccountActions';
@@ -13,6 +14,7 @@ function InvitationActions({ invitation, onChange, onGiveCode }) {
   const { signalSuccess } = useFeedback();
   const renewal = useRenewInvitation(invitation.id);
   const sms = useSendInvitationSms(invitation.id);
+  useSheetLock(renewal.isPending || sms.isPending);
 
   function showChange(changedInvitation) {
     signalSuccess();

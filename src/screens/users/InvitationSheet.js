@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Sheet } from '../../components/ui';
+import { ConfirmActions, Sheet } from '../../components/ui';
 import { formatRoleAndTransporter } from '../../domain/users';
 import { useFeedback } from '../../hooks/useFeedback';
 import InvitationDetails from './InvitationDetails';
@@ -18,17 +18,18 @@ function RevokeConfirmation({ invitation, onClose }) {
   }
 
   return (
-    <>
-      <ErrorNotice error={error} />
-      <Button
-        variant="danger"
-        icon="close-circle"
-        label={t('users.invitation.revoke')}
-        isLoading={isPending}
-        onPress={() => revokeInvitation(invitation.id, { onSuccess: handleRevoked })}
-      />
-      <Button variant="quiet" size="medium" label={t('users.invitation.keep')} onPress={onClose} />
-    </>
+    <ConfirmActions
+      confirmButton={{
+        variant: 'danger',
+        icon: 'close-circle',
+        label: t('users.invitation.revoke'),
+        isLoading: isPending,
+        onPress: () => revokeInvitation(invitation.id, { onSuccess: handleRevoked }),
+      }}
+      cancelLabel={t('users.invitation.keep')}
+      error={error}
+      onCancel={onClose}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, ErrorNotice, Row, Text } from '../../components/ui';
+import { Button, ConfirmActions, Row, Text } from '../../components/ui';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
 import { formatTime } from '../../utils/dates';
@@ -17,9 +17,16 @@ export default function SignInCodePanel({ phone, issuance, onClose }) {
     return (
       <>
         <Text color="textMuted">{t('users.code.warning')}</Text>
-        <ErrorNotice error={error} />
-        <Button icon="key" label={t('users.code.show')} isLoading={isPending} onPress={() => issueCode()} />
-        <Button variant="quiet" size="medium" label={t('common.notNow')} onPress={onClose} />
+        <ConfirmActions
+          confirmButton={{
+            icon: 'key',
+            label: t('users.code.show'),
+            isLoading: isPending,
+            onPress: () => issueCode(),
+          }}
+          error={error}
+          onCancel={onClose}
+        />
       </>
     );
   }

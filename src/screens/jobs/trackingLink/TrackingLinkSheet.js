@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Notice, Sheet, Text } from '../../../components/ui';
+import { Button, ConfirmActions, ErrorNotice, Notice, Sheet, Text } from '../../../components/ui';
 import { useExternalApps } from '../../../hooks/useExternalApps';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useTrackingLink, useTrackingLinkRevocation } from './useTrackingLink';
@@ -64,23 +64,18 @@ function RevocationActions({ job, onCancel, onRevoked }) {
   }
 
   return (
-    <>
-      <ErrorNotice error={error} />
-      <Button
-        variant="danger"
-        icon="unlink-outline"
-        label={t('trackingLink.revoke')}
-        isLoading={isPending}
-        onPress={() => revokeLink(undefined, { onSuccess: reportRevocation })}
-      />
-      <Button
-        variant="quiet"
-        size="medium"
-        label={t('trackingLink.keep')}
-        isDisabled={isPending}
-        onPress={onCancel}
-      />
-    </>
+    <ConfirmActions
+      confirmButton={{
+        variant: 'danger',
+        icon: 'unlink-outline',
+        label: t('trackingLink.revoke'),
+        isLoading: isPending,
+        onPress: () => revokeLink(undefined, { onSuccess: reportRevocation }),
+      }}
+      cancelLabel={t('trackingLink.keep')}
+      error={error}
+      onCancel={onCancel}
+    />
   );
 }
 
