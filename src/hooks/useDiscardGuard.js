@@ -10,8 +10,11 @@ export function useDiscardGuard(hasUnsavedInput, { isSaving = false, saveError, 
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const isExitAllowed = useRef(false);
+  const isGuarded = hasUnsavedInput || isSaving;
+  // A save has ended and left no input to discard.
+  if (blockedAction && !isGuarded) setBlockedAction(null);
 
-  usePreventRemove(hasUnsavedInput || isSaving, ({ data }) => {
+  usePreventRemove(isGuarded, ({ data }) => {
     if (isExitAllowed.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);
   });

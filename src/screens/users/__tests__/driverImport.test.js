@@ -72,6 +72,16 @@ test('invites a long list in batches', async () => {
   expect(server.listRequests(BATCH_ROUTE).map(({ body }) => body.invitations.length)).toEqual([100, 20]);
 });
 
+test('offers no other file while the invitations are being sent', async () => {
+  const { server } = await renderPreview(buildRows(2));
+  server.setHandler(BATCH_ROUTE, () => new Promise(() => {}));
+
+  await pressButton('Invite 2 drivers');
+
+  await screen.findByRole('button', { name: 'Invite 2 drivers', busy: true });
+  expect(screen.queryByText('Choose another file')).toBeNull();
+});
+
 test('repeats the IDs when a batch is retried', async () => {
   const { server } = await renderPreview(buildRows(2));
   await pressButton('Invite 2 drivers');

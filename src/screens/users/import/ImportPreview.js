@@ -7,6 +7,7 @@ import { Button, Card, Figure, Notice, Row } from '../../../components/ui';
 import ImportRowsCard from './ImportRowsCard';
 import InviteDriversFooter from './InviteDriversFooter';
 import NewTransportersCard from './NewTransportersCard';
+import { useInviteDrivers } from './useDriverImport';
 
 const FIELD_NAMES = [
   'name',
@@ -51,6 +52,9 @@ function buildInvitation(row, choicesByName) {
 export default function ImportPreview({ header, spreadsheet }) {
   const { t } = useTranslation();
   const [choicesByName, setChoicesByName] = useState(() => new Map());
+  const mutation = useInviteDrivers();
+  // Reading a file unmounts this component, which would hide the result of the invitations being sent.
+  const canReadFile = !mutation.isPending;
   const { columns, rows } = spreadsheet.preview;
   const fields = FIELD_NAMES.map((name) => ({
     name,
@@ -71,6 +75,7 @@ export default function ImportPreview({ header, spreadsheet }) {
   const footer =
     newRows.length > 0 ? (
       <InviteDriversFooter
+        mutation={mutation}
         driverCount={newRows.length}
         unconfirmedCount={rowCountsByName.size - choicesByName.size}
         hasChoices={choicesByName.size > 0}
@@ -97,7 +102,7 @@ export default function ImportPreview({ header, spreadsheet }) {
             {newRows.length === 0 && <Notice tone="info" text={t('driverImport.nothingNew')} />}
           </Card>
         )}
-        <ColumnsCard fields={fields} spreadsheet={spreadsheet} />
+        {canReadFile && <ColumnsCard fields={fields} spreadsheet={spreadsheet} />}
         <NewTransportersCard
           rowCountsByName={rowCountsByName}
           choicesByName={choicesByName}
@@ -106,7 +111,7 @@ export default function ImportPreview({ header, spreadsheet }) {
         {hasRequiredColumns && <ImportRowsCard title={t('driverImport.leftOut')} rows={invalidRows} />}
         <ImportRowsCard title={t('driverImport.status.new')} rows={newRows} />
         <ImportRowsCard title={t('driverImport.status.existing')} rows={existingRows} />
-        {newRows.length > 0 && <Button {...pickButtonProps} variant="link" size="medium" />}
+        {canReadFile && newRows.length > 0 && <Button {...pickButtonProps} variant="link" size="medium" />}
       </ScrollBody>
     </Screen>
   );

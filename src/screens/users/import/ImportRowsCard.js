@@ -29,7 +29,7 @@ function InvalidRow({ row: { rowNumber, name, errorCode, errorField, errorText }
   );
 }
 
-function DriverRow({ row: { name, phone, transporterName, vehicleReg, status, errorCode } }) {
+function ValidRow({ row: { name, phone, transporterName, vehicleReg, status, errorCode } }) {
   const registration = vehicleReg && <Text variant="monoSmall">{vehicleReg}</Text>;
   return (
     <ItemRow
@@ -46,7 +46,7 @@ export default function ImportRowsCard({ title, rows }) {
   const list = useGrowingList(rows);
   if (rows.length === 0) return null;
 
-  const ImportRow = rows[0].status === 'invalid' ? InvalidRow : DriverRow;
+  const ImportRow = rows[0].status === 'invalid' ? InvalidRow : ValidRow;
   return (
     <ListCard title={title} list={list} renderRow={(row) => <ImportRow key={row.rowNumber} row={row} />} />
   );

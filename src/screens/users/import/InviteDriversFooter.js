@@ -8,15 +8,23 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { joinDetails } from '../../../utils/text';
 import SmsCheckbox from '../SmsCheckbox';
-import { useInviteDrivers } from './useDriverImport';
 
-/** Sends `buildInvitations()` once every new transporter is confirmed, and then closes the screen. */
-export default function InviteDriversFooter({ driverCount, unconfirmedCount, hasChoices, buildInvitations }) {
+/**
+ * Sends `buildInvitations()` once every new transporter is confirmed, and then closes the screen. `mutation` comes from
+ * useInviteDrivers.
+ */
+export default function InviteDriversFooter({
+  mutation,
+  driverCount,
+  unconfirmedCount,
+  hasChoices,
+  buildInvitations,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const [isSmsRequested, setIsSmsRequested] = useState(true);
-  const { mutate: inviteDrivers, isPending, error, sentCount } = useInviteDrivers();
+  const { mutate: inviteDrivers, isPending, error, sentCount } = mutation;
   const discardGuard = useDiscardGuard(hasChoices, { isSaving: isPending, saveError: error });
   const progressText = t('driverImport.progress', { sentCount, totalCount: driverCount });
 
