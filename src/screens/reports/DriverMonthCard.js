@@ -5,7 +5,7 @@ import { Figure, GradientPanel, Row, Text } from '../../components/ui';
 import { formatWeight } from '../../domain/weights';
 import { useOrganisationDate } from '../../hooks/useOrganisationDate';
 import { radii, shadows, spacing } from '../../theme/tokens';
-import { formatWithPattern } from '../../utils/dates';
+import { formatTimestamp, formatWithPattern } from '../../utils/dates';
 import NextLoadButton from '../orders/jobs/NextLoadButton';
 import { formatOnTimeShare } from './deliveryText';
 import { useDriverMonth } from './useDeliveries';
@@ -13,7 +13,7 @@ import { useDriverMonth } from './useDeliveries';
 /** A driver's deliveries of this month, with the next load. It renders nothing until the figures have loaded once. */
 export default function DriverMonthCard() {
   const { t } = useTranslation();
-  const month = useDriverMonth();
+  const { data: month, staleSince } = useDriverMonth();
   const currentDate = useOrganisationDate();
   if (!month) return null;
 
@@ -32,6 +32,11 @@ export default function DriverMonthCard() {
         />
         <Figure color="onFill" label={t('reports.onTime')} value={formatOnTimeShare(month)} />
       </Row>
+      {staleSince && (
+        <Text variant="small" color="onFillMuted">
+          {t('common.staleData', { time: formatTimestamp(staleSince) })}
+        </Text>
+      )}
       <NextLoadButton variant="inverse" />
     </GradientPanel>
   );

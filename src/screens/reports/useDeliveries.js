@@ -20,8 +20,7 @@ export function useDeliveries(params, searchText) {
   });
 }
 
-/** Undefined until loaded. */
 export function useDriverMonth() {
   const { api } = useRuntime();
-  return useScreenQuery(useLiveTotals(getDriverMonthQuery(api))).data;
+  return useScreenQuery(useLiveTotals(getDriverMonthQuery(api)));
 }

@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { buildJob, buildSite } from '../../../../test/builders';
+import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { renderApp } from '../../../../test/renderApp';
 import { pressControl, renderStaffApp } from '../../../../test/renderStaffApp';
 
+const MONTH_ROUTE = 'GET /reports/driver-month';
 const WINDOW_END_MS = Date.now() + 60 * 60_000;
 
 function buildMovingJob(delayMinutes) {
@@ -52,6 +54,24 @@ describe("the driver's Completed", () => {
     await renderCompletedJobs(fields);
 
     expect(await screen.findByText(/papers|proof/i)).toHaveTextContent(expectedText);
+  });
+
+  test("says as of when the month's figures are after a failed refresh", async () => {
+    const runtime = createTestRuntime();
+    runtime.server.setData(MONTH_ROUTE, {
+      startDate: '2026-12-01',
+      jobCount: 8,
+      deliveredWeightT: 271.4,
+      onTimeShare: 1,
+    });
+    await renderApp({ runtime, jobs: [buildJob(DELIVERY)] });
+    await pressControl('tab', 'Completed');
+    await screen.findByText('Loads');
+    runtime.server.setError(MONTH_ROUTE, 429, 'rate_limited');
+
+    await act(async () => runtime.socket.receiveEvent('job:updated', { jobId: 'job-1' }));
+
+    expect(await screen.findByText(/^Could not refresh/)).toBeOnTheScreen();
   });
 
   test('has one heading a day', async () => {
