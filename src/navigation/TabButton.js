@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     boxShadow: shadows.primary,
   },
-  badge: { position: 'absolute', top: spacing.sm, left: '52%' },
+  badge: { position: 'absolute', top: spacing.xxs, left: '54%' },
   // On a narrow phone the longest label is wider than its tab.
   label: { flexShrink: 0, width: 80 },
 });
