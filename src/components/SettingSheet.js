@@ -6,7 +6,7 @@ import { Icon, IconTile, ItemRow, Sheet } from './ui';
 export default function SettingSheet({ title, settingName, options, onClose }) {
   const [currentValue, setValue] = useSetting(settingName);
 
-  function selectValue(value) {
+  function saveSetting(value) {
     setValue(value);
     onClose();
   }
@@ -28,7 +28,7 @@ export default function SettingSheet({ title, settingName, options, onClose }) {
                 <Icon name="ellipse-outline" size={24} color="textMuted" />
               )
             }
-            onPress={() => selectValue(value)}
+            onPress={() => saveSetting(value)}
           />
         ))}
       </View>

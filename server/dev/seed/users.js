@@ -74,14 +74,14 @@ export async function seedUsers(dependencies) {
   const admin = await signInUser(dependencies, ADMIN.phone);
 
   const drivers = {};
-  for (const company of TRANSPORTERS) {
+  for (const transporter of TRANSPORTERS) {
     const manager = await addUser(dependencies, admin, {
-      ...company.manager,
+      ...transporter.manager,
       role: 'transporter',
-      transporterName: company.name,
-      registrationNo: company.registrationNo,
+      transporterName: transporter.name,
+      registrationNo: transporter.registrationNo,
     });
-    for (const driver of company.drivers) {
+    for (const driver of transporter.drivers) {
       drivers[driver.name.split(' ')[0]] = await addDriver(dependencies, manager, driver);
     }
   }
