@@ -11,10 +11,13 @@ const NOTICE_BY_REJECTION_CODE = {
   job_manually_delivered: 'manualDeliveries',
 };
 const STEP_REJECTION_CODES = ['proof_required', 'invalid_transition'];
+// A 401 ends the session, and the item is sent when its user signs in again. A 429 can answer the read that
+// resolves a step's conflict.
+const RETRYABLE_CLIENT_ERROR_STATUSES = [401, 429];
 
-/** A 401 is not final: it ends the session, and the item is sent when its user signs in again. */
 export function isFinalRejection(error) {
-  return error.code === 'file_missing' || (isClientError(error) && error.status !== 401);
+  if (error.code === 'file_missing') return true;
+  return isClientError(error) && !RETRYABLE_CLIENT_ERROR_STATUSES.includes(error.status);
 }
 
 /** Returns `handleRejection(item, rejectionCode)`, which updates the queue and the cache after a final rejection. */

@@ -25,6 +25,18 @@ describe('invalid_transition', () => {
     expect(job.status).toBe('at_loading');
   });
 
+  test('a step is sent again when the read that resolves its conflict is rate limited', async () => {
+    const { runtime, job } = await createOfflineFixture({ status: 'en_route_to_load' });
+    await enqueueStep(runtime, job, 'accepted');
+    serveJobWrites(runtime.server, [job]);
+    runtime.server.setError(`GET /jobs/${job.id}`, 429, 'rate_limited');
+    await runtime.offlineQueue.flushQueue();
+
+    await reconnectRuntime(runtime, [job]);
+
+    expect(listQueueItems(runtime)).toEqual([]);
+  });
+
   test('a step that was queued twice leaves the queue', async () => {
     const { runtime, job } = await createOfflineFixture();
     await enqueueStep(runtime, job, 'accepted');
