@@ -5,6 +5,8 @@ import { getElapsedMs } from '../utils/timing';
 
 const RESCHEDULE_INTERVAL_MS = 60_000;
 const STALL_TIMEOUT_MS = 5 * 60_000;
+// A system prompt also takes the app out of the foreground, and updates start when it closes.
+const START_TIMEOUT_MS = 15_000;
 
 /**
  * Asks the driver to open the app when location updates have stopped during a job. Neither platform lets the app
@@ -19,7 +21,8 @@ export function createResumeReminder({ appStateMonitor, progressStore, pushGatew
   /** Call it while updates run. The system presents the reminder if the app does not get to postpone it again. */
   async function postponeReminder() {
     const { reminder } = progressStore.getState();
-    if (reminder && getElapsedMs(reminder.scheduleTimeMs) < RESCHEDULE_INTERVAL_MS) return;
+    const isPostponed = reminder && !reminder.isPresented;
+    if (isPostponed && getElapsedMs(reminder.scheduleTimeMs) < RESCHEDULE_INTERVAL_MS) return;
     progressStore.setState({ reminder: { scheduleTimeMs: Date.now(), isPresented: false } });
     await scheduleReminder(NO_SIGNAL_TIMEOUT_MS);
   }
@@ -34,10 +37,18 @@ export function createResumeReminder({ appStateMonitor, progressStore, pushGatew
     await scheduleReminder(0);
   }
 
+  /** Call it in the background during a job. Updates that have run for that job have left a reminder. */
+  async function remindIfNotStarted() {
+    if (progressStore.getState().reminder) return;
+    log.warn('Location updates cannot start in the background');
+    progressStore.setState({ reminder: { scheduleTimeMs: Date.now(), isPresented: true } });
+    await scheduleReminder(START_TIMEOUT_MS);
+  }
+
   async function cancelReminder() {
     progressStore.setState({ reminder: null });
     await pushGateway.cancelReminder().catch(logUnexpectedError);
   }
 
-  return { postponeReminder, remindIfStalled, cancelReminder };
+  return { postponeReminder, remindIfStalled, remindIfNotStarted, cancelReminder };
 }

@@ -70,7 +70,11 @@ export function createUpdateSupervisor({
     }
 
     const purpose = getRequiredPurpose();
-    if (!purpose || !appStateMonitor.isForeground()) return;
+    if (!purpose) return;
+    if (!appStateMonitor.isForeground()) {
+      if (purpose === 'sharing') await resumeReminder.remindIfNotStarted();
+      return;
+    }
     if (startedPurpose && getElapsedMs(lastActivityTimeMs) > FIX_TIMEOUT_MS) await stopUpdates();
     if (startedPurpose !== purpose) await startUpdates(purpose);
   }

@@ -5,6 +5,7 @@ import { listNotificationTitles } from '../../../test/native/fakeNotifications';
 import { phone } from '../../../test/native/phoneState';
 import {
   advanceTime,
+  flushPromises,
   killProcess,
   lockPhone,
   openApp,
@@ -14,6 +15,7 @@ import {
   startJobOnPhone,
   startLockedTrip,
 } from '../../../test/native/simulatedPhone';
+import { enqueueStep } from '../../../test/queueFixtures';
 import { acceptPositions, getPositionsRoute } from '../../../test/trackingFixtures';
 import { listCachedSegment } from '../../queries/jobs';
 
@@ -150,6 +152,30 @@ describe('the reminder to resume sharing', () => {
     await runPeriodicTask();
 
     await openApp();
+
+    expect(listNotificationTitles()).toEqual([]);
+  });
+
+  async function acceptOnLockedPhone() {
+    const { job, runtime } = await startJobOnPhone('assigned');
+    await lockPhone();
+    await enqueueStep(runtime, job, 'accepted');
+    await flushPromises();
+  }
+
+  test('shows when the phone was locked before an acceptance was stored', async () => {
+    await acceptOnLockedPhone();
+
+    await advanceTime(15_000);
+
+    expect(listNotificationTitles()).toEqual([REMINDER_TITLE]);
+  });
+
+  test('does not show when the app returns to the foreground just after that acceptance', async () => {
+    await acceptOnLockedPhone();
+
+    await openApp().then(lockPhone);
+    await advanceTime(20_000);
 
     expect(listNotificationTitles()).toEqual([]);
   });
