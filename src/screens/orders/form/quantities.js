@@ -10,6 +10,8 @@ const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const COMMA_GROUPED_PATTERN = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d*)?$/;
 const POINT_GROUPED_PATTERN = /^[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/;
 const PLAIN_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+// The point of an abbreviation, as in "Ksh. 410", is not a decimal point.
+const CURRENCY_PATTERN = /^(([a-z]{1,4}|रु|रू)\.|[^\d.,\-−–]{1,3})/;
 
 function compactText(text) {
   return normalizeDigits(text)
@@ -48,7 +50,7 @@ export function parseTonnes(text) {
 
 /** A rate as a decimal string. A currency symbol before it is ignored. */
 export function parseRate(text) {
-  const { value, errorCode } = parseDecimal(compactText(text).replace(/^(rs\.|[^\d.,\-−–]{1,3})/, ''));
+  const { value, errorCode } = parseDecimal(compactText(text).replace(CURRENCY_PATTERN, ''));
   if (errorCode) return { errorCode };
   if (value.split('.')[1]?.length > MAX_RATE_DECIMAL_COUNT) return { errorCode: 'tooPrecise' };
   return Number(value) <= MAX_RATE ? { value } : { errorCode: 'outOfRange' };
