@@ -46,8 +46,6 @@ function queryDraftLoads(db, user, draft) {
 
 /** The contract's `ExclusionReason` for a row of `queryDraftLoads`, or null. With nothing pending, a counted proof is accepted. */
 function selectExclusionReason(db) {
-  // Rejecting either proof resolves a duplicate file.
-  const duplicateFiles = queryDuplicateFiles(db).whereNot('duplicates.review', 'rejected');
   return db.raw(
     `case
       when rates.rate_per_t is null then 'no_rate'
@@ -58,7 +56,7 @@ function selectExclusionReason(db) {
       when ? then 'duplicate_ticket'
       when ? then 'duplicate_file'
     end`,
-    [selectDuplicateFlag(db, queryDuplicateTickets(db)), selectDuplicateFlag(db, duplicateFiles)],
+    [selectDuplicateFlag(db, queryDuplicateTickets(db)), selectDuplicateFlag(db, queryDuplicateFiles(db))],
   );
 }
 
