@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { ORDER_RESPONSES } from '../../../../test/orderFixtures';
 import { pressButton } from '../../../../test/renderApp';
 import { renderStaffApp } from '../../../../test/renderStaffApp';
@@ -66,6 +66,31 @@ test('offers the remaining matches after a batch has failed', async () => {
   await pressButton('Accept 130 matches');
 
   expect(await screen.findByText('Accept 30 matches')).toBeOnTheScreen();
+});
+
+test('stays open while matches are being accepted', async () => {
+  const { server } = await renderMatch([buildRow(0)]);
+  server.setHandler(ACCEPTANCE_ROUTE, () => new Promise(() => {}));
+  await pressButton('Accept 1 match');
+  await screen.findByRole('button', { name: 'Accept 1 match', busy: true });
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Still saving')).toBeOnTheScreen();
+});
+
+test('offers no Discard once the awaited matches are accepted', async () => {
+  const { server } = await renderMatch([buildRow(0)]);
+  let resolveResponse;
+  server.setHandler(ACCEPTANCE_ROUTE, () => new Promise((resolve) => (resolveResponse = resolve)));
+  await pressButton('Accept 1 match');
+  await screen.findByRole('button', { name: 'Accept 1 match', busy: true });
+  await pressButton('Close');
+
+  await act(async () => resolveResponse({ data: { acceptedIds: ['proof-0'] } }));
+
+  await waitFor(() => expect(screen.queryByText('Still saving')).toBeNull());
+  expect(screen.queryByText('Discard')).toBeNull();
 });
 
 test("turns a row into a match with the weighbridge's weight", async () => {

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ErrorNotice, IconTile, ItemRow, Sheet } from '../../../components/ui';
+import { ConfirmActions, ErrorNotice, IconTile, ItemRow, Sheet } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useSheetLock } from '../../../hooks/useSheetLock';
 import ChoiceRow from '../ChoiceRow';
 import { formatOrderTitle } from '../orderText';
 import { useOrderMutation } from '../useOrders';
@@ -38,15 +39,17 @@ function CloseConfirmation({ order, onClose }) {
           onPress={() => setIsCancellationChosen(!isCancellationChosen)}
         />
       )}
-      <ErrorNotice error={error} />
-      <Button
-        variant="danger"
-        icon="lock-closed"
-        label={t('orders.close.action')}
-        isLoading={isPending}
-        onPress={closeOrder}
+      <ConfirmActions
+        confirmButton={{
+          variant: 'danger',
+          icon: 'lock-closed',
+          label: t('orders.close.action'),
+          isLoading: isPending,
+          onPress: closeOrder,
+        }}
+        error={error}
+        onCancel={onClose}
       />
-      <Button variant="quiet" size="medium" label={t('common.notNow')} onPress={onClose} />
     </>
   );
 }
@@ -56,6 +59,7 @@ function OrderActions({ order, onStartClosing, onClose }) {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const { mutate, isPending, error } = useOrderMutation((api) => api.reopenOrder(order.id));
+  useSheetLock(isPending);
 
   function openForm(params) {
     onClose();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, ItemRow, RowGroup, Sheet, ValueRow } from '../../../components/ui';
 import { formatMoney } from '../../../domain/money';
+import { useSheetLock } from '../../../hooks/useSheetLock';
 import { formatDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { formatMinutes } from '../orderText';
@@ -21,20 +22,13 @@ function listStandingSites(line) {
   ].filter(({ minutes }) => minutes > 0);
 }
 
-/** How a load's amount is made up. In a draft, an admin can waive its standing time. */
-export default function StatementLineSheet({ line, currencyFields, isDraft, onClose }) {
+function StandingSites({ line, isDraft }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const canWaive = useIsAdmin() && isDraft;
   const { mutate: setWaiver, isPending, variables, error } = useStandingWaiver(line.id);
+  useSheetLock(isPending);
   const standingSites = listStandingSites(line);
-  const haulage = { kind: 'haulage', rate: line.ratePerT, weightT: line.paidWeightT };
-  const standing = { kind: 'standing', rate: line.standingRatePerHour, minutes: line.paidStandingMinutes };
-
-  function openJob() {
-    onClose();
-    navigation.navigate('JobDetail', { jobId: line.id });
-  }
+  if (standingSites.length === 0) return null;
 
   function renderStandingSite({ site, minutes, isWaived }) {
     const title = t(`statements.standingAt.${site}`, { duration: formatMinutes(minutes) });
@@ -57,6 +51,26 @@ export default function StatementLineSheet({ line, currencyFields, isDraft, onCl
         trailing={button}
       />
     );
+  }
+
+  return (
+    <>
+      <RowGroup title={t('statements.lines.standing.tab')}>{standingSites.map(renderStandingSite)}</RowGroup>
+      <ErrorNotice error={error} />
+    </>
+  );
+}
+
+/** How a load's amount is made up. In a draft, an admin can waive its standing time. */
+export default function StatementLineSheet({ line, currencyFields, isDraft, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const haulage = { kind: 'haulage', rate: line.ratePerT, weightT: line.paidWeightT };
+  const standing = { kind: 'standing', rate: line.standingRatePerHour, minutes: line.paidStandingMinutes };
+
+  function openJob() {
+    onClose();
+    navigation.navigate('JobDetail', { jobId: line.id });
   }
 
   return (
@@ -85,12 +99,7 @@ export default function StatementLineSheet({ line, currencyFields, isDraft, onCl
           valueVariant="bodyStrong"
         />
       </RowGroup>
-      {standingSites.length > 0 && (
-        <RowGroup title={t('statements.lines.standing.tab')}>
-          {standingSites.map(renderStandingSite)}
-        </RowGroup>
-      )}
-      <ErrorNotice error={error} />
+      <StandingSites line={line} isDraft={isDraft} />
       <Button
         variant="secondary"
         size="medium"

@@ -1,11 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import DiscardSheet from '../../../components/forms/DiscardSheet';
 import NavigationBar from '../../../components/NavigationBar';
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import ColumnsCard from '../../../components/spreadsheets/ColumnsCard';
 import { Button, Chip, ChipRow, ErrorNotice, GroupedRow, Notice, ProgressBar } from '../../../components/ui';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { joinDetails } from '../../../utils/text';
 import DifferenceCard from './DifferenceCard';
@@ -51,6 +53,7 @@ function MatchFooter({ pendingRows, acceptance, onRestart }) {
 export default function MatchResults({ selection, match, onRestart }) {
   const { t } = useTranslation();
   const { spreadsheet, rows } = match;
+  const discardGuard = useDiscardGuard(false, { isSaving: match.acceptance.isPending });
   const [chosenStatus, setChosenStatus] = useState(null);
   const rowsByStatus = useMemo(() => groupRowsByStatus(rows), [rows]);
   const statuses = TICKET_STATUSES.filter((value) => rowsByStatus[value].length > 0);
@@ -127,6 +130,7 @@ export default function MatchResults({ selection, match, onRestart }) {
           {columnsCard}
         </ScrollBody>
       )}
+      <DiscardSheet guard={discardGuard} />
     </Screen>
   );
 }
