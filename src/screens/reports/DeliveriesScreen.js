@@ -16,7 +16,7 @@ import {
 } from '../../components/ui';
 import { useDeliveriesExport } from '../../hooks/useExports';
 import { useOrganisationDate } from '../../hooks/useOrganisationDate';
-import FilterChips from '../orders/filters/FilterChips';
+import JobFilterChips from '../orders/filters/JobFilterChips';
 import { toFilterParams } from '../orders/filters/jobFilters';
 import DeliveryBreakdown from './DeliveryBreakdown';
 import DeliveryGroups from './DeliveryGroups';
@@ -103,7 +103,7 @@ export default function DeliveriesScreen({ navigation, route }) {
     >
       <ScrollBody onRefresh={query.refetch}>
         <PeriodSelector preset={preset} period={period} onChange={setSelection} />
-        <FilterChips filters={filters} onChange={setFilters} />
+        <JobFilterChips filters={filters} onChange={setFilters} />
         <StaleDataNotice query={query} />
         <DeliveryReport key={JSON.stringify(params)} query={query} onOpenLoads={openLoads} />
       </ScrollBody>

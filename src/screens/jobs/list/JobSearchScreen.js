@@ -8,7 +8,7 @@ import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import { EmptyState, SearchField } from '../../../components/ui';
 import { useJobSearch } from '../../../hooks/useJobLists';
-import FilterChips from '../../orders/filters/FilterChips';
+import JobFilterChips from '../../orders/filters/JobFilterChips';
 import { toFilterParams } from '../../orders/filters/jobFilters';
 
 // A shorter query matches only a driver or a whole job number.
@@ -39,7 +39,7 @@ export default function JobSearchScreen({ route }) {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <FilterChips hasPeriod filters={filters} onChange={setFilters} />
+        <JobFilterChips hasPeriod filters={filters} onChange={setFilters} />
       </ListToolbar>
       <PagedList
         list={list}

@@ -13,12 +13,12 @@ const OPTIONS_BY_FILTER = {
   period: PeriodFilterOptions,
 };
 
-function formatFilterValue(name, value) {
+function formatFilterLabel(name, value) {
   return name === 'period' ? formatPeriod(value) : value.name;
 }
 
 /** A chip for each filter that the user has a use for. `filters` is a JobFilters. */
-export default function FilterChips({ filters, hasPeriod = false, onChange }) {
+export default function JobFilterChips({ filters, hasPeriod = false, onChange }) {
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   const hasOrders = useHasOrders();
@@ -31,7 +31,7 @@ export default function FilterChips({ filters, hasPeriod = false, onChange }) {
   const Options = OPTIONS_BY_FILTER[openName];
   if (names.length === 0) return null;
 
-  function selectValue(value) {
+  function applyFilter(value) {
     onChange({ ...filters, [openName]: value });
     setOpenName(null);
   }
@@ -42,7 +42,7 @@ export default function FilterChips({ filters, hasPeriod = false, onChange }) {
         {names.map((name) => {
           const value = filters[name];
           const title = t(`orders.filter.${name}`);
-          const label = value ? formatFilterValue(name, value) : title;
+          const label = value ? formatFilterLabel(name, value) : title;
           return (
             <Chip
               key={name}
@@ -67,10 +67,10 @@ export default function FilterChips({ filters, hasPeriod = false, onChange }) {
               size="medium"
               icon="close"
               label={t('orders.filter.clear')}
-              onPress={() => selectValue(undefined)}
+              onPress={() => applyFilter(undefined)}
             />
           )}
-          <Options value={filters[openName]} onSelect={selectValue} />
+          <Options value={filters[openName]} onSelect={applyFilter} />
         </Sheet>
       )}
     </>
