@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../../components/forms/FormTextField';
-import { Button, ErrorNotice, Sheet } from '../../../components/ui';
+import { ConfirmActions, Sheet } from '../../../components/ui';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import { formatStopName } from '../../../domain/map/stops';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useCreateUsualStop, useDeleteUsualStop } from './useUsualStops';
 
-function MarkStopForm({ stop, onDone }) {
+function MarkStopForm({ stop, onDone, onCancel }) {
   const { t } = useTranslation();
   const mutation = useCreateUsualStop();
   const { control, handleSubmit } = useForm({ defaultValues: { name: formatStopName(stop) } });
@@ -29,34 +29,37 @@ function MarkStopForm({ stop, onDone }) {
         maxLength={MAX_NAME_LENGTH}
         selectTextOnFocus
       />
-      <ErrorNotice error={mutation.error} />
-      <Button
-        icon="checkmark"
-        label={t('map.usualStops.mark')}
-        isLoading={mutation.isPending}
-        onPress={submitForm}
+      <ConfirmActions
+        confirmButton={{
+          icon: 'checkmark',
+          label: t('map.usualStops.mark'),
+          isLoading: mutation.isPending,
+          onPress: submitForm,
+        }}
+        error={mutation.error}
+        onCancel={onCancel}
       />
     </>
   );
 }
 
-function RemoveStopForm({ usualStop, onDone }) {
+function RemoveStopForm({ usualStop, onDone, onCancel }) {
   const { t } = useTranslation();
   const mutation = useDeleteUsualStop();
 
   return (
-    <>
-      <ErrorNotice error={mutation.error} />
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        label={t('map.usualStops.remove')}
-        isLoading={mutation.isPending}
-        onPress={() =>
-          mutation.mutate(usualStop.id, { onSuccess: () => onDone(t('map.usualStops.removed')) })
-        }
-      />
-    </>
+    <ConfirmActions
+      confirmButton={{
+        variant: 'danger',
+        icon: 'trash-outline',
+        label: t('map.usualStops.remove'),
+        isLoading: mutation.isPending,
+        onPress: () =>
+          mutation.mutate(usualStop.id, { onSuccess: () => onDone(t('map.usualStops.removed')) }),
+      }}
+      error={mutation.error}
+      onCancel={onCancel}
+    />
   );
 }
 
@@ -91,11 +94,10 @@ export default function StopsSheet({ title, message, initialStop, renderList, on
       onClose={onClose}
     >
       {usualStop ? (
-        <RemoveStopForm usualStop={usualStop} onDone={finishEditing} />
+        <RemoveStopForm usualStop={usualStop} onDone={finishEditing} onCancel={onClose} />
       ) : (
-        <MarkStopForm stop={stop} onDone={finishEditing} />
+        <MarkStopForm stop={stop} onDone={finishEditing} onCancel={onClose} />
       )}
-      <Button variant="quiet" size="medium" label={t('common.notNow')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import StaleDataNotice from '../../../components/StaleDataNotice';
 import {
   ErrorState,
   Icon,
@@ -27,16 +28,23 @@ function UsualStopRow({ usualStop, onPress }) {
 
 function UsualStopList({ onSelect }) {
   const { t } = useTranslation();
-  const { usualStops, error, refetch } = useUsualStops();
+  const query = useUsualStops();
+  const { data: usualStops, error, refetch } = query;
 
   if (!usualStops) return error ? <ErrorState error={error} onRetry={refetch} /> : <RowGroupSkeleton />;
-  if (usualStops.length === 0) return <Notice text={t('map.usualStops.empty')} />;
   return (
-    <RowGroup>
-      {usualStops.map((usualStop) => (
-        <UsualStopRow key={usualStop.id} usualStop={usualStop} onPress={() => onSelect({ usualStop })} />
-      ))}
-    </RowGroup>
+    <>
+      <StaleDataNotice query={query} />
+      {usualStops.length === 0 ? (
+        <Notice text={t('map.usualStops.empty')} />
+      ) : (
+        <RowGroup>
+          {usualStops.map((usualStop) => (
+            <UsualStopRow key={usualStop.id} usualStop={usualStop} onPress={() => onSelect({ usualStop })} />
+          ))}
+        </RowGroup>
+      )}
+    </>
   );
 }
 

@@ -1,11 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useRequestId } from '../../../hooks/useRequestId';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useScreenQuery } from '../../../hooks/useScreenQuery';
 import { getUsualStopsQuery, invalidateUsualStops } from '../../../queries/tracking';
 
 export function useUsualStops() {
-  const { data, error, refetch } = useQuery(getUsualStopsQuery(useRuntime().api));
-  return { usualStops: data, error, refetch };
+  return useScreenQuery(getUsualStopsQuery(useRuntime().api));
 }
 
 export function useCreateUsualStop() {
