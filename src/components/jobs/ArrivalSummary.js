@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { getLatenessMs, isAtSite, isOnTime } from '../../domain/jobs';
-import { formatShortDuration } from '../../domain/map/stops';
+import { formatCompactDuration } from '../../domain/map/stops';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { i18n } from '../../i18n';
 import { formatTimestamp } from '../../utils/dates';
@@ -8,7 +8,7 @@ import { Column, Text } from '../ui';
 
 function describeEstimate(job) {
   const latenessMs = getLatenessMs(job);
-  if (latenessMs) return i18n.t('jobs.lateBy', { duration: formatShortDuration(latenessMs) });
+  if (latenessMs) return i18n.t('jobs.lateBy', { duration: formatCompactDuration(latenessMs) });
   if (job.etaOutdatedSince) return i18n.t('map.asOf', { time: formatTimestamp(job.etaOutdatedSince) });
   return isOnTime(job) ? i18n.t('map.onTime') : i18n.t('map.figure.arrive');
 }
@@ -16,7 +16,7 @@ function describeEstimate(job) {
 function getSummary(job, currentTimeMs) {
   if (isAtSite(job)) {
     return {
-      value: formatShortDuration(currentTimeMs - Date.parse(job.statusChangedAt)),
+      value: formatCompactDuration(currentTimeMs - Date.parse(job.statusChangedAt)),
       note: i18n.t('map.figure.onSite'),
     };
   }

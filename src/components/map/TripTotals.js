@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatShortDuration } from '../../domain/map/stops';
+import { formatCompactDuration } from '../../domain/map/stops';
 import { formatDistance } from '../../utils/geography';
 import { Figure, Row } from '../ui';
 
@@ -10,8 +10,8 @@ export default function TripTotals({ totals, style }) {
   return (
     <Row align="flex-start" canWrap style={style}>
       <Figure label={t('map.trip.driven')} value={formatDistance(totals.distanceKm * 1000)} />
-      <Figure label={t('map.trip.moving')} value={formatShortDuration(totals.movingSeconds * 1000)} />
-      <Figure label={t('map.trip.stopped')} value={formatShortDuration(totals.stoppedSeconds * 1000)} />
+      <Figure label={t('map.trip.moving')} value={formatCompactDuration(totals.movingSeconds * 1000)} />
+      <Figure label={t('map.trip.stopped')} value={formatCompactDuration(totals.stoppedSeconds * 1000)} />
     </Row>
   );
 }

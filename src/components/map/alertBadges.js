@@ -1,4 +1,4 @@
-import { formatShortDuration } from '../../domain/map/stops';
+import { formatCompactDuration } from '../../domain/map/stops';
 import { CONDITION_APPEARANCES } from '../../domain/map/vehicles';
 import { i18n } from '../../i18n';
 
@@ -6,7 +6,7 @@ import { i18n } from '../../i18n';
 export function listAlertBadges({ alerts = [], lastPosition }, currentTimeMs) {
   return alerts.map(({ kind, since, town }) => {
     const endTimeMs = kind !== 'long_wait' && lastPosition ? Date.parse(lastPosition.at) : currentTimeMs;
-    const duration = formatShortDuration(endTimeMs - Date.parse(since));
+    const duration = formatCompactDuration(endTimeMs - Date.parse(since));
     return { ...CONDITION_APPEARANCES[kind], label: i18n.t(`map.alert.${kind}`, { duration, town }) };
   });
 }

@@ -6,7 +6,7 @@ import { formatCoordinates, formatLocationDescription } from '../../utils/geogra
 const MINUTE_MS = 60_000;
 
 /** "25 min" or "1 h 05" */
-export function formatShortDuration(durationMs) {
+export function formatCompactDuration(durationMs) {
   const totalMinutes = Math.floor(durationMs / MINUTE_MS);
   if (totalMinutes < 60) return formatDuration(durationMs);
   const minutes = String(totalMinutes % 60).padStart(2, '0');
@@ -15,7 +15,7 @@ export function formatShortDuration(durationMs) {
 
 /** Agrees with the clock times of `formatStopPeriod`. */
 export function formatStopDuration({ startedAt, endedAt }) {
-  return formatShortDuration(dayjs(endedAt).diff(dayjs(startedAt).startOf('minute')));
+  return formatCompactDuration(dayjs(endedAt).diff(dayjs(startedAt).startOf('minute')));
 }
 
 /** "09:05–09:30", with the date on another day than `previousTime`, or "Since 09:05". */
