@@ -15,7 +15,7 @@ const STAGE_BY_STATUS = {
 };
 // About 2 km.
 const POSITION_GRID_DEGREES = 0.02;
-const LOADING_AREA_RADIUS_KM = 3;
+const SITE_AREA_RADIUS_KM = 3;
 
 function roundToGrid(degrees) {
   return Math.round(degrees / POSITION_GRID_DEGREES) * POSITION_GRID_DEGREES;
@@ -23,6 +23,16 @@ function roundToGrid(degrees) {
 
 function toPublicSite({ name, town, lat, lng, windowStart, windowEnd }) {
   return { name, town, lat, lng, windowStart, windowEnd };
+}
+
+/**
+ * After the arrival, a stale position would contradict it. One outside the site is from an empty vehicle whose driver
+ * has not recorded the delivery yet.
+ */
+function isVehicleVisible(stage, { lastPosition, noSignalSince }, offloadingSite) {
+  if (stage !== 'arrived') return stage === 'inTransit';
+  if (!lastPosition || noSignalSince) return false;
+  return getDistanceKm(lastPosition, offloadingSite) <= SITE_AREA_RADIUS_KM;
 }
 
 /** Null for a position that was already stale at loading: it could be the driver's home. */
@@ -47,7 +57,7 @@ function toPublicVehicle(tracking, loadedAt) {
  */
 function toPublicRoute({ routePolyline, isRouteEstimated }, loadingSite) {
   if (isRouteEstimated) return null;
-  const isOutsideLoadingArea = (location) => getDistanceKm(location, loadingSite) > LOADING_AREA_RADIUS_KM;
+  const isOutsideLoadingArea = (location) => getDistanceKm(location, loadingSite) > SITE_AREA_RADIUS_KM;
   const locations = decodePolyline(routePolyline);
   return isOutsideLoadingArea(locations[0]) ? null : locations.filter(isOutsideLoadingArea);
 }
@@ -60,8 +70,6 @@ export function toPublicJob(job, tracking) {
   // A job that an admin counted as delivered has status `cancelled`.
   const status = job.deliveredAt ? 'delivered' : job.status;
   const stage = STAGE_BY_STATUS[status];
-  // After the arrival, a stale position would contradict it.
-  const isVehicleVisible = stage === 'inTransit' || (stage === 'arrived' && !tracking.noSignalSince);
   return {
     status,
     stage,
@@ -79,7 +87,7 @@ export function toPublicJob(job, tracking) {
     loadedAt: job.loadedAt,
     statusChangedAt: job.deliveredAt ?? job.statusChangedAt,
     isLate: tracking.isLate,
-    vehicle: isVehicleVisible ? toPublicVehicle(tracking, job.loadedAt) : null,
+    vehicle: isVehicleVisible(stage, tracking, job.offloading) ? toPublicVehicle(tracking, job.loadedAt) : null,
     route: toPublicRoute(tracking, job.loading),
   };
 }

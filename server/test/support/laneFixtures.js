@@ -29,10 +29,10 @@ export async function startRoadTrip(server, users, jobFields) {
   let location = getRoadLocation(0);
   await postPositions(driver, job, [buildPosition(server, location)]).expect(200);
 
-  async function report(minutes, getFields, { isSent = true } = {}) {
+  async function report(minutes, getFields, { isSent = true, ...fields } = {}) {
     const positions = Array.from({ length: minutes }, () => {
       server.dependencies.clock.advanceTime(MINUTE_MS);
-      return buildPosition(server, getFields());
+      return buildPosition(server, { ...getFields(), ...fields });
     });
     if (isSent) await postPositions(driver, job, positions).expect(200);
     return positions;

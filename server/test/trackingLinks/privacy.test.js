@@ -51,6 +51,21 @@ test('hides a position that was already stale at loading', async () => {
   expect(await fetchPageText(server, await shareJob(admin, job))).not.toContain('Near');
 });
 
+test('hides a position away from the offloading site after the arrival', async () => {
+  const { admin, job } = await createTrackedJobFixture(server, [NEAR_ERMELO], { status: 'at_offloading' });
+
+  expect(await fetchPageText(server, await shareJob(admin, job))).not.toContain('Near');
+});
+
+test('shows a position at the offloading site after the arrival', async () => {
+  const { admin, job } = await createTrackedJobFixture(server, [NEAR_ERMELO], {
+    status: 'at_offloading',
+    offloading: buildSite(NEAR_ERMELO),
+  });
+
+  expect(await fetchPageText(server, await shareJob(admin, job))).toContain('Near Ermelo');
+});
+
 test('hides the position after a cancellation', async () => {
   const { admin, job } = await createTrackedJobFixture(server, [NEAR_ERMELO], { status: 'loaded' });
 

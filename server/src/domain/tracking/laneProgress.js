@@ -37,10 +37,13 @@ export function locateOnLane(track, laneModel, newPositions) {
   if (!laneModel || !position) return { ...track, laneDistanceKm: null, offRouteSince: null };
 
   const { distanceKm, offsetKm } = matchToLine(laneModel.line, position, track.laneDistanceKm);
-  if (offsetKm <= MAX_LANE_OFFSET_KM) return { ...track, laneDistanceKm: distanceKm, offRouteSince: null };
+  const isOnLine = offsetKm <= MAX_LANE_OFFSET_KM;
+  const laneDistanceKm = isOnLine ? distanceKm : null;
+  // A coarse position neither starts nor ends a detour.
+  if (position.isApproximate) return { ...track, laneDistanceKm };
 
-  const offRouteSince = position.isApproximate ? null : getOffRouteSince(track, laneModel, newPositions);
-  return { ...track, laneDistanceKm: null, offRouteSince };
+  const offRouteSince = isOnLine ? null : getOffRouteSince(track, laneModel, newPositions);
+  return { ...track, laneDistanceKm, offRouteSince };
 }
 
 /** For how long the vehicle has stood at or near its current location since `startTime`. */

@@ -11,11 +11,14 @@ const FREE_SITE_MINUTES_SQL = `coalesce(
   ${DEFAULT_FREE_SITE_MINUTES}
 )`;
 
-// A stop and a detour last as long as positions show them, so a phone that goes offline raises neither.
+const LAST_ACCEPTED_TIME_SQL = toTimestampSql("(fields.cluster ->> 'endedAt')::float8");
+
+// A stop and a detour last as long as accepted positions show them, so a phone that goes offline raises neither.
 // `offset 0` keeps the planner from parsing the track again for each use of a field. The order gives concurrent
 // runs the same lock order.
 const DUE_ALERTS_SQL = `
-  select jobs.id as job_id, jobs.org_id, jobs.loading, jobs.offloading, job_tracking.lat, job_tracking.lng,
+  select jobs.id as job_id, jobs.org_id, jobs.status, jobs.created_at, jobs.loading, jobs.offloading, fields.cluster,
+    ${buildStepTimeSql('at_loading')} as loading_started_at, ${buildStepTimeSql('loaded')} as loaded_at,
     conditions.kind, conditions.started_at, conditions.started_at + conditions.timeout as due_at
   from jobs
   left join job_tracking on job_tracking.job_id = jobs.id
@@ -27,13 +30,13 @@ const DUE_ALERTS_SQL = `
       (
         'long_stop',
         ${toTimestampSql("(fields.cluster ->> 'startedAt')::float8")},
-        ${toTimestampSql("(fields.cluster ->> 'endedAt')::float8")},
+        ${LAST_ACCEPTED_TIME_SQL},
         interval '${LONG_STOP_MS} milliseconds'
       ),
       (
         'off_route',
         ${toTimestampSql('fields.off_route_since')},
-        job_tracking.position_at,
+        ${LAST_ACCEPTED_TIME_SQL},
         interval '${OFF_ROUTE_TIMEOUT_MS} milliseconds'
       ),
       (
@@ -48,7 +51,14 @@ const DUE_ALERTS_SQL = `
     and conditions.started_at + conditions.timeout <= conditions.observed_at
   order by jobs.id, conditions.kind`;
 
-/** The conditions that have lasted long enough for an alert, wherever the vehicle stands. `orgId` may be null. */
+function buildStepTimeSql(status) {
+  return `(select at from status_events where job_id = jobs.id and to_status = '${status}' and new_driver_id is null)`;
+}
+
+/**
+ * The conditions that have lasted long enough for an alert, wherever the vehicle stands. `orgId` may be null.
+ * `cluster` is the stop detector's, which holds the last accepted position, and is null without one.
+ */
 export async function listDueAlerts(db, currentTime, orgId) {
   const { rows } = await db.raw(DUE_ALERTS_SQL, { currentTime, orgId });
   return rows;

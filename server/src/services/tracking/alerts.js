@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { enqueueTask } from '../../database/tasks.js';
-import { classifyStop } from '../../domain/tracking/stops.js';
+import { isAlertRequired } from '../../domain/tracking/alertConditions.js';
 import { listResponsibleStaffIds } from '../../repositories/notifications/recipients.js';
 import {
   claimAlerts,
@@ -27,17 +27,14 @@ function getAlertKey({ jobId, kind }) {
   return `${jobId} ${kind}`;
 }
 
-async function omitExpectedStops(db, alerts) {
+async function selectRequiredAlerts(db, alerts) {
   const usualStops = await selectUsualStops(db, [...new Set(alerts.map(({ orgId }) => orgId))]);
-  return alerts.filter((alert) => {
-    if (alert.kind !== 'long_stop') return true;
-    const { site, usualStop } = classifyStop(
-      alert,
+  return alerts.filter((alert) =>
+    isAlertRequired(
       alert,
       usualStops.filter(({ orgId }) => orgId === alert.orgId),
-    );
-    return !site && !usualStop;
-  });
+    ),
+  );
 }
 
 function buildNotification(job, { kind, startedAt, town }, currentTime) {
@@ -71,7 +68,7 @@ async function raiseAlerts(dependencies, newAlerts, currentTime, listRecipientId
   const { db } = dependencies;
   const locations = await describeLocations(
     db,
-    newAlerts.map((alert) => (alert.kind === 'long_wait' ? null : alert)),
+    newAlerts.map(({ kind, cluster }) => (kind === 'long_wait' ? null : cluster)),
   );
   const alerts = newAlerts.map((alert, index) => ({ ...alert, town: locations[index]?.town ?? null }));
 
@@ -101,7 +98,7 @@ export async function updateTrackingAlerts(dependencies, orgId = null) {
   const { db, clock } = dependencies;
   const currentTime = clock.getCurrentTime();
   const storedAlerts = await listStoredAlerts(db, orgId);
-  const dueAlerts = await omitExpectedStops(db, await listDueAlerts(db, currentTime, orgId));
+  const dueAlerts = await selectRequiredAlerts(db, await listDueAlerts(db, currentTime, orgId));
 
   const storedAlertsByKey = new Map(storedAlerts.map((alert) => [getAlertKey(alert), alert]));
   const dueKeys = new Set(dueAlerts.map(getAlertKey));
