@@ -63,3 +63,11 @@ export function normalizeRegistration(registration) {
 export function listSearchWords(searchText) {
   return [...new Set(normalizeLine(searchText).split(' '))].filter(toSearchKey);
 }
+
+/** The search key of each word of a name, in order. */
+export function listWordKeys(name) {
+  return name
+    .split(/[\s,(]/)
+    .map(toSearchKey)
+    .filter(Boolean);
+}

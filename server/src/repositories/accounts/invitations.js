@@ -26,7 +26,7 @@ export function findPendingInvitation(db, phone) {
 }
 
 export function selectPendingInvitationPage(db, staffUser, { query: searchText = '', ...page }) {
-  const keys = ['invitations.name', 'invitations.vehicleReg'].map((column) =>
+  const keys = ['invitations.name', 'invitations.vehicleReg', 'invitations.trailerReg'].map((column) =>
     selectSearchKey(db, db.ref(column)),
   );
   const query = selectVisibleInvitations(db, staffUser)

@@ -1,6 +1,6 @@
 import { selectPage } from '../../database/pagination.js';
 import { NotFoundError } from '../../domain/errors.js';
-import { toSearchKey } from '../../domain/text.js';
+import { listWordKeys } from '../../domain/text.js';
 import { getVisibilityFilter } from '../../domain/visibility.js';
 import { buildSearchFilter, selectSearchKey } from '../search.js';
 
@@ -18,8 +18,8 @@ const USER_FIELDS = [
   'deletionRequestedAt',
   'lastCodeIssuedAt',
 ];
-// A registration has a digit after at most this many letters.
-const MAX_REGISTRATION_PREFIX_LENGTH = 3;
+// A registration has a digit or a space after at most three letters.
+const REGISTRATION_PART_PATTERN = /\d|^[a-z]{1,3}$/;
 
 function queryDriverJobs(db) {
   return db('jobs').where('jobs.driverId', db.ref('users.id'));
@@ -65,11 +65,10 @@ function selectUsers(db) {
     .select({ transporterName: 'transporters.name', openJobCount, documentExpiryDates, lastCodeIssuerName });
 }
 
-/** Registrations cost a lookup for each user, so they are searched only for a text that can be part of one. */
+/** Registrations cost a lookup for each user, so they are searched only when a word can be part of one. */
 function listSearchedKeys(db, searchText) {
   const keys = [db.ref('users.nameKey'), db.ref('transporters.nameKey')];
-  const searchKey = toSearchKey(searchText);
-  if (searchKey.length > MAX_REGISTRATION_PREFIX_LENGTH && !/\d/.test(searchKey)) return keys;
+  if (!listWordKeys(searchText).some((key) => REGISTRATION_PART_PATTERN.test(key))) return keys;
 
   const { lastVehicleReg, lastTrailerReg } = buildDriverPickerFields(db);
   return [...keys, selectSearchKey(db, lastVehicleReg), selectSearchKey(db, lastTrailerReg)];
