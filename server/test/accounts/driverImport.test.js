@@ -68,6 +68,21 @@ describe('POST /driver-imports', () => {
     expect(rows).toMatchObject([{ status: 'new' }, { rowNumber: 3, status: 'invalid', ...expectedError }]);
   });
 
+  test.each([
+    ['Ridge way Haulage (Pty) Ltd', null],
+    ['', null],
+    ['Ridge', 'other_transporter'],
+  ])('gives "%s" in the list of Ridgeway Haulage the error %s', async (transporterName, expectedCode) => {
+    const { transporter } = await createOrganisationFixture(server);
+
+    const rows = await fetchImportRows(
+      transporter,
+      `Name,Phone,Company\nAbel,${generatePhone()},${transporterName}`,
+    );
+
+    expect(rows).toMatchObject([{ errorCode: expectedCode }]);
+  });
+
   test('finds nothing new in a list that was invited', async () => {
     const admin = await createAdminFixture(server);
     const invitation = buildInvitation();

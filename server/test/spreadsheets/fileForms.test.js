@@ -141,6 +141,11 @@ test.each([
     'file_too_large',
     () => buildArchive('<sheetData><c r="XFD1048576"><v>1</v></c>'),
   ],
+  [
+    'a value in the last cell, with single quotes',
+    'file_too_large',
+    () => buildArchive("<sheetData><c r='XFD1048576'><v>1</v></c>"),
+  ],
 ])('refuses %s with %s', async (description, expectedCode, buildContent) => {
   const response = await postDriverImport(admin, await buildContent());
 

@@ -16,12 +16,27 @@ export function buildWorkbook(rowsBySheet) {
   return writeExcelFile(sheets).toBuffer();
 }
 
-/** An archive whose only entry is a worksheet with `content`. */
-export function buildArchive(content) {
+function packEntries(contentsByPath) {
   const archive = new yazl.ZipFile();
-  archive.addBuffer(Buffer.from(content), 'xl/worksheets/sheet1.xml');
+  for (const [path, content] of Object.entries(contentsByPath)) archive.addBuffer(Buffer.from(content), path);
   archive.end();
   return readBuffer(archive.outputStream);
+}
+
+/** An archive whose only entry is a worksheet with `content`. */
+export function buildArchive(content) {
+  return packEntries({ 'xl/worksheets/sheet1.xml': content });
+}
+
+/** A workbook with one sheet, for cells that `buildWorkbook` cannot write. */
+export function buildWorkbookFromXml(sheetXml) {
+  const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
+  return packEntries({
+    'xl/workbook.xml':
+      '<workbook xmlns:r="r"><sheets><sheet name="Drivers" sheetId="1" r:id="rId1"/></sheets></workbook>',
+    'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="rId1" Type="${type}" Target="worksheets/sheet1.xml"/></Relationships>`,
+    'xl/worksheets/sheet1.xml': sheetXml,
+  });
 }
 
 export function postDriverImport(user, content, fields) {

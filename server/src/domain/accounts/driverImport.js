@@ -1,5 +1,5 @@
 import { parseMobilePhone } from '../phoneNumbers.js';
-import { normalizeRegistration } from '../text.js';
+import { listWordKeys, normalizeRegistration } from '../text.js';
 
 const MAX_NAME_LENGTH = 120;
 const MAX_REGISTRATION_LENGTH = 20;
@@ -63,8 +63,11 @@ export const DRIVER_FIELDS = {
   },
 };
 
+/** A name column beside a surname column can hold the full name, as "Abel Khoza" or "KHOZA, Abel". */
 function joinName({ name, surname }) {
-  return name && surname && !name.endsWith(` ${surname}`) ? `${name} ${surname}` : name;
+  if (!name || !surname) return name;
+  const nameKeys = listWordKeys(name);
+  return listWordKeys(surname).every((key) => nameKeys.includes(key)) ? name : `${name} ${surname}`;
 }
 
 /** Converts a spreadsheet row to the contract's `DriverImportRow` without its result, and adds `errors`. */

@@ -1,3 +1,4 @@
+import { listWordKeys } from '../text.js';
 import { findPhoneHolder, findUserToReactivate, hasSameMembership } from './invitations.js';
 import { getTransporterKey, indexTransportersByKey } from './transporters.js';
 
@@ -12,13 +13,21 @@ function createInvalidResult({ field, code, text }) {
   };
 }
 
+/** Whether `key` is the key of the first words of `name`. A part of a word is not: "Trans" is not "Transvaal". */
+function startsWithWords(name, key) {
+  const wordKeys = listWordKeys(name);
+  return wordKeys.some((_, index) => wordKeys.slice(0, index + 1).join('') === key);
+}
+
 /** A transporter's own list may shorten or extend their name, as in "Ridgeway" or "Ridgeway Haulage (Pty) Ltd". */
 function findRowTransporter({ transporterName }, user, transportersByKey) {
   const key = getTransporterKey(transporterName ?? '');
   if (user.role === 'admin') return transportersByKey.get(key);
 
   const [[ownKey, ownTransporter]] = transportersByKey;
-  return ownKey.startsWith(key) || key.startsWith(ownKey) ? ownTransporter : undefined;
+  const isOwnName =
+    !key || startsWithWords(ownTransporter.name, key) || startsWithWords(transporterName, ownKey);
+  return isOwnName ? ownTransporter : undefined;
 }
 
 function getPhoneResult(row, { user, accountsByPhone, currentTime }) {

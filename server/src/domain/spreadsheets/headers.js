@@ -9,6 +9,13 @@ const MAX_HEADER_LENGTH = 100;
 const HEADER_SPELLINGS = [
   // "Weight (gross)" must not become "weight".
   [/(weight|mass)\s*[([](gross|tare|nett?|first|second|in(?! )|out|[12])\b.*?[)\]]/g, '$1 $2'],
+  // "Cell (next of kin)" becomes "kin cell", which names no field.
+  [
+    /^(.*?)[([][^)\]]*?\b(kin|emergency|spouse|wife|family|owner|office|prdp|pdp|medical|permit)\b.*/,
+    '$2 $1',
+  ],
+  // "Reg (trailer)" becomes "trailer reg".
+  [/^((?:reg|plate|number|licen[cs]e|expiry).*?)[([](truck|horse|vehicle|trailer)\b.*/, '$2 $1'],
   [/\(.*?\)|\[.*?\]|['’]s\b/g, ''],
   [/(number|\bnum|\bnr)\b|#/g, 'no'],
   [/license/g, 'licence'],
@@ -61,7 +68,7 @@ export function selectSheet(sheets, fields) {
 
 // A phone number, ticket number or weight. A year or a date can be a header.
 function isLongNumber(cell) {
-  return /^\+?\d[\d .,]{4,}$/.test(getCellText(cell));
+  return /^\+?\d[\d .,]{4,}$|^([+() -]*\d){9,}$/.test(getCellText(cell));
 }
 
 function isUnitRow({ cells }) {

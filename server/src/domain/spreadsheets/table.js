@@ -14,6 +14,8 @@ const PARSER_FACTORIES = {
   weight: createWeightParser,
 };
 const TOTALS_LABEL_PATTERN = /^((grand|sub|daily|day)[ -]?)?(totals?|totaal|sum|कुल|योग)(?![\p{L}\p{M}])/iu;
+// "120" or "120 drivers".
+const COUNT_PATTERN = /^\d{1,5}(\s\p{L}.*)?$/u;
 
 function parseCell(text, { isRequired, maxLength }, parseText) {
   if (isBlankText(text)) return isRequired ? { errorCode: 'missing_value' } : {};
@@ -22,13 +24,20 @@ function parseCell(text, { isRequired, maxLength }, parseText) {
   return parseText(text);
 }
 
-/** A company can be called "Total", so a row that has all its required values is data. */
+function isTotalsLabel(cell) {
+  return typeof cell === 'string' && TOTALS_LABEL_PATTERN.test(cell.trim());
+}
+
+/**
+ * A company can be called "Total" and a driver "कुल बहादुर". A row with a label is therefore data when a required cell
+ * holds anything but a label or a count, or when all of them hold numbers.
+ */
 function isTotalsRow({ cells }, requiredIndexes) {
-  const isLabel = (cell) => typeof cell === 'string' && TOTALS_LABEL_PATTERN.test(cell.trim());
-  return (
-    cells.some(isLabel) &&
-    requiredIndexes.some((index) => isLabel(cells[index]) || !getCellText(cells[index]))
-  );
+  if (!cells.some(isTotalsLabel)) return false;
+  const valueTexts = requiredIndexes
+    .map((index) => getCellText(cells[index]))
+    .filter((text) => !isBlankText(text) && !isTotalsLabel(text));
+  return valueTexts.length < requiredIndexes.length && valueTexts.every((text) => COUNT_PATTERN.test(text));
 }
 
 /** A printed report repeats its header on each page. */

@@ -1,6 +1,7 @@
 import { text as readText } from 'node:stream/consumers';
-import readExcelFile from 'read-excel-file/universal';
+import readExcelFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
+import yazl from 'yazl';
 import { ValidationError } from '../../domain/errors.js';
 import { selectSheet } from '../../domain/spreadsheets/headers.js';
 import {
@@ -14,8 +15,10 @@ import { toSheetRow } from '../../domain/spreadsheets/table.js';
 
 // read-excel-file allocates every cell between A1 and a sheet's last value.
 const MAX_CELL_COUNT = 4_000_000;
-const ROW_TAG_PATTERN = /<(?:\w+:)?row\b[^<>]*?\sr="([^"<]*)"/g;
-const FILLED_CELL_TAG_PATTERN = /<(?:\w+:)?c\b(?![^<>]*\/>)[^<>]*?\sr="([A-Z]+)(\d+)"/g;
+const ROW_TAG_PATTERN = /<(?:\w+:)?row\b[^<>]*?\sr\s*=\s*["']([^"'<]*)/g;
+const FILLED_CELL_TAG_PATTERN = /<(?:\w+:)?c\b(?![^<>]*\/>)[^<>]*?\sr\s*=\s*["']([A-Z]+)(\d+)/g;
+const ERROR_CELL_TAG_PATTERN = /(<(?:\w+:)?c\b[^<>]*?\st=)["']e["']/g;
+const XML_ENTRY_PATTERN = /\.(xml|rels)$/;
 
 function getColumnNumber(letters) {
   return [...letters].reduce((number, letter) => number * 26 + Number.parseInt(letter, 36) - 9, 0);
@@ -39,9 +42,18 @@ function countSheetCells(xml) {
   return rowCount + Math.max(0, ...rowNumbers) * columnCount;
 }
 
-/** read-excel-file has no limits of its own. yauzl fails on an entry that is larger than its declared size. */
-async function assertWorkbookWithinLimits(buffer) {
+/** read-excel-file reads a failed formula, such as #REF!, as an empty cell. As text it is reported, as in CSV. */
+function convertErrorCellsToText(xml) {
+  return xml.replace(ERROR_CELL_TAG_PATTERN, '$1"str"');
+}
+
+/**
+ * Returns a stream of an uncompressed archive with the XML entries of `buffer`. read-excel-file has no limits of its
+ * own, so it receives only what was checked here. yauzl fails on an entry that is larger than its declared size.
+ */
+async function repackWithinLimits(buffer) {
   const archive = await yauzl.fromBufferPromise(buffer);
+  const checkedArchive = new yazl.ZipFile();
   let unpackedSizeBytes = 0;
   let cellCount = 0;
 
@@ -50,16 +62,20 @@ async function assertWorkbookWithinLimits(buffer) {
     if (unpackedSizeBytes > MAX_UNPACKED_SIZE_BYTES) {
       throw new SpreadsheetLimitError(MAX_UNPACKED_SIZE_BYTES, 'bytes when unpacked');
     }
-    const content = await readText(await archive.openReadStreamPromise(entry));
-    if (content.includes('sheetData')) cellCount += countSheetCells(content);
+    if (!XML_ENTRY_PATTERN.test(entry.fileName)) continue;
+
+    const xml = await readText(await archive.openReadStreamPromise(entry));
+    if (xml.includes('sheetData')) cellCount += countSheetCells(xml);
     if (cellCount > MAX_CELL_COUNT) throw new SpreadsheetLimitError(MAX_CELL_COUNT, 'cells');
+    checkedArchive.addBuffer(Buffer.from(convertErrorCellsToText(xml)), entry.fileName, { compress: false });
   }
+  checkedArchive.end();
+  return checkedArchive.outputStream;
 }
 
 async function readSheets(buffer) {
   try {
-    await assertWorkbookWithinLimits(buffer);
-    return await readExcelFile(new Blob([buffer]));
+    return await readExcelFile(await repackWithinLimits(buffer));
   } catch (error) {
     if (error instanceof SpreadsheetLimitError) throw error;
     throw new UnreadableSpreadsheetError('is a damaged workbook or another kind of archive', error);
