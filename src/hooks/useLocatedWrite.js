@@ -26,7 +26,10 @@ export function useLocatedWrite() {
   const mutation = useMutation({
     async mutationFn(write) {
       const at = serverClock.getTimestamp();
-      const { lat = null, lng = null } = (await locator.waitForPosition()) ?? {};
+      // An acceptance starts location updates, which is impossible once the driver has locked the phone.
+      const canWait = write.payload.to !== 'accepted';
+      const writePosition = canWait ? await locator.waitForPosition() : locator.findRecentPosition();
+      const { lat = null, lng = null } = writePosition ?? {};
       return offlineQueue.enqueueWrite({ ...write, at, payload: { ...write.payload, lat, lng } });
     },
     onError() {

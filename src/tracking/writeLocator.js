@@ -73,5 +73,5 @@ export function createWriteLocator({ appStateMonitor, locationProvider, serverCl
     return findRecentPosition();
   }
 
-  return { store, startLocating, waitForPosition };
+  return { store, startLocating, findRecentPosition, waitForPosition };
 }

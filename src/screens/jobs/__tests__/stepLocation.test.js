@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { buildJob } from '../../../../test/builders';
 import { listQueueItems } from '../../../../test/queueFixtures';
-import { pressButton, renderApp } from '../../../../test/renderApp';
+import { pressButton, renderApp, renderJobDetail } from '../../../../test/renderApp';
 import { buildFix } from '../../../../test/trackingFixtures';
 
 const GPS_TIMEOUT_MS = 4000;
@@ -32,6 +32,16 @@ test('saves a step at once when the app enters the background before the GPS fix
   await act(async () => runtime.appStateMonitor.emitChange(false));
 
   expect(listQueueItems(runtime)).toHaveLength(1);
+});
+
+test('saves an acceptance without waiting for the GPS fix', async () => {
+  const runtime = await renderJobDetail(buildJob({ status: 'assigned' }));
+  runtime.locationProvider.getCurrentPosition.mockReturnValue(new Promise(() => {}));
+  await pressButton('Accept job');
+
+  await pressButton('Confirm');
+
+  expect(listQueueItems(runtime)).toMatchObject([{ payload: { to: 'accepted', lat: null, lng: null } }]);
 });
 
 test('requests a new fix for a confirmation that has been open for 10 minutes', async () => {
