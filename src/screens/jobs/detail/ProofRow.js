@@ -11,6 +11,7 @@ import { useQueueActions } from '../../../hooks/useQueue';
 import { spacing } from '../../../theme/tokens';
 import { formatTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import { describeProofOrigin } from '../../proofs/review/reviewText';
 
 /** `hasAlternatives` is true when another proof of the same type has a weight. */
 export default function ProofRow({ proof, hasAlternatives, onRetake }) {
@@ -18,6 +19,7 @@ export default function ProofRow({ proof, hasAlternatives, onRetake }) {
   const navigation = useNavigation();
   const queueActions = useQueueActions();
   const { queueItem } = proof;
+  const originText = describeProofOrigin(proof);
 
   return (
     <View>
@@ -41,9 +43,7 @@ export default function ProofRow({ proof, hasAlternatives, onRetake }) {
           />
         </View>
       )}
-      {proof.isHandedIn && proof.review === 'pending' && (
-        <Notice text={t('proofs.handedIn', { name: proof.uploadedByName })} style={styles.detail} />
-      )}
+      {originText && <Notice text={originText} style={styles.detail} />}
       {proof.review === 'rejected' && (
         <Notice
           tone={onRetake ? 'error' : 'plain'}

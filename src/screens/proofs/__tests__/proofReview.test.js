@@ -190,6 +190,27 @@ describe('the review queue', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test("says that a previous transporter's proof does not count when accepted", async () => {
+    await renderReview(buildProofs({ isHandedIn: true, isFromPreviousTransporter: true }));
+
+    expect(await screen.findByText(/It does not count, even if accepted/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Anele Dube sees the reason and is asked for a new one.', { jobDriverName: 'Anele Dube' }],
+    [
+      'The reason stays in the record. No driver is asked for a new one.',
+      { isFromPreviousTransporter: true },
+    ],
+  ])('says "%s" before a handed-in proof is rejected', async (expectedText, proofFields) => {
+    await renderReview(buildProofs({ isHandedIn: true, ...proofFields }));
+    await findEnabledAcceptButton();
+
+    await pressButton('Reject');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('says so when no proof is pending', async () => {
     await renderReview([]);
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import FormTextField from '../../../components/forms/FormTextField';
 import { ConfirmSheet, Icon, ItemRow, RowGroup } from '../../../components/ui';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
+import { describeRejectionEffect } from './reviewText';
 
 function listPresetKeys(proof) {
   return [
@@ -27,9 +28,7 @@ export default function RejectProofSheet({ proof, defaultReason, onReject, onClo
   return (
     <ConfirmSheet
       title={t('review.reject.title')}
-      message={t(isReplacementRequired ? 'review.reject.message' : 'review.reject.noReplacementMessage', {
-        name: proof.driverName,
-      })}
+      message={describeRejectionEffect(proof, isReplacementRequired)}
       confirmButton={{
         variant: 'danger',
         icon: 'close',
@@ -38,19 +37,21 @@ export default function RejectProofSheet({ proof, defaultReason, onReject, onClo
       }}
       onClose={onClose}
     >
-      <ItemRow
-        role="checkbox"
-        aria-checked={!isReplacementRequired}
-        title={t('review.reject.noReplacement')}
-        trailing={
-          isReplacementRequired ? (
-            <Icon name="square-outline" size={24} color="textMuted" />
-          ) : (
-            <Icon name="checkbox" size={24} color="info" />
-          )
-        }
-        onPress={() => setIsReplacementRequired(!isReplacementRequired)}
-      />
+      {!proof.isFromPreviousTransporter && (
+        <ItemRow
+          role="checkbox"
+          aria-checked={!isReplacementRequired}
+          title={t('review.reject.noReplacement')}
+          trailing={
+            isReplacementRequired ? (
+              <Icon name="square-outline" size={24} color="textMuted" />
+            ) : (
+              <Icon name="checkbox" size={24} color="info" />
+            )
+          }
+          onPress={() => setIsReplacementRequired(!isReplacementRequired)}
+        />
+      )}
       <RowGroup>
         {presetReasons.map((reason) => (
           <ItemRow key={reason} title={reason} onPress={() => rejectWithReason(reason)} />

@@ -9,8 +9,23 @@ export function formatWeightDifference(weightT, referenceWeightT) {
   return `${percent === 0 ? '' : sign}${percent}%`;
 }
 
+/** Why the proof of a previous transporter or driver does not count. Null for any other proof. */
+export function describeProofOrigin({ isFromPreviousTransporter, isHandedIn, review, uploadedByName: name }) {
+  if (isFromPreviousTransporter) return i18n.t('proofs.fromPreviousTransporter', { name });
+  return isHandedIn && review === 'pending' ? i18n.t('proofs.handedIn', { name }) : null;
+}
+
+/** Who is told of a rejection. `jobDriverName` is absent until the proof's detail has loaded. */
+export function describeRejectionEffect(proof, isReplacementRequired) {
+  if (proof.isFromPreviousTransporter) return i18n.t('review.reject.previousTransporterMessage');
+  return i18n.t(isReplacementRequired ? 'review.reject.message' : 'review.reject.noReplacementMessage', {
+    name: proof.jobDriverName ?? proof.driverName,
+  });
+}
+
 /** @returns {{ icon: string, text: string }[]} */
 export function listProofWarnings(proof) {
+  const originText = describeProofOrigin(proof);
   return [
     proof.hasDuplicateTicket && {
       icon: 'ticket-outline',
@@ -24,11 +39,7 @@ export function listProofWarnings(proof) {
         ? i18n.t('review.warning.duplicateOnJob', { ref: proof.duplicateJobRef })
         : i18n.t('review.warning.duplicate'),
     },
-    proof.isHandedIn &&
-      proof.review === 'pending' && {
-        icon: 'swap-horizontal',
-        text: i18n.t('proofs.handedIn', { name: proof.uploadedByName }),
-      },
+    originText && { icon: 'swap-horizontal', text: originText },
     proof.hasWeightSurplus && {
       icon: 'trending-up',
       text: describeSurplus(proof.loadedWeightT, proof.weightT),
