@@ -8,7 +8,7 @@ import { useRuntime } from './useRuntime';
  * restart, until `closeDraft()`. `picker` is the form's file picker.
  */
 export function useJobFormDraft({ routeName, job, values, hasInput, onPicked }) {
-  const { saveDraft, clearDraft } = useRuntime().captureRecovery;
+  const { saveDraft, clearDraft, removeCopiedFiles } = useRuntime().captureRecovery;
   const resumeRoute = useMemo(
     () => ({ name: routeName, params: { jobId: job.id, draftJob: toDraftJob(job), draft: values } }),
     [routeName, job, values],
@@ -26,6 +26,7 @@ export function useJobFormDraft({ routeName, job, values, hasInput, onPicked }) 
   function closeDraft() {
     isClosed.current = true;
     clearDraft();
+    removeCopiedFiles();
   }
 
   return { picker, closeDraft };

@@ -150,7 +150,7 @@ export function createSessionServices(
     backgroundPoller,
     basemapCache: createBasemapCache({ api, isBasemapRequired, keyValueStore, queryClient, sessionStore }),
     cachePersistence,
-    captureRecovery: createCaptureRecovery({ keyValueStore, mediaPicker, sessionStore }),
+    captureRecovery: createCaptureRecovery({ fileStore, keyValueStore, mediaPicker, sessionStore }),
     chatService,
     documentSynchronizer,
     exportFiles: createExportFiles({ fileStore, mediaCache }),

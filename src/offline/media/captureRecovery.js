@@ -1,10 +1,11 @@
+import { getFileName } from '../../utils/files';
 import { log, logUnexpectedError } from '../../utils/logging';
 
 /**
  * Keeps the route that resumes an open form, because Android may kill the app while the camera is open. A draft
  * belongs to its user, and outlives a session that expires with the form open.
  */
-export function createCaptureRecovery({ keyValueStore, mediaPicker, sessionStore }) {
+export function createCaptureRecovery({ fileStore, keyValueStore, mediaPicker, sessionStore }) {
   function getDraftKey() {
     const { user } = sessionStore.getState();
     return user && `captureDraft/${user.id}`;
@@ -21,6 +22,18 @@ export function createCaptureRecovery({ keyValueStore, mediaPicker, sessionStore
   async function clearDraft() {
     const draftKey = getDraftKey();
     if (draftKey) await keyValueStore.removeItem(draftKey).catch(logUnexpectedError);
+  }
+
+  /** Copies the file of a queue item for a draft, because the queue deletes its own once the item is sent. */
+  async function copyQueuedFile({ id, file: { mime } }, sourceUri) {
+    const relativePath = `${getDraftKey()}/${getFileName(id, mime)}`;
+    await fileStore.saveFile(sourceUri, relativePath);
+    return { uri: await fileStore.findFileUri(relativePath), mime };
+  }
+
+  async function removeCopiedFiles() {
+    const draftKey = getDraftKey();
+    if (draftKey) await fileStore.removeDirectory(draftKey).catch(logUnexpectedError);
   }
 
   /**
@@ -48,5 +61,5 @@ export function createCaptureRecovery({ keyValueStore, mediaPicker, sessionStore
     return { name: route.name, params: { ...route.params, capturedFile } };
   }
 
-  return { pickFile, saveDraft, clearDraft, recoverRoute };
+  return { pickFile, saveDraft, clearDraft, copyQueuedFile, removeCopiedFiles, recoverRoute };
 }

@@ -1,6 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildJob, buildProof, PHOTO_FILE } from '../../../../test/builders';
-import { enqueueProof, listQueueItems } from '../../../../test/queueFixtures';
+import { enqueueProof, listQueueItems, reconnectRuntime } from '../../../../test/queueFixtures';
 import { fillField, pressButton, renderApp, renderJobDetail } from '../../../../test/renderApp';
 import { toDraftJob } from '../../../domain/jobs';
 import { applyPendingWrites } from '../../../offline/queue/pendingWrites';
@@ -101,4 +101,38 @@ test('an unsent proof can be removed', async () => {
   await pressButton('Discard for good');
 
   await waitFor(() => expect(listQueueItems(runtime)).toEqual([]));
+});
+
+describe('the correction of an unsent proof', () => {
+  async function renderCorrectionForm() {
+    const job = buildJob({ status: 'at_loading' });
+    const runtime = await renderJobDetail(job);
+    await act(() => enqueueProof(runtime, job, 'weighbridge_bill', { weightT: 31.48 }));
+    await pressButton(/Weighbridge bill/);
+    fireEvent.press(await screen.findByRole('button', { name: 'Correct', disabled: false }));
+    await fillField('Net weight', '34.18');
+    return { runtime, job };
+  }
+
+  test('keeps its file when the first proof is sent in the meantime', async () => {
+    const { runtime, job } = await renderCorrectionForm();
+    const { captureRecovery, device } = runtime;
+
+    await act(() => reconnectRuntime(runtime, [job]));
+
+    const { params } = await captureRecovery.recoverRoute();
+    expect(listQueueItems(runtime)).toEqual([]);
+    expect(device.files.has(params.draft.file.uri.replace(device.documentDirectory, ''))).toBe(true);
+  });
+
+  test('leaves only the file of the new queue item on the phone', async () => {
+    const { runtime } = await renderCorrectionForm();
+
+    await pressButton('Save bill');
+
+    await screen.findByText('Proof saved');
+    expect([...runtime.device.files.keys()].filter((path) => path.endsWith('.jpg'))).toEqual([
+      listQueueItems(runtime)[0].file.relativePath,
+    ]);
+  });
 });

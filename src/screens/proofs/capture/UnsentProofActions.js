@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DiscardItemSheet from '../../../components/queue/DiscardItemSheet';
 import { Button, Row } from '../../../components/ui';
-import { useFileUri } from '../../../hooks/useMedia';
 import { useQueueActions } from '../../../hooks/useQueue';
-import { getCorrectionDraft } from './proofValues';
+import { useProofCorrection } from './useProofCorrection';
 
 /** Corrects or removes a proof that is still in the queue. */
 export default function UnsentProofActions({ proof }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { discardItem } = useQueueActions();
-  const { uri } = useFileUri(proof);
+  const { canOpenCorrection, openCorrection } = useProofCorrection(proof);
   const [isRemoving, setIsRemoving] = useState(false);
 
   function removeProof() {
@@ -37,10 +36,8 @@ export default function UnsentProofActions({ proof }) {
         size="medium"
         icon="create-outline"
         label={t('proofs.correct')}
-        isDisabled={!uri}
-        onPress={() =>
-          navigation.replace('AddProof', { jobId: proof.jobId, draft: getCorrectionDraft(proof, uri) })
-        }
+        isDisabled={!canOpenCorrection}
+        onPress={openCorrection}
         style={styles.button}
       />
       {isRemoving && (
