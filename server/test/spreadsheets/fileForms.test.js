@@ -20,7 +20,7 @@ beforeAll(async () => {
   admin = await createAdminFixture(server);
 });
 
-async function fetchDrivers(content, fields) {
+async function fetchPreviewDrivers(content, fields) {
   return (await fetchImportRows(admin, content, fields)).map(({ rowNumber, ...row }) => row);
 }
 
@@ -72,7 +72,7 @@ test.each([
     () => buildWorkbook({ Notes: [['Fleet', 2027]], Drivers: [['Drivers'], [null], ...DRIVER_CELLS] }),
   ],
 ])('gives the same drivers for %s', async (description, buildContent) => {
-  expect(await fetchDrivers(await buildContent())).toEqual(await fetchDrivers(DRIVER_LIST));
+  expect(await fetchPreviewDrivers(await buildContent())).toEqual(await fetchPreviewDrivers(DRIVER_LIST));
 });
 
 test('numbers the rows as the spreadsheet does', async () => {
@@ -85,17 +85,17 @@ test('numbers the rows as the spreadsheet does', async () => {
 });
 
 test('joins a first name and a surname', async () => {
-  expect(await fetchDrivers('Surname,First name,Cell\nKhoza,Abel,0825550171')).toMatchObject([
+  expect(await fetchPreviewDrivers('Surname,First name,Cell\nKhoza,Abel,0825550171')).toMatchObject([
     { name: 'Abel Khoza' },
   ]);
 });
 
 test('keeps a driver whose transporter is called Total', async () => {
-  expect(await fetchDrivers('Company,Name,Cell\nTotal,Abel,0825550171')).toHaveLength(1);
+  expect(await fetchPreviewDrivers('Company,Name,Cell\nTotal,Abel,0825550171')).toHaveLength(1);
 });
 
 test('reads the first row of a list without a header from the chosen columns', async () => {
-  const drivers = await fetchDrivers('Abel,082 555 0171\nMusa,071 555 0135', {
+  const drivers = await fetchPreviewDrivers('Abel,082 555 0171\nMusa,071 555 0135', {
     columns: '{"name":"A","phone":"B"}',
   });
 
@@ -114,7 +114,7 @@ test('reads the chosen sheet', async () => {
     ],
   });
 
-  expect(await fetchDrivers(workbook, { sheetName: 'South' })).toMatchObject([{ name: 'Zola' }]);
+  expect(await fetchPreviewDrivers(workbook, { sheetName: 'South' })).toMatchObject([{ name: 'Zola' }]);
 });
 
 test.each(['{', '{"age":"Driver"}', '{"name":"Nickname"}'])('returns 400 for columns %s', async (columns) => {
