@@ -4,7 +4,7 @@ import { findProfile } from '../repositories/accounts/users.js';
 import { getDeliveryMeasures } from '../repositories/reports/deliveries.js';
 import { addLocationDescriptions } from './geography.js';
 import { getJobDetail } from './jobs/jobs.js';
-import { getTrip } from './tracking/trips.js';
+import { getJobTrip } from './tracking/trips.js';
 
 const IMAGE_SIDE_PX = 1400;
 const MAX_IMAGE_COUNT = 50;
@@ -47,7 +47,7 @@ export async function exportDeliveryRecord(dependencies, user, jobId, signal) {
     getDeliveryMeasures(db, jobId),
     findProfile(db, user.id),
     readProofFiles(dependencies, job.proofs, signal),
-    getTrip(dependencies, user, job),
+    getJobTrip(dependencies, user, job),
   ]);
 
   const record = {

@@ -29,7 +29,7 @@ export async function startRoadTrip(server, users, jobFields) {
   let location = getRoadLocation(0);
   await postPositions(driver, job, [buildPosition(server, location)]).expect(200);
 
-  async function report(minutes, getFields, { isSent = true, ...fields } = {}) {
+  async function reportPositions(minutes, getFields, { isSent = true, ...fields } = {}) {
     const positions = Array.from({ length: minutes }, () => {
       server.dependencies.clock.advanceTime(MINUTE_MS);
       return buildPosition(server, { ...getFields(), ...fields });
@@ -39,7 +39,7 @@ export async function startRoadTrip(server, users, jobFields) {
   }
 
   function drive(minutes, { offsetKm, ...options } = {}) {
-    return report(
+    return reportPositions(
       minutes,
       () => {
         progress += 1;
@@ -55,7 +55,7 @@ export async function startRoadTrip(server, users, jobFields) {
     await recordLaneTrip(server.dependencies, { jobId: job.id });
   }
 
-  const stand = (minutes, options) => report(minutes, () => ({ ...location, speedKmh: 0 }), options);
+  const stand = (minutes, options) => reportPositions(minutes, () => ({ ...location, speedKmh: 0 }), options);
   return { driver, job, drive, stand, arrive, fetchRoute: () => fetchRoute(users.admin, job) };
 }
 

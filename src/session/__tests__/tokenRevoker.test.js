@@ -11,7 +11,7 @@ async function signOutOffline() {
   return restartRuntime(runtime);
 }
 
-async function reconnect({ networkMonitor }) {
+async function restoreConnection({ networkMonitor }) {
   networkMonitor.emitChange(true);
   await jest.advanceTimersByTimeAsync(0);
 }
@@ -26,8 +26,8 @@ test.each([
   const runtime = await signOutOffline();
   runtime.server.setHandler(ROUTE, () => response);
 
-  await reconnect(runtime);
-  await reconnect(runtime);
+  await restoreConnection(runtime);
+  await restoreConnection(runtime);
 
   expect(runtime.server.listRequests(ROUTE).map(({ token }) => token)).toEqual(
     Array(requestCount).fill('ended-token'),
@@ -39,7 +39,7 @@ test("does not end the next user's session", async () => {
   runtime.server.setError(ROUTE, 401, 'unauthorized');
   await signInUser(runtime, buildUser());
 
-  await reconnect(runtime);
+  await restoreConnection(runtime);
 
   expect(runtime.sessionStore.getState().status).toBe('signedIn');
 });

@@ -39,7 +39,7 @@ async function describeStops(db, job, stops, lastPosition) {
 }
 
 /** The contract's `Trip` of a job that the user may see. Only the line of an open job is limited to 12 hours. */
-export async function getTrip({ db, clock }, user, job) {
+export async function getJobTrip({ db, clock }, user, job) {
   const getStartTime = (durationMs) => (isFinalStatus(job.status) ? 0 : clock.getCurrentTime() - durationMs);
   const lineStartTime = getStartTime(BREADCRUMB_DURATION_MS);
   const isOnLine = ({ at }) => at >= lineStartTime;
@@ -77,5 +77,5 @@ export async function getTrip({ db, clock }, user, job) {
 /** The state is read first, so that `trackVersion` never claims positions that the trip lacks. */
 export async function getJobRoute(dependencies, user, jobId) {
   const job = await getVisibleJob(dependencies.db, user, jobId);
-  return { ...(await getTrackingDetail(dependencies, job)), ...(await getTrip(dependencies, user, job)) };
+  return { ...(await getTrackingDetail(dependencies, job)), ...(await getJobTrip(dependencies, user, job)) };
 }
