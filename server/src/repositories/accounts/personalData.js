@@ -1,3 +1,5 @@
+import { CODE_TABLES } from './signInCodes.js';
+
 // One character, so that a redacted value never exceeds its column's length limit.
 const REDACTED_TEXT = '…';
 
@@ -106,7 +108,7 @@ export async function deleteUserNotifications(transaction, userId) {
 /** A pending invitation stays: it is for a new account with the same phone. */
 export async function deletePhoneRecords(transaction, phones) {
   await transaction('invitations').whereIn('phone', phones).whereNot({ status: 'pending' }).delete();
-  await transaction('signInCodes').whereIn('phone', phones).delete();
+  for (const table of CODE_TABLES) await transaction(table).whereIn('phone', phones).delete();
 }
 
 export function lockOpenJobs(transaction, driverId) {

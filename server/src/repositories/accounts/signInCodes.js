@@ -1,5 +1,5 @@
-// A phone has at most one code in each table: the one sent by SMS, and the one that staff issued.
-const CODE_TABLES = ['signInCodes', 'staffCodes'];
+// A phone has at most one code in each table: one sent by SMS, one whose SMS timed out, and one that staff issued.
+export const CODE_TABLES = ['signInCodes', 'unconfirmedCodes', 'staffCodes'];
 
 async function replaceCode(db, table, code) {
   await db(table)
@@ -10,6 +10,10 @@ async function replaceCode(db, table, code) {
 
 export function replaceSmsCode(db, { phone, codeHash, expiresAt }) {
   return replaceCode(db, 'signInCodes', { phone, codeHash, expiresAt });
+}
+
+export function replaceUnconfirmedCode(db, { phone, codeHash, expiresAt }) {
+  return replaceCode(db, 'unconfirmedCodes', { phone, codeHash, expiresAt });
 }
 
 export function replaceStaffCode(db, { phone, codeHash, expiresAt, accountId, issuedBy }) {

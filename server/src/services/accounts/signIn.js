@@ -5,7 +5,12 @@ import { normalizePhone } from '../../domain/phoneNumbers.js';
 import { translateText } from '../../i18n/index.js';
 import { findPendingInvitation, updatePendingInvitation } from '../../repositories/accounts/invitations.js';
 import { lockPhones } from '../../repositories/accounts/phones.js';
-import { consumeAttempt, deleteCode, replaceSmsCode } from '../../repositories/accounts/signInCodes.js';
+import {
+  consumeAttempt,
+  deleteCode,
+  replaceSmsCode,
+  replaceUnconfirmedCode,
+} from '../../repositories/accounts/signInCodes.js';
 import {
   findActiveUserByPhone,
   findProfile,
@@ -50,7 +55,7 @@ export async function requestSignInCode(dependencies, input) {
     });
   } catch (error) {
     // After a timeout the gateway may still deliver the SMS.
-    if (error instanceof SmsTimeoutError) await replaceSmsCode(db, storedFields);
+    if (error instanceof SmsTimeoutError) await replaceUnconfirmedCode(db, storedFields);
     else await releaseCodeQuota(dependencies, phone);
     throw error;
   }
