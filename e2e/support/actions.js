@@ -36,7 +36,8 @@ export async function fillField(page, name, text) {
 }
 
 export async function openJob(page, job) {
-  await page.getByRole('button', { name: job.ref }).click();
+  // The arrival banner's name has a colon after the reference.
+  await page.getByRole('button', { name: new RegExp(`${job.ref}(?!:)`) }).click();
 }
 
 /** Presses a button that opens the camera or a picker, and selects `file`. */

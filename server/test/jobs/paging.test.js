@@ -60,7 +60,7 @@ test('returns each job once when pickup times are equal', async () => {
 
   const jobs = await fetchAllPages(accounts.admin, '/jobs', { segment: 'assigned', limit: 2 });
 
-  expect(jobs.map((job) => job.id)).toEqual(createdJobs.map((job) => job.id).sort());
+  expect(jobs.map((job) => job.ref)).toEqual(createdJobs.map((job) => job.ref).sort());
 });
 
 test('skips no job when one leaves the segment between pages', async () => {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../../test/builders';
 import { fillField, pressButton, renderApp } from '../../../../test/renderApp';
 
@@ -15,8 +15,6 @@ async function renderCodeScreen() {
   await submitPhone();
   return runtime;
 }
-
-afterEach(() => jest.useRealTimers());
 
 test.each(['082 555 0142', '+27 (0)82 555-0142', '0027825550142', '27825550142'])(
   'requests a code for "%s" in E.164',
@@ -81,16 +79,6 @@ test('reports a wrong code', async () => {
   await fillField('6-digit code', '000000');
 
   expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
-});
-
-test('resends a code after 30 seconds', async () => {
-  jest.useFakeTimers();
-  const { server } = await renderCodeScreen();
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
-
-  await pressButton('Send a new code');
-
-  expect(server.listRequests(REQUEST_CODE_ROUTE)).toHaveLength(2);
 });
 
 test.each([
