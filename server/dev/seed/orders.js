@@ -73,8 +73,9 @@ async function seedSharedLoads(dependencies, { admin, drivers }) {
     { driver: drivers.Dawid, pickupHours: -32, loadFactor: 1.002 },
     { driver: drivers.Yusuf, pickupHours: -30.5, loadFactor: 0.992, receipt },
   ];
-  for (const trip of trips)
+  for (const trip of trips) {
     await seedTrip(dependencies, { ...trip, admin, route: ROUTES.coal, status: 'delivered' });
+  }
 }
 
 async function seedStatement(dependencies, admin, transporterId) {

@@ -33,8 +33,9 @@ function createWorker({ modulePath, timeoutMs, maxGrowthMb }) {
     // A thread's `resourceLimits` exclude buffers, and a small PDF can inflate to gigabytes of them.
     const maxRssMb = getRssMb() + maxGrowthMb;
     const timer = setInterval(() => {
-      if (callerSignal?.aborted || performance.now() > deadlineMs || getRssMb() > maxRssMb)
+      if (callerSignal?.aborted || performance.now() > deadlineMs || getRssMb() > maxRssMb) {
         controller.abort();
+      }
     }, MEMORY_CHECK_INTERVAL_MS);
 
     try {

@@ -87,7 +87,9 @@ export function toPublicJob(job, tracking) {
     loadedAt: job.loadedAt,
     statusChangedAt: job.deliveredAt ?? job.statusChangedAt,
     isLate: tracking.isLate,
-    vehicle: isVehicleVisible(stage, tracking, job.offloading) ? toPublicVehicle(tracking, job.loadedAt) : null,
+    vehicle: isVehicleVisible(stage, tracking, job.offloading)
+      ? toPublicVehicle(tracking, job.loadedAt)
+      : null,
     route: toPublicRoute(tracking, job.loading),
   };
 }

@@ -84,8 +84,9 @@ function drawCharges(document, statement, formatters) {
     ['CHARGE', 'QUANTITY', 'RATE', `AMOUNT (${statement.currency})`],
     'label',
   );
-  for (const charge of statement.charges)
+  for (const charge of statement.charges) {
     drawTextRow(document, CHARGE_COLUMNS, describeCharge(charge, formatters));
+  }
 
   document.y += GAP;
   const total = [

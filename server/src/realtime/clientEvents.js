@@ -16,8 +16,9 @@ async function leaveJobRoom(dependencies, user, { jobId }, socket) {
 /** Replaces the socket's previous subscription. With `jobIds` null it receives every visible job, as by default. */
 function subscribeToPositions(dependencies, user, { jobIds }, socket) {
   for (const room of listJoinedPositionRooms(socket)) socket.leave(room);
-  if (jobIds)
+  if (jobIds) {
     socket.join([POSITION_FILTER_ROOM, ...jobIds.map((jobId) => getPositionRoom(jobId.toLowerCase()))]);
+  }
   return {};
 }
 

@@ -80,8 +80,9 @@ const STEPS = fc.array(fc.array(ACTION, { minLength: 1, maxLength: 3 }), { minLe
 async function runSteps(steps) {
   const { other, ...first } = await createSharedOrderFixture(server);
   const fixtures = [];
-  for (const fixture of [first, other])
+  for (const fixture of [first, other]) {
     fixtures.push({ ...fixture, jobs: [await addLoad(fixture)], statements: [] });
+  }
   for (const actions of steps) {
     const responses = await Promise.all(
       actions.map((action) => ACTIONS[action.name](fixtures[action.transporterIndex], action)),

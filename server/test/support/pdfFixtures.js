@@ -12,8 +12,9 @@ export function buildPdf({ pageCount = 1, paddingBytes = 0, ...options } = {}) {
   padding.end(randomBytes(paddingBytes));
   document.page.dictionary.data.PieceInfo = padding;
   document.text('Ticket page 1');
-  for (let pageNumber = 2; pageNumber <= pageCount; pageNumber += 1)
+  for (let pageNumber = 2; pageNumber <= pageCount; pageNumber += 1) {
     document.addPage().text(`Ticket page ${pageNumber}`);
+  }
   document.end();
   return buffer(document);
 }

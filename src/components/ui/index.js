@@ -33,7 +33,6 @@ export { default as RowGroupSkeleton } from './RowGroupSkeleton';
 export { default as SearchField } from './SearchField';
 export { default as SegmentTabs } from './SegmentTabs';
 export { default as Sheet } from './Sheet';
-export { default as SheetPanel } from './SheetPanel';
 export { default as Skeleton } from './Skeleton';
 export { default as SkeletonGroup } from './SkeletonGroup';
 export { default as Text } from './Text';

@@ -72,8 +72,9 @@ export function createQueueSender({
       item = selectNextItem(queueStore.getState().items, failedIds);
     }
 
-    if (failedIds.size > 0)
+    if (failedIds.size > 0) {
       retryTimeoutId = setTimeout(flushQueue, retryAfterMs + getRetryDelayMs(retryCount));
+    }
     retryCount = failedIds.size > 0 ? retryCount + 1 : 0;
   });
 

@@ -83,6 +83,7 @@ export function assertStatementClosable({ loadCount, totalAmount }, expectedTota
       `expectedTotalAmount is "${expectedTotalAmount}", but the total is "${totalAmount}"`,
     );
   }
-  if (loadCount === 0)
+  if (loadCount === 0) {
     throw new ConflictError('statement_empty', 'No load up to endDate is ready for a statement');
+  }
 }

@@ -93,8 +93,9 @@ function selectPayableLoads(db, user, draft) {
 
 /** Pages a query on the alias `lines`. */
 export function selectLinePage(query, { hasStandingTime, ...page }) {
-  if (hasStandingTime)
+  if (hasStandingTime) {
     query.whereRaw('lines.loading_standing_minutes + lines.offloading_standing_minutes > 0');
+  }
   return selectPage(query, LINE_SORT, page);
 }
 

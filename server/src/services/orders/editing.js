@@ -151,8 +151,9 @@ async function saveOrderValues(
   const removedAllocations = previousOrder.allocations.filter(
     ({ transporterId }) => !findAllocation({ allocations }, transporterId),
   );
-  for (const allocation of removedAllocations)
+  for (const allocation of removedAllocations) {
     await removeAllocation(dependencies, transaction, order, allocation);
+  }
 }
 
 /** `original` holds the values that the editor started from. Without it, `changes` overwrite the current ones. */

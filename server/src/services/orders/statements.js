@@ -105,8 +105,9 @@ export async function voidStatement(dependencies, user, statementId, input) {
 
   await runStatementChange(dependencies, user, async (transaction) => {
     const voidedAt = dependencies.clock.getCurrentTime();
-    if (!(await setStatementVoid(transaction, statementId, { voidedAt, voidedBy: user.id, voidReason })))
+    if (!(await setStatementVoid(transaction, statementId, { voidedAt, voidedBy: user.id, voidReason }))) {
       return;
+    }
 
     for (const job of await releaseStatementJobs(transaction, statementId)) {
       await refreshProofSummary(transaction, job, voidedAt);
