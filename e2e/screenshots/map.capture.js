@@ -44,10 +44,10 @@ async function createEndedTripFixture(server) {
     [25, 35],
     [110, 30],
   ]) {
-    await trip.stand(standingMinutes);
-    await trip.drive(drivingMinutes);
+    await trip.simulateStop(standingMinutes);
+    await trip.simulateDriving(drivingMinutes);
   }
-  await trip.stand(65);
+  await trip.simulateStop(65);
   const job = await advanceJob(trip.driver, trip.job, 'delivered');
   server.dependencies.clock.setCurrentTime(new Date());
   return { ...users, job };

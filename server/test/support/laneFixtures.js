@@ -38,7 +38,7 @@ export async function startRoadTrip(server, users, jobFields) {
     return positions;
   }
 
-  function drive(minutes, { offsetKm, ...options } = {}) {
+  function simulateDriving(minutes, { offsetKm, ...options } = {}) {
     return reportPositions(
       minutes,
       () => {
@@ -50,22 +50,30 @@ export async function startRoadTrip(server, users, jobFields) {
     );
   }
 
-  async function arrive() {
+  async function recordArrival() {
     await postStatus(driver, job, 'at_offloading').expect(200);
     await recordLaneTrip(server.dependencies, { jobId: job.id });
   }
 
-  const stand = (minutes, options) => reportPositions(minutes, () => ({ ...location, speedKmh: 0 }), options);
-  return { driver, job, drive, stand, arrive, fetchRoute: () => fetchRoute(users.admin, job) };
+  const simulateStop = (minutes, options) =>
+    reportPositions(minutes, () => ({ ...location, speedKmh: 0 }), options);
+  return {
+    driver,
+    job,
+    simulateDriving,
+    simulateStop,
+    recordArrival,
+    fetchRoute: () => fetchRoute(users.admin, job),
+  };
 }
 
 /** Drives the whole road, with a stop of `restMinutes` halfway. */
 export async function completeRoadTrip(server, users, restMinutes = 0) {
   const trip = await startRoadTrip(server, users);
-  await trip.drive(ROAD_MINUTES / 2);
-  if (restMinutes > 0) await trip.stand(restMinutes);
-  await trip.drive(ROAD_MINUTES / 2);
-  await trip.arrive();
+  await trip.simulateDriving(ROAD_MINUTES / 2);
+  if (restMinutes > 0) await trip.simulateStop(restMinutes);
+  await trip.simulateDriving(ROAD_MINUTES / 2);
+  await trip.recordArrival();
   return trip;
 }
 

@@ -27,31 +27,31 @@ async function reportPositionAfter({ driver, job }, minutes, fields) {
 describe('coarse positions', () => {
   test('do not move the stop at the loading site away from it', async () => {
     const { admin, trip } = await createLaneFixture(server, []);
-    await trip.stand(40);
+    await trip.simulateStop(40);
 
-    await trip.drive(10, COARSE);
+    await trip.simulateDriving(10, COARSE);
 
     expect(await listAlerts(admin, trip.job)).toEqual([]);
   });
 
   test('do not count towards a detour', async () => {
     const { admin, trip } = await createLaneFixture(server, [0, 0, 0]);
-    await trip.drive(20);
-    await trip.drive(5, { offsetKm: 9 });
+    await trip.simulateDriving(20);
+    await trip.simulateDriving(5, { offsetKm: 9 });
 
-    await trip.drive(10, COARSE);
+    await trip.simulateDriving(10, COARSE);
 
     expect(await listAlerts(admin, trip.job)).toEqual([]);
   });
 
   test('do not split a detour into two occurrences', async () => {
     const { admin, trip } = await createLaneFixture(server, [0, 0, 0]);
-    await trip.drive(20);
-    await trip.drive(15, { offsetKm: 9 });
+    await trip.simulateDriving(20);
+    await trip.simulateDriving(15, { offsetKm: 9 });
     const [{ since }] = await listAlerts(admin, trip.job);
 
-    await trip.drive(6, { offsetKm: 9, ...COARSE });
-    await trip.drive(15, { offsetKm: 9 });
+    await trip.simulateDriving(6, { offsetKm: 9, ...COARSE });
+    await trip.simulateDriving(15, { offsetKm: 9 });
 
     expect(await listAlerts(admin, trip.job)).toMatchObject([{ kind: 'off_route', since }]);
   });

@@ -44,11 +44,11 @@ describe("a lane's line", () => {
 
   test("ignores the newest trip's detour", async () => {
     const { trip } = await createLaneFixture(server, [0, 0]);
-    await trip.drive(30);
-    await trip.drive(30, { offsetKm: 12 });
-    await trip.drive(40);
+    await trip.simulateDriving(30);
+    await trip.simulateDriving(30, { offsetKm: 12 });
+    await trip.simulateDriving(40);
 
-    await trip.arrive();
+    await trip.recordArrival();
 
     expect(getOffsetKm((await trip.fetchRoute()).routePolyline, getRoadLocation(45))).toBeLessThan(0.1);
   });
@@ -77,7 +77,7 @@ describe("a lane's ETA", () => {
   test('is the median remaining time, stops included', async () => {
     const { trip } = await createLaneFixture(server, [20, 30, 90]);
 
-    await trip.drive(10);
+    await trip.simulateDriving(10);
 
     expect(getEtaMinutes(await trip.fetchRoute())).toBe(120);
   });
@@ -87,12 +87,12 @@ describe("a lane's ETA", () => {
     const etaTimes = [];
 
     for (const [action, minutes] of [
-      ['drive', 49],
-      ['drive', 1],
-      ['stand', 10],
-      ['stand', 20],
-      ['drive', 1],
-      ['drive', 10],
+      ['simulateDriving', 49],
+      ['simulateDriving', 1],
+      ['simulateStop', 10],
+      ['simulateStop', 20],
+      ['simulateDriving', 1],
+      ['simulateDriving', 10],
     ]) {
       await trip[action](minutes);
       etaTimes.push(Date.parse((await trip.fetchRoute()).etaAt));
@@ -103,9 +103,9 @@ describe("a lane's ETA", () => {
 
   test('moves with a stop that earlier trips did not make', async () => {
     const { trip } = await createLaneFixture(server, [0]);
-    await trip.drive(20);
+    await trip.simulateDriving(20);
 
-    await trip.stand(25);
+    await trip.simulateStop(25);
 
     expect(getEtaMinutes(await trip.fetchRoute())).toBe(80);
   });
@@ -131,7 +131,7 @@ describe("a lane's ETA", () => {
   test('gives way to the formula over 5 km from the line', async () => {
     const { trip } = await createLaneFixture(server, [0]);
 
-    await trip.drive(25, { offsetKm: 7 });
+    await trip.simulateDriving(25, { offsetKm: 7 });
 
     expect((await trip.fetchRoute()).etaSource).toBe('formula');
   });
@@ -150,11 +150,11 @@ describe("a lane's ETA", () => {
     const trip = await startRoadTrip(server, fixture, {
       offloading: buildSite({ ...getRoadLocation(ROAD_MINUTES), windowEnd }),
     });
-    await trip.drive(10);
+    await trip.simulateDriving(10);
 
-    await trip.stand(20);
+    await trip.simulateStop(20);
     const routeDuringStop = await trip.fetchRoute();
-    await trip.drive(2);
+    await trip.simulateDriving(2);
 
     expect([routeDuringStop.isLate, (await trip.fetchRoute()).isLate]).toEqual([false, true]);
   });
@@ -169,8 +169,8 @@ describe('a trip', () => {
 
   test('is scheduled again after late positions', async () => {
     const { trip } = await createLaneFixture(server, []);
-    const positions = await trip.drive(ROAD_MINUTES, { isSent: false });
-    await trip.arrive();
+    const positions = await trip.simulateDriving(ROAD_MINUTES, { isSent: false });
+    await trip.recordArrival();
     await server.dependencies.db.raw('select graphile_worker.remove_job(?)', [`lane-trip:${trip.job.id}`]);
 
     await postPositions(trip.driver, trip.job, positions);
@@ -180,19 +180,19 @@ describe('a trip', () => {
 
   test('is skipped when most of its trail is missing', async () => {
     const { trip } = await createLaneFixture(server, []);
-    await trip.drive(70, { isSent: false });
-    await trip.drive(30);
+    await trip.simulateDriving(70, { isSent: false });
+    await trip.simulateDriving(30);
 
-    await trip.arrive();
+    await trip.recordArrival();
 
     expect((await trip.fetchRoute()).laneTripCount).toBe(0);
   });
 
   test('is skipped when it ends far from the site', async () => {
     const { trip } = await createLaneFixture(server, []);
-    await trip.drive(80);
+    await trip.simulateDriving(80);
 
-    await trip.arrive();
+    await trip.recordArrival();
 
     expect((await trip.fetchRoute()).laneTripCount).toBe(0);
   });
@@ -200,9 +200,9 @@ describe('a trip', () => {
   test('ends when the vehicle arrives, not when the driver records the step', async () => {
     const { trip, transporter } = await createLaneFixture(server, []);
     const { loading, offloading } = trip.job;
-    await trip.drive(ROAD_MINUTES);
-    await trip.stand(45);
-    await trip.arrive();
+    await trip.simulateDriving(ROAD_MINUTES);
+    await trip.simulateStop(45);
+    await trip.recordArrival();
 
     const { body } = await transporter.client.get('/lane').query({
       loadingLat: loading.lat,

@@ -31,8 +31,8 @@ async function listAlertTitles(user, job) {
 
 async function createLongStopFixture({ drivingMinutes = 20, standingMinutes = 30 } = {}) {
   const fixture = await createLaneFixture(server, []);
-  await fixture.trip.drive(drivingMinutes);
-  await fixture.trip.stand(standingMinutes);
+  await fixture.trip.simulateDriving(drivingMinutes);
+  await fixture.trip.simulateStop(standingMinutes);
   return { ...fixture, job: fixture.trip.job };
 }
 
@@ -41,7 +41,7 @@ describe('a long stop', () => {
     const { transporter, trip, job } = await createLongStopFixture();
     await Promise.all([runAlertTask(), runAlertTask()]);
 
-    await trip.stand(60);
+    await trip.simulateStop(60);
 
     expect(await listAlertTitles(transporter, job)).toEqual([LONG_STOP_TITLE]);
   });
@@ -50,8 +50,8 @@ describe('a long stop', () => {
     const { transporter, trip, job } = await createLongStopFixture();
     await runAlertTask();
 
-    await trip.drive(5);
-    await trip.stand(30);
+    await trip.simulateDriving(5);
+    await trip.simulateStop(30);
 
     expect(await listAlertTitles(transporter, job)).toEqual([LONG_STOP_TITLE, LONG_STOP_TITLE]);
   });
@@ -59,11 +59,11 @@ describe('a long stop', () => {
   test('counts from its start when its positions arrive newest first', async () => {
     const { transporter, trip, job } = await createLongStopFixture({ standingMinutes: 1 });
     const backlog = [
-      ...(await trip.drive(5, { isSent: false })),
-      ...(await trip.stand(30, { isSent: false })),
+      ...(await trip.simulateDriving(5, { isSent: false })),
+      ...(await trip.simulateStop(30, { isSent: false })),
     ];
 
-    await trip.stand(1);
+    await trip.simulateStop(1);
     await postPositions(trip.driver, job, backlog);
 
     expect(await listAlertTitles(transporter, job)).toEqual([LONG_STOP_TITLE]);
@@ -115,7 +115,7 @@ describe('a long stop', () => {
     await runAlertTask();
     const { alerts } = await fetchJob(admin, job);
 
-    await trip.drive(3);
+    await trip.simulateDriving(3);
     await runAlertTask();
 
     expect([alerts, (await fetchJob(admin, job)).alerts]).toMatchObject([[{ kind: 'long_stop' }], []]);
@@ -129,23 +129,23 @@ describe('a detour', () => {
     [2, 20, []],
   ])('from a lane of %i trips for %i minutes raises %j', async (tripCount, minutes, expectedTitles) => {
     const { transporter, trip } = await createLaneFixture(server, Array(tripCount).fill(0));
-    await trip.drive(20);
+    await trip.simulateDriving(20);
 
-    await trip.drive(minutes - 4, { offsetKm: 9 });
+    await trip.simulateDriving(minutes - 4, { offsetKm: 9 });
     await runAlertTask();
-    await trip.drive(4, { offsetKm: 9 });
+    await trip.simulateDriving(4, { offsetKm: 9 });
 
     expect(await listAlertTitles(transporter, trip.job)).toEqual(expectedTitles);
   });
 
   test('that an earlier trip has taken raises no alert', async () => {
     const fixture = await createLaneFixture(server, [0, 0]);
-    await fixture.trip.drive(50, { offsetKm: 9 });
-    await fixture.trip.drive(50);
-    await fixture.trip.arrive();
+    await fixture.trip.simulateDriving(50, { offsetKm: 9 });
+    await fixture.trip.simulateDriving(50);
+    await fixture.trip.recordArrival();
     const trip = await startRoadTrip(server, fixture);
 
-    await trip.drive(30, { offsetKm: 9 });
+    await trip.simulateDriving(30, { offsetKm: 9 });
 
     expect(await listAlertTitles(fixture.transporter, trip.job)).toEqual([]);
   });

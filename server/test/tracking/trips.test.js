@@ -19,8 +19,8 @@ function listStopMinutes({ stops }) {
 
 async function createStoppedTripFixture(minutes) {
   const fixture = await createLaneFixture(server, []);
-  await fixture.trip.drive(20);
-  await fixture.trip.stand(minutes);
+  await fixture.trip.simulateDriving(20);
+  await fixture.trip.simulateStop(minutes);
   return fixture;
 }
 
@@ -41,7 +41,7 @@ describe('stops', () => {
   ])('after a standstill of %i minutes last %j', async (minutes, expectedMinutes) => {
     const { trip } = await createStoppedTripFixture(minutes);
 
-    await trip.drive(5);
+    await trip.simulateDriving(5);
 
     expect(listStopMinutes(await trip.fetchRoute())).toEqual(expectedMinutes);
   });
@@ -60,7 +60,7 @@ describe('stops', () => {
     await postPositions(trip.driver, trip.job, [
       buildPosition(server, { ...getRoadLocation(20, 0.3), minutesAgo: -0.5 }),
     ]);
-    await trip.stand(15);
+    await trip.simulateStop(15);
 
     expect(listStopMinutes(await trip.fetchRoute())).toEqual([30]);
   });
@@ -79,8 +79,8 @@ describe('stops', () => {
 describe('the route of an ended job', () => {
   test('shows the whole trip after 13 hours at the site', async () => {
     const { trip, deliver } = await createDeliveredTripFixture();
-    await trip.stand(390);
-    await trip.stand(390);
+    await trip.simulateStop(390);
+    await trip.simulateStop(390);
 
     await deliver();
 
