@@ -60,6 +60,7 @@ describe('POST /driver-imports', () => {
     ['Musa,+27 82 555 0171,', { errorCode: 'duplicate_phone', errorText: '2' }],
     ['Musa,0715550135,Karoo Bulk', { errorCode: 'other_transporter' }],
     ['Sithole, Musa,0715550135,Ridgeway', { errorCode: 'extra_cells' }],
+    ['Sithole, Musa,0715550135,', { errorCode: 'extra_cells' }],
   ])('reports the row "%s" of a transporter as %j', async (line, expectedError) => {
     const { transporter } = await createOrganisationFixture(server);
 

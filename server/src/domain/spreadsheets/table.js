@@ -45,10 +45,17 @@ function isRepeatedHeader({ cells }, headerCells) {
   return headerCells.length > 0 && headerCells.every((cell, index) => cell === cells[index]);
 }
 
-/** In CSV, an unquoted separator within a value shifts the following values into other columns. */
-function listRowErrors({ cells }, headerCells) {
-  const text = headerCells.length > 0 && cells.slice(headerCells.length).map(getCellText).find(Boolean);
-  return text ? [{ field: null, code: 'extra_cells', text }] : [];
+/** Some exports end every row with a separator, so the median row counts as well as the header. */
+function getMaxSeparatorCount(headerCells, rows) {
+  const separatorCounts = rows.map((row) => row.separatorCount ?? 0).sort((first, second) => first - second);
+  return Math.max(headerCells.length - 1, separatorCounts[Math.floor((rows.length - 1) / 2)]);
+}
+
+/** In CSV, an unquoted separator within a value shifts the following values, even empty ones, into other columns. */
+function listRowErrors({ cells, separatorCount = 0 }, headerCells, maxSeparatorCount) {
+  if (headerCells.length === 0) return [];
+  const text = cells.slice(headerCells.length).map(getCellText).find(Boolean) ?? '';
+  return text || separatorCount > maxSeparatorCount ? [{ field: null, code: 'extra_cells', text }] : [];
 }
 
 /** Converts a sheet's non-empty rows, each `{ rowNumber, cells }`, to the result of `readSpreadsheet`. */
@@ -67,10 +74,11 @@ export function parseTable(sheetRows, fields, chosenColumns) {
   );
   if (recordRows.length > MAX_DATA_ROW_COUNT) throw new SpreadsheetLimitError(MAX_DATA_ROW_COUNT, 'rows');
 
+  const maxSeparatorCount = getMaxSeparatorCount(headerCells, recordRows);
   const rows = recordRows.map((row) => ({
     rowNumber: row.rowNumber,
     values: {},
-    errors: listRowErrors(row, headerCells),
+    errors: listRowErrors(row, headerCells, maxSeparatorCount),
   }));
   for (const [name, field] of Object.entries(fields)) {
     const columnIndex = indexByHeader.get(columns[name]);

@@ -52,7 +52,7 @@ export function readCsvSheet(buffer, fields) {
     // The value would include the following rows, up to the next quote.
     if (errors.length > 0) throw new UnclosedQuoteError(rowNumber);
     const row = toSheetRow(data, rowNumber);
-    if (row) rows.push(row);
+    if (row) rows.push({ ...row, separatorCount: data.length - 1 });
     if (rows.length > MAX_SHEET_ROW_COUNT) throw new SpreadsheetLimitError(MAX_DATA_ROW_COUNT, 'rows');
   }
 
