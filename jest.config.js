@@ -32,6 +32,8 @@ function defineProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Also makes Jest use a worker on any machine, so that the app's remaining timers cannot keep the run alive.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     defineProject('android'),
     // Only screens and adapters differ by platform.
