@@ -34,7 +34,8 @@ function formatEtaSource({ etaAt, etaSource, etaEarliestAt, etaLatestAt, precedi
   if (etaSource !== 'lane') return i18n.t(`map.etaSource.${etaSource}`);
 
   const count = Math.max(laneTripCount, 1);
-  if (!etaEarliestAt) return i18n.t('map.etaSource.lane', { count });
+  const hasRange = etaEarliestAt && formatTime(etaEarliestAt) !== formatTime(etaLatestAt);
+  if (!hasRange) return i18n.t('map.etaSource.lane', { count });
   return i18n.t('map.etaSource.laneRange', {
     tripCount: count,
     earliest: formatTime(etaEarliestAt),

@@ -11,7 +11,7 @@ import { formatTime } from '../../utils/dates';
 
 const APPEARANCES = {
   assigned: { icon: 'cube-outline', tone: 'info' },
-  job_changed: { icon: 'create-outline', tone: 'warning' },
+  job_changed: { icon: 'alert-circle-outline', tone: 'warning' },
   cancelled: { icon: 'ban-outline', tone: 'error' },
   message: { icon: 'chatbubble-outline', tone: 'neutral' },
   doc_expiring: { icon: 'document-text-outline', tone: 'warning' },
