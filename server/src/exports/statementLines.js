@@ -1,25 +1,14 @@
 import { summarizeLines } from '../domain/orders/statements.js';
-import {
-  COLORS,
-  CONTENT_WIDTH,
-  drawHeading,
-  drawParagraphs,
-  GAP,
-  MARGIN,
-  measureParagraphs,
-  reserveSpace,
-} from './pdfLayout.js';
+import { CONTENT_WIDTH, drawHeading, drawParagraphs, GAP, MARGIN } from './pdfLayout.js';
+import { formatMinutes } from './recordText.js';
+import { drawTable, drawTableRow } from './statementTable.js';
+import { formatLoadCount } from './statementText.js';
 
-const ROW_PADDING = 4;
-const COLUMN_GAP = 5;
-const SINGLE_LINE_HEIGHT = 10.5;
-// Text of at most one character for each this many points fits on one line, so it need not be measured.
-const MAX_CHARACTER_WIDTH = 6;
 const TABLE_START_HEIGHT = 70;
 
 const LINE_COLUMNS = [
-  { label: 'DELIVERED', width: 60, isFixedLength: true },
-  { label: 'JOB', width: 54, isFixedLength: true },
+  { label: 'DELIVERED', width: 60 },
+  { label: 'JOB', width: 54 },
   { label: 'VEHICLE', width: 66 },
   { label: 'LOADING TICKET', width: 62 },
   { label: 'OFFLOADING TICKET', width: 62 },
@@ -29,45 +18,16 @@ const LINE_COLUMNS = [
   { label: 'AMOUNT', width: 62, align: 'right' },
 ];
 const SUBTOTAL_COLUMNS = [{ width: 257 }, { width: 100, align: 'right' }, { width: 158, align: 'right' }];
-
-function measureTableRow(document, columns, cells) {
-  const heights = cells.map((cell, index) => {
-    const width = columns[index].width - COLUMN_GAP;
-    const canWrap = !columns[index].isFixedLength && cell.text?.length * MAX_CHARACTER_WIDTH > width;
-    return canWrap ? measureParagraphs(document, [cell], width) : SINGLE_LINE_HEIGHT;
-  });
-  return Math.max(...heights) + 2 * ROW_PADDING;
-}
-
-/**
- * Draws one row with a rule under it. When the row starts a page, `drawPageStart()` runs first.
- * @param {{ width: number, align?: 'right' }[]} columns
- */
-export function drawTableRow(document, columns, cells, drawPageStart) {
-  const height = measureTableRow(document, columns, cells);
-  if (reserveSpace(document, height) === MARGIN) drawPageStart?.();
-
-  const top = document.y;
-  let left = MARGIN;
-  for (const [index, { width, align }] of columns.entries()) {
-    const x = align === 'right' ? left + COLUMN_GAP : left;
-    drawParagraphs(document, [cells[index]], { x, y: top + ROW_PADDING, width: width - COLUMN_GAP, align });
-    left += width;
-  }
-  document.rect(MARGIN, top + height, CONTENT_WIDTH, 0.5).fill(COLORS.border);
-  document.y = top + height;
-}
-
-function drawColumnLabels(document) {
-  drawTableRow(
-    document,
-    LINE_COLUMNS,
-    LINE_COLUMNS.map(({ label }) => ({ text: label, variant: 'label' })),
-  );
-}
+const STANDING_COLUMNS = [
+  { label: 'JOB', width: 115 },
+  { label: 'AT LOADING', width: 100, align: 'right' },
+  { label: 'AT OFFLOADING', width: 100, align: 'right' },
+  { label: 'RATE AN HOUR', width: 100, align: 'right' },
+  { label: 'INCLUDED ABOVE', width: 100, align: 'right' },
+];
 
 function describeLine(line, { formatDay, formatDecimal, formatWeight }) {
-  const texts = [
+  return [
     formatDay(line.deliveredAt),
     line.jobRef,
     line.vehicleReg,
@@ -78,7 +38,6 @@ function describeLine(line, { formatDay, formatDecimal, formatWeight }) {
     line.paidStandingMinutes > 0 ? formatDecimal(line.standingAmount) : null,
     formatDecimal(line.amount),
   ];
-  return texts.map((text) => ({ text, variant: 'caption', color: COLORS.text }));
 }
 
 function drawOrderLines(document, lines, statement, formatters) {
@@ -99,22 +58,19 @@ function drawOrderLines(document, lines, statement, formatters) {
   });
   document.y += GAP / 2;
 
-  drawColumnLabels(document);
-  for (const line of lines) {
-    drawTableRow(document, LINE_COLUMNS, describeLine(line, formatters), () => drawColumnLabels(document));
-  }
+  drawTable(
+    document,
+    LINE_COLUMNS,
+    lines.map((line) => describeLine(line, formatters)),
+  );
 
   const { loadCount, paidWeightT, totalAmount } = summarizeLines(lines, statement.currency);
   const subtotalTexts = [
-    `${orderRef}: ${loadCount} ${loadCount === 1 ? 'load' : 'loads'}`,
+    `${orderRef}: ${formatLoadCount(loadCount)}`,
     formatters.formatWeight(paidWeightT),
     formatters.formatDecimal(totalAmount),
   ];
-  drawTableRow(
-    document,
-    SUBTOTAL_COLUMNS,
-    subtotalTexts.map((text) => ({ text, variant: 'strong' })),
-  );
+  drawTableRow(document, SUBTOTAL_COLUMNS, subtotalTexts, { variant: 'strong' });
 }
 
 /** One table for each order, with its subtotal. */
@@ -127,4 +83,25 @@ export function drawStatementLines(document, { statement, lines }, formatters) {
       formatters,
     );
   }
+}
+
+function describeStandingTime(minutes, isWaived) {
+  if (minutes === 0) return null;
+  return isWaived ? `${formatMinutes(minutes)}, waived` : formatMinutes(minutes);
+}
+
+export function drawStandingTimes(document, lines, { formatDecimal }) {
+  const rows = lines
+    .filter((line) => line.loadingStandingMinutes + line.offloadingStandingMinutes > 0)
+    .map((line) => [
+      line.jobRef,
+      describeStandingTime(line.loadingStandingMinutes, line.isLoadingStandingWaived),
+      describeStandingTime(line.offloadingStandingMinutes, line.isOffloadingStandingWaived),
+      formatDecimal(line.standingRatePerHour),
+      formatDecimal(line.standingAmount),
+    ]);
+  if (rows.length === 0) return;
+
+  drawHeading(document, 'Standing time beyond the free time', TABLE_START_HEIGHT);
+  drawTable(document, STANDING_COLUMNS, rows);
 }

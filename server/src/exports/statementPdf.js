@@ -12,27 +12,13 @@ import {
   reserveSpace,
 } from './pdfLayout.js';
 import { formatMinutes } from './recordText.js';
-import { drawStatementLines, drawTableRow } from './statementLines.js';
-import { createStatementFormatters } from './statementText.js';
+import { drawStandingTimes, drawStatementLines } from './statementLines.js';
+import { drawTable } from './statementTable.js';
+import { createStatementFormatters, formatLoadCount } from './statementText.js';
 import { drawTitleBand } from './titleBand.js';
 
-const CHARGE_COLUMNS = [
-  { width: 185 },
-  { width: 110, align: 'right' },
-  { width: 110, align: 'right' },
-  { width: 110, align: 'right' },
-];
-const STANDING_COLUMNS = [{ width: 115 }, ...Array(4).fill({ width: 100, align: 'right' })];
 const TABLE_START_HEIGHT = 40;
 const NOTE_HEIGHT = 40;
-
-function drawTextRow(document, columns, texts, variant) {
-  drawTableRow(
-    document,
-    columns,
-    texts.map((text) => ({ text, variant })),
-  );
-}
 
 function drawParties(document, statement, { formatDate, formatDay }) {
   const { transporterName, transporterRegistrationNo, organisationName, closedByName, closedAt } = statement;
@@ -53,7 +39,7 @@ function drawParties(document, statement, { formatDate, formatDay }) {
     [
       { text: 'LOADS DELIVERED UP TO', variant: 'label' },
       { text: formatDate(statement.endDate), variant: 'strong' },
-      { text: `${statement.loadCount} ${statement.loadCount === 1 ? 'load' : 'loads'}`, variant: 'caption' },
+      { text: formatLoadCount(statement.loadCount), variant: 'caption' },
     ],
   ]);
 }
@@ -77,16 +63,15 @@ function describeCharge({ kind, rate, weightT, minutes, amount }, { formatDecima
 }
 
 function drawCharges(document, statement, formatters) {
+  const columns = [
+    { label: 'CHARGE', width: 185 },
+    { label: 'QUANTITY', width: 110, align: 'right' },
+    { label: 'RATE', width: 110, align: 'right' },
+    { label: `AMOUNT (${statement.currency})`, width: 110, align: 'right' },
+  ];
+  const rows = statement.charges.map((charge) => describeCharge(charge, formatters));
   drawHeading(document, 'Summary', TABLE_START_HEIGHT);
-  drawTextRow(
-    document,
-    CHARGE_COLUMNS,
-    ['CHARGE', 'QUANTITY', 'RATE', `AMOUNT (${statement.currency})`],
-    'label',
-  );
-  for (const charge of statement.charges) {
-    drawTextRow(document, CHARGE_COLUMNS, describeCharge(charge, formatters));
-  }
+  drawTable(document, columns, rows, 'body');
 
   document.y += GAP;
   const total = [
@@ -101,43 +86,6 @@ function drawCharges(document, statement, formatters) {
     y: reserveSpace(document, NOTE_HEIGHT),
     width: CONTENT_WIDTH,
   });
-}
-
-function describeStandingTime(minutes, isWaived) {
-  if (minutes === 0) return null;
-  return isWaived ? `${formatMinutes(minutes)}, waived` : formatMinutes(minutes);
-}
-
-function drawStandingTimes(document, lines, { formatDecimal }) {
-  const standingLines = lines.filter(
-    (line) => line.loadingStandingMinutes + line.offloadingStandingMinutes > 0,
-  );
-  if (standingLines.length === 0) return;
-
-  const drawLabels = () =>
-    drawTextRow(
-      document,
-      STANDING_COLUMNS,
-      ['JOB', 'AT LOADING', 'AT OFFLOADING', 'RATE AN HOUR', 'INCLUDED ABOVE'],
-      'label',
-    );
-  drawHeading(document, 'Standing time beyond the free time', TABLE_START_HEIGHT);
-  drawLabels();
-  for (const line of standingLines) {
-    const texts = [
-      line.jobRef,
-      describeStandingTime(line.loadingStandingMinutes, line.isLoadingStandingWaived),
-      describeStandingTime(line.offloadingStandingMinutes, line.isOffloadingStandingWaived),
-      formatDecimal(line.standingRatePerHour),
-      formatDecimal(line.standingAmount),
-    ];
-    drawTableRow(
-      document,
-      STANDING_COLUMNS,
-      texts.map((text) => ({ text })),
-      drawLabels,
-    );
-  }
 }
 
 /**

@@ -1,6 +1,10 @@
 const WEIGHT_FORMAT = new Intl.NumberFormat('en', { minimumFractionDigits: 3 });
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' };
 
+export function formatLoadCount(loadCount) {
+  return `${loadCount.toLocaleString('en')} ${loadCount === 1 ? 'load' : 'loads'}`;
+}
+
 /** The formatters of one statement. Each is built once, because a statement can have thousands of lines. */
 export function createStatementFormatters({ currency, currencySymbol }, timeZone) {
   const integerFormat = new Intl.NumberFormat(currency === 'INR' ? 'en-IN' : 'en');
