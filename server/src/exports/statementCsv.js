@@ -1,6 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import { createCsvTimeFormatter, renderCsv } from './csv.js';
 import { formatEnumValue } from './recordText.js';
 
+const CHUNK_ROW_COUNT = 500;
 const COLUMNS = {
   statementRef: 'Statement',
   statementStatus: 'Status',
@@ -29,7 +31,7 @@ const COLUMNS = {
 };
 
 /** One row for each load and no totals row, so that the sum of a column is the statement's figure. */
-export function renderStatementCsv({ statement, lines, timeZone }) {
+export async function* streamStatementCsv({ statement, lines, timeZone }) {
   const formatTime = createCsvTimeFormatter(timeZone);
   const statementFields = {
     statementRef: statement.ref,
@@ -37,8 +39,12 @@ export function renderStatementCsv({ statement, lines, timeZone }) {
     transporterName: statement.transporterName,
     currency: statement.currency,
   };
-  return renderCsv(
-    COLUMNS,
-    lines.map((line) => ({ ...line, ...statementFields, deliveredAt: formatTime(line.deliveredAt) })),
-  );
+  for (let start = 0; start < lines.length; start += CHUNK_ROW_COUNT) {
+    const rows = lines
+      .slice(start, start + CHUNK_ROW_COUNT)
+      .map((line) => ({ ...line, ...statementFields, deliveredAt: formatTime(line.deliveredAt) }));
+    yield renderCsv(COLUMNS, rows, { hasHeader: start === 0 });
+    // Other requests run between the chunks.
+    await setImmediate();
+  }
 }

@@ -1,4 +1,4 @@
-import { summarizeLines } from '../domain/orders/statements.js';
+import { sumLines } from '../domain/orders/statements.js';
 import { CONTENT_WIDTH, drawHeading, drawParagraphs, GAP, MARGIN } from './pdfLayout.js';
 import { formatMinutes } from './recordText.js';
 import { drawTable, drawTableRow } from './statementTable.js';
@@ -64,9 +64,9 @@ function drawOrderLines(document, lines, statement, formatters) {
     lines.map((line) => describeLine(line, formatters)),
   );
 
-  const { loadCount, paidWeightT, totalAmount } = summarizeLines(lines, statement.currency);
+  const { paidWeightT, totalAmount } = sumLines(lines, statement.currency);
   const subtotalTexts = [
-    `${orderRef}: ${formatLoadCount(loadCount)}`,
+    `${orderRef}: ${formatLoadCount(lines.length)}`,
     formatters.formatWeight(paidWeightT),
     formatters.formatDecimal(totalAmount),
   ];

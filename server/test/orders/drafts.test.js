@@ -29,6 +29,42 @@ test.each([
   expect((await fetchDraft(fixture)).totalAmount).toBe(expectedAmount);
 });
 
+test.each([
+  // As floats, 1.005 * 1 and 33.575 * 411 round down.
+  [1.005, '1', 'ZAR', '1.01'],
+  [33.575, '411', 'ZAR', '13799.33'],
+  [34.185, '100', 'UGX', '3419'],
+  [34.185, '1.5', 'KWD', '51.278'],
+  [34, '0', 'ZAR', '0.00'],
+])('prices %d t at %s %s as %s', async (weightT, ratePerT, currency, expectedAmount) => {
+  const fixture = await createOrderFixture(server, { ratePerT });
+  await server.dependencies.db('organisations').where({ id: fixture.admin.orgId }).update({ currency });
+  await addLoad(fixture, { receipt: { weightT } });
+
+  expect(await fetchDraftLines(fixture)).toMatchObject([{ amount: expectedAmount }]);
+});
+
+test('rounds each load before it is added to the total', async () => {
+  const fixture = await createOrderFixture(server, { ratePerT: '1' });
+  for (let count = 0; count < 3; count += 1) await addLoad(fixture, { receipt: { weightT: 1.005 } });
+
+  expect((await fetchDraft(fixture)).totalAmount).toBe('3.03');
+});
+
+test('lists one charge for each rate, in order of first use', async () => {
+  const fixture = await createOrderFixture(server);
+  await addLoad(fixture);
+  await patchAllocation(fixture, { ratePerT: '400' }).expect(200);
+  await addLoad(fixture);
+  await patchAllocation(fixture, { ratePerT: '410', standingRatePerHour: '350' }).expect(200);
+  await addLoad(fixture);
+
+  expect((await fetchDraft(fixture)).charges).toEqual([
+    { kind: 'haulage', rate: '410.00', weightT: 68, amount: '27880.00' },
+    { kind: 'haulage', rate: '400.00', weightT: 34, amount: '13600.00' },
+  ]);
+});
+
 test('pays each load at the rate in force at its delivery', async () => {
   const fixture = await createOrderFixture(server);
   await addLoad(fixture);

@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
+import { buffer, text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
+import { streamStatementCsv } from '../../src/exports/statementCsv.js';
 import { createTicketsArchive } from '../../src/exports/ticketsArchive.js';
 import {
   fetchArchiveFiles,
@@ -59,6 +60,17 @@ test("keeps a customer's name from becoming a formula", async () => {
   expect(row.Customer).toBe("'=1+1");
 });
 
+test('writes the header once in a CSV of several chunks', async () => {
+  const lines = Array.from({ length: 1001 }, (_, index) => ({
+    jobRef: `J-${index}`,
+    deliveredAt: new Date(),
+  }));
+
+  const csv = await text(streamStatementCsv({ statement: { status: 'closed' }, lines, timeZone: 'UTC' }));
+
+  expect(parseCsv(csv).map((row) => row.Reference)).toEqual(lines.map(({ jobRef }) => jobRef));
+});
+
 test('archives each ticket unchanged under a safe name', async () => {
   const file = generateTicketFile();
   const { admin, statement } = await createStatementFixture(server, {
@@ -84,6 +96,21 @@ test('numbers the tickets of a job that would have one name', async () => {
   const files = await fetchArchiveFiles(fixture.admin, `/orders/${fixture.order.id}/tickets.zip`);
 
   expect(Object.keys(files)).toEqual(['index.csv', 'J-000001-loading.jpg', 'J-000001-loading (2).jpg']);
+});
+
+test('archives every accepted page of a ticket, not only the counted one', async () => {
+  const fixture = await createOrderFixture(server);
+  const load = await addLoad(fixture);
+  await addTicket(fixture, load, { type: 'offloading_receipt', weightT: '' });
+  const statement = await closeDraft(fixture);
+
+  const files = await fetchArchiveFiles(fixture.admin, `/statements/${statement.id}/tickets.zip`);
+
+  expect(parseCsv(files['index.csv'].toString()).map((row) => [row.File, row.Counted])).toEqual([
+    ['J-000001-loading.jpg', 'Yes'],
+    ['J-000001-offloading.jpg', 'Yes'],
+    ['J-000001-offloading (2).jpg', 'No'],
+  ]);
 });
 
 test('notes a missing file in the index', async () => {

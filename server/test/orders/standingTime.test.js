@@ -38,10 +38,15 @@ async function createStandingFixture({
   arrival = AT_LOADING,
   positions = [],
   isManual = false,
+  rates = {},
 } = {}) {
   const { clock } = server.dependencies;
   clock.setCurrentTime(getTime(0));
-  const fixture = await createOrderFixture(server, { freeSiteMinutes: 120, standingRatePerHour: '360' });
+  const fixture = await createOrderFixture(server, {
+    freeSiteMinutes: 120,
+    standingRatePerHour: '360',
+    ...rates,
+  });
   const { admin, driver } = fixture;
   const job = await addOrderJob(fixture, {
     status: 'en_route_to_load',
@@ -127,6 +132,17 @@ test.each([
   const fixture = await createStandingFixture(options);
 
   expect(await fetchDraftLines(fixture)).toMatchObject([{ loadingStandingMinutes: expectedMinutes }]);
+});
+
+test('rounds the sum of haulage and standing time once', async () => {
+  // 34.0034 for 34 t and 3.9934 for 120 minutes: rounded separately, they would add up to 37.99.
+  const fixture = await createStandingFixture({
+    rates: { ratePerT: '1.0001', standingRatePerHour: '1.9967' },
+  });
+
+  expect(await fetchDraftLines(fixture)).toMatchObject([
+    { haulageAmount: '34.00', standingAmount: '4.00', amount: '38.00' },
+  ]);
 });
 
 test('pays no standing time at offloading for a load that the office closed', async () => {

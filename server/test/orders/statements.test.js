@@ -10,6 +10,7 @@ import {
   createOrderFixture,
   createStatementFixture,
   fetchDraft,
+  fetchDraftLines,
   fetchStatement,
   fetchStatementLines,
   patchAllocation,
@@ -63,6 +64,28 @@ test('returns the same statement for a repeated ID', async () => {
   const { body } = await postStatement(fixture, '13940', { id: fixture.statement.id }).expect(201);
 
   expect(body).toEqual(fixture.statement);
+});
+
+test("refuses the ID of another organisation's statement", async () => {
+  const { statement } = await createStatementFixture(server);
+  const fixture = await createOrderFixture(server);
+  await addLoad(fixture);
+
+  await postStatement(fixture, '13940.00', { id: statement.id }).expect(409);
+
+  expect((await fetchDraft(fixture)).loadCount).toBe(1);
+});
+
+test('copies the lines of the draft', async () => {
+  const fixture = await createOrderFixture(server);
+  await addLoad(fixture, { bill: { ticketNo: '48213' }, receipt: { ticketNo: '77120', weightT: 33.9 } });
+  const draftLines = await fetchDraftLines(fixture);
+
+  const statement = await closeDraft(fixture);
+
+  expect(await fetchStatementLines(fixture.admin, statement)).toEqual(
+    draftLines.map((line) => ({ ...line, statementId: statement.id })),
+  );
 });
 
 test('keeps its amounts after a retroactive change of rate', async () => {

@@ -2,10 +2,8 @@ import Big from 'big.js';
 import { ConflictError } from '../errors.js';
 import { getDecimalCount, sumDecimals } from './money.js';
 
-const MINUTES_PER_HOUR = 60;
-
 /** A load has the first reason that applies. */
-export const EXCLUSION_REASONS = [
+const EXCLUSION_REASONS = [
   'no_order',
   'no_rate',
   'rejected_proof',
@@ -22,58 +20,63 @@ export function assertJobNotFrozen(job) {
   }
 }
 
-/** The load's amount is rounded once. `standingAmount` takes the rounding difference, so that the parts add up. */
-function priceLoad(load, decimalCount) {
-  const paidStandingMinutes =
-    (load.isLoadingStandingWaived ? 0 : load.loadingStandingMinutes) +
-    (load.isOffloadingStandingWaived ? 0 : load.offloadingStandingMinutes);
-  const haulage = new Big(load.ratePerT).times(load.paidWeightT);
-  const standing = new Big(load.standingRatePerHour ?? 0).times(paidStandingMinutes).div(MINUTES_PER_HOUR);
-  const amount = haulage.plus(standing).toFixed(decimalCount, Big.roundHalfUp);
-  const haulageAmount = haulage.toFixed(decimalCount, Big.roundHalfUp);
-  const standingAmount = new Big(amount).minus(haulageAmount).toFixed(decimalCount);
-  return { ...load, paidStandingMinutes, haulageAmount, standingAmount, amount };
+function sumField(rows, field) {
+  return sumDecimals(rows.map((row) => row[field]));
 }
 
-/** Turns loads with their weight, rates and standing minutes into the contract's `StatementLine`. */
-export function priceLoads(loads, currency) {
+/** `[rate, rows]` for each distinct value of `rateField`, in the order of `rows`. */
+function groupByRate(rows, rateField) {
+  const rates = [...new Set(rows.map((row) => row[rateField]))];
+  return rates.map((rate) => [rate, rows.filter((row) => row[rateField] === rate)]);
+}
+
+/** The `paidWeightT` and `totalAmount` of `rows`, which are lines or sums of lines. */
+export function sumLines(rows, currency) {
+  const totalAmount = sumField(rows, 'haulageAmount').plus(sumField(rows, 'standingAmount'));
+  return {
+    paidWeightT: sumField(rows, 'paidWeightT').toNumber(),
+    totalAmount: totalAmount.toFixed(getDecimalCount(currency)),
+  };
+}
+
+/**
+ * The figures of a statement. Each amount is a sum of rounded lines, never a product of totals.
+ * @param {object[]} rateTotals The `loadCount` and the sums of the lines with each pair of rates.
+ */
+export function summarizeRateTotals(rateTotals, currency) {
   const decimalCount = getDecimalCount(currency);
-  return loads.map((load) => priceLoad(load, decimalCount));
-}
-
-function sumField(lines, field) {
-  return sumDecimals(lines.map((line) => line[field]));
-}
-
-/** `[rate, lines]` for each distinct value of `rateField`, in order of first use. */
-function groupByRate(lines, rateField) {
-  const rates = [...new Set(lines.map((line) => line[rateField]))];
-  return rates.map((rate) => [rate, lines.filter((line) => line[rateField] === rate)]);
-}
-
-/** The figures of a statement. Each amount is a sum of rounded lines, never a product of totals. */
-export function summarizeLines(lines, currency) {
-  const decimalCount = getDecimalCount(currency);
-  const haulageCharges = groupByRate(lines, 'ratePerT').map(([rate, rateLines]) => ({
+  const haulageCharges = groupByRate(rateTotals, 'ratePerT').map(([rate, rows]) => ({
     kind: 'haulage',
     rate,
-    weightT: sumField(rateLines, 'paidWeightT').toNumber(),
-    amount: sumField(rateLines, 'haulageAmount').toFixed(decimalCount),
+    weightT: sumField(rows, 'paidWeightT').toNumber(),
+    amount: sumField(rows, 'haulageAmount').toFixed(decimalCount),
   }));
-  const standingLines = lines.filter((line) => line.paidStandingMinutes > 0);
-  const standingCharges = groupByRate(standingLines, 'standingRatePerHour').map(([rate, rateLines]) => ({
+  const standingTotals = rateTotals.filter((row) => row.paidStandingMinutes > 0);
+  const standingCharges = groupByRate(standingTotals, 'standingRatePerHour').map(([rate, rows]) => ({
     kind: 'standing',
     rate,
-    minutes: sumField(rateLines, 'paidStandingMinutes').toNumber(),
-    amount: sumField(rateLines, 'standingAmount').toFixed(decimalCount),
+    minutes: sumField(rows, 'paidStandingMinutes').toNumber(),
+    amount: sumField(rows, 'standingAmount').toFixed(decimalCount),
   }));
 
   return {
-    loadCount: lines.length,
-    paidWeightT: sumField(lines, 'paidWeightT').toNumber(),
+    ...sumLines(rateTotals, currency),
+    loadCount: sumField(rateTotals, 'loadCount').toNumber(),
     charges: [...haulageCharges, ...standingCharges],
-    totalAmount: sumField(lines, 'amount').toFixed(decimalCount),
   };
+}
+
+/** The `loadCount` and `weightT` for each `reason` of `totals` that excludes a load. */
+export function summarizeExclusions(totals) {
+  const exclusions = EXCLUSION_REASONS.map((reason) => {
+    const rows = totals.filter((row) => row.reason === reason);
+    return {
+      reason,
+      loadCount: sumField(rows, 'loadCount').toNumber(),
+      weightT: sumField(rows, 'weightT').toNumber(),
+    };
+  });
+  return exclusions.filter(({ loadCount }) => loadCount > 0);
 }
 
 export function assertStatementClosable({ loadCount, totalAmount }, expectedTotalAmount) {

@@ -1,26 +1,36 @@
-import { orderRows, selectPage } from '../../database/pagination.js';
+import { selectPage } from '../../database/pagination.js';
 import { filterPeriod } from '../jobs/filters.js';
 import { queryVisibleJobs } from '../jobs/jobs.js';
 import { selectJobListItems } from '../jobs/lists.js';
 import { queryDuplicateFiles, queryDuplicateTickets, selectDuplicateFlag } from '../proofs/duplicates.js';
 import { DELIVERY_SORT } from '../reports/deliveries.js';
+import { selectLinePage, selectRateTotals } from './lines.js';
 import { LOAD_WEIGHT_SQL } from './orderJobs.js';
-import { getStandingMinutesSql } from './standingTime.js';
+import { joinPrices, joinRates, PAID_WEIGHT_SQL, PRICE_SQL_BY_FIELD } from './pricing.js';
 
 /** @typedef {{ transporterId: string, endDate: string }} Draft */
 
-export const LINE_SORT = { table: 'lines', field: 'deliveredAt', direction: 'asc' };
-
-const PAID_WEIGHT_SQL =
-  "case orders.paid_weight_basis when 'loaded' then jobs.loaded_weight_t else jobs.delivered_weight_t end";
-
-// The version in force at the delivery, or, when that has no rate, the first later one that has.
-const RATES_JOIN_SQL = `left join lateral (
-  select * from allocation_rates
-  where (order_id, transporter_id) = (jobs.order_id, jobs.transporter_id)
-    and (replaced_at is null or replaced_at > jobs.delivered_at) and rate_per_t is not null
-  order by sequence_number limit 1
-) as rates on true`;
+const LINE_SQL_BY_FIELD = {
+  id: 'jobs.id',
+  jobRef: 'jobs.ref',
+  orderRef: 'orders.ref',
+  customerName: 'orders.customer_name',
+  customerRef: 'orders.customer_ref',
+  cargo: 'jobs.cargo',
+  loadingName: "orders.loading ->> 'name'",
+  offloadingName: "orders.offloading ->> 'name'",
+  vehicleReg: 'jobs.vehicle_reg',
+  deliveredAt: 'jobs.delivered_at',
+  loadingTicketNo: '(select ticket_no from proofs where proofs.id = jobs.loading_proof_id)',
+  offloadingTicketNo: '(select ticket_no from proofs where proofs.id = jobs.offloading_proof_id)',
+  loadedWeightT: 'jobs.loaded_weight_t',
+  deliveredWeightT: 'jobs.delivered_weight_t',
+  paidWeightBasis: 'orders.paid_weight_basis',
+  isLoadingStandingWaived: 'jobs.is_loading_standing_waived',
+  isOffloadingStandingWaived: 'jobs.is_offloading_standing_waived',
+  ...PRICE_SQL_BY_FIELD,
+};
+export const LINE_FIELDS = Object.keys(LINE_SQL_BY_FIELD);
 
 /** The delivered loads of orders that are in no statement. */
 export function queryUnsettledLoads(db, user) {
@@ -41,7 +51,12 @@ function queryDraftLoads(db, user, draft) {
   return queryUnsettledLoads(db, user)
     .modify(filterDraft, user, draft)
     .join('orders', 'orders.id', 'jobs.orderId')
-    .joinRaw(RATES_JOIN_SQL);
+    .modify(joinRates);
+}
+
+/** Narrows a query on `jobs` to the draft's loads that have no order. */
+function filterUnlinkedLoads(query, user, draft) {
+  query.modify(filterDraft, user, draft).whereNull('jobs.orderId');
 }
 
 /** The contract's `ExclusionReason` for a row of `queryDraftLoads`, or null. With nothing pending, a counted proof is accepted. */
@@ -60,52 +75,20 @@ function selectExclusionReason(db) {
   );
 }
 
-/** The loads that `priceLoads` takes, with the alias `lines`. */
-function selectPayableLoads(db, user, draft) {
-  const selectTicketNo = (column) => db('proofs').where('proofs.id', db.ref(column)).select('ticketNo');
-  const loads = queryDraftLoads(db, user, draft)
-    .whereRaw('? is null', [selectExclusionReason(db)])
-    .select(
-      'jobs.id',
-      'jobs.cargo',
-      'jobs.vehicleReg',
-      'jobs.deliveredAt',
-      'jobs.loadedWeightT',
-      'jobs.deliveredWeightT',
-    )
-    .select('jobs.isLoadingStandingWaived', 'jobs.isOffloadingStandingWaived')
-    .select('orders.customerName', 'orders.customerRef', 'orders.paidWeightBasis')
-    .select({
-      jobRef: 'jobs.ref',
-      orderRef: 'orders.ref',
-      loadingName: db.raw("orders.loading ->> 'name'"),
-      offloadingName: db.raw("orders.offloading ->> 'name'"),
-      loadingTicketNo: selectTicketNo('jobs.loadingProofId'),
-      offloadingTicketNo: selectTicketNo('jobs.offloadingProofId'),
-      paidWeightT: db.raw(PAID_WEIGHT_SQL),
-      ratePerT: db.raw('rates.rate_per_t::text'),
-      standingRatePerHour: db.raw('rates.standing_rate_per_hour::text'),
-      loadingStandingMinutes: db.raw(getStandingMinutesSql('loading')),
-      offloadingStandingMinutes: db.raw(getStandingMinutesSql('offloading')),
-    });
-  return db.from(loads.as('lines'));
+/** Selects LINE_FIELDS for each row of `queryDraftLoads`. */
+function queryDraftLines(db, user, draft, currency) {
+  return queryDraftLoads(db, user, draft)
+    .modify(joinPrices, currency)
+    .select(LINE_FIELDS.map((field) => ({ [field]: db.raw(LINE_SQL_BY_FIELD[field]) })));
 }
 
-/** Pages a query on the alias `lines`. */
-export function selectLinePage(query, { hasStandingTime, ...page }) {
-  if (hasStandingTime) {
-    query.whereRaw('lines.loading_standing_minutes + lines.offloading_standing_minutes > 0');
-  }
-  return selectPage(query, LINE_SORT, page);
+/** @param {Draft} draft */
+export function queryPayableLines(db, user, draft, currency) {
+  return queryDraftLines(db, user, draft, currency).whereRaw('? is null', [selectExclusionReason(db)]);
 }
 
-/** Oldest first. @param {Draft} draft */
-export function listPayableLoads(db, user, draft) {
-  return selectPayableLoads(db, user, draft).modify(orderRows, LINE_SORT);
-}
-
-export function selectPayableLoadPage(db, user, draft, criteria) {
-  return selectLinePage(selectPayableLoads(db, user, draft), criteria);
+export function selectDraftLinePage(db, user, draft, currency, criteria) {
+  return selectLinePage(db.from(queryPayableLines(db, user, draft, currency).as('lines')), criteria);
 }
 
 /** Waits for the writes to the draft's loads, and blocks new ones. Returns the IDs of the locked jobs. */
@@ -117,33 +100,30 @@ export function lockDraftLoads(transaction, user, draft) {
     .pluck('id');
 }
 
-/** The `loadCount` and `weightT` of the draft's other loads, by `reason`. */
-export function selectExclusions(db, user, draft, payableJobIds) {
-  const weightColumn = db.raw(`${LOAD_WEIGHT_SQL} as weight_t`);
-  const excludedLoads = db.unionAll(
-    [
-      queryDraftLoads(db, user, draft)
-        .whereRaw('jobs.id <> all(?)', [payableJobIds])
-        .select({ reason: selectExclusionReason(db) }, weightColumn),
-      queryVisibleJobs(db, user)
-        .modify(filterDraft, user, draft)
-        .whereNull('jobs.orderId')
-        .select({ reason: db.raw("'no_order'") }, weightColumn),
-    ],
-    true,
-  );
-  return db
-    .from(excludedLoads.as('loads'))
+/** The rows of `selectRateTotals` for each exclusion `reason`, which is null for payable loads, with their `weightT`. */
+export function selectDraftTotals(db, user, draft, currency) {
+  const lines = queryDraftLines(db, user, draft, currency).select({
+    reason: selectExclusionReason(db),
+    loadWeightT: db.raw(LOAD_WEIGHT_SQL),
+  });
+  return selectRateTotals(db.from(lines.as('lines')))
     .groupBy('reason')
     .select('reason')
+    .sum({ weightT: 'loadWeightT' });
+}
+
+/** The contract's exclusion for the draft's loads that have no order. */
+export function getUnlinkedLoadTotals(db, user, draft) {
+  return queryVisibleJobs(db, user)
+    .modify(filterUnlinkedLoads, user, draft)
     .count({ loadCount: '*' })
-    .sum({ weightT: 'weightT' });
+    .first({ reason: db.raw("'no_order'"), weightT: db.raw(`coalesce(sum(${LOAD_WEIGHT_SQL}), 0)`) });
 }
 
 export function selectExcludedJobPage(db, user, draft, { reason, ...page }, currentTime) {
   const query = selectJobListItems(db, user, currentTime);
   if (reason === 'no_order') {
-    query.modify(filterDraft, user, draft).whereNull('jobs.orderId');
+    query.modify(filterUnlinkedLoads, user, draft);
   } else {
     const excludedJobs = queryDraftLoads(db, user, draft)
       .where(selectExclusionReason(db), reason)

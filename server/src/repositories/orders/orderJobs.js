@@ -71,6 +71,6 @@ export function findLatestDelivery(db, driverId) {
     .first();
 }
 
-export function selectVisibleOrderJobIds(db, user, orderId) {
+export function queryVisibleOrderJobIds(db, user, orderId) {
   return queryCountedJobs(db, orderId).where(getVisibilityFilter(user, 'jobs')).select('id');
 }

@@ -1,40 +1,29 @@
-import { orderRows, selectPage } from '../../database/pagination.js';
+import { selectPage } from '../../database/pagination.js';
 import { NotFoundError } from '../../domain/errors.js';
 import { getVisibilityFilter } from '../../domain/visibility.js';
 import { selectUserName } from '../accounts/userNames.js';
-import { LINE_SORT, selectLinePage } from './drafts.js';
+import { LINE_FIELDS } from './drafts.js';
+import { listLines, selectAsText, selectLinePage, selectRateTotals } from './lines.js';
 
 const NEWEST_FIRST_SORT = { table: 'statements', field: 'closedAt', direction: 'desc' };
-const LINE_MONEY_FIELDS = ['ratePerT', 'standingRatePerHour', 'haulageAmount', 'standingAmount', 'amount'];
-
-/** Selects each of `fields` again, as text. The later column replaces the one that the driver would read as a float. */
-function selectAsText(db, fields) {
-  return Object.fromEntries(fields.map((field) => [field, db.raw('??::text', [field])]));
-}
-
-function queryVisibleStatements(db, user) {
-  return db('statements').where(getVisibilityFilter(user, 'statements'));
-}
 
 function selectVisibleStatements(db, user) {
-  return queryVisibleStatements(db, user)
+  return db('statements')
+    .where(getVisibilityFilter(user, 'statements'))
     .join('users as closers', 'closers.id', 'statements.closedBy')
     .leftJoin('users as voiders', 'voiders.id', 'statements.voidedBy')
-    .select('statements.*', selectAsText(db, ['totalAmount']))
+    .select('statements.*')
+    .modify(selectAsText, ['totalAmount'])
     .select({
       closedByName: selectUserName(db, user, 'closers'),
       voidedByName: selectUserName(db, user, 'voiders'),
     });
 }
 
-async function getStatementRow(query, statementId) {
-  const statement = await query.where('statements.id', statementId).first();
+export async function getVisibleStatement(db, user, statementId) {
+  const statement = await selectVisibleStatements(db, user).where('statements.id', statementId).first();
   if (!statement) throw new NotFoundError('Statement', statementId);
   return statement;
-}
-
-export function getVisibleStatement(db, user, statementId) {
-  return getStatementRow(selectVisibleStatements(db, user), statementId);
 }
 
 export function selectStatementPage(db, user, page) {
@@ -45,52 +34,47 @@ export async function hasStatement(db, filter) {
   return Boolean(await db('statements').where(filter).first('id'));
 }
 
-function selectLines(db, statementId) {
-  return db('statementLines as lines')
-    .where({ statementId })
-    .select('lines.*', selectAsText(db, LINE_MONEY_FIELDS));
+function queryLines(db, statementId) {
+  return db('statementLines as lines').where({ statementId });
 }
 
 export function selectStatementLinePage(db, statementId, criteria) {
-  return selectLinePage(selectLines(db, statementId), criteria);
+  return selectLinePage(queryLines(db, statementId), criteria);
 }
 
 /** Oldest first. */
 export function listAllStatementLines(db, statementId) {
-  return selectLines(db, statementId).modify(orderRows, LINE_SORT);
+  return listLines(queryLines(db, statementId));
 }
 
-export function selectStatementJobIds(db, statementId) {
-  return db('statementLines').where({ statementId }).select('id');
+export function queryStatementJobIds(db, statementId) {
+  return queryLines(db, statementId).select('id');
 }
 
-/** Sends one JSON parameter, because knex takes far longer to bind each value of thousands of rows. */
-async function insertLines(db, lines) {
-  const columns = Object.keys(lines[0]).map((field) => [field, field.replace(/[A-Z]/g, '_$&').toLowerCase()]);
-  const rows = lines.map((line) =>
-    Object.fromEntries(columns.map(([field, column]) => [column, line[field]])),
+/**
+ * Copies the rows of `linesQuery` that are among `jobIds`, and returns their `selectRateTotals`. The statement's own
+ * row must follow in the same transaction.
+ */
+export function insertStatementLines(transaction, statementId, linesQuery, jobIds) {
+  const insertion = transaction.raw(
+    `insert into statement_lines (statement_id, :fields:)
+    select :statementId, :fields: from :linesQuery as lines where id = any(:jobIds)
+    returning *`,
+    { statementId, fields: LINE_FIELDS, linesQuery, jobIds },
   );
-  await db.raw(
-    'insert into statement_lines select * from json_populate_recordset(null::statement_lines, ?)',
-    [JSON.stringify(rows)],
-  );
+  return selectRateTotals(transaction.with('lines', insertion).from('lines'));
 }
 
-/** Also freezes the jobs of `lines`, which the caller has locked. */
-export async function insertStatement(transaction, statement, lines) {
-  const statementId = statement.id;
+/** Also freezes the jobs of the statement's lines, which the caller has locked. */
+export async function insertStatement(transaction, statement) {
   await transaction('statements').insert({
     ...statement,
     charges: JSON.stringify(statement.charges),
     organisationName: transaction('organisations').where({ id: statement.orgId }).select('name'),
   });
-  await insertLines(
-    transaction,
-    lines.map((line) => ({ ...line, statementId })),
-  );
   await transaction('jobs')
-    .whereRaw('id = any(?)', [lines.map(({ id }) => id)])
-    .update({ statementId });
+    .whereRaw('id = any(array ?)', [queryStatementJobIds(transaction, statement.id)])
+    .update({ statementId: statement.id });
 }
 
 /** Returns false when the statement is already void. */
@@ -104,7 +88,7 @@ export async function setStatementVoid(db, statementId, { voidedAt, voidedBy, vo
 /** Unfreezes the statement's jobs. Returns those that received a proof meanwhile, which now awaits review. */
 export async function releaseStatementJobs(transaction, statementId) {
   const jobIds = await transaction('jobs')
-    .whereIn('id', selectStatementJobIds(transaction, statementId))
+    .whereIn('id', queryStatementJobIds(transaction, statementId))
     .orderBy('id')
     .forNoKeyUpdate()
     .pluck('id');

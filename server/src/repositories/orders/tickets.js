@@ -5,6 +5,11 @@ import { getIsCountedSql } from '../proofs/proofs.js';
 const TICKET_TYPES = ['weighbridge_bill', 'offloading_receipt'];
 const SITE_NAME_SQL =
   "(case proofs.type when 'weighbridge_bill' then jobs.loading else jobs.offloading end ->> 'name')";
+// `site_search_text`, which has an index, holds the search keys of both site names, separated by a space.
+const SITE_FILTER_SQL_BY_TYPE = {
+  weighbridge_bill: "jobs.site_search_text like to_search_key(?) || ' %'",
+  offloading_receipt: "jobs.site_search_text like '% ' || to_search_key(?)",
+};
 const SCANNED_PENDING_COUNT = 10_000;
 const SCANNED_RECENT_COUNT = 1000;
 
@@ -52,7 +57,7 @@ export function listSiteTickets(db, admin, { type, siteName, ...period }, limit)
     .join('media', 'media.objectKey', 'proofs.objectKey')
     .where({ 'proofs.orgId': admin.orgId, 'proofs.type': type })
     .modify(filterPeriod, 'proofs.createdAt', admin.timeZone, period)
-    .whereRaw(`to_search_key(${SITE_NAME_SQL}) = to_search_key(?)`, [siteName])
+    .whereRaw(SITE_FILTER_SQL_BY_TYPE[type], [siteName])
     .orderBy(['proofs.createdAt', 'proofs.sequenceNumber'])
     .limit(limit)
     .select(

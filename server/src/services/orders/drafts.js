@@ -2,19 +2,18 @@ import { NotFoundError } from '../../domain/errors.js';
 import { describeCurrency } from '../../domain/orders/money.js';
 import {
   assertJobNotFrozen,
-  EXCLUSION_REASONS,
-  priceLoads,
-  summarizeLines,
+  summarizeExclusions,
+  summarizeRateTotals,
 } from '../../domain/orders/statements.js';
 import { assertRole, STAFF_ROLES } from '../../domain/roles.js';
 import { findVisibleTransporter } from '../../repositories/accounts/transporters.js';
 import { updateJob } from '../../repositories/jobs/jobs.js';
 import {
-  listPayableLoads,
+  getUnlinkedLoadTotals,
+  selectDraftLinePage,
   selectDraftSummaries,
+  selectDraftTotals,
   selectExcludedJobPage,
-  selectExclusions,
-  selectPayableLoadPage,
 } from '../../repositories/orders/drafts.js';
 import { getOrganisationCurrency } from '../../repositories/orders/organisations.js';
 import { modifyJob } from '../jobs/modifyJob.js';
@@ -37,33 +36,28 @@ export async function getStatementDraft({ db }, user, draft) {
   const transporter = await getStatementTransporter(db, user, draft.transporterId);
   const currency = await getOrganisationCurrency(db, user.orgId);
 
-  // One snapshot, so that each load is either paid or excluded.
-  return db.transaction(
-    async (transaction) => {
-      const loads = await listPayableLoads(transaction, user, draft);
-      const exclusions = await selectExclusions(
-        transaction,
-        user,
-        draft,
-        loads.map(({ id }) => id),
-      );
-      return {
-        transporterId: transporter.id,
-        transporterName: transporter.name,
-        endDate: draft.endDate,
-        ...describeCurrency(currency),
-        ...summarizeLines(priceLoads(loads, currency), currency),
-        exclusions: EXCLUSION_REASONS.flatMap((reason) => exclusions.filter((row) => row.reason === reason)),
-      };
-    },
+  // One snapshot, so that a load that is being linked to an order counts once.
+  const totals = await db.transaction(
+    async (transaction) => [
+      ...(await selectDraftTotals(transaction, user, draft, currency)),
+      await getUnlinkedLoadTotals(transaction, user, draft),
+    ],
     { isolationLevel: 'repeatable read', readOnly: true },
   );
+  const payableTotals = totals.filter(({ reason }) => reason === null);
+  return {
+    transporterId: transporter.id,
+    transporterName: transporter.name,
+    endDate: draft.endDate,
+    ...describeCurrency(currency),
+    ...summarizeRateTotals(payableTotals, currency),
+    exclusions: summarizeExclusions(totals),
+  };
 }
 
 export async function listDraftLines({ db }, user, draft, criteria) {
   await getStatementTransporter(db, user, draft.transporterId);
-  const { items, nextCursor } = await selectPayableLoadPage(db, user, draft, criteria);
-  return { items: priceLoads(items, await getOrganisationCurrency(db, user.orgId)), nextCursor };
+  return selectDraftLinePage(db, user, draft, await getOrganisationCurrency(db, user.orgId), criteria);
 }
 
 export async function listExcludedJobs({ db, clock }, user, draft, criteria) {

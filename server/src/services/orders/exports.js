@@ -1,9 +1,9 @@
 import { assertRole, STAFF_ROLES } from '../../domain/roles.js';
-import { renderStatementCsv } from '../../exports/statementCsv.js';
+import { streamStatementCsv } from '../../exports/statementCsv.js';
 import { createTicketsArchive } from '../../exports/ticketsArchive.js';
-import { selectVisibleOrderJobIds } from '../../repositories/orders/orderJobs.js';
+import { queryVisibleOrderJobIds } from '../../repositories/orders/orderJobs.js';
 import { getVisibleOrderRow } from '../../repositories/orders/orders.js';
-import { listAllStatementLines, selectStatementJobIds } from '../../repositories/orders/statements.js';
+import { listAllStatementLines, queryStatementJobIds } from '../../repositories/orders/statements.js';
 import { listArchivedTickets } from '../../repositories/orders/tickets.js';
 import { getStatement } from './statements.js';
 
@@ -27,7 +27,7 @@ export async function exportStatementPdf(dependencies, user, statementId, signal
 
 export async function exportStatementCsv(dependencies, user, statementId) {
   const data = await readStatement(dependencies, user, statementId);
-  return { fileName: `${getBaseName(data.statement)}.csv`, content: renderStatementCsv(data) };
+  return { fileName: `${getBaseName(data.statement)}.csv`, content: streamStatementCsv(data) };
 }
 
 async function exportTickets({ longRunningDb, mediaStorage }, user, { ref, jobIdsQuery }, signal) {
@@ -41,13 +41,13 @@ async function exportTickets({ longRunningDb, mediaStorage }, user, { ref, jobId
 
 export async function exportStatementTickets(dependencies, user, statementId, signal) {
   const { ref } = await getStatement(dependencies, user, statementId);
-  const jobIdsQuery = selectStatementJobIds(dependencies.db, statementId);
+  const jobIdsQuery = queryStatementJobIds(dependencies.db, statementId);
   return exportTickets(dependencies, user, { ref, jobIdsQuery }, signal);
 }
 
 export async function exportOrderTickets(dependencies, user, orderId, signal) {
   assertRole(user, STAFF_ROLES);
   const { ref } = await getVisibleOrderRow(dependencies.db, user, orderId);
-  const jobIdsQuery = selectVisibleOrderJobIds(dependencies.db, user, orderId);
+  const jobIdsQuery = queryVisibleOrderJobIds(dependencies.db, user, orderId);
   return exportTickets(dependencies, user, { ref, jobIdsQuery }, signal);
 }

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { describeCurrency } from '../../domain/orders/money.js';
-import { assertStatementClosable, priceLoads, summarizeLines } from '../../domain/orders/statements.js';
+import { assertStatementClosable, summarizeRateTotals } from '../../domain/orders/statements.js';
 import { assertRole, STAFF_ROLES } from '../../domain/roles.js';
-import { listPayableLoads, lockDraftLoads } from '../../repositories/orders/drafts.js';
+import { lockDraftLoads, queryPayableLines } from '../../repositories/orders/drafts.js';
 import { getNextReference, getOrganisationCurrency } from '../../repositories/orders/organisations.js';
 import {
   getVisibleStatement,
   hasStatement,
   insertStatement,
+  insertStatementLines,
   releaseStatementJobs,
   selectStatementLinePage,
   selectStatementPage,
@@ -66,14 +67,12 @@ export async function closeStatement(
   await runStatementChange(dependencies, user, async (transaction) => {
     if (await hasStatement(transaction, { id, transporterId: transporter.id })) return;
 
-    const lockedJobIds = new Set(await lockDraftLoads(transaction, user, draft));
-    // A load that joined the draft after the lock could still change, so it waits for the next statement.
-    const loads = (await listPayableLoads(transaction, user, draft)).filter((load) =>
-      lockedJobIds.has(load.id),
-    );
+    // A load that joins the draft after this lock could still change, so it waits for the next statement.
+    const lockedJobIds = await lockDraftLoads(transaction, user, draft);
     const currency = await getOrganisationCurrency(transaction, orgId);
-    const lines = priceLoads(loads, currency);
-    const figures = summarizeLines(lines, currency);
+    const linesQuery = queryPayableLines(transaction, user, draft, currency);
+    const rateTotals = await insertStatementLines(transaction, id, linesQuery, lockedJobIds);
+    const figures = summarizeRateTotals(rateTotals, currency);
     assertStatementClosable(figures, expectedTotalAmount);
 
     const ref = await getNextReference(transaction, orgId, { table: 'statements', prefix: 'S' });
@@ -90,7 +89,7 @@ export async function closeStatement(
       closedAt: dependencies.clock.getCurrentTime(),
       closedBy: user.id,
     };
-    await insertStatement(transaction, statement, lines);
+    await insertStatement(transaction, statement);
     await announceStatement(dependencies, transaction, statement, {
       template: 'statementClosed',
       parameters: { weightT: figures.paidWeightT },
