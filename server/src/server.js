@@ -2,6 +2,7 @@ import { createImageProcessor } from './adapters/imageProcessor.js';
 import { createMediaStorage } from './adapters/mediaStorage.js';
 import { createPdfWorkers } from './adapters/pdfWorkers.js';
 import { createValhallaRouteProvider } from './adapters/routeProvider.js';
+import { createSpreadsheetWorker } from './adapters/spreadsheetWorker.js';
 import { createApp } from './app.js';
 import { createBatchedQueries } from './database/batchedQueries.js';
 import { connectToDatabase, LONG_RUNNING_POOL, REQUEST_POOL } from './database/connection.js';
@@ -34,6 +35,7 @@ export async function startServer(adapters) {
     mediaStorage: await createMediaStorage(config.mediaDirectory),
     imageProcessor: createImageProcessor(),
     pdfWorkers: createPdfWorkers(),
+    spreadsheetWorker: createSpreadsheetWorker(),
     exportLimit: createExportLimit(),
     routeProvider: config.routeProviderUrl ? createValhallaRouteProvider(config.routeProviderUrl) : null,
     loadShedder: createLoadShedder({ logger, metrics }),
@@ -59,6 +61,7 @@ export async function startServer(adapters) {
     await reauthorisation.stop();
     await socketServer.close();
     await dependencies.pdfWorkers.close();
+    await dependencies.spreadsheetWorker.close();
     await longRunningDb.destroy();
     await db.destroy();
   }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { getSchemaValidator } from '../../src/middleware/contractSchemas.js';
 import { createJobFixture, fetchJob } from '../support/jobFixtures.js';
 import { postReconciliation, TICKET_FILE_TEXT } from '../support/orderFixtures.js';
 import { addBill, fetchProof, postReview, REJECTION } from '../support/reviewFixtures.js';
@@ -78,6 +79,7 @@ test('reports an unfinished weighing with its row', async () => {
 
 test.each([
   ['site', { siteName: 'Dry Bulk Terminal' }],
+  ['site whose name starts alike', { siteName: 'Highveld Colliery' }],
   ['type', { type: 'offloading_receipt' }],
   ['period', { startDate: '2020-01-01', endDate: '2020-01-31' }],
 ])('ignores the proofs of another %s', async (description, fields) => {
@@ -91,6 +93,37 @@ test('ignores a rejected proof', async () => {
   await postReview(fixture.admin, fixture.bill, REJECTION).expect(200);
 
   expect((await reconcileText(fixture, TICKET_FILE_TEXT)).rows).toMatchObject([{ status: 'only_in_file' }]);
+});
+
+// The route sends JSON text, which the server's response validation does not see.
+test('returns a row of each status as the contract describes it', async () => {
+  const fixture = await createTicketFixture();
+  await addBill(fixture.driver, fixture.job, { ticketNo: '48214' });
+  await addBill(fixture.driver, fixture.job, { ticketNo: '48215' });
+  const validateBody = getSchemaValidator('TicketReconciliation');
+
+  const body = await reconcileText(fixture, `${TICKET_FILE_TEXT}\n48214,20000\n99,20000\n100,`);
+
+  validateBody(body);
+  expect(validateBody.errors).toBeNull();
+  expect(body.rows.map(({ status }) => status)).toEqual([
+    'matched',
+    'different',
+    'only_in_file',
+    'invalid',
+    'only_in_app',
+  ]);
+});
+
+test('matches a receipt at the offloading site', async () => {
+  const fixture = await createTicketFixture({ type: 'offloading_receipt' });
+
+  const { rows } = await reconcileText(fixture, TICKET_FILE_TEXT, {
+    type: 'offloading_receipt',
+    siteName: fixture.job.offloading.name,
+  });
+
+  expect(rows).toMatchObject([{ status: 'matched' }]);
 });
 
 test('leaves a matched proof pending', async () => {

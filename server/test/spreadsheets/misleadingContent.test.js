@@ -1,4 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
+import { DRIVER_FIELDS } from '../../src/domain/accounts/driverImport.js';
+import { readWorkbookSheet } from '../../src/services/spreadsheets/workbook.js';
 import { createAdminFixture } from '../support/accountFixtures.js';
 import { buildWorkbookFromXml, fetchImportRows } from '../support/spreadsheetFixtures.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -79,12 +81,12 @@ test('reports a failed formula in a workbook', async () => {
 });
 
 // A thread for each sheet of a large workbook would exhaust the server's memory.
-test('unpacks a large sheet without a worker thread', async () => {
+test('unpacks a large sheet without starting a thread', async () => {
   const workbook = await buildWorkbookFromXml(buildSheetXml(' '.repeat(1024 * 1024)));
   const workers = [];
   process.once('worker', (worker) => workers.push(worker));
 
-  await fetchImportRows(admin, workbook);
+  await readWorkbookSheet(workbook, DRIVER_FIELDS);
 
   expect(workers).toHaveLength(0);
 });

@@ -55,7 +55,7 @@ export const TICKET_FILE_FIELDS = {
 };
 
 /** Beside a tare column and no gross column, a column that is only called "Weight" may be the gross. */
-export function isNetColumnAmbiguous({ weightT, firstWeightT, secondWeightT }) {
+function isNetColumnAmbiguous({ weightT, firstWeightT, secondWeightT }) {
   return Boolean(weightT && secondWeightT && !firstWeightT) && !/net|payload/i.test(weightT);
 }
 
@@ -65,8 +65,7 @@ function subtractWeighings({ firstWeightT, secondWeightT }) {
   return Math.abs(toKilograms(firstWeightT) - toKilograms(secondWeightT)) / 1000 || null;
 }
 
-/** Converts a row of `readSpreadsheet` to a row for `matchTickets`. */
-export function toTicketRow({ rowNumber, values, errors }, columns) {
+function toTicketRow({ rowNumber, values, errors }, columns) {
   const unusedFields = columns.weightT ? ['firstWeightT', 'secondWeightT'] : ['weightT'];
   const weightT = columns.weightT ? values.weightT : subtractWeighings(values);
   const row = { rowNumber, ticketNo: values.ticketNo, weightT, vehicleReg: values.vehicleReg };
@@ -74,4 +73,11 @@ export function toTicketRow({ rowNumber, values, errors }, columns) {
   const error = errors.find(({ field }) => !unusedFields.includes(field));
   if (error) return { ...row, error };
   return weightT === null ? { ...row, error: { field: 'weightT', code: 'missing_value', text: '' } } : row;
+}
+
+/** Converts the rows of a result of `readSpreadsheet` to rows for `matchTickets`. */
+export function toTicketTable(table, chosenColumns) {
+  const isNetUnknown = !chosenColumns.has('weightT') && isNetColumnAmbiguous(table.columns);
+  const columns = isNetUnknown ? { ...table.columns, weightT: null } : table.columns;
+  return { ...table, columns, rows: table.rows.map((row) => toTicketRow(row, columns)) };
 }

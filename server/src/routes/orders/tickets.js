@@ -10,7 +10,8 @@ export function createTicketsRouter(dependencies) {
   });
 
   router.post('/ticket-reconciliations', async (request, response) => {
-    response.json(await reconcileTickets(dependencies, request.user, request.body, getUploadPath(request)));
+    const json = await reconcileTickets(dependencies, request.user, request.body, getUploadPath(request));
+    response.type('json').send(json);
   });
 
   router.post('/proof-acceptances', async (request, response) => {

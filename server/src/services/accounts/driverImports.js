@@ -1,10 +1,8 @@
 import { stringify } from 'csv-stringify/sync';
-import { DRIVER_FIELDS, parseDriverRow } from '../../domain/accounts/driverImport.js';
 import { addImportResults } from '../../domain/accounts/importResults.js';
 import { assertRole, STAFF_ROLES } from '../../domain/roles.js';
 import { selectPhoneAccounts } from '../../repositories/accounts/phones.js';
 import { selectVisibleTransporters } from '../../repositories/accounts/transporters.js';
-import { readSpreadsheet } from '../spreadsheets/readSpreadsheet.js';
 
 // The number has letters, so that a row which is left in the list invites nobody.
 const SAMPLE_ROWS = [
@@ -26,10 +24,13 @@ export function getSampleDriverList(user) {
 }
 
 /** What inviting each row of the file would do. It stores nothing. */
-export async function previewDriverImport({ db, clock }, user, input, uploadPath) {
+export async function previewDriverImport({ db, clock, spreadsheetWorker }, user, input, uploadPath) {
   assertRole(user, STAFF_ROLES);
-  const table = await readSpreadsheet(uploadPath, DRIVER_FIELDS, input);
-  const driverRows = table.rows.map((row) => parseDriverRow(row, user.country));
+  const { rows: driverRows, ...table } = await spreadsheetWorker.callFunction('readDriverList', {
+    filePath: uploadPath,
+    choices: input,
+    country: user.country,
+  });
   const rows = addImportResults(driverRows, {
     user,
     transporters: await selectVisibleTransporters(db, user),

@@ -1,9 +1,6 @@
 import { ApiError } from '../../domain/errors.js';
-import { isNetColumnAmbiguous, TICKET_FILE_FIELDS, toTicketRow } from '../../domain/orders/ticketFile.js';
-import { matchTickets } from '../../domain/orders/ticketMatching.js';
 import { assertValidPeriod } from '../../domain/reports.js';
 import { assertRole } from '../../domain/roles.js';
-import { parseChosenColumns } from '../../domain/spreadsheets/headers.js';
 import {
   listProofsByIds,
   listSiteTickets,
@@ -13,7 +10,6 @@ import {
 } from '../../repositories/orders/tickets.js';
 import { publishJobAfterCommit } from '../jobs/modifyJob.js';
 import { refreshProofSummary } from '../proofs/proofs.js';
-import { readSpreadsheet } from '../spreadsheets/readSpreadsheet.js';
 
 // Twice the rows of the largest file.
 const MAX_SITE_TICKET_COUNT = 40_000;
@@ -23,12 +19,13 @@ export async function listTicketSites({ db }, user) {
   return { items: await selectTicketSites(db, user.orgId), nextCursor: null };
 }
 
-export async function reconcileTickets({ longRunningDb }, user, input, uploadPath) {
+/** Returns the contract's `TicketReconciliation` as JSON text. */
+export async function reconcileTickets({ longRunningDb, spreadsheetWorker }, user, input, uploadPath) {
   assertRole(user, ['admin']);
   assertValidPeriod(input);
 
-  const [{ rows, ...table }, proofs] = await Promise.all([
-    readSpreadsheet(uploadPath, TICKET_FILE_FIELDS, input),
+  const [table, proofs] = await Promise.all([
+    spreadsheetWorker.callFunction('readTicketFile', { filePath: uploadPath, choices: input }),
     listSiteTickets(longRunningDb, user, input, MAX_SITE_TICKET_COUNT + 1),
   ]);
   if (proofs.length > MAX_SITE_TICKET_COUNT) {
@@ -38,18 +35,7 @@ export async function reconcileTickets({ longRunningDb }, user, input, uploadPat
       `The site has over ${MAX_SITE_TICKET_COUNT} tickets from startDate to endDate`,
     );
   }
-
-  const isNetUnknown =
-    !parseChosenColumns(input.columns).has('weightT') && isNetColumnAmbiguous(table.columns);
-  const columns = isNetUnknown ? { ...table.columns, weightT: null } : table.columns;
-  return {
-    ...table,
-    columns,
-    rows: matchTickets(
-      rows.map((row) => toTicketRow(row, columns)),
-      proofs,
-    ),
-  };
+  return spreadsheetWorker.callFunction('renderReconciliation', { table, proofs });
 }
 
 /** Accepts those of `expectedProofs` that are still pending with the weight and ticket number that were matched. */

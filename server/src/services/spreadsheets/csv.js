@@ -56,6 +56,12 @@ export function readCsvSheet(buffer, fields) {
     if (rows.length > MAX_SHEET_ROW_COUNT) throw new SpreadsheetLimitError(MAX_DATA_ROW_COUNT, 'rows');
   }
 
-  Papa.parse(text, { delimiter: selectDelimiter(text, fields), newline: '\n', step: addRow });
+  // Fast mode would split the whole text before `addRow` can stop it.
+  Papa.parse(text, {
+    delimiter: selectDelimiter(text, fields),
+    newline: '\n',
+    fastMode: false,
+    step: addRow,
+  });
   return { rows, sheetName: null, sheetNames: [] };
 }
