@@ -65,5 +65,7 @@ window.backgroundTasks = {
   runLocationTask: handleFixes,
   runPeriodicTask: runtime.backgroundPoller.runPeriodicTask,
 };
+// The screenshots change the language of an open screen.
+window.settingsStore = runtime.settingsStore;
 if (!window.isHeadlessLaunch) registerRootComponent(PreviewApp);
 if (previewConfig.toolsUrl) mountDeveloperPanel(runtime);

@@ -6,7 +6,7 @@ import { listAccessibilityViolations } from './accessibility.js';
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../../screenshots');
 
 /** Resolves once every image has loaded and the layout has been the same for 20 frames. */
-function waitForStableLayout(page) {
+export function waitForStableLayout(page) {
   return page.evaluate(async () => {
     let previousLayout;
     let stableFrameCount = 0;
@@ -24,11 +24,16 @@ function waitForStableLayout(page) {
   });
 }
 
-/** Writes screenshots/<name>.png once `expectedContent`, a text or a locator, is visible, and checks accessibility. */
-export async function captureScreen(page, name, expectedContent) {
-  const isText = typeof expectedContent === 'string' || expectedContent instanceof RegExp;
-  await expect((isText ? getVisibleText(page, expectedContent) : expectedContent).first()).toBeVisible();
+/** Writes screenshots/<name>.png, and checks accessibility. */
+export async function saveScreenshot(page, name) {
   await waitForStableLayout(page);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
   expect.soft(await listAccessibilityViolations(page), `Accessibility of ${name}`).toEqual([]);
+}
+
+/** Saves a screenshot once `expectedContent`, a text or a locator, is visible. */
+export async function captureScreen(page, name, expectedContent) {
+  const isText = typeof expectedContent === 'string' || expectedContent instanceof RegExp;
+  await expect((isText ? getVisibleText(page, expectedContent) : expectedContent).first()).toBeVisible();
+  await saveScreenshot(page, name);
 }

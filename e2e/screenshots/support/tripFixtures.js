@@ -20,8 +20,18 @@ const STEPS = [
   { status: 'at_offloading', minutes: 655, siteField: 'offloading' },
 ];
 
+/** Uploads a bill, or a proof of `fields.type`, whose photo shows the weight and ticket number that are entered. */
+export async function addTicketProof(user, job, fields) {
+  const site = fields.type === 'offloading_receipt' ? job.offloading : job.loading;
+  const printedAt = new Date(fields.at ?? Date.now());
+  const file = await renderTicketImage({ siteName: site.name, weightT: fields.weightT, printedAt });
+  const defaultFields = { lat: site.lat, lng: site.lng, ticketNo: getTicketNo(printedAt), file };
+  const { body } = await postProof(user, job, { ...defaultFields, ...fields }).expect(201);
+  return body;
+}
+
 /** Like `createJobFixture`, but its steps have the times and locations of a real trip. */
-export async function createTripFixture(server, status) {
+export async function createTripFixture(server, status, fields = {}) {
   const steps = STEPS.slice(0, STEPS.findIndex((step) => step.status === status) + 1);
   const createdAt = dayjs().subtract(steps.at(-1).minutes + MINUTES_IN_CURRENT_STATUS, 'minute');
   const buildWindow = (startHour) => ({
@@ -34,8 +44,9 @@ export async function createTripFixture(server, status) {
 
   const { loading, offloading } = buildJobInput({});
   const { job, ...users } = await createJobFixture(server, {
-    loading: { ...loading, ...buildWindow(1) },
-    offloading: { ...offloading, ...buildWindow(10) },
+    ...fields,
+    loading: { ...loading, ...buildWindow(1), ...fields.loading },
+    offloading: { ...offloading, ...buildWindow(10), ...fields.offloading },
   });
   await server.dependencies
     .db('jobs')
@@ -45,16 +56,7 @@ export async function createTripFixture(server, status) {
   for (const { status: to, minutes, weightT, siteField = 'loading' } of steps) {
     const { lat, lng } = job[siteField];
     const capture = { at: createdAt.add(minutes, 'minute').toISOString(), lat, lng };
-    if (weightT) {
-      const printedAt = new Date(capture.at);
-      const file = await renderTicketImage({ siteName: job.loading.name, weightT, printedAt });
-      await postProof(users.driver, job, {
-        ...capture,
-        weightT,
-        ticketNo: getTicketNo(printedAt),
-        file,
-      }).expect(201);
-    }
+    if (weightT) await addTicketProof(users.driver, job, { ...capture, weightT });
     await postStatus(users.driver, job, to, capture).expect(200);
   }
   const { lat: latitude, lng: longitude } = job[steps.at(-1).siteField ?? 'loading'];
