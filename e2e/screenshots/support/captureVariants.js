@@ -1,5 +1,5 @@
 import { captureScreen, saveScreenshot, waitForStableLayout } from './captureScreen.js';
-import { enlargeText, restoreTextSize } from './enlargeText.js';
+import { enlargeText } from './enlargeText.js';
 import { SMALL_PHONE } from './test.js';
 
 /** Setting `accountLanguage` too keeps the app from sending the language to the account. */
@@ -20,7 +20,10 @@ export async function captureVariants(page, name, expectedContent, scrollTarget)
   const targetElement = await scrollTarget?.elementHandle();
 
   async function saveVariant(suffix) {
-    await targetElement?.scrollIntoViewIfNeeded();
+    if (targetElement) {
+      await waitForStableLayout(page);
+      await targetElement.scrollIntoViewIfNeeded();
+    }
     await saveScreenshot(page, `${name}-${suffix}`);
   }
 
@@ -36,12 +39,8 @@ export async function captureVariants(page, name, expectedContent, scrollTarget)
   await saveVariant('hindi');
   await setLanguage(page, 'en');
 
-  // The second call reaches the text that the first one caused to render.
-  await enlargeText(page);
-  await waitForStableLayout(page);
-  await enlargeText(page);
+  const styleElement = await enlargeText(page);
   await saveVariant('large-text');
-
-  await restoreTextSize(page);
+  await styleElement.evaluate((element) => element.remove());
   await page.setViewportSize(defaultViewport);
 }

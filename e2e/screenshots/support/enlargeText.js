@@ -1,23 +1,18 @@
 const FONT_SCALE = 1.3;
+const MAX_SIZE_PX = 80;
+// The preview ignores `maxFontSizeMultiplier`, so this rule repeats the limit of the tab bar's labels.
+const TAB_LABEL_RULE = '[role=tab] > [style*="font-size: 11px"][dir] { font-size: 12.1px !important; }';
 
-/** Imitates the phone's 130% text size for the text that is on screen now. Icons have no line height, and keep their size. */
-export function enlargeText(page) {
-  return page
-    .locator(':is([style*="line-height"], input[style*="font-size"]):not([data-default-size])')
-    .evaluateAll((elements, fontScale) => {
-      for (const { dataset, style } of elements) {
-        dataset.defaultSize = JSON.stringify({ fontSize: style.fontSize, lineHeight: style.lineHeight });
-        style.fontSize = `calc(${style.fontSize} * ${fontScale})`;
-        if (style.lineHeight) style.lineHeight = `calc(${style.lineHeight} * ${fontScale})`;
-      }
-    }, FONT_SCALE);
+/** Icons have no line height, and keep their size. */
+function buildScaleRules(sizePx) {
+  const scaledSize = `${sizePx * FONT_SCALE}px !important`;
+  return `
+    :where(input, [style*="line-height"])[style*="font-size: ${sizePx}px"] { font-size: ${scaledSize}; }
+    [style*="line-height: ${sizePx}px"] { line-height: ${scaledSize}; }`;
 }
 
-export function restoreTextSize(page) {
-  return page.locator('[data-default-size]').evaluateAll((elements) => {
-    for (const { dataset, style } of elements) {
-      Object.assign(style, JSON.parse(dataset.defaultSize));
-      delete dataset.defaultSize;
-    }
-  });
+/** Imitates the phone's 130% text size until the page reloads. Resolves with the handle of its style element. */
+export function enlargeText(page) {
+  const rules = Array.from({ length: MAX_SIZE_PX }, (value, index) => buildScaleRules(index + 1));
+  return page.addStyleTag({ content: [...rules, TAB_LABEL_RULE].join('\n') });
 }
