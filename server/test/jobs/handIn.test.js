@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { HAND_IN_PERIOD_MS } from '../../src/domain/jobs/assignments.js';
+import { createUserFixture } from '../support/accountFixtures.js';
 import { createReassignedJobFixture, reassignLater } from '../support/assignmentFixtures.js';
 import { addIssue, postIssue, postPhoto } from '../support/issueFixtures.js';
 import { createJobFixture, fetchJob, postProof, postStatus } from '../support/jobFixtures.js';
@@ -89,6 +90,16 @@ describe('a previous driver', () => {
     );
 
     expect(body).toEqual({ acceptedCount: 1, jobStatus: 'at_loading' });
+  });
+
+  test('hands in positions although their acceptance never arrived', async () => {
+    const { transporter, driver, job } = await createJobFixture(server, { status: 'assigned' });
+    const reliefDriver = await createUserFixture(server, transporter);
+    const { timeBefore } = await reassignLater(server, transporter, job, reliefDriver);
+
+    const { body } = await WRITES.position(driver, job, timeBefore);
+
+    expect(body).toEqual({ acceptedCount: 1, jobStatus: 'assigned' });
   });
 
   test("does not move the job's marker", async () => {

@@ -14,16 +14,13 @@ function hasZeroCoordinates({ lat, lng }) {
   return lat === 0 && lng === 0;
 }
 
-function hasImplausibleTime({ at }, { receivedAt }) {
+function hasImplausibleTime({ at }, receivedAt) {
   return !isPlausibleDeviceTime(at, receivedAt);
 }
 
-function isJobUnaccepted(position, { job }) {
-  return job.status === 'assigned';
-}
-
-function isAfterJobEnd({ at }, { job }) {
-  return isFinalStatus(job.status) && at > job.statusChangedAt;
+/** Whether the position lies between the job's acceptance and its end. */
+export function isDuringTrip({ at }, job) {
+  return isFinalStatus(job.status) ? at <= job.statusChangedAt : job.status !== 'assigned';
 }
 
 /** The primary key of `positions` drops the duplicates of earlier batches. */
@@ -31,13 +28,7 @@ function isDuplicate(position, previousPosition) {
   return position.at === previousPosition?.at;
 }
 
-const DROP_PREDICATES = [
-  hasInvalidCoordinates,
-  hasZeroCoordinates,
-  hasImplausibleTime,
-  isJobUnaccepted,
-  isAfterJobEnd,
-];
+const DROP_PREDICATES = [hasInvalidCoordinates, hasZeroCoordinates, hasImplausibleTime];
 
 // iOS reports an unknown speed, heading or accuracy as -1.
 function normalizeMeasurement(value, maximum) {
@@ -56,10 +47,10 @@ function normalizePosition(input) {
 }
 
 /** Returns the positions of a batch that may be stored, oldest first, with `at` in epoch milliseconds. */
-export function filterPositions(inputs, job, receivedAt) {
+export function filterPositions(inputs, receivedAt) {
   return inputs
     .map(normalizePosition)
-    .filter((position) => !DROP_PREDICATES.some((shouldDrop) => shouldDrop(position, { job, receivedAt })))
+    .filter((position) => !DROP_PREDICATES.some((shouldDrop) => shouldDrop(position, receivedAt)))
     .sort((first, second) => first.at - second.at)
     .filter((position, index, positions) => !isDuplicate(position, positions[index - 1]));
 }

@@ -4,7 +4,7 @@ import { isFinalStatus } from '../../domain/jobs/status.js';
 import { assertRole } from '../../domain/roles.js';
 import { advanceTracking } from '../../domain/tracking/eta.js';
 import { selectFollowedSession } from '../../domain/tracking/followedSession.js';
-import { filterPositions } from '../../domain/tracking/positionFilters.js';
+import { filterPositions, isDuringTrip } from '../../domain/tracking/positionFilters.js';
 import { isLoaded } from '../../domain/tracking/routes.js';
 import { getTrackHorizon, resetTrack } from '../../domain/tracking/track.js';
 import { isJobVisible } from '../../domain/visibility.js';
@@ -18,7 +18,8 @@ const MAX_WRITE_ATTEMPT_COUNT = 50;
 /** A previous driver's positions complete the history, and leave the live state to the current driver. */
 async function recordHandedInPositions({ db }, user, job, { endStatus }, inputs, receivedAt) {
   if (inputs.length === 0) throw new NotFoundError('Job', job.id);
-  const positions = filterPositions(inputs, { status: endStatus }, receivedAt);
+  // An acceptance that was still queued at the hand-over leaves `endStatus` "assigned", so the status drops nothing.
+  const positions = filterPositions(inputs, receivedAt);
   const acceptedCount = await insertPositions(db, job.id, user.id, positions);
   if (endStatus === 'at_offloading') await scheduleLaneTrip(db, job.id);
   return { acceptedCount, jobStatus: endStatus };
@@ -90,7 +91,7 @@ async function attemptToRecordPositions(dependencies, user, jobId, inputs) {
   if (assignment.endedAt) {
     return recordHandedInPositions(dependencies, user, job, assignment, ownInputs, receivedAt);
   }
-  const positions = filterPositions(ownInputs, job, receivedAt);
+  const positions = filterPositions(ownInputs, receivedAt).filter((position) => isDuringTrip(position, job));
   if (positions.length === 0) return { acceptedCount: 0, jobStatus: job.status };
 
   const write = await applyPositions(dependencies, user, storedTracking, positions, receivedAt);
