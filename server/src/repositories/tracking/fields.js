@@ -61,7 +61,7 @@ export function buildIsUnconfirmedSql(jobIdSql) {
   return `exists (select from job_assignments where job_id = ${jobIdSql} and ended_at is null and confirmed_at is null)`;
 }
 
-function toIsoStringSql(timestampSql) {
+export function toIsoStringSql(timestampSql) {
   return `to_char(${timestampSql} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 

@@ -7,7 +7,6 @@ import { queryVisibleJobs } from '../jobs/jobs.js';
 import { buildSearchCondition } from '../jobs/search.js';
 import {
   buildIsUnconfirmedSql,
-  buildLiveFields,
   buildTrackingFields,
   IS_ALERT_CURRENT_SQL,
   IS_LATE_SQL,
@@ -164,13 +163,4 @@ export function selectVehicleGroups(db, user, { filter, bounds, cellDegrees }, c
 /** The contract's `TrackingState`. The caller checks visibility. */
 export function findTrackingState(db, jobId, currentTime) {
   return db('jobs').modify(joinTracking).where('jobs.id', jobId).first(buildTrackingFields(db, currentTime));
-}
-
-/** The contract's `PositionUpdate`, plus the `orgId` and `transporterId` that decide who receives it. */
-export function selectPositionUpdates(db, jobIds, currentTime) {
-  return db('jobs')
-    .modify(joinTracking)
-    .whereRaw('jobs.id = any(?)', [jobIds])
-    .select('jobs.id as jobId', 'jobs.orgId', 'jobs.transporterId', 'jobs.driverId', 'jobs.status')
-    .select(buildLiveFields(db, currentTime));
 }

@@ -2,11 +2,11 @@ import { assertRole, STAFF_ROLES } from '../../domain/roles.js';
 import { getRouteLine } from '../../domain/tracking/routes.js';
 import { getCellDegrees, summarizeVehicleGroups } from '../../domain/tracking/vehicleMap.js';
 import { findLane } from '../../repositories/tracking/lanes.js';
+import { selectPositionUpdates } from '../../repositories/tracking/positionUpdates.js';
 import { findRoute } from '../../repositories/tracking/routes.js';
 import {
   findTrackingState,
   listMatchingDriverIds,
-  selectPositionUpdates,
   selectVehicleGroups,
   selectVehiclePage,
 } from '../../repositories/tracking/vehicles.js';
