@@ -5,15 +5,17 @@ import { findLaneModelBatch } from '../repositories/tracking/lanes.js';
 import { findTrackingBatch, saveTrackingBatch } from '../repositories/tracking/state.js';
 
 const MAX_BATCH_SIZE = 50;
-// No user waits for a position request, so it can wait for others to share its statements and its commit.
-const POSITION_BATCH_DELAY_MS = 5;
 
 // About 100 KB each.
 const MAX_CACHED_LANE_COUNT = 1000;
 
-/** Without `batchScheduleFn`, a batch holds the calls of the current tick. */
-function batchCalls(runBatch, batchScheduleFn) {
-  const loader = new DataLoader(runBatch, { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn });
+/** A batch holds the calls of one turn of the event loop. */
+function batchCalls(runBatch) {
+  const loader = new DataLoader(runBatch, {
+    cache: false,
+    maxBatchSize: MAX_BATCH_SIZE,
+    batchScheduleFn: setImmediate,
+  });
   return (input) => loader.load(input);
 }
 
@@ -28,11 +30,8 @@ export function createBatchedQueries(db) {
   });
 
   return {
-    findSessionUser: batchCalls((tokenHashes) => findSessionUserBatch(db, tokenHashes), setImmediate),
-    findTracking: batchCalls(
-      (jobIds) => findTrackingBatch(db, jobIds),
-      (dispatchBatch) => setTimeout(dispatchBatch, POSITION_BATCH_DELAY_MS),
-    ),
+    findSessionUser: batchCalls((tokenHashes) => findSessionUserBatch(db, tokenHashes)),
+    findTracking: batchCalls((jobIds) => findTrackingBatch(db, jobIds)),
     findLaneModel: (modelId) => laneModelLoader.load(modelId),
     saveTracking: batchCalls((writes) => saveTrackingBatch(db, writes)),
   };

@@ -2,7 +2,6 @@ import { Router } from 'express';
 import OpenApiValidator from 'express-openapi-validator';
 import { assertStorableText } from '../domain/text.js';
 import { CONTRACT_PATH, getSchemaValidator } from './contractSchemas.js';
-import { isPositionRequest, skipWhen } from './positionRequests.js';
 
 const validateId = getSchemaValidator('Id');
 const validatePositionBatch = getSchemaValidator('PositionBatch');
@@ -20,18 +19,8 @@ function serializeBeforeValidation(request, response, next) {
   next();
 }
 
-/** Applies the same schemas as the general validator, at a fraction of its cost. That one words the errors. */
-function isValidPositionRequest(request) {
-  return (
-    isPositionRequest(request) &&
-    !request.url.includes('?') &&
-    validateId(request.positionJobId) &&
-    validatePositionBatch(request.body)
-  );
-}
-
 /** Validates requests against openapi.yaml, and responses too when `config.shouldValidateResponses`. */
-export function validateContract({ config }) {
+export function validateContract(config) {
   const validators = OpenApiValidator.middleware({
     apiSpec: CONTRACT_PATH,
     ajvFormats: { mode: 'full' },
@@ -40,6 +29,17 @@ export function validateContract({ config }) {
     // The validator's own uploader drops the `code` and `field` of an error, so `parseUploads` replaces it.
     fileUploader: false,
   });
-  if (config.shouldValidateResponses) return [...validators, rejectUnstorableText, serializeBeforeValidation];
-  return [skipWhen(isValidPositionRequest, Router().use(validators)), rejectUnstorableText];
+  const router = Router().use(validators, rejectUnstorableText);
+  return config.shouldValidateResponses ? router.use(serializeBeforeValidation) : router;
+}
+
+function isValidPositionRequest({ url, params, body }) {
+  return !url.includes('?') && validateId(params.id) && validatePositionBatch(body);
+}
+
+/** Applies the same schemas as `validateRequest`, at a fraction of its cost. That one words the errors. */
+export function validatePositionRequests(config, validateRequest) {
+  if (config.shouldValidateResponses) return validateRequest;
+  return (request, response, next) =>
+    isValidPositionRequest(request) ? next() : validateRequest(request, response, next);
 }

@@ -1,5 +1,4 @@
 import { OverloadError } from '../domain/errors.js';
-import { isPositionRequest } from './positionRequests.js';
 
 // About 12 positions. A larger body is the backlog of a phone that was offline.
 const MAX_LIVE_BODY_BYTES = 2048;
@@ -25,30 +24,46 @@ function createAdmissionQueue(
   { maxRunningCount, yieldingCount, maxWaitMs },
   { isPaused, isYielding, shedRequest },
 ) {
-  const runningEntries = new Set();
   const waitingEntries = new Set();
+  // A Set of the running requests would keep them alive until a full garbage collection.
+  let runningCount = 0;
 
-  function startWaitingRequests() {
-    for (const entry of waitingEntries) {
-      if (runningEntries.size >= (isYielding() ? yieldingCount : maxRunningCount) || isPaused()) return;
-      waitingEntries.delete(entry);
-      runningEntries.add(entry);
-      clearTimeout(entry.timer);
-      entry.timer = setTimeout(releaseSlowSender, BODY_ARRIVAL_TIMEOUT_MS, entry);
-      entry.next();
+  function hasFreeSlot() {
+    return runningCount < (isYielding() ? yieldingCount : maxRunningCount) && !isPaused();
+  }
+
+  function startRequest(request, response, next) {
+    const timer = setTimeout(releaseSlowSender, BODY_ARRIVAL_TIMEOUT_MS);
+
+    function releaseSlot() {
+      clearTimeout(timer);
+      response.off('close', releaseSlot);
+      runningCount -= 1;
+      startWaitingRequests();
     }
+
+    function releaseSlowSender() {
+      // `readableFlowing` means that the body parser is waiting for data.
+      if (request.readableFlowing && !request.complete) releaseSlot();
+      else timer.refresh();
+    }
+
+    runningCount += 1;
+    response.on('close', releaseSlot);
+    next();
   }
 
   function removeEntry(entry) {
     clearTimeout(entry.timer);
     waitingEntries.delete(entry);
-    if (runningEntries.delete(entry)) startWaitingRequests();
   }
 
-  function releaseSlowSender(entry) {
-    // `readableFlowing` means that the body parser is waiting for data.
-    if (entry.request.readableFlowing && !entry.request.complete) removeEntry(entry);
-    else entry.timer.refresh();
+  function startWaitingRequests() {
+    for (const entry of waitingEntries) {
+      if (!hasFreeSlot()) return;
+      removeEntry(entry);
+      startRequest(entry.request, entry.response, entry.next);
+    }
   }
 
   function expireEntry(entry) {
@@ -57,15 +72,17 @@ function createAdmissionQueue(
   }
 
   function addRequest(request, response, next) {
+    startWaitingRequests();
+    if (hasFreeSlot()) return startRequest(request, response, next);
     if (waitingEntries.size >= MAX_QUEUE_LENGTH && shedRequest(response)) return;
+
     const entry = { request, response, next, timer: null };
     entry.timer = setTimeout(expireEntry, maxWaitMs, entry);
     waitingEntries.add(entry);
     response.on('close', () => removeEntry(entry));
-    startWaitingRequests();
   }
 
-  return { addRequest, startWaitingRequests, countRequests: () => runningEntries.size + waitingEntries.size };
+  return { addRequest, startWaitingRequests, countRequests: () => runningCount + waitingEntries.size };
 }
 
 /**
@@ -107,11 +124,12 @@ export function createLoadShedder({ logger, metrics }) {
     return true;
   }
 
-  function admitRequest(request, response, next) {
-    if (!isPositionRequest(request)) {
-      startYielding();
-      return next();
-    }
+  function prioritizeRequest(request, response, next) {
+    startYielding();
+    next();
+  }
+
+  function admitPositionRequest(request, response, next) {
     const isLive = Number(request.headers['content-length']) <= MAX_LIVE_BODY_BYTES;
     (isLive ? liveQueue : backlogQueue).addRequest(request, response, next);
   }
@@ -136,5 +154,5 @@ export function createLoadShedder({ logger, metrics }) {
     });
   }
 
-  return { admitRequest, pauseAdmission, startYielding };
+  return { admitPositionRequest, prioritizeRequest, pauseAdmission, startYielding };
 }

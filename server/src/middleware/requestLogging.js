@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import pinoHttp from 'pino-http';
 import { redactLinkToken } from '../domain/trackingLinks.js';
 import { serializeError } from '../logger.js';
-import { isPositionRequest } from './positionRequests.js';
 
 /** Logs one line a request. Headers, queries and bodies hold personal data, so they are left out. */
 export function logRequests(logger) {
@@ -23,9 +22,9 @@ export function logRequests(logger) {
 }
 
 /** An error handler. A position request skips `logRequest`, and so gets its ID and its line only when it fails. */
-export function logFailedPositionRequests(logRequest) {
+export function logFailedRequests(logRequest) {
   return (error, request, response, next) => {
-    if (isPositionRequest(request)) logRequest(request, response);
+    if (!request.log) logRequest(request, response);
     next(error);
   };
 }

@@ -1,8 +1,5 @@
-import { isPositionRequest } from './positionRequests.js';
-
 /** A route's pattern, never the path itself, which holds IDs and tokens. */
 function getRouteLabel(request) {
-  if (isPositionRequest(request)) return '/jobs/:id/positions';
   return request.route ? request.baseUrl.toLowerCase() + request.route.path : 'unmatched';
 }
 

@@ -16,8 +16,6 @@ import { createTrackingLinksRouter } from './trackingLinks.js';
 
 export function createRouters(dependencies) {
   return [
-    // First, because position requests outnumber all others and Express tries the routers in order.
-    createTrackingRouter(dependencies),
     ...createAccountRouters(dependencies),
     createDeliveryRecordRouter(dependencies),
     createDocumentsRouter(dependencies),
@@ -31,6 +29,7 @@ export function createRouters(dependencies) {
     ...createOrderRouters(dependencies),
     createProofsRouter(dependencies),
     createReportsRouter(dependencies),
+    createTrackingRouter(dependencies),
     createTrackingLinksRouter(dependencies),
   ];
 }

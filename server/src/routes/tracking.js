@@ -5,13 +5,16 @@ import { getJobRoute } from '../services/tracking/trips.js';
 import { createUsualStop, deleteUsualStop, listUsualStops } from '../services/tracking/usualStops.js';
 import { getVehicleMap, listActiveVehicles } from '../services/tracking/vehicles.js';
 
-export function createTrackingRouter(dependencies) {
-  const router = Router();
-
-  router.post('/jobs/:id/positions', async (request, response) => {
+/** Handles `POST /jobs/:id/positions`, which has its own middleware. */
+export function createPositionHandler(dependencies) {
+  return async (request, response) => {
     const { user, params, body } = request;
     response.json(await recordPositions(dependencies, user, params.id, body.positions));
-  });
+  };
+}
+
+export function createTrackingRouter(dependencies) {
+  const router = Router();
 
   router.get('/jobs/:id/route', async (request, response) => {
     response.json(await getJobRoute(dependencies, request.user, request.params.id));

@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
 import { normalizeDigits } from '../text.js';
 
 const CODE_DIGIT_COUNT = 6;
@@ -25,5 +25,5 @@ export function hashWithSecret(secret, value) {
 }
 
 export function hashSessionToken(token) {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token);
 }
