@@ -6,7 +6,7 @@ import { useTestServer } from '../support/useTestServer.js';
 const server = useTestServer();
 const VEHICLE_COUNT = 300;
 
-// Copies a job and its driver. The copies stand in a line, 0.01 degrees apart, and the original has no position.
+// Copies a job and its driver. The copies lie in a line, 0.01 degrees apart, and the original has no position.
 const COPY_VEHICLES_SQL = `
   with copies as (
     select gen_random_uuid() as id, number from generate_series(1, ${VEHICLE_COUNT - 1}) as number
@@ -42,14 +42,14 @@ async function fetchVehicleMap(query) {
   return body;
 }
 
-test('clusters account for every vehicle in a crowded view', async () => {
+test('clusters account for every vehicle of a view with over 150', async () => {
   const { vehicles, clusters } = await fetchVehicleMap({ south: -30 });
 
   expect(clusters.length).toBeGreaterThan(1);
   expect(vehicles.length + sumValues(clusters.map(({ count }) => count))).toBe(VEHICLE_COUNT - 1);
 });
 
-test('a close view has its vehicles one by one', async () => {
+test('a view with few vehicles lists each of them', async () => {
   const { vehicles } = await fetchVehicleMap({ south: -26.025 });
 
   expect(vehicles.map(({ vehicleReg }) => vehicleReg)).toEqual(['AA 101', 'AA 102']);

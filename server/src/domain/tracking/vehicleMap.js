@@ -1,6 +1,8 @@
 import { getEnclosingBounds } from '../geography/bounds.js';
 import { sumValues } from './statistics.js';
 
+/** A fleet of up to this size is sent whole, so that moving the map needs no request. */
+export const MAX_COMPLETE_VEHICLE_COUNT = 250;
 /** Up to this many vehicles in view are sent one by one. */
 export const MAX_UNCLUSTERED_VEHICLE_COUNT = 150;
 const MAX_CELL_COUNT_PER_SIDE = 11;
@@ -40,14 +42,17 @@ export function summarizeVehicleGroups(groups) {
       [east, north],
     ]);
   const cells = groups.filter(({ rowIndex }) => rowIndex !== null);
-  const isCrowded = sumValues(cells.map(({ locatedCount }) => locatedCount)) > MAX_UNCLUSTERED_VEHICLE_COUNT;
+  const isComplete = counts.all <= MAX_COMPLETE_VEHICLE_COUNT;
+  const isCrowded =
+    !isComplete && sumValues(cells.map(({ locatedCount }) => locatedCount)) > MAX_UNCLUSTERED_VEHICLE_COUNT;
   const isCluster = ({ locatedCount }) => isCrowded && locatedCount > 1;
 
   return {
+    isComplete,
     counts,
     unlocatedCount: sumValues(matchingGroups.map((group) => group.counts.all - group.locatedCount)),
     bounds: corners.length > 0 ? getEnclosingBounds(corners) : null,
     clusters: cells.filter(isCluster).map(toCluster),
-    driverIds: cells.flatMap((cell) => (isCluster(cell) ? [] : cell.driverIds)),
+    driverIds: (isComplete ? groups : cells).flatMap((group) => (isCluster(group) ? [] : group.driverIds)),
   };
 }

@@ -1,4 +1,25 @@
+import { getOpenIssueColumn } from '../../domain/issues.js';
 import { getDayEnd, getDayStart } from '../../domain/reports.js';
+import { ALERT_FILTERS, filterLateJobs, filterNoSignalJobs } from '../tracking/fields.js';
+
+/** The contract's `JobFilter`. Each function receives `(query, currentTime, user)` and narrows a query on `jobs`. */
+export const JOB_FILTERS = {
+  problems: (query, currentTime, user) =>
+    query.whereRaw('jobs.open_issue_count > 0').whereNotNull(getOpenIssueColumn(user)),
+  late: filterLateJobs,
+  no_signal: filterNoSignalJobs,
+  ...ALERT_FILTERS,
+  rejected_proof: (query) => query.whereRaw('jobs.has_rejected_proof'),
+  weight_warning: (query) =>
+    query.whereRaw('(jobs.has_weight_warning or jobs.has_weight_shortfall or jobs.has_weight_surplus)'),
+  route_warning: (query) => query.whereRaw('(jobs.has_distant_step or jobs.has_edit_after_departure)'),
+  declined: (query) =>
+    query
+      .whereRaw("jobs.segment <> 'completed'")
+      .whereRaw(
+        'jobs.id in (select job_id from job_assignments where ended_at is null and declined_at is not null)',
+      ),
+};
 
 /** Limits the instant in `column` to the days from `startDate` to `endDate`. Both are optional. */
 export function filterPeriod(query, column, timeZone, { startDate, endDate }) {

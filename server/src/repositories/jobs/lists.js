@@ -1,15 +1,7 @@
 import { orderRows, selectPage } from '../../database/pagination.js';
-import { getOpenIssueColumn } from '../../domain/issues.js';
 import { ALERT_KINDS } from '../../domain/tracking/alerts.js';
-import {
-  ALERT_FILTERS,
-  buildAlertCounts,
-  buildTrackingFields,
-  filterLateJobs,
-  filterNoSignalJobs,
-  joinTracking,
-} from '../tracking/fields.js';
-import { filterByIds, filterPeriod } from './filters.js';
+import { buildAlertCounts, buildTrackingFields, joinLiveTracking, joinTracking } from '../tracking/fields.js';
+import { filterByIds, filterPeriod, JOB_FILTERS } from './filters.js';
 import { queryVisibleJobs, selectVisibleJobs } from './jobs.js';
 import { buildSearchCondition } from './search.js';
 
@@ -31,25 +23,6 @@ const INDEXED_FILTERS = [
   'declined',
   ...ALERT_KINDS,
 ];
-
-/** The contract's `JobFilter`. Each function receives `(query, currentTime, user)` and narrows a query on `jobs`. */
-const JOB_FILTERS = {
-  problems: (query, currentTime, user) =>
-    query.whereRaw('jobs.open_issue_count > 0').whereNotNull(getOpenIssueColumn(user)),
-  late: filterLateJobs,
-  no_signal: filterNoSignalJobs,
-  ...ALERT_FILTERS,
-  rejected_proof: (query) => query.whereRaw('jobs.has_rejected_proof'),
-  weight_warning: (query) =>
-    query.whereRaw('(jobs.has_weight_warning or jobs.has_weight_shortfall or jobs.has_weight_surplus)'),
-  route_warning: (query) => query.whereRaw('(jobs.has_distant_step or jobs.has_edit_after_departure)'),
-  declined: (query) =>
-    query
-      .whereRaw("jobs.segment <> 'completed'")
-      .whereRaw(
-        'jobs.id in (select job_id from job_assignments where ended_at is null and declined_at is not null)',
-      ),
-};
 
 function filterJobs(query, user, { segment, filter, ...criteria }, currentTime) {
   query.modify(filterByIds, criteria).modify(filterPeriod, 'jobs.pickupAt', user.timeZone, criteria);
@@ -120,7 +93,7 @@ async function countIndexedFilters(db, user, segment) {
 /** These filters depend on the time, so no index holds their jobs. */
 async function countAlertFilters(db, user, segment, currentTime) {
   const { lateCount, noSignalCount } = await queryVisibleJobs(db, user)
-    .modify(joinTracking)
+    .modify(joinLiveTracking)
     .modify(filterJobs, user, { segment })
     .whereIn('jobs.segment', OPEN_SEGMENTS)
     .first(buildAlertCounts(db, currentTime));

@@ -6,9 +6,9 @@ const BEST_CASE_SPEED_KMH = 80;
 const WINDOW_END_CASES = Object.entries(DUE_SITE_BY_STATUS).map(
   ([status, site]) => `when '${status}' then jobs.${site} ->> 'windowEnd'`,
 );
-const NEXT_WINDOW_END_SQL = `(case jobs.status ${WINDOW_END_CASES.join(' ')} end)::timestamptz`;
+const NEXT_WINDOW_END_SQL = `(case jobs.status ${WINDOW_END_CASES.join(' ')} end)`;
 
-export const IS_LATE_SQL = `(jobs.segment <> 'completed' and ${NEXT_WINDOW_END_SQL} < greatest(
+export const IS_LATE_SQL = `(jobs.segment <> 'completed' and ${NEXT_WINDOW_END_SQL}::timestamptz < greatest(
   :currentTime,
   case
     when job_tracking.is_moving or job_tracking.eta_at < job_tracking.eta_before_stop_at then job_tracking.eta_at
@@ -22,7 +22,7 @@ export const IS_LATE_SQL = `(jobs.segment <> 'completed' and ${NEXT_WINDOW_END_S
 const LAST_SIGNAL_SQL = 'coalesce(job_tracking.position_at, job_tracking.started_at)';
 
 // Until its driver takes a job over, their phone shares no location for it.
-const HAS_NO_SIGNAL_SQL = `(
+export const HAS_NO_SIGNAL_SQL = `(
   jobs.segment = 'in_progress' and ${LAST_SIGNAL_SQL} + interval '${NO_SIGNAL_TIMEOUT_MS} milliseconds' <= :currentTime
   and not ${buildIsUnconfirmedSql('jobs.id')}
 )`;
@@ -75,9 +75,7 @@ export function buildAlertStatusSql(table) {
 
 /** @param {'long_stop' | 'off_route' | 'long_wait'} kind */
 function buildHasAlertSql(kind) {
-  return `jobs.id in (
-    select job_id from job_alerts join jobs on jobs.id = job_id where kind = '${kind}' and ${IS_ALERT_CURRENT_SQL}
-  )`;
+  return `exists (select from job_alerts where job_id = jobs.id and kind = '${kind}' and ${IS_ALERT_CURRENT_SQL})`;
 }
 
 /** One `JobFilter` for each kind of alert, by its name. */
@@ -90,8 +88,26 @@ export function joinTracking(query) {
   return query.leftJoin('jobTracking', 'jobTracking.jobId', 'jobs.id');
 }
 
+/** As `joinTracking`, for a query on many open jobs. It scans an index of their rows, with no lookup for each job. */
+export function joinLiveTracking(query) {
+  return query.joinRaw(
+    'left join job_tracking on job_tracking.job_id = jobs.id and not job_tracking.is_ended',
+  );
+}
+
 export function filterLateJobs(query, currentTime) {
   return query.whereRaw(IS_LATE_SQL, { currentTime });
+}
+
+/**
+ * `filterLateJobs` for the jobs that have no tracking row yet. `pickupAt`, the start of the window, narrows the index
+ * scan, and the end is compared as an ISO string because parsing it costs as much as the scan.
+ */
+export function filterLateAssignedJobs(query, currentTime) {
+  return query
+    .where('jobs.segment', 'assigned')
+    .where('jobs.pickupAt', '<', currentTime)
+    .whereRaw(`${NEXT_WINDOW_END_SQL} collate "C" < ?`, [currentTime.toISOString()]);
 }
 
 export function filterNoSignalJobs(query, currentTime) {

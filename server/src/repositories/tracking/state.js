@@ -114,6 +114,11 @@ export async function lockTracking(transaction, jobId) {
   await transaction('jobTracking').where({ jobId }).forNoKeyUpdate().select('jobId');
 }
 
+/** Removes the row from the index that `joinLiveTracking` scans. */
+export async function endTracking(transaction, jobId) {
+  await transaction('jobTracking').where({ jobId }).update({ isEnded: true });
+}
+
 function toWriteRecord({
   tracking: { job, version, startedAt, track, laneId, estimate },
   positions,

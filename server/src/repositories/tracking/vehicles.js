@@ -1,15 +1,22 @@
-import { selectPage } from '../../database/pagination.js';
+import { orderRows, selectPage } from '../../database/pagination.js';
 import { getOpenIssueColumn } from '../../domain/issues.js';
 import { ALERT_KINDS } from '../../domain/tracking/alerts.js';
-import { MAX_UNCLUSTERED_VEHICLE_COUNT } from '../../domain/tracking/vehicleMap.js';
+import {
+  MAX_COMPLETE_VEHICLE_COUNT,
+  MAX_UNCLUSTERED_VEHICLE_COUNT,
+} from '../../domain/tracking/vehicleMap.js';
 import { selectUserName } from '../accounts/userNames.js';
+import { JOB_FILTERS } from '../jobs/filters.js';
 import { queryVisibleJobs } from '../jobs/jobs.js';
 import { buildSearchCondition } from '../jobs/search.js';
 import {
   buildIsUnconfirmedSql,
   buildTrackingFields,
+  filterLateAssignedJobs,
+  HAS_NO_SIGNAL_SQL,
   IS_ALERT_CURRENT_SQL,
   IS_LATE_SQL,
+  joinLiveTracking,
   joinTracking,
   LAST_POSITION_SQL,
   LEADING_JOB_ORDER_SQL,
@@ -18,104 +25,123 @@ import {
 
 const REGISTRATION_SORT = { table: 'vehicles', field: 'vehicleReg', direction: 'asc', type: 'text' };
 
-/** For each `VehicleFilter`, its condition on a row of `queryVehicles`. */
-const FILTER_CONDITIONS = {
-  issue: 'warnings.has_open_issue',
-  ...Object.fromEntries(ALERT_KINDS.map((kind) => [kind, `warnings.has_${kind}`])),
-  no_signal: 'no_signal_since is not null',
-  late: 'warnings.is_late',
-};
-
-const ALERT_KINDS_JOIN_SQL = `left join (
-  select job_id, array_agg(kind) as kinds
-  from job_alerts join jobs on jobs.id = job_id
-  where ${IS_ALERT_CURRENT_SQL}
-  group by job_id
-) as alerts on alerts.job_id = jobs.id`;
-
-const WARNINGS_SQL = `
-  select driver_id, bool_or(is_late) as is_late, bool_or(has_open_issue) as has_open_issue,
-    ${ALERT_KINDS.map((kind) => `bool_or('${kind}' = any(alert_kinds)) as has_${kind}`).join(', ')},
-    json_agg(json_build_object(
-      'id', id, 'ref', ref, 'isLate', is_late, 'hasOpenIssue', has_open_issue, 'alertKinds', alert_kinds
-    )) as warned_jobs
-  from open_jobs
-  where is_late or has_open_issue or alert_kinds <> '{}'
-  group by driver_id`;
-
 const LEADING_JOBS_SQL = `
   select distinct on (driver_id) * from open_jobs
   where status <> 'assigned'
   order by driver_id, ${LEADING_JOB_ORDER_SQL}`;
 
-const IS_IN_BOUNDS_SQL = 'vehicles.lat between :south and :north and vehicles.lng between :west and :east';
+const WARNINGS_SQL = `
+  select driver_id, json_agg(json_build_object(
+    'id', id, 'ref', ref, 'isLate', is_late, 'hasOpenIssue', has_open_issue, 'alertKinds', alert_kinds
+  )) as warned_jobs
+  from open_jobs
+  where is_late or has_open_issue or alert_kinds <> '{}'
+  group by driver_id`;
+
+const IS_IN_BOUNDS_SQL = 'lat between :south and :north and lng between :west and :east';
+
+// Null for a group whose vehicles are never sent one by one.
+const GROUP_DRIVER_IDS_SQL = `case
+  when count(*) <= ${MAX_UNCLUSTERED_VEHICLE_COUNT} or sum(count(*)) over () <= ${MAX_COMPLETE_VEHICLE_COUNT}
+  then to_json(array_agg(driver_id))
+end`;
+
+function queryOpenJobs(db, user) {
+  return queryVisibleJobs(db, user).whereRaw("jobs.segment <> 'completed'");
+}
+
+/** One row of `vehicles` for each driver with a job in progress: the row of `openJobs` that is furthest along. */
+function queryLeadingJobs(db, openJobs) {
+  return db.with('openJobs', openJobs).with('vehicles', db.raw(LEADING_JOBS_SQL)).from('vehicles');
+}
 
 /**
- * One row for each driver with a job in progress: `vehicles` is the job furthest along, and `warnings` covers all
- * their open jobs.
+ * Has only the columns that filter, sort and group vehicles, because it can cover a whole fleet.
  * @param {string[]} [driverIds] All visible drivers when undefined.
  */
 function queryVehicles(db, user, currentTime, driverIds) {
-  const openJobs = queryVisibleJobs(db, user)
-    .modify(joinTracking)
-    .joinRaw(ALERT_KINDS_JOIN_SQL)
-    .whereRaw("jobs.segment <> 'completed'")
-    .select('jobs.id', 'ref', 'driverId', 'vehicleReg', 'status', 'pickupAt', 'lat', 'lng')
+  const jobsInProgress = queryVisibleJobs(db, user)
+    .modify(joinLiveTracking)
+    .where('jobs.segment', 'in_progress')
+    .select('jobs.id', 'driverId', 'vehicleReg', 'status', 'pickupAt', 'lat', 'lng')
     .select({
-      isLate: db.raw(`${IS_LATE_SQL} is true`, { currentTime }),
-      noSignalSince: db.raw(NO_SIGNAL_SINCE_SQL, { currentTime }),
-      hasOpenIssue: db.raw('?? is not null', [getOpenIssueColumn(user)]),
-      alertKinds: db.raw("coalesce(alerts.kinds, '{}')"),
+      isLate: db.raw(IS_LATE_SQL, { currentTime }),
+      hasNoSignal: db.raw(HAS_NO_SIGNAL_SQL, { currentTime }),
     });
-  if (driverIds) openJobs.whereRaw('jobs.driver_id = any(?)', [driverIds]);
-
-  return db
-    .with('openJobs', openJobs)
-    .with('vehicles', db.raw(LEADING_JOBS_SQL))
-    .with('warnings', db.raw(WARNINGS_SQL))
-    .from('vehicles')
-    .leftJoin('warnings', 'warnings.driverId', 'vehicles.driverId');
+  if (driverIds) jobsInProgress.whereRaw('jobs.driver_id = any(?)', [driverIds]);
+  return queryLeadingJobs(db, jobsInProgress);
 }
 
-function toVehicle({ id, warnedJobs, ...fields }) {
+/** For each `VehicleFilter`, its condition on a row of `queryVehicles`. Any open job of the driver can meet it. */
+function buildFilterConditions(db, user, currentTime) {
+  const selectDriverIds = (filterJobs) =>
+    queryOpenJobs(db, user).modify(filterJobs, currentTime, user).select('jobs.driverId');
+  const buildCondition = (filterJobs) => db.raw('driver_id in ?', [selectDriverIds(filterJobs)]);
+  return {
+    issue: buildCondition(JOB_FILTERS.problems),
+    ...Object.fromEntries(ALERT_KINDS.map((kind) => [kind, buildCondition(JOB_FILTERS[kind])])),
+    no_signal: db.raw('has_no_signal'),
+    late: db.raw('(driver_id in (select driver_id from open_jobs where is_late) or ?)', [
+      buildCondition(filterLateAssignedJobs),
+    ]),
+  };
+}
+
+function toVehicle({ warnedJobs, ...fields }) {
   const jobs = warnedJobs ?? [];
   return {
-    jobId: id,
     ...fields,
     isLate: jobs.some(({ isLate }) => isLate),
     hasOpenIssue: jobs.some(({ hasOpenIssue }) => hasOpenIssue),
     alertKinds: ALERT_KINDS.filter((kind) => jobs.some(({ alertKinds }) => alertKinds.includes(kind))),
-    otherJobs: jobs.filter((job) => job.id !== id),
+    otherJobs: jobs.filter(({ id }) => id !== fields.jobId),
   };
+}
+
+/** The contract's `Vehicle` for each of `driverIds` that has a job in progress, ordered by registration. */
+export async function listVehicles(db, user, driverIds, currentTime) {
+  if (driverIds.length === 0) return [];
+  const openJobs = queryOpenJobs(db, user)
+    .modify(joinLiveTracking)
+    .whereRaw('jobs.driver_id = any(?)', [driverIds])
+    .select('jobs.id', 'ref', 'driverId', 'vehicleReg', 'status', 'pickupAt')
+    .select({
+      lastPosition: db.raw(LAST_POSITION_SQL),
+      noSignalSince: db.raw(NO_SIGNAL_SINCE_SQL, { currentTime }),
+      isPositionApproximate: db.raw('job_tracking.is_approximate is true'),
+      isLate: db.raw(`${IS_LATE_SQL} is true`, { currentTime }),
+      hasOpenIssue: db.raw('?? is not null', [getOpenIssueColumn(user)]),
+      alertKinds: db.raw(
+        `array(select kind from job_alerts where job_id = jobs.id and ${IS_ALERT_CURRENT_SQL})`,
+      ),
+    });
+  const rows = await queryLeadingJobs(db, openJobs)
+    .with('warnings', db.raw(WARNINGS_SQL))
+    .leftJoin('warnings', 'warnings.driverId', 'vehicles.driverId')
+    .modify(orderRows, REGISTRATION_SORT)
+    .select('vehicles.id as jobId', 'ref as jobRef', 'vehicles.driverId', 'vehicleReg', 'status')
+    .select('lastPosition', 'noSignalSince', 'isPositionApproximate', 'warnedJobs')
+    .select({
+      // A join would hash every user, also for a few vehicles.
+      driverName: db('users')
+        .whereRaw('users.id = vehicles.driver_id')
+        .select(selectUserName(db, user, 'users')),
+      isAwaitingTakeover: db.raw(buildIsUnconfirmedSql('vehicles.id')),
+    });
+  return rows.map(toVehicle);
 }
 
 /** The contract's `VehiclePage`. Without `limit`, one page holds every vehicle. */
 export async function selectVehiclePage(db, user, criteria, currentTime) {
   const { driverIds, filter, bounds, hasPosition, cursor, limit = Number.MAX_SAFE_INTEGER - 1 } = criteria;
-  const query = queryVehicles(db, user, currentTime, driverIds)
-    .join('users as drivers', 'drivers.id', 'vehicles.driverId')
-    .leftJoin('jobTracking', 'jobTracking.jobId', 'vehicles.id')
-    .select(
-      'vehicles.id',
-      'ref as jobRef',
-      'vehicles.driverId',
-      'vehicles.vehicleReg',
-      'status',
-      'noSignalSince',
-      'warnedJobs',
-    )
-    .select({
-      driverName: selectUserName(db, user, 'drivers'),
-      lastPosition: db.raw(LAST_POSITION_SQL),
-      isPositionApproximate: db.raw('job_tracking.is_approximate is true'),
-      isAwaitingTakeover: db.raw(buildIsUnconfirmedSql('vehicles.id')),
-    });
-  if (filter) query.whereRaw(FILTER_CONDITIONS[filter]);
+  const query = queryVehicles(db, user, currentTime, driverIds).select('id', 'vehicleReg', 'driverId');
+  if (filter) query.where(buildFilterConditions(db, user, currentTime)[filter]);
   if (bounds) query.whereRaw(IS_IN_BOUNDS_SQL, bounds);
-  if (hasPosition !== undefined) query.whereRaw('(vehicles.lat is not null) = ?', [hasPosition]);
+  if (hasPosition !== undefined) query.whereRaw('(lat is not null) = ?', [hasPosition]);
 
   const { items, nextCursor } = await selectPage(query, REGISTRATION_SORT, { cursor, limit });
-  return { items: items.map(toVehicle), nextCursor };
+  const pageDriverIds = items.map(({ driverId }) => driverId);
+  return { items: await listVehicles(db, user, pageDriverIds, currentTime), nextCursor };
 }
 
 export async function listMatchingDriverIds(db, user, searchText) {
@@ -131,19 +157,22 @@ export async function listMatchingDriverIds(db, user, searchText) {
  * The others, whose `rowIndex` is null, are grouped only by whether they match it.
  */
 export function selectVehicleGroups(db, user, { filter, bounds, cellDegrees }, currentTime) {
-  const isMatchSql = `(${FILTER_CONDITIONS[filter] ?? 'true'}) is true`;
+  const conditions = buildFilterConditions(db, user, currentTime);
+  const flaggedVehicles = db('vehicles').select('driverId', 'lat', 'lng', conditions);
+  const isMatch = db.raw('?? is true', [filter ?? db.raw('true')]);
   const buildCellIndex = (column) =>
-    db.raw(`case when ${isMatchSql} and ${IS_IN_BOUNDS_SQL} then floor(${column} / :cellDegrees) end`, {
+    db.raw(`case when :isMatch and ${IS_IN_BOUNDS_SQL} then floor(${column} / :cellDegrees) end`, {
       ...bounds,
+      isMatch,
       cellDegrees,
     });
-  const countEntries = Object.entries(FILTER_CONDITIONS).map(
-    ([name, sql]) => `'${name}', count(*) filter (where ${sql})`,
-  );
+  const countEntries = Object.keys(conditions).map((name) => `'${name}', count(*) filter (where ${name})`);
 
   return queryVehicles(db, user, currentTime)
+    .withMaterialized('flaggedVehicles', flaggedVehicles)
+    .from('flaggedVehicles')
     .select({
-      isMatch: db.raw(isMatchSql),
+      isMatch,
       rowIndex: buildCellIndex('lat'),
       columnIndex: buildCellIndex('lng'),
       counts: db.raw(`json_build_object('all', count(*), ${countEntries.join(', ')})`),
@@ -153,9 +182,7 @@ export function selectVehicleGroups(db, user, { filter, bounds, cellDegrees }, c
       bounds: db.raw(
         "json_build_object('west', min(lng), 'south', min(lat), 'east', max(lng), 'north', max(lat))",
       ),
-      driverIds: db.raw('case when count(*) <= ? then to_json(array_agg(vehicles.driver_id)) end', [
-        MAX_UNCLUSTERED_VEHICLE_COUNT,
-      ]),
+      driverIds: db.raw(GROUP_DRIVER_IDS_SQL),
     })
     .groupBy('isMatch', 'rowIndex', 'columnIndex');
 }

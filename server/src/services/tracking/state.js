@@ -8,7 +8,12 @@ import { deleteLocationAlerts } from '../../repositories/tracking/alerts.js';
 import { findLane, findLaneModelBatch } from '../../repositories/tracking/lanes.js';
 import { listJobPositions } from '../../repositories/tracking/positions.js';
 import { clearRoute } from '../../repositories/tracking/routes.js';
-import { findTrackingBatch, lockTracking, saveTrackingBatch } from '../../repositories/tracking/state.js';
+import {
+  endTracking,
+  findTrackingBatch,
+  lockTracking,
+  saveTrackingBatch,
+} from '../../repositories/tracking/state.js';
 
 export function scheduleLaneTrip(db, jobId) {
   return enqueueTask(db, 'recordLaneTrip', { jobId }, { taskKey: `lane-trip:${jobId}` });
@@ -52,8 +57,11 @@ export async function refreshTracking(transaction, jobId, currentTime, changes) 
   const tracking = advanceTracking({ ...storedTracking, ...changes }, [], currentTime);
   await saveTrackingBatch(transaction, [{ tracking, positions: [] }]);
   if (status === 'at_offloading') await scheduleLaneTrip(transaction, jobId);
-  // The last route covers only the end of the trip.
-  if (isFinalStatus(status)) await clearRoute(transaction, jobId);
+  if (isFinalStatus(status)) {
+    // The last route covers only the end of the trip.
+    await clearRoute(transaction, jobId);
+    await endTracking(transaction, jobId);
+  }
 }
 
 /** Discards the route and the ETA to a site that has moved. */

@@ -7,13 +7,12 @@ import { findRoute } from '../../repositories/tracking/routes.js';
 import {
   findTrackingState,
   listMatchingDriverIds,
+  listVehicles,
   selectVehicleGroups,
   selectVehiclePage,
 } from '../../repositories/tracking/vehicles.js';
 
 const WORLD_BOUNDS = { west: -180, south: -90, east: 180, north: 90 };
-/** A fleet of up to this size is sent whole, so that moving the map needs no request. */
-const MAX_COMPLETE_VEHICLE_COUNT = 250;
 
 /** The contract's `TrackingState` and `RouteLine` of a job that the user may see. */
 export async function getTrackingDetail({ db, clock }, job) {
@@ -52,11 +51,8 @@ export async function getVehicleMap({ db, clock }, user, { filter, ...sides }) {
     { filter, bounds, cellDegrees: getCellDegrees(bounds) },
     currentTime,
   );
-  const { driverIds, clusters, ...totals } = summarizeVehicleGroups(groups);
-
-  const isComplete = totals.counts.all <= MAX_COMPLETE_VEHICLE_COUNT;
-  const { items } = await selectVehiclePage(db, user, isComplete ? {} : { driverIds }, currentTime);
-  return { ...totals, isComplete, vehicles: items, clusters: isComplete ? [] : clusters };
+  const { driverIds, ...summary } = summarizeVehicleGroups(groups);
+  return { ...summary, vehicles: await listVehicles(db, user, driverIds, currentTime) };
 }
 
 export function listPositionUpdates({ db, clock }, jobIds) {
