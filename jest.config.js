@@ -32,7 +32,7 @@ function defineProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
-  // Also makes Jest use a worker on any machine, so that the app's remaining timers cannot keep the run alive.
+  // A worker's memory grows with each test file that renders the app.
   workerIdleMemoryLimit: '2GB',
   projects: [
     defineProject('android'),

@@ -7,9 +7,10 @@ export function useDebouncedValue(value, delayMs = TYPING_DELAY_MS) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
+    if (value === debouncedValue) return undefined;
     const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [value, delayMs]);
+  }, [value, debouncedValue, delayMs]);
 
   return debouncedValue;
 }
