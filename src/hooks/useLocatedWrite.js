@@ -25,12 +25,12 @@ export function useLocatedWrite() {
 
   const mutation = useMutation({
     async mutationFn(write) {
-      const at = serverClock.getTimestamp();
+      const deviceTimeMs = Date.now();
       // An acceptance starts location updates, which is impossible once the driver has locked the phone.
       const canWait = write.payload.to !== 'accepted';
       const writePosition = canWait ? await locator.waitForPosition() : locator.findRecentPosition();
       const { lat = null, lng = null } = writePosition ?? {};
-      return offlineQueue.enqueueWrite({ ...write, at, payload: { ...write.payload, lat, lng } });
+      return offlineQueue.enqueueWrite({ ...write, deviceTimeMs, payload: { ...write.payload, lat, lng } });
     },
     onError() {
       isSubmitted.current = false;

@@ -1,16 +1,41 @@
+import { clampValue } from '../utils/numbers';
+
 const MAX_IGNORED_OFFSET_MS = 2 * 60 * 1000;
 // The `Date` header has a resolution of one second and arrives after network latency.
 const MEASUREMENT_NOISE_MS = 10 * 1000;
 // A response that waited while the app was suspended has an old `Date` header.
 const MAX_ROUND_TRIP_MS = 30 * 1000;
+// A user sets the clock to the minute.
+const CORRECTION_TOLERANCE_MS = 60 * 1000;
 
 /** It falls only when the phone's clock is set back. It also rises while the phone sleeps. */
 function getClockOriginMs() {
   return Date.now() - performance.now();
 }
 
-/** The device time, corrected by the last known offset when the phone's clock is wrong. */
-export function createServerClock(settingsStore) {
+/** Correcting a slow clock leaves a gap as long as its offset, but so does sleep. Correcting a fast one sets it back. */
+function canClockHaveChanged({ clockOffsetMs, clockVerifiedAtMs }, deviceTimeMs) {
+  if (clockVerifiedAtMs === null) return true;
+  if (clockOffsetMs > 0) return deviceTimeMs - clockVerifiedAtMs > clockOffsetMs - CORRECTION_TOLERANCE_MS;
+  return Date.now() < clockVerifiedAtMs - MEASUREMENT_NOISE_MS;
+}
+
+/** Removes the part of `unverifiedOffsetMs` that a correction of the phone's clock has made unnecessary. */
+function applyMeasuredOffset({ unverifiedOffsetMs, ...record }, measuredOffsetMs) {
+  if (!unverifiedOffsetMs) return record;
+  const offsetMs = clampValue(
+    measuredOffsetMs,
+    Math.min(unverifiedOffsetMs, 0),
+    Math.max(unverifiedOffsetMs, 0),
+  );
+  return { ...record, at: new Date(Date.parse(record.at) - unverifiedOffsetMs + offsetMs).toISOString() };
+}
+
+/**
+ * The device time, corrected by the last known offset when the phone's clock is wrong.
+ * @param {() => Promise} requestServerDate Makes a request, whose response reaches `recordServerDate`.
+ */
+export function createServerClock(settingsStore, requestServerDate) {
   let clockOriginMs = getClockOriginMs();
 
   function recordServerDate(headers, requestedAtMs) {
@@ -19,7 +44,11 @@ export function createServerClock(settingsStore) {
     if (Date.now() - requestedAtMs > MAX_ROUND_TRIP_MS) return;
 
     const measuredOffsetMs = Date.parse(headers.date) - Date.now();
-    if (!Number.isNaN(measuredOffsetMs)) storeOffset(measuredOffsetMs);
+    if (Number.isNaN(measuredOffsetMs)) return;
+    storeOffset(measuredOffsetMs);
+    if (settingsStore.getState().clockOffsetMs !== 0) {
+      settingsStore.setState({ clockVerifiedAtMs: Date.now() });
+    }
   }
 
   function storeOffset(measuredOffsetMs) {
@@ -45,5 +74,31 @@ export function createServerClock(settingsStore) {
     return new Date(deviceTimeMs + settingsStore.getState().clockOffsetMs).toISOString();
   }
 
-  return { recordServerDate, applyClockCorrection, getTimestamp };
+  /**
+   * The time fields of a record that is sent later, through `resolveCaptureTimes`. They include `unverifiedOffsetMs`
+   * when the phone's clock may have been corrected since the offset was measured.
+   * @returns {{ at: string, unverifiedOffsetMs?: number }}
+   */
+  function recordCaptureTime(deviceTimeMs) {
+    const at = getTimestamp(deviceTimeMs);
+    const settings = settingsStore.getState();
+    if (settings.clockOffsetMs === 0) return { at };
+
+    if (canClockHaveChanged(settings, deviceTimeMs)) {
+      if (settings.clockVerifiedAtMs !== null) settingsStore.setState({ clockVerifiedAtMs: null });
+      return { at, unverifiedOffsetMs: settings.clockOffsetMs };
+    }
+    settingsStore.setState({ clockVerifiedAtMs: Math.max(settings.clockVerifiedAtMs, deviceTimeMs) });
+    return { at };
+  }
+
+  /** Resolves with `records` as they are sent. For an `unverifiedOffsetMs`, it first measures the offset again. */
+  async function resolveCaptureTimes(records) {
+    const { clockOffsetMs, clockVerifiedAtMs } = settingsStore.getState();
+    const isOffsetVerified = clockOffsetMs === 0 || clockVerifiedAtMs !== null;
+    if (!isOffsetVerified && records.some((record) => record.unverifiedOffsetMs)) await requestServerDate();
+    return records.map((record) => applyMeasuredOffset(record, settingsStore.getState().clockOffsetMs));
+  }
+
+  return { recordServerDate, applyClockCorrection, getTimestamp, recordCaptureTime, resolveCaptureTimes };
 }

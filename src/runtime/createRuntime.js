@@ -51,7 +51,7 @@ function createCore({ apiUrl, appStateMonitor, createPushGateway, deviceInfo, ke
   const sessionStore = createSessionStore();
   const sessionStorage = createSessionStorage({ keyValueStore, tokenStore });
   const settingsStore = createSettingsStore({ deviceInfo, keyValueStore });
-  const serverClock = createServerClock(settingsStore);
+  const serverClock = createServerClock(settingsStore, () => clients.api.profile.getProfile());
   const session = createSessionController({ appStateMonitor, sessionStore, sessionStorage, settingsStore });
   const clients = createClients({
     apiUrl,

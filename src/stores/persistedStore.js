@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
  * A store under `storageKey`, which `store.persist.rehydrate()` loads. `setState` resolves once the state is
  * written. When the phone's storage is full, the state stays in memory.
  */
-export function createPersistedStore(keyValueStore, storageKey, initialState) {
+export function createPersistedStore(keyValueStore, storageKey, initialState, version = 0) {
   const storage = {
     ...keyValueStore,
     // Not `logUnexpectedError`, because the diagnostic log is such a store.
@@ -14,6 +14,7 @@ export function createPersistedStore(keyValueStore, storageKey, initialState) {
   return createStore(
     persist(() => initialState, {
       name: storageKey,
+      version,
       skipHydration: true,
       storage: createJSONStorage(() => storage),
     }),

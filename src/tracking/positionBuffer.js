@@ -15,9 +15,9 @@ function parseLine(line) {
 
 /**
  * One user's unsent positions. A chunk is one job's batch: a file with one JSON position a line, named
- * `<time of its first position>_<job ID>_<unique ID>.jsonl`.
+ * `<time of its first position>_<job ID>_<unique ID>.jsonl`. No position is appended to a chunk that `isClosed`.
  */
-export function createPositionBuffer({ fileStore, generateId }, userId) {
+export function createPositionBuffer({ fileStore, generateId }, userId, isClosed = () => false) {
   const directory = `positions/${userId}`;
   // Oldest first.
   let chunks = [];
@@ -37,7 +37,7 @@ export function createPositionBuffer({ fileStore, generateId }, userId) {
     chunks = (await fileStore.listFileNames(directory)).sort().map(createChunk);
     const batches = [];
     for (const chunk of chunks) {
-      const positions = await readPositions(chunk);
+      const positions = (await readPositions(chunk).catch(logUnexpectedError)) ?? [];
       chunk.positionCount = positions.length;
       batches.push({ jobId: chunk.jobId, positions });
     }
@@ -53,7 +53,10 @@ export function createPositionBuffer({ fileStore, generateId }, userId) {
 
   async function appendPosition(jobId, position) {
     let chunk = chunks.find(
-      (candidate) => candidate.jobId === jobId && candidate.positionCount < MAX_CHUNK_POSITION_COUNT,
+      (candidate) =>
+        candidate.jobId === jobId &&
+        candidate.positionCount < MAX_CHUNK_POSITION_COUNT &&
+        !isClosed(candidate),
     );
     if (!chunk) {
       chunk = createChunk(`${Date.parse(position.at)}_${jobId}_${generateId()}.jsonl`);

@@ -5,6 +5,7 @@ import { AppError } from '../utils/errors';
 import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
 import { getBackoffDelayMs, getElapsedMs } from '../utils/timing';
+import { FAILED_CHUNK_RETRY_INTERVAL_MS } from './failedChunks';
 
 const BACKOFF = { initialDelayMs: 30_000, maxDelayMs: 120_000 };
 // About 1.3 KB.
@@ -18,25 +19,40 @@ function splitIntoBatches(positions, isNewestChunk) {
   return positions.length > 0 ? [positions] : [];
 }
 
+/** The API drops the positions of a job whose `accepted` step it has yet to receive. */
+export function isPendingAcceptance({ payload, rejectionCode }) {
+  return payload.to === 'accepted' && !rejectionCode;
+}
+
+/** True for a 500 and for an unreadable file. Any other failure is of the connection or of the whole API. */
+function canBeCausedByChunk(error) {
+  return error.status === 500 || !(error instanceof AppError);
+}
+
 /** Sends one user's `positionBuffer`, newest chunk first, so that the current position precedes the backlog. */
 export function createPositionSender({
   api,
+  failedChunks,
   offlineQueue,
   positionBuffer,
   progressStore,
   queryClient,
+  serverClock,
   trackingStore,
   onFlushed,
 }) {
   let isStopped = false;
   let retryTimeoutId;
 
-  // The API drops the positions of a job whose `accepted` step it has not received.
   function isSendable(chunk) {
     const { items } = offlineQueue.queueStore.getState();
-    return !items.some(
-      (item) => item.jobId === chunk.jobId && item.payload.to === 'accepted' && !item.rejectionCode,
-    );
+    return !items.some((item) => item.jobId === chunk.jobId && isPendingAcceptance(item));
+  }
+
+  function findNextChunk() {
+    return positionBuffer
+      .listChunks()
+      .findLast((chunk) => isSendable(chunk) && !failedChunks.hasChunk(chunk));
   }
 
   async function applyJobStatus(jobId, status) {
@@ -65,21 +81,38 @@ export function createPositionSender({
     }
   }
 
-  async function sendChunks() {
-    let isNewestChunk = true;
-
-    let chunk = positionBuffer.listChunks().findLast(isSendable);
-    while (chunk) {
-      const positions = await positionBuffer.readPositions(chunk);
+  /** Resolves with whether the chunk has left the buffer. Rejects when any other chunk would fail too. */
+  async function attemptChunk(chunk, isNewestChunk) {
+    try {
+      const positions = await serverClock.resolveCaptureTimes(await positionBuffer.readPositions(chunk));
       for (const batch of splitIntoBatches(positions, isNewestChunk)) {
         // After a sign-out, the request would carry the next user's token.
-        if (isStopped) return;
+        if (isStopped) return false;
         await sendBatch(chunk.jobId, batch);
       }
-      isNewestChunk = false;
       await positionBuffer.removeChunk(chunk, positions.length);
-      chunk = positionBuffer.listChunks().findLast(isSendable);
+      return true;
+    } catch (error) {
+      if (isStopped || !canBeCausedByChunk(error)) throw error;
+      logUnexpectedError(error);
+      failedChunks.addChunk(chunk);
+      return false;
     }
+  }
+
+  async function sendChunks() {
+    const dueChunks = failedChunks.takeDueChunks(positionBuffer.listChunks());
+    const newestChunk = findNextChunk();
+    let hasFailure = false;
+
+    for (let chunk = newestChunk; chunk && !isStopped; chunk = findNextChunk()) {
+      if (!(await attemptChunk(chunk, chunk === newestChunk))) hasFailure = true;
+    }
+    // The first failure ends the retries, which limits the requests while the API fails for every chunk.
+    for (const chunk of dueChunks.filter(isSendable)) {
+      if (!(await attemptChunk(chunk, false))) break;
+    }
+    if (hasFailure && !isStopped) trackingStore.setState({ uploadResult: 'deferred' });
   }
 
   function recordFailure(error) {
@@ -107,9 +140,14 @@ export function createPositionSender({
     if (getRemainingDelayMs() === 0) await sendChunks().then(clearBackoff, recordFailure);
     if (isStopped) return;
 
+    const chunks = positionBuffer.listChunks();
     trackingStore.setState({ unsentPositionCount: positionBuffer.countPositions() });
-    if (positionBuffer.listChunks().length > 0) trackingStore.setState({ uploadResult: 'deferred' });
-    if (progressStore.getState().backoff) retryTimeoutId = setTimeout(flushPositions, getRemainingDelayMs());
+    if (!chunks.every(failedChunks.hasChunk)) trackingStore.setState({ uploadResult: 'deferred' });
+    if (progressStore.getState().backoff) {
+      retryTimeoutId = setTimeout(flushPositions, getRemainingDelayMs());
+    } else if (chunks.some(failedChunks.hasChunk)) {
+      retryTimeoutId = setTimeout(flushPositions, FAILED_CHUNK_RETRY_INTERVAL_MS);
+    }
     onFlushed();
   });
 

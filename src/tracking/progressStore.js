@@ -5,6 +5,7 @@ import { createPersistedStore } from '../stores/persistedStore';
  * - `lastSampleByJobId` is what the next sample of each active job is measured from.
  * - `endTimeMsByJobId` says when each recent job stopped being active.
  * - `backoff` is `{ startTimeMs, delayMs, retryCount, isApiError }` after a failed request, or null.
+ * - `failedChunkPaths` and `chunkRetryTimeMs` are the state of failedChunks.js.
  * - `reminder` is `{ scheduleTimeMs, isPresented }` while a resume reminder exists, or null.
  */
 export function createProgressStore(keyValueStore) {
@@ -12,6 +13,8 @@ export function createProgressStore(keyValueStore) {
     lastSampleByJobId: {},
     endTimeMsByJobId: {},
     backoff: null,
+    failedChunkPaths: [],
+    chunkRetryTimeMs: 0,
     reminder: null,
   });
 }

@@ -19,8 +19,10 @@ export function createPosition({ lat, lng, timestampMs, ...measurements }, serve
   // A fix is timed by the phone's clock or by the satellites. Only the phone's clock needs the server's offset.
   const serverTimeMs = Date.parse(serverClock.getTimestamp());
   const isSatelliteTime = Math.abs(timestampMs - serverTimeMs) < Math.abs(timestampMs - Date.now());
-  const at = isSatelliteTime ? new Date(timestampMs).toISOString() : serverClock.getTimestamp(timestampMs);
-  return { lat: roundCoordinate(lat), lng: roundCoordinate(lng), ...measurements, at };
+  const timeFields = isSatelliteTime
+    ? { at: new Date(timestampMs).toISOString() }
+    : serverClock.recordCaptureTime(timestampMs);
+  return { lat: roundCoordinate(lat), lng: roundCoordinate(lng), ...measurements, ...timeFields };
 }
 
 function isSampleDue(position, previousSample) {

@@ -4,9 +4,10 @@ import { logUnexpectedError } from '../utils/logging';
 import { serializeRuns } from '../utils/promises';
 import { listActiveJobs } from './activeJobs';
 import { hasUnsentEndedJob, recordEndedJobs } from './endedJobs';
+import { createFailedChunks } from './failedChunks';
 import { createPositionBuffer } from './positionBuffer';
 import { createPositionRecorder } from './positionRecorder';
-import { createPositionSender } from './positionSender';
+import { createPositionSender, isPendingAcceptance } from './positionSender';
 import { createProgressStore } from './progressStore';
 import { createResumeReminder } from './resumeReminder';
 import { createTrackingStore } from './trackingStore';
@@ -88,9 +89,12 @@ export function createTracker({
     if (type === 'updated') requestJobRefresh();
   });
   offlineQueue.queueStore.subscribe(({ items }, { items: previousItems }) => {
-    if (items !== previousItems) requestJobRefresh();
-    // An acknowledged `accepted` step releases the positions of its job.
-    if (items.length < previousItems.length) retryPositions();
+    if (items === previousItems) return;
+    requestJobRefresh();
+    // An acknowledged item shows that the connection works, and a refused `accepted` step releases its job's positions.
+    const hasSettledAcceptance =
+      items.filter(isPendingAcceptance).length < previousItems.filter(isPendingAcceptance).length;
+    if (items.length < previousItems.length || hasSettledAcceptance) retryPositions();
   });
 
   async function recordFixes(fixes) {
@@ -124,14 +128,17 @@ export function createTracker({
 
   async function startTracking(user) {
     if (user.role !== 'driver') return;
-    const positionBuffer = createPositionBuffer({ fileStore, generateId }, user.id);
+    const failedChunks = createFailedChunks(progressStore);
+    const positionBuffer = createPositionBuffer({ fileStore, generateId }, user.id, failedChunks.hasChunk);
     const stores = { positionBuffer, progressStore, trackingStore };
     const recorder = createPositionRecorder({ ...stores, serverClock });
     const sender = createPositionSender({
       ...stores,
       api,
+      failedChunks,
       offlineQueue,
       queryClient,
+      serverClock,
       onFlushed: requestJobRefresh,
     });
     pipeline = { buffer: positionBuffer, recorder, sender };

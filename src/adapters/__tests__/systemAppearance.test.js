@@ -7,7 +7,10 @@ const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
 async function launchWithAppearance(appearance) {
   const settingsStore = createSettingsStore({
     deviceInfo: { listLanguages: () => ['en'] },
-    keyValueStore: { getItem: async () => JSON.stringify({ state: { appearance } }), setItem: jest.fn() },
+    keyValueStore: {
+      getItem: async () => JSON.stringify({ state: { appearance } }),
+      setItem: async () => {},
+    },
   });
   applyAppearanceSetting(settingsStore);
   await settingsStore.persist.rehydrate();

@@ -7,8 +7,8 @@ import { createRejectionHandler, isRejectionOutdated } from './rejections';
 import { isContinuationOf } from './sendOrder';
 
 /** A correction has its own ID, because the server may already have stored the first one. */
-function inheritCapture(item, { sequenceNumber, at, payload: { lat, lng } }) {
-  return { ...item, sequenceNumber, at, payload: { ...item.payload, lat, lng } };
+function inheritCapture(item, { sequenceNumber, at, unverifiedOffsetMs, payload: { lat, lng } }) {
+  return { ...item, sequenceNumber, at, unverifiedOffsetMs, payload: { ...item.payload, lat, lng } };
 }
 
 /** A session service and the one path of every driver write: persist, send, remove once acknowledged. */
@@ -32,6 +32,7 @@ export function createOfflineQueue({
     handleRejection,
     queueStore,
     sendItem,
+    serverClock,
   });
   const { loadItems, unloadItems, addItem, updateItems, removeItems } = queueStore.getState();
 
@@ -44,20 +45,20 @@ export function createOfflineQueue({
   /**
    * Resolves with the item's ID once it is stored, without waiting for the network.
    * @param {{ kind: string, job: object, payload: object, sourceFile?: { uri: string, mime: string },
-   *   at?: string, isUrgent?: boolean, dependsOnId?: string, correctedItemId?: string }} write
+   *   deviceTimeMs?: number, isUrgent?: boolean, dependsOnId?: string, correctedItemId?: string }} write
    *   The write takes the position of `correctedItemId`, which is discarded if it is still queued.
    */
-  async function enqueueWrite({
-    job,
-    sourceFile,
-    correctedItemId,
-    at = serverClock.getTimestamp(),
-    ...fields
-  }) {
+  async function enqueueWrite({ job, sourceFile, correctedItemId, deviceTimeMs = Date.now(), ...fields }) {
     if (!queueStore.getState().isLoaded) await loadQueue();
     const id = generateId();
     const correctedItem = queueStore.getState().items.find((item) => item.id === correctedItemId);
-    const item = { id, jobId: job.id, jobRef: job.ref, at, ...fields };
+    const item = {
+      id,
+      jobId: job.id,
+      jobRef: job.ref,
+      ...serverClock.recordCaptureTime(deviceTimeMs),
+      ...fields,
+    };
     await addItem(correctedItem ? inheritCapture(item, correctedItem) : item, sourceFile);
     if (correctedItem) await discardItem(correctedItem);
     if (fields.isUrgent) interruptSending();

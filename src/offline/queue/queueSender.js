@@ -11,6 +11,7 @@ export function createQueueSender({
   handleRejection,
   queueStore,
   sendItem,
+  serverClock,
 }) {
   const { addNotice, updateItems, removeItems } = queueStore.getState();
   let activeController = null;
@@ -32,7 +33,8 @@ export function createQueueSender({
     queueStore.setState({ activeItemId: item.id, activeProgress: 0 });
     try {
       const onProgress = (activeProgress) => queueStore.setState({ activeProgress });
-      const result = await sendItem(item, { signal: controller.signal, onProgress });
+      const [resolvedItem] = await serverClock.resolveCaptureTimes([item]);
+      const result = await sendItem(resolvedItem, { signal: controller.signal, onProgress });
       if (result?.isHandedIn) await addNotice('handIns', item.jobRef);
       await completeItem(item);
       return 'acknowledged';

@@ -15,6 +15,7 @@ const QUEUE_DIRECTORY = 'queue';
  * @property {string} jobId
  * @property {string} jobRef
  * @property {string} at The capture time. It is never rewritten.
+ * @property {number} [unverifiedOffsetMs] The clock offset in `at`, when it must be measured again before sending.
  * @property {object} payload
  * @property {{ relativePath: string, mime: string } | null} file Relative, because an app update can move the
  *   document directory.

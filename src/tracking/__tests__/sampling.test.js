@@ -1,10 +1,12 @@
+import { createStore } from 'zustand/vanilla';
 import { buildFix } from '../../../test/trackingFixtures';
+import { createServerClock } from '../../offline/serverClock';
 import { createPosition, selectSamples } from '../sampling';
 
 const HOUR_MS = 3_600_000;
 
-function createClock(offsetMs = 0) {
-  return { getTimestamp: (deviceTimeMs = Date.now()) => new Date(deviceTimeMs + offsetMs).toISOString() };
+function createClock(clockOffsetMs = 0) {
+  return createServerClock(createStore(() => ({ clockOffsetMs, clockVerifiedAtMs: Date.now() })));
 }
 
 function buildPosition(fields) {

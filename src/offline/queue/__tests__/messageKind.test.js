@@ -37,7 +37,7 @@ test('sends no HTTP request when the socket acknowledges the message', async () 
 test('sends the capture time as sentAt', async () => {
   const runtime = await createConnectedRuntime();
 
-  await sendMessage(runtime, { at: '2027-01-08T06:30:00.000Z' });
+  await sendMessage(runtime, { deviceTimeMs: Date.parse('2027-01-08T06:30:00.000Z') });
 
   expect(listEmittedPayloads(runtime.socket, 'message:send')).toMatchObject([
     { sentAt: '2027-01-08T06:30:00.000Z' },
