@@ -33,11 +33,15 @@ function formatValidity(expiresOn, daysUntilExpiry) {
   });
 }
 
+/** A type that the upload form does not offer is returned verbatim. */
+export function formatDocumentType(type) {
+  return OFFERED_DOCUMENT_TYPES.includes(type) ? i18n.t(`documents.type.${type}`) : type;
+}
+
 /** "Permit · KX42RT MP · until 29 Jan 2027" */
 export function formatTypeAndValidity({ type, vehicleReg, expiresOn }, daysUntilExpiry) {
-  const typeName = OFFERED_DOCUMENT_TYPES.includes(type) ? i18n.t(`documents.type.${type}`) : type;
   return joinDetails(
-    typeName,
+    formatDocumentType(type),
     vehicleReg && preventLineBreaks(vehicleReg),
     formatValidity(expiresOn, daysUntilExpiry),
   );

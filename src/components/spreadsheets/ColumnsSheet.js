@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Icon, ItemRow, Sheet } from '../ui';
+import ChoiceRow from '../forms/ChoiceRow';
+import { Button, ItemRow, Sheet } from '../ui';
 
 /** A header serves one field, so the field that had it is left without a column. */
 function assignHeader(columns, fieldName, header) {
@@ -31,25 +32,14 @@ export default function ColumnsSheet({ fields, headers, initialColumns, onClose 
         onClose={() => setOpenField(null)}
       >
         <View role="radiogroup" aria-label={openField.label}>
-          {(openField.isRequired ? headers : [...headers, null]).map((header) => {
-            const isSelected = header === columns[openField.name];
-            return (
-              <ItemRow
-                key={header ?? ''}
-                role="radio"
-                aria-checked={isSelected}
-                title={header ?? t('spreadsheets.noColumn')}
-                trailing={
-                  <Icon
-                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                    size={24}
-                    color={isSelected ? 'info' : 'textMuted'}
-                  />
-                }
-                onPress={() => selectHeader(header)}
-              />
-            );
-          })}
+          {(openField.isRequired ? headers : [...headers, null]).map((header) => (
+            <ChoiceRow
+              key={header ?? ''}
+              title={header ?? t('spreadsheets.noColumn')}
+              isChecked={header === columns[openField.name]}
+              onPress={() => selectHeader(header)}
+            />
+          ))}
         </View>
       </Sheet>
     );

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { getSpreadsheetErrorText } from '../../domain/spreadsheets';
+import { useTheme } from '../../hooks/useTheme';
 import { isClientError } from '../../utils/errors';
-import { Card, Notice, ProgressBar, Text } from '../ui';
+import { Card, Notice, ProgressBar, Row, Text } from '../ui';
 
 /**
  * The progress or failure of `useSpreadsheetPreview`. It renders nothing otherwise.
@@ -10,13 +12,18 @@ import { Card, Notice, ProgressBar, Text } from '../ui';
  */
 export default function SpreadsheetStatus({ spreadsheet }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { fileName, isReading, uploadedFraction, error, readAgain } = spreadsheet;
 
   if (isReading) {
-    const label = t(uploadedFraction < 1 ? 'spreadsheets.sending' : 'spreadsheets.reading');
+    const isUploaded = uploadedFraction >= 1;
+    const label = t(isUploaded ? 'spreadsheets.reading' : 'spreadsheets.sending');
     return (
       <Card>
-        <Text variant="bodyStrong">{label}</Text>
+        <Row justify="space-between">
+          <Text variant="bodyStrong">{label}</Text>
+          {isUploaded && <ActivityIndicator aria-hidden color={colors.info} />}
+        </Row>
         <ProgressBar label={label} fraction={uploadedFraction} />
       </Card>
     );

@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import OnlineFormScreen from '../../components/forms/OnlineFormScreen';
 import EditConflictNotice from '../../components/users/EditConflictNotice';
-import { getDocumentOwnerName } from '../../domain/documents';
+import { formatDocumentType, getDocumentOwnerName } from '../../domain/documents';
 import { useChangedFields } from '../../hooks/useChangedFields';
 import { useEditDocument } from '../../hooks/useDocuments';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -19,7 +19,7 @@ function DocumentForm({ document }) {
   const form = useForm({ defaultValues: { title, type, expiresOn, vehicleReg: vehicleReg ?? '' } });
   const savedFields = {
     title: [t('documents.form.title'), title],
-    type: [t('documents.form.type'), type],
+    type: [t('documents.form.type'), formatDocumentType(type)],
     expiresOn: [t('documents.renew.expiresOn'), expiresOn && formatDate(expiresOn)],
     vehicleReg: [t('jobs.details.vehicle'), vehicleReg],
   };

@@ -14,8 +14,6 @@ import { createJobBatchSender } from './form/jobBatchSender';
 const ACTIVE_DRIVER_FILTERS = { role: 'driver', active: true };
 const FIRST_DRIVER_POLL_INTERVAL_MS = 15_000;
 
-// No socket event invalidates the queries of this module, so each has `staleTime: 0` and refetches on mount.
-
 /** Empty until loaded. */
 export function useRecentRoutes() {
   const { api } = useRuntime();

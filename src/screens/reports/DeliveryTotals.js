@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, Column, Figure, FigureText, GradientPanel, Row, Text } from '../../components/ui';
+import GradientCard from '../../components/GradientCard';
+import { Card, Column, Figure, FigureText, Row, Text } from '../../components/ui';
 import { formatWeight } from '../../domain/weights';
-import { radii, shadows, spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
 import DeliveryChart from './DeliveryChart';
 import { formatOnTimeShare, formatSiteTime } from './deliveryText';
@@ -12,7 +11,7 @@ export default function DeliveryTotals({ report }) {
 
   return (
     <>
-      <GradientPanel style={styles.panel}>
+      <GradientCard gap="lg">
         <Column accessible>
           <Text variant="label" color="onFillMuted">
             {t('reports.delivered')}
@@ -26,7 +25,7 @@ export default function DeliveryTotals({ report }) {
           </Text>
         </Column>
         {report.days.length > 1 && <DeliveryChart days={report.days} />}
-      </GradientPanel>
+      </GradientCard>
       <Card>
         <Row gap="md" canWrap>
           <Figure label={t('reports.onTime')} value={formatOnTimeShare(report)} />
@@ -37,12 +36,3 @@ export default function DeliveryTotals({ report }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {
-    gap: spacing.lg,
-    padding: spacing.xl,
-    borderRadius: radii.card + spacing.xs,
-    boxShadow: shadows.primary,
-  },
-});

@@ -1,10 +1,9 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Figure, GradientPanel, Row, Text } from '../../components/ui';
+import GradientCard from '../../components/GradientCard';
+import { Figure, Row, Text } from '../../components/ui';
 import { formatWeight } from '../../domain/weights';
 import { useOrganisationDate } from '../../hooks/useOrganisationDate';
-import { radii, shadows, spacing } from '../../theme/tokens';
 import { formatTimestamp, formatWithPattern } from '../../utils/dates';
 import NextLoadButton from '../orders/jobs/NextLoadButton';
 import { formatOnTimeShare } from './deliveryText';
@@ -19,7 +18,7 @@ export default function DriverMonthCard() {
 
   const isCurrentMonth = dayjs(month.startDate).isSame(currentDate, 'month');
   return (
-    <GradientPanel style={styles.panel}>
+    <GradientCard gap="md">
       <Text role="heading" variant="label" color="onFillMuted">
         {isCurrentMonth ? t('reports.period.thisMonth') : formatWithPattern(month.startDate, 'MMMM')}
       </Text>
@@ -38,15 +37,6 @@ export default function DriverMonthCard() {
         </Text>
       )}
       <NextLoadButton variant="inverse" />
-    </GradientPanel>
+    </GradientCard>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {
-    gap: spacing.md,
-    padding: spacing.xl,
-    borderRadius: radii.card + spacing.xs,
-    boxShadow: shadows.primary,
-  },
-});

@@ -1,8 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import FormDateField from '../../components/forms/FormDateField';
-import { Row } from '../../components/ui';
+import FormDateRange from '../../components/forms/FormDateRange';
 import { MAX_PERIOD_DAYS } from '../../domain/limits';
 import { validatePeriod } from './reportPeriods';
 
@@ -11,32 +9,11 @@ export default function PeriodFields({ defaultPeriod, onChange, onInvalid }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({ defaultValues: defaultPeriod });
   const submitForm = handleSubmit((period) => onChange(period), onInvalid);
-  const fieldProps = {
-    control,
-    mode: 'date',
-    requiredText: t('reports.period.required'),
-    onChange: () => submitForm(),
-    style: styles.field,
-  };
 
-  function validateEndDate(endDate, period) {
+  function validateDates(period) {
     const errorCode = validatePeriod(period);
     return errorCode && t(`reports.period.${errorCode}`, { maxDays: MAX_PERIOD_DAYS });
   }
 
-  return (
-    <Row align="flex-start" canWrap>
-      <FormDateField {...fieldProps} name="startDate" label={t('reports.period.startDate')} />
-      <FormDateField
-        {...fieldProps}
-        name="endDate"
-        label={t('reports.period.endDate')}
-        validate={validateEndDate}
-      />
-    </Row>
-  );
+  return <FormDateRange control={control} validate={validateDates} onChange={() => submitForm()} />;
 }
-
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 155 },
-});

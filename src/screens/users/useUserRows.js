@@ -27,6 +27,7 @@ export function useUserRows(query) {
   return {
     items: isLoaded ? flattenGroups(Object.entries(listsByGroup).map(buildGroup)) : undefined,
     error: lists.find((list) => list.error)?.error,
+    staleSince: lists.find((list) => list.staleSince)?.staleSince,
     refetch: () => Promise.all(lists.map((list) => list.refetch())),
   };
 }

@@ -42,13 +42,13 @@ function VectorMarker({ id, x, y, projection, buttonLabel, inverseScale, onPress
   };
   // The symbol's box overflows the touch target, and must not take the touches of its neighbours.
   const symbol = (
-    <Animated.View style={[styles.untouchable, { transform: offset.getTranslateTransform() }]}>
+    <Animated.View style={[styles.noPointerEvents, { transform: offset.getTranslateTransform() }]}>
       <MarkerSymbol {...symbolProps} />
     </Animated.View>
   );
 
   if (!buttonLabel) {
-    return <Animated.View style={[styles.target, styles.untouchable, layout]}>{symbol}</Animated.View>;
+    return <Animated.View style={[styles.target, styles.noPointerEvents, layout]}>{symbol}</Animated.View>;
   }
   return (
     <Animated.View style={[styles.target, layout]}>
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
     height: sizes.touchTarget,
   },
-  untouchable: { pointerEvents: 'none' },
+  noPointerEvents: { pointerEvents: 'none' },
 });

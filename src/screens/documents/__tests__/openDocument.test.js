@@ -25,7 +25,7 @@ test('sends only the edited field', async () => {
   });
 });
 
-test("a renewal keeps the document's details and replaces it", async () => {
+test("a renewal sends the replaced document's details with its ID", async () => {
   const details = {
     scope: 'company',
     transporterId: 'transporter-1',

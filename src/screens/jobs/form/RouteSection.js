@@ -1,35 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import LaneWindowNotice from '../../../components/map/LaneWindowNotice';
-import { IconTile, ItemRow, RowGroup } from '../../../components/ui';
+import { RowGroup } from '../../../components/ui';
 import { formatWindow } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import FormSection from './FormSection';
 import { setFormValues } from './jobValues';
-import RowError from './RowError';
+import SiteRow from './SiteRow';
 
-const SITE_ICONS = { loading: 'arrow-up-circle-outline', offloading: 'arrow-down-circle-outline' };
-
-function SiteRow({ siteField, validate }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const rules = { required: t(`dispatch.site.${siteField}.required`), validate };
-  const { field, fieldState } = useController({ name: siteField, rules });
-  const site = field.value;
-
-  return (
-    <>
-      <ItemRow
-        leading={<IconTile icon={SITE_ICONS[siteField]} />}
-        title={site ? site.name : t(`dispatch.site.${siteField}.title`)}
-        subtitle={site ? joinDetails(site.town, formatWindow(site)) : t(`dispatch.site.${siteField}.prompt`)}
-        onPress={() => navigation.navigate(site ? 'SiteForm' : 'SiteSearch', { siteField })}
-      />
-      <RowError error={fieldState.error} />
-    </>
-  );
+function formatSiteDetails(site) {
+  return joinDetails(site.town, formatWindow(site));
 }
 
 export default function RouteSection() {
@@ -45,8 +26,17 @@ export default function RouteSection() {
   return (
     <FormSection title={t('dispatch.form.route')}>
       <RowGroup>
-        <SiteRow siteField="loading" />
-        <SiteRow siteField="offloading" validate={validateWindowOrder} />
+        <SiteRow
+          siteField="loading"
+          prompt={t('dispatch.site.loading.prompt')}
+          formatDetails={formatSiteDetails}
+        />
+        <SiteRow
+          siteField="offloading"
+          prompt={t('dispatch.site.offloading.prompt')}
+          formatDetails={formatSiteDetails}
+          validate={validateWindowOrder}
+        />
       </RowGroup>
       <LaneWindowNotice
         loading={loadingSite}

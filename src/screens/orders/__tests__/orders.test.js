@@ -101,7 +101,7 @@ test('names a driver whose transporter has no allocation', async () => {
   ).toBeOnTheScreen();
 });
 
-test('assigns that driver once the order is removed from the form', async () => {
+test('sends no orderId once the order is removed from the form', async () => {
   const { server } = await renderOrderDispatch({ ...DRIVER, transporterId: 'other-transporter' });
   await pressButton('Assign job');
   await pressButton('Leave off this order');

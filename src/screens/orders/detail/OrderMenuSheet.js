@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import ChoiceRow from '../../../components/forms/ChoiceRow';
 import { ConfirmActions, ErrorNotice, IconTile, ItemRow, Sheet } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useSheetLock } from '../../../hooks/useSheetLock';
-import ChoiceRow from '../ChoiceRow';
 import { formatOrderTitle } from '../orderText';
 import { useOrderMutation } from '../useOrders';
 

@@ -10,6 +10,7 @@ import { useBottomInset } from '../../../hooks/useBottomInset';
 import { spacing } from '../../../theme/tokens';
 import { formatDate } from '../../../utils/dates';
 import { toOrderFilter } from '../filters/jobFilters';
+import { countLoads } from '../jobs/orderLoads';
 import OrderLoader from '../OrderLoader';
 import { describePace, formatLoadCounts } from '../orderText';
 import TicketsExportRow from '../TicketsExportRow';
@@ -47,7 +48,7 @@ function OrderDetail({ order, query }) {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const paddingBottom = useBottomInset() + spacing.xs;
-  const loadCount = order.deliveredCount + order.inTransitCount + order.assignedCount;
+  const loadCount = countLoads(order);
 
   const footer = order.status === 'open' && order.allocations.length > 0 && (
     <Button

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import ChoiceRow from '../../../components/forms/ChoiceRow';
 import { IconTile, ItemRow, RowGroup } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
-import ChoiceRow from '../ChoiceRow';
 import { formatHaulageRate, formatStandingTerms } from '../orderText';
 import { useOrderMutation } from '../useOrders';
 

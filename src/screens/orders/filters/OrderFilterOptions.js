@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import ChoiceRow from '../../../components/forms/ChoiceRow';
 import ListCard from '../../../components/ListCard';
 import { SearchField } from '../../../components/ui';
-import ChoiceRow from '../ChoiceRow';
 import { formatOrderIdentity, formatOrderTitle } from '../orderText';
 import { useOrders } from '../useOrders';
 import { toOrderFilter } from './jobFilters';

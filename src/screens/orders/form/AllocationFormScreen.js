@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController, useForm, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import ChoiceRow from '../../../components/forms/ChoiceRow';
 import DiscardSheet from '../../../components/forms/DiscardSheet';
 import FormSelectField from '../../../components/forms/FormSelectField';
 import NavigationBar from '../../../components/NavigationBar';
@@ -10,7 +11,7 @@ import { Button, RowGroup } from '../../../components/ui';
 import { findAllocation } from '../../../domain/orders';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { setFormValues } from '../../jobs/form/jobValues';
-import ChoiceRow from '../ChoiceRow';
+import { countLoads } from '../jobs/orderLoads';
 import { buildAllocation, getAllocationValues } from './allocationValues';
 import { parseHours, parseRate, parseTonnes } from './quantities';
 import QuantityField from './QuantityField';
@@ -31,7 +32,6 @@ export default function AllocationFormScreen({ navigation, route, currencyFields
     defaultValues: getAllocationValues(orderValues, allocation),
   });
   const discardGuard = useDiscardGuard(formState.isDirty);
-  const hasJobs = allocation?.deliveredCount + allocation?.inTransitCount + allocation?.assignedCount > 0;
 
   function saveAllocations(allocations) {
     setFormValues(orderForm, { allocations });
@@ -111,7 +111,7 @@ export default function AllocationFormScreen({ navigation, route, currencyFields
             subtitle={t('orders.selfAssignmentHint')}
           />
         </RowGroup>
-        {allocation && !hasJobs && (
+        {allocation && countLoads(allocation) === 0 && (
           <Button
             variant="dangerLink"
             size="medium"

@@ -1,32 +1,21 @@
-import { useFormContext, useFormState } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import FormDateField from '../../../components/forms/FormDateField';
+import FormDateRange from '../../../components/forms/FormDateRange';
 import FormTextField from '../../../components/forms/FormTextField';
 import FormWeightField from '../../../components/forms/FormWeightField';
-import OfflineNotice from '../../../components/forms/OfflineNotice';
 import NavigationBar from '../../../components/NavigationBar';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
-import { Button, ErrorNotice, Notice, Row, RowGroup } from '../../../components/ui';
+import { Button, RowGroup } from '../../../components/ui';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import FormSection from '../../jobs/form/FormSection';
+import SiteRow from '../../jobs/form/SiteRow';
+import SubmitNotice from '../../jobs/form/SubmitNotice';
 import AllocationsSection from './AllocationsSection';
-import OrderSiteRow from './OrderSiteRow';
 import { parseTonnes } from './quantities';
 import QuantityField from './QuantityField';
 
 const MAX_CUSTOMER_REF_LENGTH = 60;
-
-/** Why the form cannot be saved. It is in the footer because the field at fault may be scrolled out of view. */
-function SubmitNotice({ error, conflictText }) {
-  const { t } = useTranslation();
-  const { errors } = useFormState();
-
-  if (Object.keys(errors).length > 0) return <Notice tone="error" text={t('dispatch.form.hasErrors')} />;
-  if (conflictText) return <Notice tone="warning" text={conflictText} />;
-  return error ? <ErrorNotice error={error} /> : <OfflineNotice />;
-}
 
 export default function OrderFieldsScreen({
   title,
@@ -40,15 +29,8 @@ export default function OrderFieldsScreen({
   const { t } = useTranslation();
   const form = useFormContext();
   const { control } = form;
-  const dateProps = {
-    control,
-    mode: 'date',
-    requiredText: t('reports.period.required'),
-    onChange: () => form.trigger('endDate'),
-    style: styles.date,
-  };
 
-  function validateEndDate(endDate, { startDate }) {
+  function validateDates({ startDate, endDate }) {
     return endDate < startDate ? t('reports.period.reversed') : undefined;
   }
 
@@ -105,20 +87,22 @@ export default function OrderFieldsScreen({
             label={t('orders.field.plannedWeightT')}
             requiredText={t('dispatch.form.weightRequired')}
           />
-          <Row align="flex-start" canWrap>
-            <FormDateField {...dateProps} name="startDate" label={t('orders.field.startDate')} />
-            <FormDateField
-              {...dateProps}
-              name="endDate"
-              label={t('orders.field.endDate')}
-              validate={validateEndDate}
-            />
-          </Row>
+          <FormDateRange
+            control={control}
+            validate={validateDates}
+            onChange={() => form.trigger('endDate')}
+          />
         </FormSection>
         <FormSection title={t('dispatch.form.route')}>
           <RowGroup>
-            <OrderSiteRow siteField="loading" icon="arrow-up-circle-outline" />
-            <OrderSiteRow siteField="offloading" icon="arrow-down-circle-outline" />
+            {['loading', 'offloading'].map((siteField) => (
+              <SiteRow
+                key={siteField}
+                siteField={siteField}
+                prompt={t(`orders.form.sitePrompt.${siteField}`)}
+                formatDetails={(site) => site.address}
+              />
+            ))}
           </RowGroup>
         </FormSection>
         <AllocationsSection currencyFields={currencyFields} />
@@ -126,7 +110,3 @@ export default function OrderFieldsScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 155 },
-});

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import ChoiceRow from '../../../components/forms/ChoiceRow';
 import { ConfirmSheet } from '../../../components/ui';
 import { findAllocation } from '../../../domain/orders';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { joinDetails } from '../../../utils/text';
 import { formatPeriod } from '../../reports/reportPeriods';
-import ChoiceRow from '../ChoiceRow';
 import { formatOrderIdentity, formatRemainder } from '../orderText';
 import ExcessNotice from './ExcessNotice';
 import { toOrderLoad } from './orderLoads';

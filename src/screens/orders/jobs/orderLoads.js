@@ -15,6 +15,11 @@ export function toOrderLoad({ transporterId, plannedWeightT, loadedWeightT, deli
   return { transporterId, weightT: deliveredWeightT ?? loadedWeightT ?? plannedWeightT };
 }
 
+/** The number of jobs that count towards an order or an allocation. An unsaved allocation has no counts. */
+export function countLoads({ deliveredCount = 0, inTransitCount = 0, assignedCount = 0 }) {
+  return deliveredCount + inTransitCount + assignedCount;
+}
+
 function sumWeights(loads) {
   return loads.reduce((sum, { weightT }) => sum + weightT, 0);
 }

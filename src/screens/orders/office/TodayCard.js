@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Figure, GradientPanel, Icon, Row, Text, Touchable } from '../../../components/ui';
+import GradientCard from '../../../components/GradientCard';
+import { Figure, Icon, Row, Text, Touchable } from '../../../components/ui';
 import { useOrganisationDate } from '../../../hooks/useOrganisationDate';
-import { radii, shadows, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { formatDate } from '../../../utils/dates';
 import { formatTotalWeight } from '../orderText';
 
@@ -14,7 +15,7 @@ export default function TodayCard({ summary }) {
 
   return (
     <Touchable onPress={() => navigation.navigate('Deliveries', { preset: 'today' })}>
-      <GradientPanel style={styles.panel}>
+      <GradientCard gap="sm" style={styles.card}>
         <Row justify="space-between">
           <Text variant="label" color="onFillMuted">
             {isCurrent ? t('dates.today') : formatDate(summary.date)}
@@ -34,17 +35,11 @@ export default function TodayCard({ summary }) {
           />
           <Figure color="onFill" label={t('office.vehicles')} value={String(summary.vehicleCount)} />
         </Row>
-      </GradientPanel>
+      </GradientCard>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: spacing.sm,
-    paddingVertical: spacing.lg,
-    paddingHorizontal: spacing.xl,
-    borderRadius: radii.card + spacing.xs,
-    boxShadow: shadows.primary,
-  },
+  card: { paddingVertical: spacing.lg },
 });

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { FigureText, GradientPanel, RowGroup, Text } from '../../../components/ui';
+import { useWindowDimensions } from 'react-native';
+import GradientCard from '../../../components/GradientCard';
+import { FigureText, RowGroup, Text } from '../../../components/ui';
 import { formatMoney } from '../../../domain/money';
 import { useCurrentUser } from '../../../hooks/useSession';
-import { radii, shadows, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import AmountRow from './AmountRow';
 import { describeCharge, formatLoadTotals } from './statementText';
 
@@ -21,7 +22,7 @@ export default function StatementFigures({ figures }) {
 
   return (
     <>
-      <GradientPanel accessible style={styles.panel}>
+      <GradientCard accessible gap="xs">
         <Text variant="label" color="onFillMuted">
           {t(figures.status === 'void' ? 'statements.total.void' : `statements.total.${role}`)}
         </Text>
@@ -29,7 +30,7 @@ export default function StatementFigures({ figures }) {
         <Text variant="small" color="onFillMuted">
           {formatLoadTotals(figures.loadCount, figures.paidWeightT)}
         </Text>
-      </GradientPanel>
+      </GradientCard>
       {figures.charges.length > 0 && (
         <RowGroup>
           {figures.charges.map((charge) => (
@@ -44,12 +45,3 @@ export default function StatementFigures({ figures }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {
-    gap: spacing.xs,
-    padding: spacing.xl,
-    borderRadius: radii.card + spacing.xs,
-    boxShadow: shadows.primary,
-  },
-});

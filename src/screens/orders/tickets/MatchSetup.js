@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import ChoiceRow from '../../../components/forms/ChoiceRow';
 import NavigationBar from '../../../components/NavigationBar';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
@@ -9,7 +10,6 @@ import { Button, IconTile, ItemRow, Notice, RowGroup, Sheet } from '../../../com
 import { joinDetails } from '../../../utils/text';
 import FormSection from '../../jobs/form/FormSection';
 import PeriodFields from '../../reports/PeriodFields';
-import ChoiceRow from '../ChoiceRow';
 
 const SITE_ICONS = {
   weighbridge_bill: 'arrow-up-circle-outline',

@@ -15,7 +15,7 @@ test.each([
   ['2028-01-01', '2028-12-31', undefined],
   ['2028-01-01', '2029-01-01', 'tooLong'],
   ['2028-01-02', '2028-01-01', 'reversed'],
-])('the issue of %s to %s is %s', (startDate, endDate, expectedErrorCode) => {
+])('the error code of %s to %s is %s', (startDate, endDate, expectedErrorCode) => {
   expect(validatePeriod({ startDate, endDate })).toBe(expectedErrorCode);
 });
 

@@ -49,6 +49,16 @@ test('shows the error state when the API is unreachable', async () => {
   expect(await screen.findByText('Could not load this')).toBeOnTheScreen();
 });
 
+test('says as of when the list is after a failed refetch', async () => {
+  const { queryClient, server } = await renderUserList({ users: [buildUser()] });
+  await screen.findByText('Sipho Mahlangu');
+  server.setError('GET /users', 429, 'rate_limited');
+
+  await act(() => queryClient.refetchQueries());
+
+  expect(await screen.findByText(/as of/i)).toBeOnTheScreen();
+});
+
 test("loads a group's next page on request", async () => {
   const runtime = createTestRuntime();
   serveAccounts(runtime.server, {});

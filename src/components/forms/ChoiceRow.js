@@ -1,11 +1,15 @@
-import { Icon, ItemRow } from '../../components/ui';
+import { Icon, ItemRow } from '../ui';
 
 const ICONS = {
   radio: { checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
   checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
 };
 
-/** An ItemRow that is a radio button or a checkbox. */
+/**
+ * An ItemRow that is a radio button or a checkbox.
+ *
+ *   <ChoiceRow role="checkbox" title="Cancel the jobs" isChecked={isChecked} onPress={toggleChoice} />
+ */
 export default function ChoiceRow({ role = 'radio', isChecked, ...props }) {
   const icon = (
     <Icon
