@@ -4,10 +4,12 @@ import {
 } from '../../server/test/support/accountFixtures.js';
 import { addDelivery } from '../../server/test/support/deliveryFixtures.js';
 import { getVisibleText, pressButton } from '../support/actions.js';
+import { buildDrivers } from '../support/fleetActions.js';
 import { openDeliveries, selectPeriod } from '../support/reportActions.js';
 import { failRequests, getLoadingIndicator, stallRequests } from './support/apiStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
 
 const REPORT_URL_PATTERN = /\/reports\/deliveries\?/;
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -20,6 +22,21 @@ const DELIVERIES = [
   { daysAgo: 0, loadedWeightT: 28.6, deliveredWeightT: 28.6 },
 ];
 
+const DRIVER_NAMES = [
+  'Nkosinathi Bhekizizwe van der Westhuizen-Mahlangu',
+  ...buildDrivers(29).map(({ name }) => name),
+];
+
+function buildTotals(jobCount) {
+  return {
+    jobCount,
+    acceptedProofCount: jobCount,
+    deliveredWeightT: jobCount * 34.12,
+    onTimeShare: 0.94,
+    averageSiteMinutes: 112,
+  };
+}
+
 /** Gives every day of a report deliveries, which would take minutes through the API. */
 async function fillReportDays(route) {
   const response = await route.fetch();
@@ -29,17 +46,12 @@ async function fillReportDays(route) {
     return { ...day, jobCount, deliveredWeightT: jobCount * 34.12 };
   });
   const jobCount = days.reduce((sum, day) => sum + day.jobCount, 0);
-  const totals = {
-    jobCount,
-    acceptedProofCount: jobCount,
-    deliveredWeightT: jobCount * 34.12,
-    onTimeShare: 0.94,
-    averageSiteMinutes: 112,
-  };
-  const breakdown = [
-    { ...totals, id: 'driver-1', name: 'Nkosinathi Bhekizizwe van der Westhuizen-Mahlangu' },
-  ];
-  await route.fulfill({ response, json: { ...report, ...totals, days, breakdown } });
+  const breakdown = DRIVER_NAMES.map((name, index) => ({
+    ...buildTotals(Math.ceil((jobCount - index) / DRIVER_NAMES.length)),
+    id: name,
+    name,
+  }));
+  await route.fulfill({ response, json: { ...report, ...buildTotals(jobCount), days, breakdown } });
 }
 
 test('delivery report', async ({ server, openApp }) => {
@@ -53,15 +65,10 @@ test('delivery report', async ({ server, openApp }) => {
     await addDelivery(server, transporters[index % transporters.length], { ...delivery, deliveredAt });
   }
 
-  for (const [suffix, phone] of Object.entries(PHONES)) {
-    const page = await openApp(users.admin, phone);
-    await openDeliveries(page);
-    await captureScreen(page, `deliveries${suffix}`, 'On time');
-    await getVisibleText(page, / on site/)
-      .last()
-      .scrollIntoViewIfNeeded();
-    await captureScreen(page, `deliveries-breakdown${suffix}`, 'Karoo Bulk');
-  }
+  const page = await openApp(users.admin);
+  await openDeliveries(page);
+  await captureVariants(page, 'deliveries', 'On time');
+  await captureVariants(page, 'deliveries-breakdown', 'Karoo Bulk', getVisibleText(page, / on site/).last());
 });
 
 test('delivery report states', async ({ server, openApp }) => {
@@ -70,7 +77,7 @@ test('delivery report states', async ({ server, openApp }) => {
   const page = await openApp(users.transporter);
   await openDeliveries(page);
   await pressButton(page, /^Delivered short/);
-  await captureScreen(page, 'deliveries-group', job.ref);
+  await captureVariants(page, 'deliveries-group', job.ref);
   await pressButton(page, 'Back');
   await page.getByRole('radio', { name: 'Last month' }).click();
   await captureScreen(page, 'deliveries-empty', 'No deliveries in this period');

@@ -1,55 +1,50 @@
-import {
-  createAdminFixture,
-  createOrganisationFixture,
-  createUserFixture,
-} from '../../server/test/support/accountFixtures.js';
-import { addJob, buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
+import { createAdminFixture } from '../../server/test/support/accountFixtures.js';
 import { fillField, openJob, openTab, pressButton } from '../support/actions.js';
 import { chooseJobAction, pressRow, searchSite } from '../support/dispatchActions.js';
 import { failRequests } from './support/apiStates.js';
 import { captureRequestStates } from './support/captureRequestStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, SMALL_PHONE, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { SMALL_PHONE, test } from './support/test.js';
+import { createTripFixture } from './support/tripFixtures.js';
 
 const JOB_REF_PATTERN = /^J-\d{6}$/;
 
-for (const [suffix, phone] of Object.entries(PHONES)) {
-  test(`staff jobs and reassignment${suffix}`, async ({ seededUsers, openApp }) => {
-    const page = await openApp(seededUsers.admin, phone);
-    await captureScreen(page, `jobs-staff${suffix}`, 'Problems');
+test('staff jobs and reassignment', async ({ seededUsers, openApp }) => {
+  const page = await openApp(seededUsers.admin);
+  await captureVariants(page, 'jobs-staff', 'Problems');
 
-    await pressRow(page, 'J-');
-    await chooseJobAction(page, 'Reassign');
-    await captureScreen(page, `reassign${suffix}`, 'On a job');
+  await pressRow(page, 'J-');
+  await chooseJobAction(page, 'Reassign');
+  await captureVariants(page, 'reassign', 'On a job');
 
-    await page.getByRole('radio', { checked: false }).first().click();
-    await captureScreen(page, `reassign-confirmation${suffix}`, 'Same truck');
-  });
+  await page.getByRole('radio', { checked: false }).first().click();
+  await captureVariants(page, 'reassign-confirmation', 'Same truck');
+});
 
-  test(`new job${suffix}`, async ({ seededUsers, openApp }) => {
-    const page = await openApp(seededUsers.transporter, phone);
-    await openTab(page, 'Assigned');
-    await pressRow(page, 'J-');
-    await captureScreen(page, `job-detail-staff${suffix}`, 'Edit job');
+test('new job', async ({ seededUsers, openApp }) => {
+  const page = await openApp(seededUsers.transporter);
+  await openTab(page, 'Assigned');
+  await pressRow(page, 'J-');
+  await captureScreen(page, 'job-detail-staff', 'Edit job');
 
-    await pressButton(page, 'Back');
-    await pressButton(page, 'New job');
-    await page.getByRole('radio').first().click();
-    await pressRow(page, 'Choose drivers');
-    await page.getByRole('checkbox', { name: 'expired' }).first().click();
-    await page.getByRole('checkbox', { checked: false }).first().click();
-    await captureScreen(page, `driver-picker${suffix}`, 'Done');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'New job');
+  await page.getByRole('radio').first().click();
+  await pressRow(page, 'Choose drivers');
+  await page.getByRole('checkbox', { name: 'expired' }).first().click();
+  await page.getByRole('checkbox', { checked: false }).first().click();
+  await captureVariants(page, 'driver-picker', 'Done');
 
-    await pressButton(page, 'Done');
-    await captureScreen(page, `job-form${suffix}`, 'Assign 2 jobs');
+  await pressButton(page, 'Done');
+  await captureVariants(page, 'job-form', 'Assign 2 jobs');
 
-    await page
-      .getByRole('button', { name: /\d\d:\d\d/ })
-      .first()
-      .click();
-    await captureScreen(page, `site-form${suffix}`, 'Use this site');
-  });
-}
+  await page
+    .getByRole('button', { name: /\d\d:\d\d/ })
+    .first()
+    .click();
+  await captureVariants(page, 'site-form', 'Use this site');
+});
 
 test('job search', async ({ seededUsers, openApp }) => {
   const page = await openApp(seededUsers.admin);
@@ -58,7 +53,7 @@ test('job search', async ({ seededUsers, openApp }) => {
   await captureScreen(page, 'job-search-empty', 'No job matches');
 
   await fillField(page, 'Job, ticket, driver, truck or town', 'richards');
-  await captureScreen(page, 'job-search', JOB_REF_PATTERN);
+  await captureVariants(page, 'job-search', JOB_REF_PATTERN);
 });
 
 test('site search and form errors', async ({ seededUsers, openApp }) => {
@@ -117,8 +112,9 @@ for (const [name, urlPattern, rowTitle] of [
 }
 
 test('a repeated job without a response', async ({ server, openApp }) => {
-  const { transporter, job } = await createJobFixture(server);
+  const { transporter, job } = await createTripFixture(server, 'accepted');
   const page = await openApp(transporter, SMALL_PHONE);
+  await openTab(page, 'In progress');
   await openJob(page, job);
   await chooseJobAction(page, 'Repeat job');
   await failRequests(page, /\/job-batches/);
@@ -126,22 +122,20 @@ test('a repeated job without a response', async ({ server, openApp }) => {
   await captureScreen(page, 'job-form-failed-small', /^No answer from Haulnote/);
 });
 
-test('an edit with long text and no signal', async ({ server, openApp }) => {
-  const { transporter } = await createOrganisationFixture(server);
-  const driver = await createUserFixture(server, transporter, {
-    name: 'Johannes Christiaan van der Westhuizen-Mahlangu',
+test('an offline edit with long text', async ({ server, openApp }) => {
+  const { transporter, driver, job } = await createTripFixture(server, 'accepted', {
+    cargo: 'Washed thermal coal, export grade RB1',
+    loading: { name: 'Highveld Consolidated Collieries, North Shaft Rapid Load-out Terminal, Gate 14' },
   });
-  const loading = buildSite({
-    name: 'Highveld Consolidated Collieries, North Shaft Rapid Load-out Terminal, Gate 14',
-  });
-  const job = await addJob(
-    { transporter, driver },
-    { cargo: 'Washed thermal coal, export grade RB1', loading },
-  );
+  await transporter.client
+    .patch(`/users/${driver.id}`)
+    .send({ name: 'Johannes Christiaan van der Westhuizen-Mahlangu' })
+    .expect(200);
   const page = await openApp(transporter);
+  await openTab(page, 'In progress');
   await openJob(page, job);
   await chooseJobAction(page, 'Edit job');
-  await captureScreen(page, 'job-form-long-text', 'Assigned');
+  await captureScreen(page, 'job-form-long-text', 'Save changes');
 
   await page.context().setOffline(true);
   await captureScreen(page, 'job-form-offline', /You need a connection/);

@@ -15,22 +15,21 @@ import {
 import { failRequests } from './support/apiStates.js';
 import { captureRequestStates } from './support/captureRequestStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
 
-for (const [suffix, phone] of Object.entries(PHONES)) {
-  test(`driver documents${suffix}`, async ({ seededUsers, openApp }) => {
-    const page = await openApp(seededUsers.driver, phone);
-    await openTab(page, 'Documents');
-    await captureScreen(page, `documents-job${suffix}`, 'Gate pass');
+test('driver documents', async ({ seededUsers, openApp }) => {
+  const page = await openApp(seededUsers.driver);
+  await openTab(page, 'Documents');
+  await captureVariants(page, 'documents-job', 'Gate pass');
 
-    await openTab(page, 'Mine');
-    await captureScreen(page, `documents-mine${suffix}`, /^Saved on this phone/);
+  await openTab(page, 'Mine');
+  await captureVariants(page, 'documents-mine', /^Saved on this phone/);
 
-    await page.context().setOffline(true);
-    await openRow(page, 'Driving permit');
-    await captureScreen(page, `document-offline${suffix}`, page.getByRole('img', { name: 'Driving permit' }));
-  });
-}
+  await page.context().setOffline(true);
+  await openRow(page, 'Driving permit');
+  await captureScreen(page, 'document-offline', page.getByRole('img', { name: 'Driving permit' }));
+});
 
 test('driver document states', async ({ server, openApp }) => {
   const users = await createOrganisationFixture(server);
@@ -78,7 +77,7 @@ test('document library', async ({ seededUsers, openApp }) => {
   const page = await openApp(seededUsers.transporter);
   await openFromOffice(page, 'Documents');
   await openTab(page, 'Drivers');
-  await captureScreen(page, 'library', 'Expired');
+  await captureVariants(page, 'library', 'Expired');
 
   await openRow(page, 'Driving permit');
   await pressButton(page, 'Delete document');

@@ -1,9 +1,12 @@
 import { createAdminFixture, createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
-import { addJob, postStatus } from '../../server/test/support/jobFixtures.js';
-import { fillField, pressButton } from '../support/actions.js';
-import { pressRow, searchSite } from '../support/dispatchActions.js';
+import { addJob, buildSite, postStatus } from '../../server/test/support/jobFixtures.js';
+import { fillField, openJob, openTab, pressButton } from '../support/actions.js';
+import { chooseJobAction, pressRow, searchSite } from '../support/dispatchActions.js';
+import { buildWindow } from './support/buildWindow.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
+import { createTripFixture } from './support/tripFixtures.js';
 
 const GATE = { lat: -25.88, lng: 29.24 };
 const SEARCH_LABEL = 'Site, address or map link';
@@ -21,20 +24,37 @@ test('site search that finds no certain point', async ({ server, openApp }) => {
   await captureScreen(page, 'site-search-remote', /far from any town/);
 });
 
-for (const [suffix, phone] of Object.entries(PHONES)) {
-  test(`site form with a suggested pin, in another time zone${suffix}`, async ({ server, openApp }) => {
-    const users = await createOrganisationFixture(server);
-    for (let index = 0; index < 3; index += 1) {
-      const job = await addJob(users, { status: 'en_route_to_load' });
-      await postStatus(users.driver, job, 'at_loading', GATE).expect(200);
-    }
-    const page = await openApp(users.admin, { ...phone, timezoneId: 'Asia/Kolkata' });
-    await pressButton(page, 'New job');
-    await searchSite(page, 'Loading site', 'Colliery');
-    await pressRow(page, 'Highveld Colliery');
-    await captureScreen(page, `site-form-suggested-pin${suffix}`, /last three trucks/);
+test('site form with a suggested pin, in another time zone', async ({ server, openApp }) => {
+  const users = await createOrganisationFixture(server);
+  for (let index = 0; index < 3; index += 1) {
+    const job = await addJob(users, { status: 'en_route_to_load', loading: buildSite(buildWindow(1)) });
+    await postStatus(users.driver, job, 'at_loading', GATE).expect(200);
+  }
+  const page = await openApp(users.admin, { timezoneId: 'Asia/Kolkata' });
+  await pressButton(page, 'New job');
+  await searchSite(page, 'Loading site', 'Colliery');
+  await pressRow(page, 'Highveld Colliery');
+  await captureVariants(
+    page,
+    'site-form-suggested-pin',
+    /last three trucks/,
+    page.getByText(/last three trucks/),
+  );
 
-    await page.getByText(/time zone/).scrollIntoViewIfNeeded();
-    await captureScreen(page, `site-form-time-zone${suffix}`, /time zone/);
-  });
-}
+  await captureVariants(page, 'site-form-time-zone', /time zone/, page.getByText(/time zone/));
+});
+
+test('pin adjuster', async ({ server, openApp }) => {
+  const { transporter, job } = await createTripFixture(server, 'accepted');
+  const page = await openApp(transporter);
+  await openTab(page, 'In progress');
+  await openJob(page, job);
+  await chooseJobAction(page, 'Edit job');
+  await page.getByRole('button', { name: job.offloading.name }).click();
+  await captureScreen(page, 'site-pin-preview', page.getByTestId('basemap-tile'));
+
+  await pressButton(page, 'Adjust pin');
+  const pinEditor = page.getByRole('dialog');
+  await pinEditor.dragTo(pinEditor, { targetPosition: { x: 150, y: 360 }, steps: 10 });
+  await captureScreen(page, 'site-pin-editor', /^Moved/);
+});

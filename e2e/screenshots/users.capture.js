@@ -4,32 +4,31 @@ import { fillInvitation, openFromOffice, openRow } from '../support/accountActio
 import { fillField, getButton, pressButton, pressSheetButton } from '../support/actions.js';
 import { captureRequestStates } from './support/captureRequestStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
 
-for (const [suffix, phone] of Object.entries(PHONES)) {
-  test(`people${suffix}`, async ({ seededUsers, openApp }) => {
-    const page = await openApp(seededUsers.transporter, phone);
-    await openFromOffice(page, 'People');
-    await captureScreen(page, `people${suffix}`, 'Pending');
+test('user list and detail', async ({ seededUsers, openApp }) => {
+  const page = await openApp(seededUsers.transporter);
+  await openFromOffice(page, 'People');
+  await captureVariants(page, 'people', 'Pending');
 
-    await fillField(page, 'Name or phone', '082 555 0142');
-    await getButton(page, /Anele Dube/).waitFor({ state: 'hidden' });
-    await openRow(page, 'Sipho Mahlangu');
-    await captureScreen(page, `person${suffix}`, 'Driving permit');
+  await fillField(page, 'Name or phone', '082 555 0142');
+  await getButton(page, /Anele Dube/).waitFor({ state: 'hidden' });
+  await openRow(page, 'Sipho Mahlangu');
+  await captureVariants(page, 'person', 'Driving permit');
 
-    await getButton(page, 'Deactivate').scrollIntoViewIfNeeded();
-    await captureScreen(page, `person-scrolled${suffix}`, 'Deactivate');
+  await getButton(page, 'Deactivate').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'person-scrolled', 'Deactivate');
 
-    await pressButton(page, 'Edit');
-    await captureScreen(page, `person-edit${suffix}`, 'Save changes');
-  });
-}
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'person-edit', 'Save changes');
+});
 
 test('invitations', async ({ seededUsers, openApp }) => {
   const page = await openApp(seededUsers.admin);
   await openFromOffice(page, 'People');
   await openRow(page, 'Zanele Khumalo');
-  await captureScreen(page, 'invitation', 'Text them');
+  await captureScreen(page, 'invitation', 'Text from my phone');
 
   await pressSheetButton(page, 'Revoke invitation');
   await captureScreen(page, 'invitation-revoke', 'Revoke this invitation?');
@@ -45,7 +44,7 @@ test('invitations', async ({ seededUsers, openApp }) => {
   await captureScreen(page, 'invite-company', '2009/023917/07');
 
   await openRow(page, 'Karoo Bulk');
-  await captureScreen(page, 'invite', 'Invite driver');
+  await captureVariants(page, 'invite', 'Invite driver');
 });
 
 test('deactivation', async ({ server, openApp }) => {
@@ -68,7 +67,7 @@ test('deactivation', async ({ server, openApp }) => {
   await captureScreen(page, 'person-deactivated', 'Reactivate');
 });
 
-test('people states', async ({ server, openApp }) => {
+test('user list states', async ({ server, openApp }) => {
   const page = await openApp(await createAdminFixture(server));
   await openFromOffice(page, 'People');
   await captureScreen(page, 'people-only-user', /only you so far/);

@@ -39,6 +39,12 @@ const INTERRUPTED_TRIP_FIELDS = {
   delayHours: 1.8,
 };
 
+// Delivered within the last two hours.
+const RECENT_TRIPS = [
+  { driver: 'Johan', route: 'cement', status: 'delivered', pickupHours: -11.5, isAccepted: true },
+  { driver: 'Busi', route: 'maize', status: 'delivered', pickupHours: -9, isAccepted: true },
+];
+
 function listPastTrips() {
   return Array.from({ length: PAST_DAY_COUNT }, (value, index) => PAST_DAY_COUNT - index).flatMap((daysAgo) =>
     REGULAR_TRIPS.slice(0, 2 + (daysAgo % 3)).map((trip, index) => ({
@@ -61,9 +67,11 @@ export async function seedJobs(dependencies, { admin, drivers }) {
     return { ...job, driver, routeName: trip.route, extraStop: trip.extraStop };
   }
 
-  for (const trip of listPastTrips()) await seedPastPositions(dependencies, await seedJob(trip));
+  for (const trip of [...listPastTrips(), ...RECENT_TRIPS]) {
+    await seedPastPositions(dependencies, await seedJob(trip));
+  }
 
-  const cancelledJob = await seedJob({ driver: 'Johan', route: 'coal', status: 'accepted', pickupHours: -6 });
+  const cancelledJob = await seedJob({ driver: 'Johan', route: 'coal', status: 'accepted', pickupHours: 18 });
   await changeJobStatus(dependencies, admin, cancelledJob.id, {
     to: 'cancelled',
     note: 'The mine is closed for blasting.',

@@ -7,10 +7,11 @@ import FormTextField from './FormTextField';
 
 /**
  * A weight in tonnes or kilograms, which shows the latter in tonnes as it is typed. Read its text with `parseWeight`.
+ * With `isNarrow` the conversion is below the field, because it would leave the input no width.
  *
  *   <FormWeightField form={form} name="weight" label="Net weight" requiredText="Enter the net weight." />
  */
-export default function FormWeightField({ form, name, trailing, ...props }) {
+export default function FormWeightField({ form, name, isNarrow = false, trailing, ...props }) {
   const { t } = useTranslation();
   const { weightT, isKilograms } = parseWeight(useWatch({ control: form.control, name }));
 
@@ -19,7 +20,7 @@ export default function FormWeightField({ form, name, trailing, ...props }) {
     return errorCode && t(`forms.weight.${errorCode}`, { maxWeightT: MAX_WEIGHT_T });
   }
 
-  const conversion = isKilograms && (
+  const conversion = isKilograms && !isNarrow && (
     <Row>
       <Text color="textMuted">{t('units.kilogramSymbol')}</Text>
       <Badge tone="success" icon="checkmark" label={formatWeight(weightT)} />
@@ -31,6 +32,9 @@ export default function FormWeightField({ form, name, trailing, ...props }) {
       name={name}
       inputMode="decimal"
       validate={validateWeight}
+      hint={
+        isKilograms && isNarrow ? t('forms.weight.converted', { weight: formatWeight(weightT) }) : undefined
+      }
       trailing={conversion || trailing}
       {...props}
     />

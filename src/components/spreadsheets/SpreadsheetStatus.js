@@ -16,13 +16,12 @@ export default function SpreadsheetStatus({ spreadsheet }) {
   const { fileName, isReading, uploadedFraction, error, readAgain } = spreadsheet;
 
   if (isReading) {
-    const isUploaded = uploadedFraction >= 1;
-    const label = t(isUploaded ? 'spreadsheets.reading' : 'spreadsheets.sending');
+    const label = t(uploadedFraction < 1 ? 'spreadsheets.sending' : 'spreadsheets.reading');
     return (
       <Card>
         <Row justify="space-between">
           <Text variant="bodyStrong">{label}</Text>
-          {isUploaded && <ActivityIndicator aria-hidden color={colors.info} />}
+          <ActivityIndicator aria-hidden color={colors.info} />
         </Row>
         <ProgressBar label={label} fraction={uploadedFraction} />
       </Card>

@@ -20,12 +20,9 @@ export default function OrderRow({ order, hasReference = false }) {
       totals={order}
       onPress={() => navigation.navigate('Order', { orderId: order.id })}
     >
-      {joinDetails(
-        hasReference && order.ref,
-        order.customerName,
-        hasReference && order.customerRef,
-        preventLineBreaks(dateText),
-      )}
+      {hasReference
+        ? `${joinDetails(order.ref, order.customerName, order.customerRef)}\n${dateText}`
+        : joinDetails(order.customerName, preventLineBreaks(dateText))}
       {isOpen && order.pace === 'behind' && (
         <>
           {' · '}

@@ -8,13 +8,11 @@ import { formatDeliveredShare } from './orderText';
 export default function ProgressRow({ title, totals, onPress, children }) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Row gap="md" justify="space-between">
+      <Row justify="space-between" canWrap style={styles.heading}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="monoSmall" style={styles.share}>
-          {formatDeliveredShare(totals)}
-        </Text>
+        <Text variant="mono">{formatDeliveredShare(totals)}</Text>
       </Row>
       <OrderProgressBar totals={totals} />
       <Text variant="small" color="textMuted">
@@ -26,5 +24,5 @@ export default function ProgressRow({ title, totals, onPress, children }) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.md },
-  share: { flexShrink: 0, fontSize: 13 },
+  heading: { columnGap: spacing.md, rowGap: 0 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Icon, ProgressBar, Row, RowGroup, Text, Touchable } from '../../components/ui';
 import { formatWeight } from '../../domain/weights';
 import { spacing } from '../../theme/tokens';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { formatOnTimeShare, formatSiteTime } from './deliveryText';
 
 const PAGE_SIZE = 20;
@@ -34,7 +34,7 @@ function BreakdownRow({ totals, maxWeightT, onPress }) {
         {joinDetails(
           t('reports.loads', { count: jobCount }),
           t('reports.breakdown.onTime', { share: formatOnTimeShare(totals) }),
-          t('reports.breakdown.siteTime', { duration: formatSiteTime(totals) }),
+          t('reports.breakdown.siteTime', { duration: preventLineBreaks(formatSiteTime(totals)) }),
         )}
         {caveats && `\n${caveats}`}
       </Text>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import GradientCard from '../../components/GradientCard';
-import { Card, Column, Figure, FigureText, Row, Text } from '../../components/ui';
+import TotalText from '../../components/TotalText';
+import { Card, Column, Figure, Row, Text } from '../../components/ui';
 import { formatWeight } from '../../domain/weights';
 import { joinDetails } from '../../utils/text';
 import DeliveryChart from './DeliveryChart';
@@ -16,7 +17,7 @@ export default function DeliveryTotals({ report }) {
           <Text variant="label" color="onFillMuted">
             {t('reports.delivered')}
           </Text>
-          <FigureText variant="monoDisplay" color="onFill" value={formatWeight(report.deliveredWeightT)} />
+          <TotalText value={formatWeight(report.deliveredWeightT)} />
           <Text variant="small" color="onFillMuted">
             {joinDetails(
               t('reports.loads', { count: report.jobCount }),

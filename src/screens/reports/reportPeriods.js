@@ -11,8 +11,8 @@ export function getWeekStart(date) {
 
 const PRESET_RANGES = {
   today: (today) => [today, today],
-  thisWeek: (today) => [getWeekStart(today), today],
-  thisMonth: (today) => [today.startOf('month'), today],
+  thisWeek: (today) => [getWeekStart(today), getWeekStart(today).add(DAYS_PER_WEEK - 1, 'day')],
+  thisMonth: (today) => [today.startOf('month'), today.endOf('month')],
   lastMonth: (today) => [
     today.subtract(1, 'month').startOf('month'),
     today.subtract(1, 'month').endOf('month'),
@@ -22,11 +22,17 @@ const PRESET_RANGES = {
 export const PERIOD_PRESETS = Object.keys(PRESET_RANGES);
 
 /** `{ startDate, endDate }`, both inclusive. They and `currentDate` have the form "YYYY-MM-DD". */
-export function getPresetPeriod(preset, currentDate) {
+export function getWholePresetPeriod(preset, currentDate) {
   const [startDate, endDate] = PRESET_RANGES[preset](dayjs(currentDate)).map((day) =>
     day.format('YYYY-MM-DD'),
   );
   return { startDate, endDate };
+}
+
+/** Like `getWholePresetPeriod`, without the days after `currentDate`. */
+export function getPresetPeriod(preset, currentDate) {
+  const { startDate, endDate } = getWholePresetPeriod(preset, currentDate);
+  return { startDate, endDate: endDate < currentDate ? endDate : currentDate };
 }
 
 /** @returns {'reversed' | 'tooLong' | undefined} */

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column, IconTile, ItemRow, Notice, RowGroup } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useSession';
+import { spacing } from '../../theme/tokens';
 
 /** The top of the People screen. */
 export default function FleetActions({ isOnlyUser }) {
@@ -10,11 +12,11 @@ export default function FleetActions({ isOnlyUser }) {
   const { role } = useCurrentUser();
 
   return (
-    <Column gap="md">
+    <Column gap="md" style={styles.actions}>
       {isOnlyUser && <Notice tone="info" text={t(`users.onlyUser.${role}`)} />}
       <RowGroup>
         <ItemRow
-          leading={<IconTile icon="grid-outline" />}
+          leading={<IconTile icon="document-attach-outline" />}
           title={t('driverImport.title')}
           subtitle={t('driverImport.hint')}
           onPress={() => navigation.navigate('ImportDrivers')}
@@ -31,3 +33,7 @@ export default function FleetActions({ isOnlyUser }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginBottom: spacing.sm },
+});

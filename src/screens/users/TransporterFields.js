@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import ChoiceChips from '../../components/forms/ChoiceChips';
 import FormSelectField from '../../components/forms/FormSelectField';
 import { GroupTitle } from '../../components/ui';
 import TransporterOptions from '../../components/users/TransporterOptions';
+import { spacing } from '../../theme/tokens';
 import TransporterNameFields from './transporters/TransporterNameFields';
 
 const TRANSPORTER_MODES = ['existingTransporter', 'newTransporter'];
@@ -14,7 +16,7 @@ export default function TransporterFields({ form, mode, canChangeMode }) {
 
   return (
     <>
-      <GroupTitle>{t('users.invite.transporter')}</GroupTitle>
+      <GroupTitle style={styles.title}>{t('users.invite.transporter')}</GroupTitle>
       {canChangeMode && (
         <ChoiceChips
           label={t('users.invite.transporter')}
@@ -39,3 +41,7 @@ export default function TransporterFields({ form, mode, canChangeMode }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { marginTop: spacing.sm },
+});

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import ListToolbar from '../../components/ListToolbar';
 import NavigationBar from '../../components/NavigationBar';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
@@ -18,7 +18,6 @@ import UserStatusBadge from '../../components/users/UserStatusBadge';
 import { formatRoleAndTransporter } from '../../domain/users';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useCurrentUser } from '../../hooks/useSession';
-import { spacing } from '../../theme/tokens';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { joinDetails, normalizeDigits, preventLineBreaks } from '../../utils/text';
 import FleetActions from './FleetActions';
@@ -75,12 +74,9 @@ export default function UserListScreen({ navigation }) {
 
   return (
     <Screen header={header}>
-      <SearchField
-        label={t('users.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-        style={styles.searchField}
-      />
+      <ListToolbar>
+        <SearchField label={t('users.search')} value={searchText} onChangeText={setSearchText} />
+      </ListToolbar>
       <PagedList
         list={list}
         header={searchText ? null : <FleetActions isOnlyUser={isOnlyUser} />}
@@ -101,7 +97,3 @@ export default function UserListScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  searchField: { marginTop: spacing.lg, marginHorizontal: spacing.lg },
-});

@@ -67,6 +67,14 @@ describe('a new job', () => {
     expect(server.listRequests('POST /job-batches')[0].body.plannedWeightT).toBe(34.56);
   });
 
+  test('shows a weight in kilograms as tonnes', async () => {
+    await renderJobForm();
+
+    await fillField('Weight (t)', '34180');
+
+    expect(screen.getByText('Read as 34.18 t')).toBeOnTheScreen();
+  });
+
   test('keeps its input after a failed request', async () => {
     await renderJobForm({ repeatJobId: job.id });
 

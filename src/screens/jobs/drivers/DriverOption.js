@@ -13,17 +13,18 @@ const ICONS_BY_ROLE = {
 
 export default function DriverOption({ driver, role, isSelected, onPress }) {
   const isAdmin = useCurrentUser().role === 'admin';
+  const phoneText = preventLineBreaks(formatPhone(driver.phone));
   const icons = ICONS_BY_ROLE[role];
 
   return (
     <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.row}>
       <DriverIdentity
         driver={driver}
-        subtitle={joinDetails(
-          driver.lastVehicleReg,
-          isAdmin && driver.transporterName,
-          preventLineBreaks(formatPhone(driver.phone)),
-        )}
+        subtitle={
+          isAdmin
+            ? `${joinDetails(driver.lastVehicleReg, driver.transporterName)}\n${phoneText}`
+            : joinDetails(driver.lastVehicleReg, phoneText)
+        }
       />
       <Icon
         name={isSelected ? icons.selected : icons.unselected}

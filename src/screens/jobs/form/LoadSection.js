@@ -29,6 +29,7 @@ export default function LoadSection() {
           label={t('dispatch.form.weight')}
           requiredText={t('dispatch.form.weightRequired')}
           textVariant="bodyStrong"
+          isNarrow
           style={styles.weight}
         />
       </Row>

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import LaneWindowNotice from '../../../components/map/LaneWindowNotice';
 import { RowGroup } from '../../../components/ui';
 import { formatWindow } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
 import FormSection from './FormSection';
 import { setFormValues } from './jobValues';
 import SiteRow from './SiteRow';
 
 function formatSiteDetails(site) {
-  return joinDetails(site.town, formatWindow(site));
+  return [site.town, formatWindow(site)].filter(Boolean).join('\n');
 }
 
 export default function RouteSection() {

@@ -46,8 +46,9 @@ export function buildJobInput(values) {
   return { ...sharedInput, ...assignments[0] };
 }
 
-/** Sets fields from outside their inputs. As with typing, they are validated again only after a first submit. */
+/** Sets fields from outside their inputs, and validates the form again if it shows an error. */
 export function setFormValues(form, values) {
   for (const [name, value] of Object.entries(values)) form.setValue(name, value, { shouldDirty: true });
-  if (form.formState.isSubmitted) form.trigger();
+  // Unlike `getFieldState`, `formState` is current only for the properties that a render has read.
+  if (Object.keys(form.getValues()).some((name) => form.getFieldState(name).invalid)) form.trigger();
 }

@@ -59,6 +59,15 @@ test('accepts only the pending matches', async () => {
   ]);
 });
 
+test('counts the matches that are already accepted', async () => {
+  const acceptedRow = buildRow(1);
+  acceptedRow.proof.review = 'accepted';
+
+  await renderMatch([buildRow(0), acceptedRow]);
+
+  expect(await screen.findByText(/1 already accepted/)).toBeOnTheScreen();
+});
+
 test('offers the remaining matches after a batch has failed', async () => {
   const { server } = await renderMatch(Array.from({ length: 130 }, (value, index) => buildRow(index)));
   server.setHandler(ACCEPTANCE_ROUTE, jest.fn().mockImplementationOnce(acceptAll));

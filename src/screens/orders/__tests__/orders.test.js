@@ -1,17 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildJob, buildUser } from '../../../../test/builders';
-import { createTestRuntime } from '../../../../test/createTestRuntime';
+import { buildSite } from '../../../../test/builders';
 import { buildPage } from '../../../../test/fakeServer';
 import { ORDER, ORDER_RESPONSES } from '../../../../test/orderFixtures';
-import { fillField, pressButton, renderApp } from '../../../../test/renderApp';
-import { pressControl, renderStaffApp } from '../../../../test/renderStaffApp';
+import { fillField, pressButton } from '../../../../test/renderApp';
+import { renderStaffApp } from '../../../../test/renderStaffApp';
 
 const ORDER_PATH = `/orders/${ORDER.id}`;
-const DRIVER = buildUser({
-  name: 'Zanele Khumalo',
-  lastVehicleReg: 'KX42RT MP',
-  transporterId: ORDER.allocations[0].transporterId,
-});
 
 function renderRoute(name, params, responses) {
   return renderStaffApp({
@@ -19,18 +13,6 @@ function renderRoute(name, params, responses) {
     route: { name, params },
     responses: { ...ORDER_RESPONSES, ...responses },
   });
-}
-
-async function renderOrderDispatch(driver = DRIVER) {
-  const runtime = await renderRoute(
-    'JobForm',
-    { orderId: ORDER.id },
-    { 'GET /users': buildPage([driver]), 'POST /job-batches': { items: [{ ref: 'J-000001' }] } },
-  );
-  await pressButton(/Choose drivers/);
-  await pressControl('checkbox', new RegExp(driver.name));
-  await pressButton('Done');
-  return runtime;
 }
 
 test('invites an admin with no orders to create one', async () => {
@@ -72,43 +54,20 @@ test('offers to cancel the jobs that have not left when it closes an order', asy
   expect(server.listRequests(`POST ${ORDER_PATH}/close`)[0].body).toEqual({ isCancellationRequested: true });
 });
 
-test("assigns a job with the order's load", async () => {
-  const { server } = await renderOrderDispatch();
-
-  await pressButton('Assign job');
-
-  expect(server.listRequests('POST /job-batches')[0].body).toMatchObject({
-    orderId: ORDER.id,
-    cargo: 'Coal',
-    plannedWeightT: 34,
-    loading: ORDER.loading,
+test("clears a site's error in the order form once the site is added", async () => {
+  await renderRoute('OrderForm', undefined, {
+    'GET /sites': buildPage([buildSite({ name: 'North Shaft' })]),
+    'GET /geocode': buildPage([]),
   });
-});
+  await pressButton('Create order');
+  await screen.findByText('Add the loading site.');
 
-test('warns before a job exceeds the allocation', async () => {
-  await renderOrderDispatch();
+  await pressButton(/^Loading site/);
+  await pressButton(/^North Shaft/);
+  await pressButton('Use this site');
 
-  expect(await screen.findByText('This is 2 t more than Ridgeway Haulage has left.')).toBeOnTheScreen();
-});
-
-test('names a driver whose transporter has no allocation', async () => {
-  await renderOrderDispatch({ ...DRIVER, transporterId: 'other-transporter' });
-
-  await pressButton('Assign job');
-
-  expect(
-    await screen.findByText('The company of Zanele Khumalo has no tonnes on O-000012.'),
-  ).toBeOnTheScreen();
-});
-
-test('sends no orderId once the order is removed from the form', async () => {
-  const { server } = await renderOrderDispatch({ ...DRIVER, transporterId: 'other-transporter' });
-  await pressButton('Assign job');
-  await pressButton('Leave off this order');
-
-  await pressButton('Assign job');
-
-  expect(server.listRequests('POST /job-batches')[0].body).not.toHaveProperty('orderId');
+  await screen.findByText('North Shaft');
+  expect(screen.queryByText('Add the loading site.')).toBeNull();
 });
 
 test('edits the stored order when a create is retried after a lost response', async () => {
@@ -139,42 +98,4 @@ test("replaces a colleague's value only on a second save", async () => {
   expect(bodies).toMatchObject(
     [100, 120].map((targetWeightT) => ({ targetWeightT: 150, original: { targetWeightT } })),
   );
-});
-
-describe('the next load', () => {
-  const job = buildJob({ status: 'delivered' });
-  const nextJob = buildJob({ ref: 'J-004822' });
-  const route = `POST /jobs/${job.id}/next-load`;
-
-  function renderDeliveryComplete() {
-    const runtime = createTestRuntime();
-    runtime.server.setData('GET /next-load-offer', { jobId: job.id });
-    return renderApp({
-      runtime,
-      jobs: [job, nextJob],
-      route: { name: 'DeliveryComplete', params: { jobId: job.id } },
-    });
-  }
-
-  test('keeps its ID when it is taken again after a lost response', async () => {
-    const { server } = await renderDeliveryComplete();
-    await pressButton('Take the next load');
-    await screen.findByText(/Cannot reach Haulnote/);
-    server.setData(route, nextJob);
-
-    await pressButton('Take the next load');
-
-    await screen.findByText('J-004822 is yours');
-    const [firstRequest, secondRequest] = server.listRequests(route);
-    expect(secondRequest.body).toEqual(firstRequest.body);
-  });
-
-  test('says so when another driver took the last one', async () => {
-    const { server } = await renderDeliveryComplete();
-    server.setError(route, 409, 'order_filled');
-
-    await pressButton('Take the next load');
-
-    expect(await screen.findByText('No whole load is left on this order.')).toBeOnTheScreen();
-  });
 });

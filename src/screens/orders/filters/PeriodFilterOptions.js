@@ -1,27 +1,32 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, ItemRow } from '../../../components/ui';
+import ChoiceChips from '../../../components/forms/ChoiceChips';
+import { Button } from '../../../components/ui';
 import { useOrganisationDate } from '../../../hooks/useOrganisationDate';
 import PeriodFields from '../../reports/PeriodFields';
-import { getPresetPeriod, PERIOD_PRESETS } from '../../reports/reportPeriods';
+import { getWholePresetPeriod, PERIOD_PRESETS } from '../../reports/reportPeriods';
 
 export default function PeriodFilterOptions({ value, onSelect }) {
   const { t } = useTranslation();
   const currentDate = useOrganisationDate();
-  const [period, setPeriod] = useState(value ?? getPresetPeriod('today', currentDate));
+  // Pickups are also planned for the days after today.
+  const getPeriod = (preset) => getWholePresetPeriod(preset, currentDate);
+  const [period, setPeriod] = useState(value ?? getPeriod('today'));
+
+  function isSelectedPreset(preset) {
+    const { startDate, endDate } = getPeriod(preset);
+    return startDate === value?.startDate && endDate === value.endDate;
+  }
 
   return (
     <>
-      <View>
-        {PERIOD_PRESETS.map((preset) => (
-          <ItemRow
-            key={preset}
-            title={t(`reports.period.${preset}`)}
-            onPress={() => onSelect(getPresetPeriod(preset, currentDate))}
-          />
-        ))}
-      </View>
+      <ChoiceChips
+        label={t('reports.period.label')}
+        values={PERIOD_PRESETS}
+        getLabel={(preset) => t(`reports.period.${preset}`)}
+        value={PERIOD_PRESETS.find(isSelectedPreset)}
+        onChange={(preset) => onSelect(getPeriod(preset))}
+      />
       <PeriodFields defaultPeriod={period} onChange={setPeriod} onInvalid={() => setPeriod(null)} />
       <Button
         icon="checkmark"

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import FormTextField from '../../../components/forms/FormTextField';
 import { Text } from '../../../components/ui';
 
@@ -22,8 +23,19 @@ export default function QuantityField({ parseText, symbol, ...props }) {
     <FormTextField
       inputMode="decimal"
       validate={validateQuantity}
-      leading={symbol ? <Text color="textMuted">{symbol}</Text> : null}
+      leading={
+        symbol ? (
+          <Text color="textMuted" style={styles.symbol}>
+            {symbol}
+          </Text>
+        ) : null
+      }
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On the input's line, below the label.
+  symbol: { alignSelf: 'flex-end' },
+});

@@ -1,8 +1,11 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { IconButton, IconTile, ItemRow, Notice, RowGroup } from '../../../components/ui';
 import { findAllocation, findOrderMismatch } from '../../../domain/orders';
+import { spacing } from '../../../theme/tokens';
 import { joinDetails, preventLineBreaks } from '../../../utils/text';
+import FormSection from '../../jobs/form/FormSection';
 import { setFormValues } from '../../jobs/form/jobValues';
 import RowError from '../../jobs/form/RowError';
 import { formatOrderIdentity, formatRemainder } from '../orderText';
@@ -31,24 +34,32 @@ function SelectedOrder({ orderId, isEditing, onRemove }) {
 
   const { fieldState } = useController({ name: 'orderId', rules: { validate: validateJob } });
   const removeButton = !isEditing && (
-    <IconButton icon="close" color="textMuted" label={t('orders.dispatch.remove')} onPress={onRemove} />
+    <IconButton
+      icon="close"
+      color="textMuted"
+      label={t('orders.dispatch.remove')}
+      onPress={onRemove}
+      style={styles.removeButton}
+    />
   );
 
   return (
-    <RowGroup>
-      <>
-        <ItemRow
-          leading={<IconTile icon="layers-outline" />}
-          title={joinDetails(t('orders.order'), order?.ref)}
-          subtitle={
-            order &&
-            joinDetails(order.customerName, order.customerRef, preventLineBreaks(formatRemainder(order)))
-          }
-          trailing={removeButton}
-        />
-        <RowError error={fieldState.error} />
-      </>
-    </RowGroup>
+    <FormSection title={t('orders.order')}>
+      <RowGroup>
+        <>
+          <ItemRow
+            leading={<IconTile icon="layers-outline" />}
+            title={order?.ref ?? t('common.loading')}
+            subtitle={
+              order &&
+              joinDetails(order.customerName, order.customerRef, preventLineBreaks(formatRemainder(order)))
+            }
+            trailing={removeButton}
+          />
+          <RowError error={fieldState.error} />
+        </>
+      </RowGroup>
+    </FormSection>
   );
 }
 
@@ -64,6 +75,7 @@ function OrderSuggestions({ load, onSelect }) {
         key={order.id}
         tone="info"
         icon="layers-outline"
+        style={styles.suggestion}
         text={t('orders.dispatch.suggestion', { order: formatOrderIdentity(order) })}
         action={{ label: t('orders.dispatch.add'), onPress: () => onSelect(order.id) }}
       />
@@ -88,3 +100,8 @@ export default function JobFormOrderSection({ isEditing }) {
   if (isEditing || !loading || !offloading) return null;
   return <OrderSuggestions load={{ cargo, loading, offloading }} onSelect={changeOrder} />;
 }
+
+const styles = StyleSheet.create({
+  removeButton: { marginRight: -spacing.md },
+  suggestion: { marginBottom: spacing.sm },
+});

@@ -1,24 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import GradientCard from '../../../components/GradientCard';
-import { FigureText, RowGroup, Text } from '../../../components/ui';
+import TotalText from '../../../components/TotalText';
+import { RowGroup, Text } from '../../../components/ui';
 import { formatMoney } from '../../../domain/money';
 import { useCurrentUser } from '../../../hooks/useSession';
-import { spacing } from '../../../theme/tokens';
 import AmountRow from './AmountRow';
 import { describeCharge, formatLoadTotals } from './statementText';
-
-const DISPLAY_CHARACTER_WIDTH = 19.2;
-const HORIZONTAL_PADDING = 2 * (spacing.lg + spacing.xl);
 
 /** The total and the charges of a draft or a statement. */
 export default function StatementFigures({ figures }) {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
-  const { width, fontScale } = useWindowDimensions();
-  const totalText = formatMoney(figures.totalAmount, figures);
-  // An amount must not wrap between its digits.
-  const isLong = totalText.length * DISPLAY_CHARACTER_WIDTH * fontScale > width - HORIZONTAL_PADDING;
 
   return (
     <>
@@ -26,7 +18,7 @@ export default function StatementFigures({ figures }) {
         <Text variant="label" color="onFillMuted">
           {t(figures.status === 'void' ? 'statements.total.void' : `statements.total.${role}`)}
         </Text>
-        <FigureText variant={isLong ? 'monoLarge' : 'monoDisplay'} color="onFill" value={totalText} />
+        <TotalText value={formatMoney(figures.totalAmount, figures)} />
         <Text variant="small" color="onFillMuted">
           {formatLoadTotals(figures.loadCount, figures.paidWeightT)}
         </Text>

@@ -37,7 +37,7 @@ function LineRow({ line, currencyFields, onPress }) {
         {joinDetails(
           formatDay(line.deliveredAt),
           line.vehicleReg,
-          formatWeight(line.paidWeightT),
+          preventLineBreaks(formatWeight(line.paidWeightT)),
           line.paidStandingMinutes > 0 &&
             preventLineBreaks(
               t('statements.standing', { duration: formatMinutes(line.paidStandingMinutes) }),

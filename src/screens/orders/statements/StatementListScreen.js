@@ -1,14 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import ListCard from '../../../components/ListCard';
 import NavigationBar from '../../../components/NavigationBar';
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
-import { Badge, EmptyState, GroupedRow, IconTile, ItemRow, RowGroupSkeleton } from '../../../components/ui';
+import {
+  Badge,
+  Column,
+  EmptyState,
+  GroupedRow,
+  GroupTitle,
+  IconTile,
+  ItemRow,
+  RowGroupSkeleton,
+} from '../../../components/ui';
 import { formatMoney } from '../../../domain/money';
 import { useCurrentUser } from '../../../hooks/useSession';
+import { spacing } from '../../../theme/tokens';
 import { formatDay } from '../../../utils/dates';
-import { joinDetails, preventLineBreaks } from '../../../utils/text';
+import { joinDetails } from '../../../utils/text';
 import { formatEndDate, formatLoadTotals } from './statementText';
 import { useDrafts, useStatements } from './useStatements';
 
@@ -17,27 +28,23 @@ function DraftsCard({ list }) {
   const navigation = useNavigation();
 
   function renderDraft({ transporterId, transporterName, loadCount, weightT, firstDeliveredAt }) {
+    const waitingText = t('statements.since', { day: formatDay(firstDeliveredAt, { isInline: true }) });
     return (
       <ItemRow
         key={transporterId}
         leading={<IconTile icon="create-outline" />}
         title={transporterName}
-        subtitle={joinDetails(
-          formatLoadTotals(loadCount, weightT),
-          t('statements.since', { day: preventLineBreaks(formatDay(firstDeliveredAt, { isInline: true })) }),
-        )}
+        subtitle={`${formatLoadTotals(loadCount, weightT)}\n${waitingText}`}
         onPress={() => navigation.navigate('StatementDraft', { transporterId, transporterName })}
       />
     );
   }
 
   return (
-    <ListCard
-      title={t('statements.drafts')}
-      list={list}
-      emptyText={t('statements.noDrafts')}
-      renderRow={renderDraft}
-    />
+    <Column gap="md" style={styles.drafts}>
+      <GroupTitle>{t('statements.drafts')}</GroupTitle>
+      <ListCard list={list} emptyText={t('statements.noDrafts')} renderRow={renderDraft} />
+    </Column>
   );
 }
 
@@ -100,3 +107,7 @@ export default function StatementListScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  drafts: { marginBottom: spacing.sm },
+});

@@ -6,7 +6,16 @@ import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import ColumnsCard from '../../../components/spreadsheets/ColumnsCard';
-import { Button, Chip, ChipRow, ErrorNotice, GroupedRow, Notice, ProgressBar } from '../../../components/ui';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  ErrorNotice,
+  GroupedRow,
+  Notice,
+  ProgressBar,
+  Text,
+} from '../../../components/ui';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { joinDetails } from '../../../utils/text';
@@ -16,6 +25,7 @@ import TicketRow from './TicketRow';
 import { groupRowsByStatus, hasRequiredColumns, TICKET_STATUSES } from './ticketRows';
 
 const COLUMN_FIELDS = ['ticketNo', 'weightT', 'vehicleReg', 'firstWeightT', 'secondWeightT'];
+const EXPLAINED_STATUSES = ['only_in_file', 'only_in_app'];
 
 function MatchFooter({ pendingRows, acceptance, onRestart }) {
   const { t } = useTranslation();
@@ -87,6 +97,11 @@ export default function MatchResults({ selection, match, onRestart }) {
           />
         ))}
       </ChipRow>
+      {EXPLAINED_STATUSES.includes(status) && (
+        <Text variant="small" color="textMuted">
+          {t(`tickets.statusHint.${status}`)}
+        </Text>
+      )}
     </>
   );
 

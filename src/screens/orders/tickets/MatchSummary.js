@@ -9,7 +9,11 @@ export default function MatchSummary({ rowsByStatus, hasVehicleColumn }) {
   const matchedCount = rowsByStatus.matched.length;
   const differentCount = rowsByStatus.different.length;
   const unmatchedCount = rowsByStatus.only_in_file.length + rowsByStatus.invalid.length;
-  const criteriaText = t(hasVehicleColumn ? 'tickets.sameWithVehicle' : 'tickets.same');
+  const acceptedCount = rowsByStatus.matched.filter(({ proof }) => proof.review === 'accepted').length;
+  const matchLines = [
+    t(hasVehicleColumn ? 'tickets.sameWithVehicle' : 'tickets.same'),
+    acceptedCount > 0 && t('tickets.acceptedCount', { acceptedCount }),
+  ].filter(Boolean);
 
   return (
     <Card style={styles.card}>
@@ -22,7 +26,7 @@ export default function MatchSummary({ rowsByStatus, hasVehicleColumn }) {
           )
         }
         title={t('tickets.summary', { matchedCount, count: matchedCount + differentCount + unmatchedCount })}
-        subtitle={matchedCount > 0 ? criteriaText : t('tickets.noMatchHint')}
+        subtitle={matchedCount > 0 ? matchLines.join('\n') : t('tickets.noMatchHint')}
       />
       <StackedBar
         parts={[

@@ -44,7 +44,7 @@ export default function TicketRow({ row, onOpen }) {
         error ? (
           <IconTile icon="alert-circle-outline" tone="error" />
         ) : (
-          <IconTile icon="grid-outline" tone="warning" />
+          <IconTile icon="receipt-outline" tone="warning" />
         )
       }
       title={title}

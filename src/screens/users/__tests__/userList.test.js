@@ -92,7 +92,7 @@ test("offers a transporter no revocation of a colleague's invitation", async () 
 
   await pressButton(/Zanele Khumalo/);
 
-  expect(screen.getByRole('button', { name: 'Text them' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Text from my phone' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Revoke invitation' })).toBeNull();
 });
 

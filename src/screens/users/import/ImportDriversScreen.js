@@ -29,7 +29,7 @@ function FileChoice({ header, spreadsheet }) {
     <Screen header={header} banners={null} footer={footer}>
       <ScrollBody>
         <EmptyState
-          icon="grid-outline"
+          icon="people-outline"
           title={t('driverImport.intro.title')}
           message={t('driverImport.intro.message')}
           action={{

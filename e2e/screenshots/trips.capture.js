@@ -1,0 +1,109 @@
+import { recordLaneTrip } from '../../server/src/services/tracking/lanes.js';
+import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
+import { addJob, advanceJob, buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
+import {
+  createLaneFixture,
+  getRoadLocation,
+  ROAD_MINUTES,
+  startRoadTrip,
+} from '../../server/test/support/laneFixtures.js';
+import { getServerTime, MINUTE_MS, postUsualStop } from '../../server/test/support/trackingFixtures.js';
+import { getVisibleText, openJob, openTab, pressButton } from '../support/actions.js';
+import { chooseJobAction } from '../support/dispatchActions.js';
+import { captureScreen } from './support/captureScreen.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
+
+const DRIVEN_MINUTES = 40;
+
+async function createEndedTripFixture(server) {
+  const users = await createOrganisationFixture(server);
+  await postUsualStop(users.admin, { name: 'Kriel truck stop', ...getRoadLocation(35) });
+  server.dependencies.clock.advanceTime(-8 * 60 * MINUTE_MS);
+  const trip = await startRoadTrip(server, users, {
+    offloading: buildSite({
+      name: 'Tutuka Power Station',
+      town: 'Standerton',
+      ...getRoadLocation(ROAD_MINUTES),
+    }),
+  });
+  for (const [standingMinutes, drivingMinutes] of [
+    [78, 35],
+    [25, 35],
+    [110, 30],
+  ]) {
+    await trip.simulateStop(standingMinutes);
+    await trip.simulateDriving(drivingMinutes);
+  }
+  await trip.simulateStop(65);
+  const job = await advanceJob(trip.driver, trip.job, 'delivered');
+  server.dependencies.clock.setCurrentTime(new Date());
+  return { ...users, job };
+}
+
+test('ended trip', async ({ server, openApp }) => {
+  const { admin, job } = await createEndedTripFixture(server);
+  const page = await openApp(admin);
+  await openTab(page, 'Completed');
+  await openJob(page, job);
+  await pressButton(page, /View route/);
+  await captureVariants(page, 'map-ended-trip', page.getByTestId('stop-marker'));
+});
+
+test('ETA from a lane of one trip', async ({ server, openApp }) => {
+  server.dependencies.clock.advanceTime(-(ROAD_MINUTES + DRIVEN_MINUTES) * MINUTE_MS);
+  const { admin, trip } = await createLaneFixture(server, [0]);
+  await trip.simulateDriving(DRIVEN_MINUTES);
+  const page = await openApp(admin);
+  await openTab(page, 'In progress');
+  await openJob(page, trip.job);
+  await captureScreen(page, 'map-eta-without-range', 'From 1 earlier trip, stops included');
+});
+
+test('usual stops', async ({ server, openApp }) => {
+  const { admin } = await createOrganisationFixture(server);
+  await postUsualStop(admin);
+  const page = await openApp(admin);
+  await openTab(page, 'Office');
+  await pressButton(page, /^Usual stops/);
+  await captureVariants(page, 'map-usual-stops', 'Near Ermelo');
+
+  await pressButton(page, /^Ermelo truck stop/);
+  await captureScreen(page, 'map-usual-stop-remove', 'Remove Ermelo truck stop?');
+
+  await pressButton(page, 'Remove usual stop');
+  await pressButton(page, /^Usual stops/);
+  await captureScreen(page, 'map-usual-stops-empty', /^None yet/);
+});
+
+test('lane in the job form', async ({ server, openApp }) => {
+  const { admin, job } = await createEndedTripFixture(server);
+  await recordLaneTrip(server.dependencies, { jobId: job.id });
+  const offloading = buildSite({
+    ...getRoadLocation(ROAD_MINUTES),
+    name: job.offloading.name,
+    town: job.offloading.town,
+    windowEnd: getServerTime(server, 120),
+  });
+  const loading = buildSite({ windowEnd: getServerTime(server, 180) });
+  const nextJob = await addJob({ transporter: admin, driver: { id: job.driverId } }, { loading, offloading });
+  const page = await openApp(admin);
+  await openTab(page, 'Assigned');
+  await openJob(page, nextJob);
+  await chooseJobAction(page, 'Edit job');
+  await captureVariants(page, 'map-lane-warning', /will miss the offloading window/);
+
+  await pressButton(page, /will miss the offloading window/);
+  await page.getByRole('button', { name: offloading.name }).click();
+  await getVisibleText(page, /^This trip usually takes/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'map-lane-suggestion', /^This trip usually takes/);
+});
+
+test('route of a delivered job without positions', async ({ server, openApp }) => {
+  const { transporter, job } = await createJobFixture(server, { status: 'delivered' });
+  const page = await openApp(transporter);
+  await openTab(page, 'Completed');
+  await openJob(page, job);
+  await pressButton(page, /View route/);
+  await captureScreen(page, 'map-job-route-delivered', page.getByTestId('basemap-tile'));
+});
