@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import pLimit from 'p-limit';
 import { UnsupportedFileError } from '../domain/errors.js';
 import { createWorkerThread } from './workerThread.js';
 
@@ -12,18 +14,22 @@ const LIMIT_DEFECT = {
 export function createPdfWorkers() {
   const validator = createWorkerThread(VALIDATOR);
   const renderer = createWorkerThread(RENDERER);
+  // A waiting upload holds no bytes in memory.
+  const validateInOrder = pLimit(1);
 
-  function findDefect(filePath) {
-    return validator.callFunction('findPdfDefect', filePath).catch((error) => {
+  function findDefect(bytes) {
+    return validator.callFunction('findPdfDefect', bytes).catch((error) => {
       if (error.name === 'AbortError') return LIMIT_DEFECT;
       throw error;
     });
   }
 
-  async function assertPdfReadable(filePath) {
-    let defect = await findDefect(filePath);
+  async function validatePdf(filePath) {
+    // Read here, so that a slow disk does not count towards the validator's timeout.
+    const bytes = await readFile(filePath);
+    let defect = await findDefect(bytes);
     // Memory is measured for the whole process, so an export may have caused the growth.
-    if (defect === LIMIT_DEFECT) defect = await findDefect(filePath);
+    if (defect === LIMIT_DEFECT) defect = await findDefect(bytes);
     if (defect) throw new UnsupportedFileError(defect.reason, defect.message);
   }
 
@@ -33,5 +39,9 @@ export function createPdfWorkers() {
     return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   }
 
-  return { assertPdfReadable, renderPdf, close: () => Promise.all([validator.close(), renderer.close()]) };
+  return {
+    assertPdfReadable: (filePath) => validateInOrder(validatePdf, filePath),
+    renderPdf,
+    close: () => Promise.all([validator.close(), renderer.close()]),
+  };
 }

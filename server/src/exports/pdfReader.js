@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
 
 const DAMAGED_DEFECT = { reason: 'damaged', message: 'file is a truncated or damaged PDF' };
@@ -16,17 +15,19 @@ function isTruncated(bytes) {
 
 /**
  * Runs in a worker thread.
+ * @param {Uint8Array} fileBytes
  * @returns {Promise<{ reason: string, message: string } | null>} Null for a PDF that opens.
  * @public
  */
-export async function findPdfDefect(filePath) {
-  const bytes = await readFile(filePath);
+export async function findPdfDefect(fileBytes) {
+  const bytes = Buffer.from(fileBytes.buffer, fileBytes.byteOffset, fileBytes.byteLength);
   if (isTruncated(bytes)) return DAMAGED_DEFECT;
   try {
     const pdf = await loadPdf(bytes);
     return pdf.getPageCount() > 0 ? null : DAMAGED_DEFECT;
   } catch (error) {
-    // pdf-lib has no error class or code for this.
+    // Neither V8 nor pdf-lib has an error code for these.
+    if (/allocation failed/.test(error.message)) throw error;
     return /password/i.test(error.message) ? PASSWORD_DEFECT : DAMAGED_DEFECT;
   }
 }

@@ -11,7 +11,7 @@ export async function prepareUpload({ imageProcessor, mediaStorage, pdfWorkers }
   const file = await mediaStorage.inspectUpload(uploadPath);
   assertFileAllowed(file, allowedTypes);
   if (file.mime === PDF_TYPE) await pdfWorkers.assertPdfReadable(uploadPath);
-  else await imageProcessor.assertImageReadable(uploadPath, file.sizeBytes);
+  else await imageProcessor.assertImageReadable(uploadPath);
   return { ...file, uploadPath, objectKey: randomUUID() };
 }
 
