@@ -50,6 +50,14 @@ export async function startRoadTrip(server, users, jobFields) {
     );
   }
 
+  /** Drives straight east at 1 km a minute, without progress along the road. A negative distance leads west. */
+  function simulateSideTrip(distanceKm) {
+    return reportPositions(Math.abs(distanceKm), () => {
+      location = { ...location, lng: location.lng + Math.sign(distanceKm) / 100 };
+      return location;
+    });
+  }
+
   async function recordArrival() {
     await postStatus(driver, job, 'at_offloading').expect(200);
     await recordLaneTrip(server.dependencies, { jobId: job.id });
@@ -61,6 +69,7 @@ export async function startRoadTrip(server, users, jobFields) {
     driver,
     job,
     simulateDriving,
+    simulateSideTrip,
     simulateStop,
     recordArrival,
     fetchRoute: () => fetchRoute(users.admin, job),

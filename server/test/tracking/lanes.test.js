@@ -1,7 +1,7 @@
 import { lineString } from '@turf/helpers';
 import { nearestPointOnLine } from '@turf/nearest-point-on-line';
 import { describe, expect, test } from 'vitest';
-import { decodePolyline, toCoordinates } from '../../src/domain/geography/geometry.js';
+import { decodePolyline, getDistanceKm, toCoordinates } from '../../src/domain/geography/geometry.js';
 import { deleteDueUsers } from '../../src/services/accounts/deletion.js';
 import { removeExpiredLaneTrips } from '../../src/services/tracking/lanes.js';
 import { addJob, buildSite, createJobFixture, fetchJob } from '../support/jobFixtures.js';
@@ -51,6 +51,61 @@ describe("a lane's line", () => {
     await trip.recordArrival();
 
     expect(getOffsetKm((await trip.fetchRoute()).routePolyline, getRoadLocation(45))).toBeLessThan(0.1);
+  });
+
+  test.each([
+    [1, 5],
+    [3, 480],
+    [40, 480],
+  ])('omits a side trip of %i km to a stop of %i minutes', async (distanceKm, stopMinutes) => {
+    const { trip } = await createLaneFixture(server, []);
+    await trip.simulateDriving(25);
+    await trip.simulateSideTrip(distanceKm);
+    await trip.simulateStop(stopMinutes);
+    await trip.simulateSideTrip(-distanceKm);
+    await trip.simulateDriving(75);
+
+    await trip.recordArrival();
+
+    const { routePolyline } = await trip.fetchRoute();
+    expect(getOffsetKm(routePolyline, getRoadLocation(25, distanceKm))).toBeGreaterThan(0.95 * distanceKm);
+  });
+
+  test('omits a detour to a stop that rejoins the road further on', async () => {
+    const { trip } = await createLaneFixture(server, []);
+    await trip.simulateDriving(22);
+    await trip.simulateSideTrip(4);
+    await trip.simulateDriving(3, { offsetKm: 4 });
+    await trip.simulateStop(60);
+    await trip.simulateDriving(3, { offsetKm: 4 });
+    await trip.simulateSideTrip(-4);
+    await trip.simulateDriving(72);
+
+    await trip.recordArrival();
+
+    expect(getOffsetKm((await trip.fetchRoute()).routePolyline, getRoadLocation(25, 4))).toBeGreaterThan(3.8);
+  });
+
+  test('omits the location beyond the site at which the driver recorded the arrival', async () => {
+    const { trip } = await createLaneFixture(server, []);
+    await trip.simulateDriving(ROAD_MINUTES);
+    await trip.simulateSideTrip(4);
+
+    await trip.recordArrival();
+
+    const lineEnd = decodePolyline((await trip.fetchRoute()).routePolyline).at(-1);
+    expect(getDistanceKm(lineEnd, trip.job.offloading)).toBeLessThan(0.1);
+  });
+
+  test('keeps the road around a stop that is on it', async () => {
+    const { trip } = await createLaneFixture(server, [480]);
+
+    const { routePolyline } = await trip.fetchRoute();
+
+    const offsetsKm = [25, 45, 50, 55, 75].map((progress) =>
+      getOffsetKm(routePolyline, getRoadLocation(progress)),
+    );
+    expect(Math.max(...offsetsKm)).toBeLessThan(0.1);
   });
 
   test.each([

@@ -1,5 +1,6 @@
-import { encodePolyline, getDistanceKm } from '../geography/geometry.js';
+import { decodePolyline, encodePolyline, getDistanceKm } from '../geography/geometry.js';
 import { isNearSite } from './routes.js';
+import { buildSharedLine } from './sharedLine.js';
 import { encodeSimplifiedPolyline } from './simplifiedPolyline.js';
 import { findMinimum, sumValues } from './statistics.js';
 import { listStops } from './stops.js';
@@ -77,8 +78,10 @@ export function summarizeLaneTrip(trail, job) {
   if (arrivalTime === leg[0].at || missingShare > MAX_MISSING_SHARE) return null;
 
   const checkpoints = selectCheckpoints(leg);
+  const polyline = encodeSimplifiedPolyline(leg);
   return {
-    polyline: encodeSimplifiedPolyline(leg),
+    polyline,
+    sharedPolyline: encodePolyline(buildSharedLine(decodePolyline(polyline), leg, job)),
     sparseShare: getShareAbove(MAX_DETAILED_SEGMENT_KM),
     checkpointPolyline: encodePolyline(checkpoints),
     remainingSeconds: checkpoints.map(({ at }) => Math.max(Math.round((arrivalTime - at) / 1000), 0)),

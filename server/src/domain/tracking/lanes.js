@@ -61,11 +61,11 @@ function sampleTrip(trip, line) {
 
 /**
  * Builds a lane from the results of `summarizeLaneTrip`, newest first. `model.remainingSeconds` has one array of
- * samples for each key of QUANTILES.
+ * samples for each key of QUANTILES. The model's lines keep their detours, and never leave the server.
  */
 export function buildLane(tripSummaries) {
   const trips = tripSummaries.map(decodeTrip);
-  const { line, polyline } = selectReferenceTrip(trips);
+  const { line, sharedPolyline } = selectReferenceTrip(trips);
   const samplesByTrip = trips.map((trip) => sampleTrip(trip, line));
   const sortedSamples = samplesByTrip[0].map((sample, index) =>
     samplesByTrip.map((samples) => samples[index]).sort((first, second) => first - second),
@@ -80,7 +80,7 @@ export function buildLane(tripSummaries) {
 
   return {
     tripCount: trips.length,
-    polyline,
+    polyline: sharedPolyline,
     durationSeconds: remainingSeconds.median[0],
     model: { tripCount: trips.length, line, otherLines, remainingSeconds },
   };
