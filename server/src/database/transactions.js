@@ -8,3 +8,11 @@ export function runAfterCommit(transaction, callback) {
 export async function acquireAdvisoryLock(transaction, key) {
   await transaction.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [key]);
 }
+
+/** `acquireAdvisoryLock` for several keys, in one statement and in an order that cannot deadlock. */
+export async function acquireAdvisoryLocks(transaction, keys) {
+  await transaction.raw(
+    'select pg_advisory_xact_lock(hashtextextended(key, 0)) from unnest(?::text[]) as key',
+    [keys.toSorted()],
+  );
+}

@@ -37,3 +37,14 @@ export function isAlertRequired(condition, usualStops) {
   if (isObservedBeforeLoading(condition)) return false;
   return condition.kind === 'off_route' || !isExpectedStop(condition, usualStops);
 }
+
+/** True when two jobs on one vehicle report the same stop or detour. A wait belongs to one job's site. */
+export function isSameOccurrence(alert, otherAlert) {
+  return (
+    alert.kind !== 'long_wait' &&
+    alert.kind === otherAlert.kind &&
+    alert.job.driverId === otherAlert.job.driverId &&
+    alert.startedAt <= otherAlert.dueAt &&
+    otherAlert.startedAt <= alert.dueAt
+  );
+}

@@ -87,7 +87,16 @@ export function claimAlerts(db, alerts) {
     .onConflict(['jobId', 'kind'])
     .merge()
     .whereRaw('job_alerts.due_at < excluded.started_at')
-    .returning(['jobId', 'kind', 'startedAt', 'town']);
+    .returning(['jobId', 'kind', 'startedAt', 'dueAt', 'town']);
+}
+
+/** The stored occurrences of the drivers' jobs in progress. `job` has the fields that decide the recipients. */
+export async function listDriverAlerts(db, driverIds) {
+  const rows = await db('jobAlerts')
+    .join('jobs', 'jobs.id', 'jobId')
+    .whereRaw("segment = 'in_progress' and driver_id = any(?)", [driverIds])
+    .select('kind', 'startedAt', 'dueAt', 'orgId', 'transporterId', 'driverId', 'createdBy');
+  return rows.map(({ kind, startedAt, dueAt, ...job }) => ({ kind, startedAt, dueAt, job }));
 }
 
 export async function setAlertsActive(db, alerts, isActive) {

@@ -1,11 +1,13 @@
 import pLimit from 'p-limit';
 import { enqueueTask } from '../../database/tasks.js';
-import { isAlertRequired } from '../../domain/tracking/alertConditions.js';
+import { acquireAdvisoryLocks } from '../../database/transactions.js';
+import { isAlertRequired, isSameOccurrence } from '../../domain/tracking/alertConditions.js';
 import { listResponsibleStaffIds } from '../../repositories/notifications/recipients.js';
 import {
   claimAlerts,
   deleteEndedJobAlerts,
   listAlertedJobs,
+  listDriverAlerts,
   listDueAlerts,
   listStoredAlerts,
   setAlertsActive,
@@ -55,13 +57,37 @@ function buildNotification(job, { kind, startedAt, town }, currentTime) {
 }
 
 /** Jobs with the same transporter and creator have the same recipients, so a run reads each list once. */
-function createRecipientLookup(db) {
+function createRecipientLookup() {
   const recipientIdsByKey = new Map();
-  return function listRecipientIds(job) {
+  return async function listRecipientIds(transaction, job) {
     const key = `${job.transporterId} ${job.createdBy}`;
-    if (!recipientIdsByKey.has(key)) recipientIdsByKey.set(key, listResponsibleStaffIds(db, job));
+    if (!recipientIdsByKey.has(key))
+      recipientIdsByKey.set(key, await listResponsibleStaffIds(transaction, job));
     return recipientIdsByKey.get(key);
   };
+}
+
+/** Stores `alerts`. Returns the new ones, each with the `recipientIds` whom no other job has told of its occurrence. */
+async function claimAlertsWithRecipients(transaction, alerts, jobs, listRecipientIds) {
+  const driverIds = jobs.map(({ driverId }) => driverId);
+  await acquireAdvisoryLocks(
+    transaction,
+    driverIds.map((driverId) => `tracking-alerts:${driverId}`),
+  );
+  const raisedAlerts = await listDriverAlerts(transaction, driverIds);
+  const claimedAlerts = [];
+
+  for (const row of await claimAlerts(transaction, alerts)) {
+    const job = jobs.find(({ id }) => id === row.jobId);
+    const alert = { ...row, job };
+    const recipientIds = new Set(await listRecipientIds(transaction, job));
+    for (const otherAlert of raisedAlerts.filter((raisedAlert) => isSameOccurrence(alert, raisedAlert))) {
+      for (const userId of await listRecipientIds(transaction, otherAlert.job)) recipientIds.delete(userId);
+    }
+    raisedAlerts.push(alert);
+    claimedAlerts.push({ ...alert, recipientIds: [...recipientIds] });
+  }
+  return claimedAlerts;
 }
 
 async function raiseAlerts(dependencies, newAlerts, currentTime, listRecipientIds) {
@@ -71,16 +97,13 @@ async function raiseAlerts(dependencies, newAlerts, currentTime, listRecipientId
     newAlerts.map(({ kind, cluster }) => (kind === 'long_wait' ? null : cluster)),
   );
   const alerts = newAlerts.map((alert, index) => ({ ...alert, town: locations[index]?.town ?? null }));
-
   const jobs = await listAlertedJobs(db, alerts);
-  for (const job of jobs) job.recipientIds = await listRecipientIds(job);
 
   await db.transaction(async (transaction) => {
-    const claimedAlerts = await claimAlerts(transaction, alerts);
+    const claimedAlerts = await claimAlertsWithRecipients(transaction, alerts, jobs, listRecipientIds);
     const notifications = claimedAlerts.flatMap((alert) => {
-      const job = jobs.find(({ id }) => id === alert.jobId);
-      const content = toJobContent(job, buildNotification(job, alert, currentTime));
-      return job.recipientIds.map((userId) => ({ ...content, userId }));
+      const content = toJobContent(alert.job, buildNotification(alert.job, alert, currentTime));
+      return alert.recipientIds.map((userId) => ({ ...content, userId }));
     });
     await notifyEachUser(dependencies, transaction, notifications);
     for (const job of jobs) publishJobAfterCommit(dependencies, transaction, job);
@@ -113,7 +136,7 @@ export async function updateTrackingAlerts(dependencies, orgId = null) {
   await changeAlertActivity(dependencies, endedAlerts, false);
   await changeAlertActivity(dependencies, resumedAlerts, true);
 
-  const listRecipientIds = createRecipientLookup(db);
+  const listRecipientIds = createRecipientLookup();
   const batches = [];
   while (newAlerts.length > 0) batches.push(newAlerts.splice(0, TRANSACTION_ALERT_COUNT));
   await pLimit(TRANSACTION_CONCURRENCY).map(batches, (alerts) =>
