@@ -29,6 +29,7 @@ const COLUMNS = {
   orderRef: 'Order',
   customerName: 'Customer',
   customerRef: 'Customer reference',
+  otherTicketNumbers: 'Other tickets',
 };
 
 /** Yields one chunk a page, because compressing a chunk for each row is slow. An unknown value is an empty cell. */

@@ -43,7 +43,7 @@ test('writes a job as one row in local time', async () => {
   expect(await fetchDataRows(admin)).toEqual([
     'J-000001,2025-03-06 00:30,Ridgeway Haulage,Sipho Mahlangu,KX42RT MP,,"कोयला, ""A""",' +
       '"Highveld Colliery, Gate 3",eMalahleni,Dry Bulk Terminal,Richards Bay,2025-03-05 18:30,' +
-      '34,34,33.75,0.25,Yes,30,60,No,No,,,,No,,,',
+      '34,34,33.75,0.25,Yes,30,60,No,No,,,,No,,,,',
   ]);
 });
 

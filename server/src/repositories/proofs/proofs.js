@@ -79,6 +79,24 @@ export function listProofRows(db, job) {
     .orderBy('sequenceNumber');
 }
 
+/** A JSON array of the job's proofs for `summarizeTickets`, in a query on `jobs`. The filter is `listProofRows`'s. */
+export function selectTicketProofs(db) {
+  return db.raw(`(
+    select coalesce(
+      json_agg(
+        json_build_object(
+          'type', type, 'review', review, 'isHandedIn', is_handed_in,
+          'ticketNo', ticket_no, 'ticketKey', ticket_key, 'receivedBy', received_by
+        )
+        order by id in (jobs.loading_proof_id, jobs.offloading_proof_id) is true desc, sequence_number desc
+      ),
+      '[]'
+    )
+    from proofs
+    where job_id = jobs.id and transporter_id = jobs.transporter_id and not is_after_statement
+  )`);
+}
+
 export async function getVisibleProof(db, user, proofId) {
   const proof = await selectVisibleProofs(db, user).where('proofs.id', proofId).first();
   if (!proof) throw new NotFoundError('Proof', proofId);

@@ -1,8 +1,10 @@
 import { selectPage } from '../../database/pagination.js';
+import { summarizeTickets } from '../../domain/proofs/tickets.js';
 import { getDayEnd, getDayStart } from '../../domain/reports.js';
 import { filterByIds, filterPeriod } from '../jobs/filters.js';
 import { queryVisibleJobs } from '../jobs/jobs.js';
 import { NEWEST_FIRST_SORT, selectJobListItems } from '../jobs/lists.js';
+import { selectTicketProofs } from '../proofs/proofs.js';
 
 const EXPORT_ORDER = ['jobs.deliveredAt', 'jobs.id'];
 export const DELIVERY_SORT = { table: 'jobs', field: 'deliveredAt', direction: 'desc' };
@@ -98,8 +100,6 @@ function selectExportRows(db, timeZone, jobsQuery) {
     .orderBy(EXPORT_ORDER)
     .join('transporters', 'transporters.id', 'jobs.transporterId')
     .leftJoin('orders', 'orders.id', 'jobs.orderId')
-    .leftJoin('proofs as bills', 'bills.id', 'jobs.loadingProofId')
-    .leftJoin('proofs as receipts', 'receipts.id', 'jobs.offloadingProofId')
     .modify(joinDeliveryMeasures)
     .select(...EXPORT_ORDER, 'jobs.ref', 'jobs.cargo', 'jobs.vehicleReg', 'jobs.trailerReg')
     .select('jobs.plannedWeightT', 'jobs.loadedWeightT', 'jobs.deliveredWeightT')
@@ -114,9 +114,7 @@ function selectExportRows(db, timeZone, jobsQuery) {
       offloadingTown: db.raw("jobs.offloading ->> 'town'"),
       loadedAt: formatLocalTime('steps.loadedAt'),
       localDeliveredAt: formatLocalTime('jobs.deliveredAt'),
-      loadingTicketNo: 'bills.ticketNo',
-      offloadingTicketNo: 'receipts.ticketNo',
-      receivedBy: 'receipts.receivedBy',
+      ticketProofs: selectTicketProofs(db),
       isManuallyDelivered: db.raw('jobs.manual_delivery_at is not null'),
       orderRef: 'orders.ref',
       customerName: 'orders.customerName',
@@ -139,6 +137,6 @@ export async function* iterateExportPages(db, user, criteria) {
     }
 
     rows = await selectExportRows(db, user.timeZone, jobsQuery);
-    yield rows;
+    yield rows.map((row) => Object.assign(row, summarizeTickets(row.ticketProofs)));
   } while (rows.length === EXPORT_PAGE_SIZE);
 }
