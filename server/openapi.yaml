@@ -1857,6 +1857,11 @@ components:
 
   schemas:
     Id: { type: string, pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' }
+    RecordTransporterId:
+      description: >-
+        The job's `transporterId` when the record was written. A staff user's record belongs to that transporter, also
+        when the job has moved to another since. Without it, the record's device time decides. Ignored for a driver.
+      allOf: [ { $ref: '#/components/schemas/Id' } ]
     NullableId: { type: string, nullable: true, pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' }
     Instant:
       type: string
@@ -2346,6 +2351,7 @@ components:
         lat: { $ref: '#/components/schemas/NullableLatitude' }
         lng: { $ref: '#/components/schemas/NullableLongitude' }
         at: { $ref: '#/components/schemas/Instant' }
+        transporterId: { $ref: '#/components/schemas/RecordTransporterId' }
     IssueResolution:
       type: object
       additionalProperties: false
@@ -2742,6 +2748,7 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         jobId: { $ref: '#/components/schemas/Id' }
         issueId: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/RecordTransporterId' }
         file: { $ref: '#/components/schemas/File' }
     Photo:
       type: object
@@ -2757,6 +2764,7 @@ components:
         text: { $ref: '#/components/schemas/MessageText' }
         photoKey: { $ref: '#/components/schemas/NullableId' }
         sentAt: { $ref: '#/components/schemas/Instant' }
+        transporterId: { $ref: '#/components/schemas/RecordTransporterId' }
     Message:
       type: object
       description: Also the payload of the socket event `message:new`.
@@ -2801,6 +2809,7 @@ components:
         text: { $ref: '#/components/schemas/MessageText' }
         photoKey: { $ref: '#/components/schemas/NullableId' }
         sentAt: { $ref: '#/components/schemas/Instant' }
+        transporterId: { $ref: '#/components/schemas/RecordTransporterId' }
     MessageReadEvent:
       type: object
       additionalProperties: false
@@ -3091,6 +3100,7 @@ components:
         ticketNo: { $ref: '#/components/schemas/TicketNo' }
         receivedBy: { type: string, maxLength: 120 }
         replacesProofId: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/RecordTransporterId' }
     ProofReviewInput:
       type: object
       additionalProperties: false

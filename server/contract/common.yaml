@@ -60,6 +60,11 @@ components:
 
   schemas:
     Id: { type: string, pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' }
+    RecordTransporterId:
+      description: >-
+        The job's `transporterId` when the record was written. A staff user's record belongs to that transporter, also
+        when the job has moved to another since. Without it, the record's device time decides. Ignored for a driver.
+      allOf: [{ $ref: '#/components/schemas/Id' }]
     NullableId:
       { type: string, nullable: true, pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' }
     Instant:

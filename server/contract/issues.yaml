@@ -103,6 +103,7 @@ components:
         lat: { $ref: '#/components/schemas/NullableLatitude' }
         lng: { $ref: '#/components/schemas/NullableLongitude' }
         at: { $ref: '#/components/schemas/Instant' }
+        transporterId: { $ref: '#/components/schemas/RecordTransporterId' }
     IssueResolution:
       type: object
       additionalProperties: false

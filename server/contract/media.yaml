@@ -57,6 +57,7 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         jobId: { $ref: '#/components/schemas/Id' }
         issueId: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/RecordTransporterId' }
         file: { $ref: '#/components/schemas/File' }
     Photo:
       type: object

@@ -44,6 +44,7 @@ components:
         text: { $ref: '#/components/schemas/MessageText' }
         photoKey: { $ref: '#/components/schemas/NullableId' }
         sentAt: { $ref: '#/components/schemas/Instant' }
+        transporterId: { $ref: '#/components/schemas/RecordTransporterId' }
     Message:
       type: object
       description: Also the payload of the socket event `message:new`.
@@ -88,6 +89,7 @@ components:
         text: { $ref: '#/components/schemas/MessageText' }
         photoKey: { $ref: '#/components/schemas/NullableId' }
         sentAt: { $ref: '#/components/schemas/Instant' }
+        transporterId: { $ref: '#/components/schemas/RecordTransporterId' }
     MessageReadEvent:
       type: object
       additionalProperties: false

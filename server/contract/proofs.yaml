@@ -95,6 +95,7 @@ components:
         ticketNo: { $ref: '#/components/schemas/TicketNo' }
         receivedBy: { type: string, maxLength: 120 }
         replacesProofId: { $ref: '#/components/schemas/Id' }
+        transporterId: { $ref: '#/components/schemas/RecordTransporterId' }
     ProofReviewInput:
       type: object
       additionalProperties: false

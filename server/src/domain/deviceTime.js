@@ -1,6 +1,4 @@
 export const MAX_AHEAD_MS = 5 * 60 * 1000;
-/** The app corrects a phone's clock only when it is wrong by more than this. */
-export const MAX_CLOCK_ERROR_MS = 2 * 60 * 1000;
 const MAX_BEHIND_MS = 30 * 24 * 60 * 60 * 1000;
 
 export function isPlausibleDeviceTime(deviceTime, receivedAt) {

@@ -34,8 +34,9 @@ function selectIssues(db, user) {
     .select({
       jobRef: 'jobs.ref',
       isHandedIn: db.raw('issues.created_by = assignments.driver_id and issues.created_by <> jobs.driver_id'),
-      loadingTown: db.raw("jobs.loading ->> 'town'"),
-      offloadingTown: db.raw("jobs.offloading ->> 'town'"),
+      // A previous driver or transporter does not learn of later edits.
+      loadingTown: db.raw("coalesce(assignments.end_loading_town, jobs.loading ->> 'town')"),
+      offloadingTown: db.raw("coalesce(assignments.end_offloading_town, jobs.offloading ->> 'town')"),
       transporterName: 'transporters.name',
       driverName: selectUserName(db, user, 'drivers'),
       driverPhone: 'drivers.phone',

@@ -49,7 +49,7 @@ async function notifyStaffOfIssue(
 }
 
 export async function reportIssue(dependencies, user, jobId, { id = randomUUID(), ...input }) {
-  await addJobRecord(dependencies, user, { jobId, deviceTime: input.at }, async (transaction, owner) => {
+  await addJobRecord(dependencies, user, { ...input, jobId }, async (transaction, owner) => {
     const { job, assignment, capturedAt, receivedAt } = owner;
     if ((await findIssueRow(transaction, jobId, id))?.createdBy === user.id) return;
 

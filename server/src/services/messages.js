@@ -70,7 +70,11 @@ export function sendMessage(dependencies, user, { id = randomUUID(), jobId, phot
   assertMessageNotEmpty({ text, photoKey });
 
   return db.transaction(async (transaction) => {
-    const owner = await lockRecordOwner(dependencies, transaction, user, { jobId, deviceTime: input.sentAt });
+    const owner = await lockRecordOwner(dependencies, transaction, user, {
+      jobId,
+      transporterId: input.transporterId,
+      at: input.sentAt,
+    });
     const { job, assignment, handedOverAt, capturedAt, receivedAt } = owner;
     const existingMessage = await findMessage(transaction, user, jobId, id);
     if (existingMessage?.senderId === user.id) return existingMessage;

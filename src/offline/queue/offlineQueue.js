@@ -7,8 +7,9 @@ import { createRejectionHandler, isRejectionOutdated } from './rejections';
 import { isContinuationOf } from './sendOrder';
 
 /** A correction has its own ID, because the server may already have stored the first one. */
-function inheritCapture(item, { sequenceNumber, at, unverifiedOffsetMs, payload: { lat, lng } }) {
-  return { ...item, sequenceNumber, at, unverifiedOffsetMs, payload: { ...item.payload, lat, lng } };
+function inheritCapture(item, { sequenceNumber, transporterId, at, unverifiedOffsetMs, payload }) {
+  const capture = { sequenceNumber, transporterId, at, unverifiedOffsetMs };
+  return { ...item, ...capture, payload: { ...item.payload, lat: payload.lat, lng: payload.lng } };
 }
 
 /** A session service and the one path of every driver write: persist, send, remove once acknowledged. */
@@ -56,6 +57,7 @@ export function createOfflineQueue({
       id,
       jobId: job.id,
       jobRef: job.ref,
+      transporterId: job.transporterId,
       ...serverClock.recordCaptureTime(deviceTimeMs),
       ...fields,
     };

@@ -14,6 +14,7 @@ const QUEUE_DIRECTORY = 'queue';
  * @property {string} kind A key of ITEM_KINDS, or 'unreadable'.
  * @property {string} jobId
  * @property {string} jobRef
+ * @property {string} [transporterId] The job's at capture time, with which the record stays after a transfer.
  * @property {string} at The capture time. It is never rewritten.
  * @property {number} [unverifiedOffsetMs] The clock offset in `at`, when it must be measured again before sending.
  * @property {object} payload

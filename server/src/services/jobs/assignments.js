@@ -52,6 +52,8 @@ export async function startNextAssignment(dependencies, transaction, user, previ
   const previousAssignment = await updateCurrentAssignment(transaction, job.id, {
     endedAt: job.updatedAt,
     endStatus: job.status,
+    endLoadingTown: previousJob.loading.town,
+    endOffloadingTown: previousJob.offloading.town,
   });
   const [assignment] = await insertAssignments(transaction, [buildAssignment(job, previousAssignment)]);
   if (job.driverId === previousJob.driverId) return;

@@ -1,4 +1,4 @@
-import { MAX_CLOCK_ERROR_MS, resolveDeviceTime } from '../../domain/deviceTime.js';
+import { resolveDeviceTime } from '../../domain/deviceTime.js';
 import { NotFoundError } from '../../domain/errors.js';
 import { findAssignmentAt, listWritableAssignments } from '../../domain/jobs/assignments.js';
 import { isStaff } from '../../domain/roles.js';
@@ -7,10 +7,16 @@ import { listAssignmentRows } from '../../repositories/jobs/assignments.js';
 import { lockJob, lockVisibleJob } from '../../repositories/jobs/jobs.js';
 import { publishJobAfterCommit } from './modifyJob.js';
 
-/** A record that was queued before a change of transporter must not reach the next one. */
-function findStaffAssignment(assignments, staffUser, capturedAt) {
+/** Device times are too inexact to decide between two transporters, so `transporterId` does when it is present. */
+function listStaffAssignments(assignments, staffUser, transporterId) {
   const visibleAssignments = assignments.filter((assignment) => isRecordVisible(assignment, staffUser));
-  return findAssignmentAt(visibleAssignments, capturedAt.getTime() + MAX_CLOCK_ERROR_MS);
+  if (!transporterId) return visibleAssignments;
+
+  const namedAssignments = visibleAssignments.filter(
+    (assignment) => assignment.transporterId === transporterId.toLowerCase(),
+  );
+  if (namedAssignments.length === 0) throw new NotFoundError('transporterId', transporterId);
+  return namedAssignments;
 }
 
 /**
@@ -18,12 +24,17 @@ function findStaffAssignment(assignments, staffUser, capturedAt) {
  * a previous driver within the hand-in period, for whom `handedOverAt` is the time at which they lost the job.
  * @returns {Promise<{ job: object, assignment: object, handedOverAt: Date | null, capturedAt: Date, receivedAt: Date }>}
  */
-export async function lockRecordOwner({ clock }, transaction, user, { jobId, deviceTime }) {
+export async function lockRecordOwner({ clock }, transaction, user, { jobId, transporterId, at }) {
   const receivedAt = clock.getCurrentTime();
-  const capturedAt = resolveDeviceTime(deviceTime, receivedAt);
+  const capturedAt = resolveDeviceTime(at, receivedAt);
   if (isStaff(user)) {
     const job = await lockVisibleJob(transaction, user, jobId);
-    const assignment = findStaffAssignment(await listAssignmentRows(transaction, jobId), user, capturedAt);
+    const assignments = listStaffAssignments(
+      await listAssignmentRows(transaction, jobId),
+      user,
+      transporterId,
+    );
+    const assignment = findAssignmentAt(assignments, capturedAt);
     return { job, assignment, handedOverAt: null, capturedAt, receivedAt };
   }
 
@@ -36,12 +47,12 @@ export async function lockRecordOwner({ clock }, transaction, user, { jobId, dev
 
 /**
  * `modifyJob` for a new proof or issue: runs `insertRecord(transaction, owner)` with the result of `lockRecordOwner`.
- * A previous driver's record must have a `deviceTime`.
+ * A previous driver's record must have the device time `at`.
  */
-export function addJobRecord(dependencies, user, { jobId, deviceTime }, insertRecord) {
+export function addJobRecord(dependencies, user, { jobId, transporterId, at }, insertRecord) {
   return dependencies.db.transaction(async (transaction) => {
-    const owner = await lockRecordOwner(dependencies, transaction, user, { jobId, deviceTime });
-    if (owner.handedOverAt && !deviceTime) throw new NotFoundError('Job', jobId);
+    const owner = await lockRecordOwner(dependencies, transaction, user, { jobId, transporterId, at });
+    if (owner.handedOverAt && !at) throw new NotFoundError('Job', jobId);
     await insertRecord(transaction, owner);
     publishJobAfterCommit(dependencies, transaction, getRecordScope(owner.job, owner.assignment));
   });

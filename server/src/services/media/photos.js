@@ -22,13 +22,14 @@ async function attachPhotoToIssue(dependencies, transaction, user, job, { issueI
 }
 
 /** Stores a photo for a message or an issue. Its `id` becomes its `objectKey`, which makes a replay detectable. */
-export async function addJobPhoto(dependencies, user, { id = randomUUID(), jobId, issueId }, uploadPath) {
+export async function addJobPhoto(dependencies, user, input, uploadPath) {
+  const { id = randomUUID(), jobId, issueId } = input;
   // The key is also the file's name, and PostgreSQL returns it in lower case.
   const objectKey = id.toLowerCase();
   const upload = await prepareUpload(dependencies, uploadPath, IMAGE_TYPES);
 
   await dependencies.db.transaction(async (transaction) => {
-    const { job, assignment } = await lockRecordOwner(dependencies, transaction, user, { jobId });
+    const { job, assignment } = await lockRecordOwner(dependencies, transaction, user, input);
     if ((await findJobPhoto(transaction, jobId, objectKey))?.uploadedBy === user.id) return;
 
     const { transporterId } = issueId

@@ -63,7 +63,7 @@ export async function addProof(dependencies, user, input, uploadPath) {
   assertProofWeight({ type, weightT });
   const upload = await prepareUpload(dependencies, uploadPath, IMAGE_AND_PDF_TYPES);
 
-  await addJobRecord(dependencies, user, { jobId, deviceTime: input.at }, async (transaction, owner) => {
+  await addJobRecord(dependencies, user, input, async (transaction, owner) => {
     const { job, assignment, handedOverAt, capturedAt, receivedAt } = owner;
     if (await hasProof(transaction, { id, jobId, uploadedBy: user.id })) return;
 

@@ -17,8 +17,8 @@ function addIssueToJob(job, issue) {
 
 /** Payload: `{ category, severity, text, lat, lng }`. */
 export const issueKind = {
-  async sendItem({ api, queryClient }, { id, jobId, at, payload }, { signal }) {
-    const issue = await api.issues.reportIssue(jobId, { id, at, ...payload }, { signal });
+  async sendItem({ api, queryClient }, { id, jobId, transporterId, at, payload }, { signal }) {
+    const issue = await api.issues.reportIssue(jobId, { id, transporterId, at, ...payload }, { signal });
     assertAcknowledged(issue.id, id);
     await updateCachedJob(queryClient, jobId, (job) => addIssueToJob(job, issue));
     return { isHandedIn: issue.isHandedIn };

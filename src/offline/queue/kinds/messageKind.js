@@ -2,9 +2,9 @@ import { storeMessage } from '../../../queries/messages';
 import { emitSocketEvent } from '../../../services/socketClient';
 import { assertAcknowledged, uploadQueuedFile } from './transport';
 
-async function uploadPhoto(dependencies, { id, jobId, file }, options) {
+async function uploadPhoto(dependencies, { id, jobId, transporterId, file }, options) {
   const { objectKey } = await uploadQueuedFile(dependencies, file, (filePart) =>
-    dependencies.api.media.addJobPhoto({ id, jobId, file: filePart }, options),
+    dependencies.api.media.addJobPhoto({ id, jobId, transporterId, file: filePart }, options),
   );
   return objectKey;
 }
@@ -28,10 +28,10 @@ async function sendOverSocket({ appStateMonitor, connectionStore, socket }, even
 /** Payload: `{ text }`, with or without a photo. */
 export const messageKind = {
   async sendItem(dependencies, item, options) {
-    const { id, jobId, at, payload, file } = item;
+    const { id, jobId, transporterId, at, payload, file } = item;
     const { signal } = options;
     const photoKey = file ? await uploadPhoto(dependencies, item, options) : null;
-    const messageInput = { id, text: payload.text, photoKey, sentAt: at };
+    const messageInput = { id, transporterId, text: payload.text, photoKey, sentAt: at };
 
     // HTTP also follows an error acknowledgement, because its status tells the queue whether to retry.
     const socketMessage = await sendOverSocket(dependencies, { jobId, ...messageInput }, signal);

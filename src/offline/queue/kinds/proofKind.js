@@ -44,9 +44,9 @@ function addProofToJob(job, proof) {
 
 /** Payload: `{ type, weightT, ticketNo, receivedBy, replacesProofId, note, lat, lng }`, with a file. */
 export const proofKind = {
-  async sendItem(dependencies, { id, jobId, at, payload, file }, options) {
+  async sendItem(dependencies, { id, jobId, transporterId, at, payload, file }, options) {
     const proof = await uploadQueuedFile(dependencies, file, (filePart) =>
-      dependencies.api.proofs.addProof({ id, jobId, at, ...payload, file: filePart }, options),
+      dependencies.api.proofs.addProof({ id, jobId, transporterId, at, ...payload, file: filePart }, options),
     );
     assertAcknowledged(proof.id, id);
     await updateCachedJob(dependencies.queryClient, jobId, (job) =>
