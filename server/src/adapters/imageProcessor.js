@@ -46,8 +46,9 @@ function readMetadata(bytes) {
 
 function buildIntactPartPipeline(bytes, { format, width, height, isProgressive }) {
   const isProgressiveJpeg = format === 'jpeg' && isProgressive;
-  if (isProgressiveJpeg && width * height > bytes.length * MAX_PROGRESSIVE_PIXELS_PER_BYTE)
+  if (isProgressiveJpeg && width * height > bytes.length * MAX_PROGRESSIVE_PIXELS_PER_BYTE) {
     rejectDamagedImage();
+  }
 
   // Every row of a progressive image depends on the file's tail.
   return sharp(bytes, { failOn: isProgressive ? 'none' : 'truncated' })

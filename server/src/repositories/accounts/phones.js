@@ -1,11 +1,10 @@
+import { acquireAdvisoryLocks } from '../../database/transactions.js';
+
 const ACCOUNT_FIELDS = ['id', 'phone', 'orgId', 'transporterId', 'role'];
 
-/** Serialises the transactions that give one of `phones` to an account. The order prevents a deadlock. */
-export async function lockPhones(transaction, phones) {
-  await transaction.raw(
-    'select pg_advisory_xact_lock(hashtextextended(phone, 0)) from unnest(cast(? as text[])) as phone',
-    [phones.toSorted()],
-  );
+/** Serialises the transactions that give one of `phones` to an account. */
+export function lockPhones(transaction, phones) {
+  return acquireAdvisoryLocks(transaction, phones);
 }
 
 /** A map from each of `phones` to its `{ users, invitation }` in any organisation. The invitation is the pending one. */

@@ -61,8 +61,9 @@ function createRecipientLookup() {
   const recipientIdsByKey = new Map();
   return async function listRecipientIds(transaction, job) {
     const key = `${job.transporterId} ${job.createdBy}`;
-    if (!recipientIdsByKey.has(key))
+    if (!recipientIdsByKey.has(key)) {
       recipientIdsByKey.set(key, await listResponsibleStaffIds(transaction, job));
+    }
     return recipientIdsByKey.get(key);
   };
 }
