@@ -73,7 +73,11 @@ function readValue(groups, name) {
   const direction = { N: '+', E: '+', S: '−', W: '−' }[hemisphere] ?? sign;
 
   const isConsistent =
-    minutes < 60 && seconds < 60 && axis === (label ?? axis) && direction === (sign ?? direction);
+    numbers.slice(0, -1).every(Number.isInteger) &&
+    minutes < 60 &&
+    seconds < 60 &&
+    axis === (label ?? axis) &&
+    direction === (sign ?? direction);
   const magnitude = isConsistent ? degrees + minutes / 60 + seconds / 3600 : NaN;
   return { angle, axis, direction, hemisphere, degrees: direction === '−' ? -magnitude : magnitude };
 }
@@ -84,6 +88,20 @@ function isPairDistinctive(first, second, hasOtherText) {
   if ([first, second].every(({ angle }) => /°|^\d+\.\d{3}/.test(angle))) return true;
   if (hasOtherText) return first.direction === '−' && /^\d+[.,]/.test(first.angle);
   return /\d[.,]\d|\d\D+\d+\D+\d/.test(first.angle);
+}
+
+/**
+ * False when a value may have taken in a neighbouring number: the house number in "25°52', 29°13' 14 Main Road", or
+ * the other value's degrees in "25 52 12,29 13 48 14". Marks on both values rule that out, as does a common form.
+ */
+function areValuesSeparate(first, second) {
+  const angles = [first.angle, second.angle];
+  if (angles.every((angle) => /[°'"]$/.test(angle))) return true;
+
+  const [firstForm, secondForm] = angles.map(
+    (angle) => `${angle.match(/[\d.,]+/g).length} ${angle.includes(',')}`,
+  );
+  return firstForm === secondForm;
 }
 
 /** False when the text beside a pair could change its meaning. */
@@ -114,6 +132,7 @@ function readPair({ 0: pairText, groups, index, input }) {
   const hasOtherText = /[\p{L}\d]/u.test(textBefore + textAfter);
   const isReadable =
     isPairDistinctive(first, second, hasOtherText) &&
+    areValuesSeparate(first, second) &&
     isPairDelimited(textBefore, pairText, textAfter) &&
     areHemispheresCertain(pairText, groups.separator, hasOtherText);
   if (!isReadable) return null;
