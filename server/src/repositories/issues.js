@@ -1,7 +1,7 @@
 import { selectPage } from '../database/pagination.js';
 import { NotFoundError } from '../domain/errors.js';
 import { getRecordFilter, getVisibilityFilter } from '../domain/visibility.js';
-import { selectUserName } from './accounts/userNames.js';
+import { selectUserName, selectUserNameById } from './accounts/userNames.js';
 
 const MAX_POSITION_AGE_MS = 10 * 60 * 1000;
 const URGENCY_SORT = { table: 'issues', field: 'urgencyKey', direction: 'desc', type: 'text' };
@@ -27,9 +27,6 @@ function selectIssues(db, user) {
     .join('jobAssignments as assignments', 'assignments.id', 'issues.assignmentId')
     .join('transporters', 'transporters.id', 'issues.transporterId')
     .join('users as drivers', 'drivers.id', 'assignments.driverId')
-    .join('users as reporters', 'reporters.id', 'issues.createdBy')
-    .leftJoin('users as acknowledgers', 'acknowledgers.id', 'issues.acknowledgedBy')
-    .leftJoin('users as resolvers', 'resolvers.id', 'issues.resolvedBy')
     .select('issues.*', 'assignments.driverId', 'assignments.vehicleReg')
     .select({
       jobRef: 'jobs.ref',
@@ -40,9 +37,9 @@ function selectIssues(db, user) {
       transporterName: 'transporters.name',
       driverName: selectUserName(db, user, 'drivers'),
       driverPhone: 'drivers.phone',
-      createdByName: selectUserName(db, user, 'reporters'),
-      acknowledgedByName: selectUserName(db, user, 'acknowledgers'),
-      resolvedByName: selectUserName(db, user, 'resolvers'),
+      createdByName: selectUserNameById(db, user, 'issues.createdBy'),
+      acknowledgedByName: selectUserNameById(db, user, 'issues.acknowledgedBy'),
+      resolvedByName: selectUserNameById(db, user, 'issues.resolvedBy'),
     });
 }
 

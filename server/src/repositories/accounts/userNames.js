@@ -15,3 +15,11 @@ export function selectUserName(db, reader, table) {
     },
   );
 }
+
+/** `selectUserName` for the user whose ID is in `idColumn`. Each join multiplies a query's planning time; this does not. */
+export function selectUserNameById(db, reader, idColumn) {
+  return db.raw('(select ? from users as named_users where named_users.id = ??)', [
+    selectUserName(db, reader, 'namedUsers'),
+    idColumn,
+  ]);
+}

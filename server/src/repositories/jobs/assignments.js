@@ -1,15 +1,20 @@
 import { getRecordFilter, getVisibilityFilter } from '../../domain/visibility.js';
-import { selectUserName } from '../accounts/userNames.js';
+import { selectUserNameById } from '../accounts/userNames.js';
+import { buildIsUnconfirmedSql } from '../tracking/fields.js';
 
 function queryCurrentAssignment(db, jobId) {
   return db('jobAssignments').where({ jobId, endedAt: null });
 }
 
-/** Adds the current assignment, as `assignments`, to a query on `jobs`. */
-export function joinCurrentAssignment(query) {
-  query.leftJoin('jobAssignments as assignments', (join) =>
-    join.on('assignments.jobId', 'jobs.id').onNull('assignments.endedAt'),
-  );
+/** The contract's fields of an outer `jobs` row that come from its current assignment, as an argument for `select`. */
+export function buildAssignmentFields(db) {
+  const selectDeclineField = (field) =>
+    queryCurrentAssignment(db, db.ref('jobs.id')).whereNotNull('declinedAt').select(field);
+  return {
+    declinedAt: selectDeclineField('declinedAt'),
+    declineReason: selectDeclineField('declineReason'),
+    isAwaitingTakeover: db.raw(`jobs.segment = 'in_progress' and ${buildIsUnconfirmedSql('jobs.id')}`),
+  };
 }
 
 export function getCurrentAssignment(db, jobId) {
@@ -24,13 +29,15 @@ export function listAssignmentRows(db, jobId) {
 /** The contract's `Assignment`, oldest first. */
 export function listAssignments(db, user, jobId) {
   return db('jobAssignments as assignments')
-    .join('users as drivers', 'drivers.id', 'assignments.driverId')
     .join('transporters', 'transporters.id', 'assignments.transporterId')
     .where({ jobId, ...getRecordFilter(user, 'assignments') })
     .orderBy('sequenceNumber')
     .select('assignments.id', 'driverId', 'assignments.transporterId', 'vehicleReg', 'trailerReg')
     .select('startedAt', 'endedAt', 'confirmedAt', 'declinedAt', 'declineReason')
-    .select({ driverName: selectUserName(db, user, 'drivers'), transporterName: 'transporters.name' });
+    .select({
+      driverName: selectUserNameById(db, user, 'assignments.driverId'),
+      transporterName: 'transporters.name',
+    });
 }
 
 /** Those of `userIds` that `staffUser` may see, with the fields that `getAssignableDriver` reads. */

@@ -3,10 +3,10 @@ import { getOpenIssueColumn } from '../../domain/issues.js';
 import { EDITABLE_JOB_FIELDS, formatJobRef } from '../../domain/jobs/fields.js';
 import { isStaff } from '../../domain/roles.js';
 import { getVisibilityFilter } from '../../domain/visibility.js';
-import { selectUserName } from '../accounts/userNames.js';
+import { selectUserName, selectUserNameById } from '../accounts/userNames.js';
 import { queryUnreadMessages } from '../messages.js';
 import { buildDuplicateFlags } from '../proofs/duplicates.js';
-import { joinCurrentAssignment } from './assignments.js';
+import { buildAssignmentFields } from './assignments.js';
 
 const JOB_FIELDS = [
   'id',
@@ -52,15 +52,12 @@ function selectTransporterPhone(db) {
     .limit(1);
 }
 
-/** Selects rows in the shape of the contract's `Job`. */
+/** Selects rows in the shape of the contract's `Job`. Subqueries replace joins, which take longer to plan than to run. */
 export function selectVisibleJobs(db, user) {
   const fields = isStaff(user) ? STAFF_JOB_FIELDS : JOB_FIELDS;
   return queryVisibleJobs(db, user)
     .join('users as drivers', 'drivers.id', 'jobs.driverId')
-    .join('transporters', 'transporters.id', 'jobs.transporterId')
-    .leftJoin('users as closers', 'closers.id', 'jobs.manualDeliveryBy')
-    .modify(joinCurrentAssignment)
-    .select('assignments.declinedAt', 'assignments.declineReason')
+    .select(buildAssignmentFields(db))
     .select(fields.map((field) => `jobs.${field}`))
     .select(isStaff(user) ? buildDuplicateFlags(db) : [])
     .select({
@@ -68,10 +65,9 @@ export function selectVisibleJobs(db, user) {
       driverPhone: 'drivers.phone',
       openIssue: getOpenIssueColumn(user),
       isDriverActive: 'drivers.active',
-      isAwaitingTakeover: db.raw("jobs.segment = 'in_progress' and assignments.confirmed_at is null"),
       isManuallyDelivered: db.raw('jobs.manual_delivery_at is not null'),
-      manualDeliveryByName: selectUserName(db, user, 'closers'),
-      transporterName: 'transporters.name',
+      manualDeliveryByName: selectUserNameById(db, user, 'jobs.manualDeliveryBy'),
+      transporterName: db('transporters').whereRaw('id = jobs.transporter_id').select('name'),
       transporterPhone: selectTransporterPhone(db),
       unreadMessageCount: queryUnreadMessages(db, user, db.ref('jobs.id')).count(),
     });

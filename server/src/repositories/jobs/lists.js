@@ -27,7 +27,6 @@ const INDEXED_FILTERS = [
 function filterJobs(query, user, { segment, filter, ...criteria }, currentTime) {
   query.modify(filterByIds, criteria).modify(filterPeriod, 'jobs.pickupAt', user.timeZone, criteria);
   if (segment) query.where('jobs.segment', segment);
-
   if (filter) query.modify(JOB_FILTERS[filter], currentTime, user);
 }
 
@@ -92,10 +91,10 @@ async function countIndexedFilters(db, user, segment) {
 
 /** These filters depend on the time, so no index holds their jobs. */
 async function countAlertFilters(db, user, segment, currentTime) {
+  const segments = OPEN_SEGMENTS.filter((openSegment) => !segment || openSegment === segment);
   const { lateCount, noSignalCount } = await queryVisibleJobs(db, user)
     .modify(joinLiveTracking)
-    .modify(filterJobs, user, { segment })
-    .whereIn('jobs.segment', OPEN_SEGMENTS)
+    .whereIn('jobs.segment', segments)
     .first(buildAlertCounts(db, currentTime));
   return {
     late: Math.min(lateCount, MAX_FILTER_COUNT),

@@ -1,11 +1,8 @@
-import { selectUserName } from '../accounts/userNames.js';
+import { selectUserNameById } from '../accounts/userNames.js';
 
 export function listStatusEvents(db, user, jobId) {
   return db('statusEvents as events')
-    .join('users as authors', 'authors.id', 'events.byUserId')
     .join('jobAssignments as assignments', 'assignments.id', 'events.assignmentId')
-    .leftJoin('users as newDrivers', 'newDrivers.id', 'events.newDriverId')
-    .leftJoin('users as codeIssuers', 'codeIssuers.id', 'events.codeIssuedBy')
     .where('events.jobId', jobId)
     .orderBy('events.sequenceNumber')
     .select('events.id', 'events.jobId', 'events.byUserId', 'events.at', 'events.receivedAt')
@@ -14,9 +11,10 @@ export function listStatusEvents(db, user, jobId) {
     .select({
       from: 'events.fromStatus',
       to: 'events.toStatus',
-      byUserName: selectUserName(db, user, 'authors'),
-      newDriverName: selectUserName(db, user, 'newDrivers'),
-      codeIssuerName: user.role === 'admin' ? selectUserName(db, user, 'codeIssuers') : db.raw('null'),
+      byUserName: selectUserNameById(db, user, 'events.byUserId'),
+      newDriverName: selectUserNameById(db, user, 'events.newDriverId'),
+      codeIssuerName:
+        user.role === 'admin' ? selectUserNameById(db, user, 'events.codeIssuedBy') : db.raw('null'),
     });
 }
 

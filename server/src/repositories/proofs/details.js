@@ -2,7 +2,7 @@ import { selectPage } from '../../database/pagination.js';
 import { NotFoundError } from '../../domain/errors.js';
 import { isStaff } from '../../domain/roles.js';
 import { getRecordFilter, getVisibilityFilter } from '../../domain/visibility.js';
-import { selectUserName } from '../accounts/userNames.js';
+import { selectUserNameById } from '../accounts/userNames.js';
 import { queryDuplicateFiles, queryDuplicateTickets } from './duplicates.js';
 import { getIsCountedSql, selectVisibleProofs } from './proofs.js';
 
@@ -35,8 +35,6 @@ function selectVisibleDuplicate(duplicatesQuery, user, column) {
 function selectProofDetails(db, user) {
   return selectVisibleProofs(db, user)
     .join('jobAssignments as assignments', 'assignments.id', 'proofs.assignmentId')
-    .join('users as drivers', 'drivers.id', 'assignments.driverId')
-    .join('users as jobDrivers', 'jobDrivers.id', 'jobs.driverId')
     .select(
       'assignments.vehicleReg',
       'jobs.plannedWeightT',
@@ -46,8 +44,8 @@ function selectProofDetails(db, user) {
     )
     .select({
       jobRef: 'jobs.ref',
-      driverName: selectUserName(db, user, 'drivers'),
-      jobDriverName: selectUserName(db, user, 'jobDrivers'),
+      driverName: selectUserNameById(db, user, 'assignments.driverId'),
+      jobDriverName: selectUserNameById(db, user, 'jobs.driverId'),
       relatedProofs: selectRelatedProofs(db, user),
     })
     .select(isStaff(user) ? buildDuplicateFields(db, user) : []);

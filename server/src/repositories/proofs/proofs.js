@@ -1,9 +1,7 @@
 import { NotFoundError } from '../../domain/errors.js';
-import { toTicketKey } from '../../domain/proofs/tickets.js';
 import { getRecordFilter, getVisibilityFilter } from '../../domain/visibility.js';
-import { selectUserName } from '../accounts/userNames.js';
+import { selectUserNameById } from '../accounts/userNames.js';
 
-const MAX_TICKET_MATCH_COUNT = 200;
 const PROOF_FIELDS = [
   'id',
   'sequenceNumber',
@@ -42,15 +40,12 @@ function selectProofs(db, user) {
   return db('proofs')
     .join('jobs', 'jobs.id', 'proofs.jobId')
     .join('media', 'media.objectKey', 'proofs.objectKey')
-    .join('users as uploaders', 'uploaders.id', 'proofs.uploadedBy')
-    .leftJoin('users as reviewers', 'reviewers.id', 'proofs.reviewedBy')
-    .leftJoin('users as weightEditors', 'weightEditors.id', 'proofs.weightEditedBy')
     .select(PROOF_FIELDS.map((field) => `proofs.${field}`))
     .select('media.mime', 'media.sizeBytes')
     .select({
-      uploadedByName: selectUserName(db, user, 'uploaders'),
-      reviewedByName: selectUserName(db, user, 'reviewers'),
-      weightEditedByName: selectUserName(db, user, 'weightEditors'),
+      uploadedByName: selectUserNameById(db, user, 'proofs.uploadedBy'),
+      reviewedByName: selectUserNameById(db, user, 'proofs.reviewedBy'),
+      weightEditedByName: selectUserNameById(db, user, 'proofs.weightEditedBy'),
       isCounted: db.raw(getIsCountedSql('proofs')),
       isFromPreviousTransporter: db.raw('proofs.transporter_id <> jobs.transporter_id'),
       isFrozen: db.raw('jobs.statement_id is not null and proofs.transporter_id = jobs.transporter_id'),
@@ -115,23 +110,6 @@ export async function hasProof(db, filter) {
 export async function getLastSequenceNumber(db, jobId) {
   const { max } = await db('proofs').where({ jobId }).max('sequenceNumber').first();
   return max;
-}
-
-/** The newest jobs with this ticket number, whose leading letters `searchText` may omit. */
-export async function listJobIdsByTicket(db, user, searchText) {
-  const ticketKey = toTicketKey(searchText);
-  if (!ticketKey) return [];
-  const rows = await db('proofs')
-    .where({
-      orgId: user.orgId,
-      ticketSerial: ticketKey.replace(/^\D+/, ''),
-      ...getRecordFilter(user, 'proofs'),
-    })
-    .whereLike('ticketKey', `%${ticketKey}`)
-    .orderBy('createdAt', 'desc')
-    .limit(MAX_TICKET_MATCH_COUNT)
-    .select('jobId');
-  return rows.map((row) => row.jobId);
 }
 
 /** Sets `isAwaitingReplacement` for exactly the job's proofs that are in `proofIds`. */

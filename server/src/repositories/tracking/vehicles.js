@@ -5,7 +5,7 @@ import {
   MAX_COMPLETE_VEHICLE_COUNT,
   MAX_UNCLUSTERED_VEHICLE_COUNT,
 } from '../../domain/tracking/vehicleMap.js';
-import { selectUserName } from '../accounts/userNames.js';
+import { selectUserNameById } from '../accounts/userNames.js';
 import { JOB_FILTERS } from '../jobs/filters.js';
 import { queryVisibleJobs } from '../jobs/jobs.js';
 import { buildSearchCondition } from '../jobs/search.js';
@@ -122,10 +122,7 @@ export async function listVehicles(db, user, driverIds, currentTime) {
     .select('vehicles.id as jobId', 'ref as jobRef', 'vehicles.driverId', 'vehicleReg', 'status')
     .select('lastPosition', 'noSignalSince', 'isPositionApproximate', 'warnedJobs')
     .select({
-      // A join would hash every user, also for a few vehicles.
-      driverName: db('users')
-        .whereRaw('users.id = vehicles.driver_id')
-        .select(selectUserName(db, user, 'users')),
+      driverName: selectUserNameById(db, user, 'vehicles.driverId'),
       isAwaitingTakeover: db.raw(buildIsUnconfirmedSql('vehicles.id')),
     });
   return rows.map(toVehicle);

@@ -89,7 +89,6 @@ export async function addDocument(dependencies, user, { id = randomUUID(), ...in
       orgId: user.orgId,
       managingTransporterId: viewers.transporterId,
       scope: input.scope,
-
       objectKey: upload.objectKey,
       uploadedBy: user.id,
       createdAt: clock.getCurrentTime(),
