@@ -32,7 +32,7 @@ function defineProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
-  // A worker's memory grows with each test file that renders the app.
+  // Restarts a worker that has grown beyond this size.
   workerIdleMemoryLimit: '2GB',
   projects: [
     defineProject('android'),

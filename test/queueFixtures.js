@@ -4,7 +4,7 @@ import { buildJob, buildUser, PHOTO_FILE } from './builders';
 import { createTestRuntime, signInUser } from './createTestRuntime';
 import { serveJobWrites } from './fakeJobServer';
 
-/** A signed-in driver with one job and no signal. */
+/** A signed-in driver who is offline with one job. */
 export async function createOfflineFixture(jobFields) {
   const runtime = createTestRuntime();
   const user = buildUser();

@@ -1,11 +1,8 @@
 import { getDistanceM } from '../utils/geography';
 import { toSearchKey } from '../utils/text';
+import { roundToKilogram } from './weights';
 
 const ORDER_SITE_RADIUS_M = 2000;
-
-function roundToKilogram(weightT) {
-  return Math.round(weightT * 1000) / 1000;
-}
 
 export function findAllocation({ allocations }, transporterId) {
   return allocations.find((allocation) => allocation.transporterId === transporterId);

@@ -1,4 +1,4 @@
-import { JOB_STEPS } from '../domain/jobs';
+import { JOB_STEPS } from './jobs';
 
 export const PROOF_ICONS = {
   weighbridge_bill: 'scale-outline',

@@ -10,7 +10,7 @@ const GROUPED_NUMBER_PATTERN = /^(\d{1,3})([.,])(\d{3}(?!\2)[.,]\d+)$/;
 const GROUPED_KILOGRAMS_PATTERN = /^(\d{1,3})[.,](\d{3}kg)/;
 const WEIGHT_FORMAT = new Intl.NumberFormat('en', { maximumFractionDigits: 3 });
 
-function roundToKilogram(weightT) {
+export function roundToKilogram(weightT) {
   return Math.round(weightT * KG_PER_TONNE) / KG_PER_TONNE;
 }
 

@@ -11,9 +11,9 @@ import { serializeRuns } from '../utils/promises';
 const READ_IDS_STORAGE_KEY = 'session/unsentNotificationReadIds';
 const READ_UNTIL_STORAGE_KEY = 'session/unsentNotificationReadUntil';
 
-// A notification that a newer message has replaced is not found.
-function ignoreClientError(error) {
-  if (!isClientError(error)) throw error;
+// A notification that a newer message has replaced is not found. A read mark that kept getting 500 would block the list.
+function ignoreFinalError(error) {
+  if (!isClientError(error) && error.status !== 500) throw error;
 }
 
 /** A session service that lists notifications and marks them as read, offline too. */
@@ -44,11 +44,11 @@ export function createNotificationInbox({ api, keyValueStore, pushGateway, query
   const sendReads = serializeRuns(async () => {
     const until = unsentReadUntil;
     if (until) {
-      await api.notifications.markAllNotificationsRead({ until }).catch(ignoreClientError);
+      await api.notifications.markAllNotificationsRead({ until }).catch(ignoreFinalError);
       if (unsentReadUntil === until) await saveUnsentReadUntil(null);
     }
     for (const notificationId of unsentReadIds) {
-      await api.notifications.markNotificationRead(notificationId).catch(ignoreClientError);
+      await api.notifications.markNotificationRead(notificationId).catch(ignoreFinalError);
       await saveUnsentReadIds(unsentReadIds.filter((id) => id !== notificationId));
     }
   });

@@ -3,7 +3,7 @@ import { useFeedback } from '../hooks/useFeedback';
 import { useRuntime } from '../hooks/useRuntime';
 import { navigationRef } from './navigationRef';
 
-/** Reopens the form whose camera was open when Android killed the app. */
+/** Reopens the form that was open when the app's process or the session ended. */
 export function useCaptureRecovery() {
   const { captureRecovery } = useRuntime();
   const { showError } = useFeedback();

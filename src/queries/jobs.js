@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { getJobSegment, JOB_SEGMENTS } from '../domain/jobs';
-import { fetchAllItems, flattenPages, getPagedQuery, TRANSIENT_QUERY_OPTIONS } from '../queries/pagination';
 import { invalidateAfterResponse } from './invalidation';
+import { fetchAllItems, flattenPages, getPagedQuery, TRANSIENT_QUERY_OPTIONS } from './pagination';
 
 /** Everything about one job has a key under `job(jobId)`, so that it is refreshed and removed together. */
 export const jobKeys = {

@@ -1,5 +1,5 @@
-import { flattenPages, getPagedQuery, TRANSIENT_QUERY_OPTIONS } from '../queries/pagination';
 import { invalidateJob, jobKeys } from './jobs';
+import { flattenPages, getPagedQuery, TRANSIENT_QUERY_OPTIONS } from './pagination';
 
 /** These keys extend `jobKeys`, so that whatever refreshes jobs also refreshes their proofs. */
 const proofKeys = {

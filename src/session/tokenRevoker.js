@@ -23,7 +23,8 @@ export function createTokenRevoker({ api, tokenStore }) {
   }
 
   async function sendPendingRevocations() {
-    for (const token of await tokenStore.getEndedTokens()) await sendRevocation(token);
+    const tokens = await tokenStore.getEndedTokens();
+    await Promise.all(tokens.map((token) => sendRevocation(token).catch(logUnexpectedError)));
   }
 
   async function revokeToken(token) {

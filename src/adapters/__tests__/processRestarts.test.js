@@ -92,16 +92,22 @@ describe('a runtime that is destroyed after each task', () => {
     expect(listCachedSegment(queryClient, 'assigned')).toEqual([newJob]);
   });
 
-  test('leaves no updates and no reminder after a cancellation', async () => {
+  async function cancelHeadlessTrip() {
     const { job, server } = await startHeadlessTrip();
     acceptPositions(server, job, 'cancelled');
-
     await advanceTime(15 * MINUTE_MS);
+  }
 
-    expect({ runtimeCount: phone.runtimeCount, titles: listNotificationTitles() }).toEqual({
-      runtimeCount: 1,
-      titles: [],
-    });
+  test('starts no more runtimes after a cancellation', async () => {
+    await cancelHeadlessTrip();
+
+    expect(phone.runtimeCount).toBe(1);
+  });
+
+  test('shows no reminder after a cancellation', async () => {
+    await cancelHeadlessTrip();
+
+    expect(listNotificationTitles()).toEqual([]);
   });
 });
 

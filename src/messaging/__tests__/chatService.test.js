@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { buildJob, buildMessage, buildUser } from '../../../test/builders';
 import { createTestRuntime, signInUser } from '../../../test/createTestRuntime';
+import { restartRuntime } from '../../../test/queueFixtures';
 import { listEmittedPayloads, simulateConnect } from '../../../test/socketEvents';
 import { jobKeys } from '../../queries/jobs';
 import { getThreadQuery } from '../../queries/messages';
@@ -11,12 +12,6 @@ const JOB_ID = 'job-1';
 async function createSignedInRuntime() {
   const runtime = createTestRuntime();
   await signInUser(runtime, buildUser({ id: 'driver-1' }));
-  return runtime;
-}
-
-async function restartRuntime({ device }) {
-  const runtime = createTestRuntime({ device });
-  await runtime.session.restoreSession();
   return runtime;
 }
 

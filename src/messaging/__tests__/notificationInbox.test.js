@@ -6,7 +6,7 @@ import { getNotificationsQuery } from '../../queries/notifications';
 const NOTIFICATION = buildNotification({ id: 'notification-1' });
 const READ_ROUTE = 'POST /notifications/notification-1/read';
 
-async function markReadWithNoSignal() {
+async function markReadOffline() {
   const runtime = createTestRuntime();
   await signInUser(runtime, buildUser({ id: NOTIFICATION.userId }));
   await expect(runtime.notificationInbox.markRead(NOTIFICATION)).rejects.toThrow();
@@ -26,7 +26,7 @@ function serveNotification(server) {
 
 describe('a notification that was read offline', () => {
   test('is read in the next list from the server', async () => {
-    const { notificationInbox, server } = await markReadWithNoSignal();
+    const { notificationInbox, server } = await markReadOffline();
     serveNotification(server);
 
     const { items } = await notificationInbox.listNotifications();
@@ -35,7 +35,7 @@ describe('a notification that was read offline', () => {
   });
 
   test('is marked as read on the server after a restart', async () => {
-    const { device } = await markReadWithNoSignal();
+    const { device } = await markReadOffline();
     const { server, session } = createTestRuntime({ device });
     const notification = serveNotification(server);
 
@@ -45,16 +45,19 @@ describe('a notification that was read offline', () => {
     expect(notification.read).toBe(true);
   });
 
-  test('does not block the list when the server has deleted it', async () => {
-    const { notificationInbox, server } = await markReadWithNoSignal();
-    server.setError(READ_ROUTE, 404, 'not_found');
+  test.each([
+    [404, 'not_found'],
+    [500, 'internal_error'],
+  ])('does not block the list when its request gets %i', async (status, errorCode) => {
+    const { notificationInbox, server } = await markReadOffline();
+    server.setError(READ_ROUTE, status, errorCode);
     server.setData('GET /notifications', buildPage([]));
 
     await expect(notificationInbox.listNotifications()).resolves.toMatchObject({ items: [] });
   });
 
   test("is not sent in the next user's session", async () => {
-    const runtime = await markReadWithNoSignal();
+    const runtime = await markReadOffline();
     await runtime.session.endSession();
     const notification = serveNotification(runtime.server);
 

@@ -1,8 +1,11 @@
 import { logUnexpectedError } from '../../utils/logging';
 import { serializeRuns } from '../../utils/promises';
+import { getBackoffDelayMs } from '../../utils/timing';
 import { isFinalRejection, isReleasedBy } from './rejections';
-import { getRetryDelayMs, hasFailedRepeatedly } from './retryPolicy';
+import { hasFailedRepeatedly } from './retryPolicy';
 import { selectNextItem } from './sendOrder';
+
+const BACKOFF = { initialDelayMs: 1000, maxDelayMs: 60_000 };
 
 /** Sends the queue one item at a time. */
 export function createQueueSender({
@@ -75,7 +78,7 @@ export function createQueueSender({
     }
 
     if (failedIds.size > 0) {
-      retryTimeoutId = setTimeout(flushQueue, retryAfterMs + getRetryDelayMs(retryCount));
+      retryTimeoutId = setTimeout(flushQueue, retryAfterMs + getBackoffDelayMs({ ...BACKOFF, retryCount }));
     }
     retryCount = failedIds.size > 0 ? retryCount + 1 : 0;
   });

@@ -43,3 +43,15 @@ test("does not end the next user's session", async () => {
 
   expect(runtime.sessionStore.getState().status).toBe('signedIn');
 });
+
+test('revokes a token that is stored after one whose request gets 500', async () => {
+  const runtime = await signOutOffline();
+  await runtime.tokenRevoker.revokeToken('later-token');
+  runtime.server.setHandler(ROUTE, ({ token }) =>
+    token === 'ended-token' ? buildErrorResponse(500, 'internal_error') : { status: 204 },
+  );
+
+  await restoreConnection(runtime);
+
+  expect(runtime.device.endedTokens).toEqual(['ended-token']);
+});

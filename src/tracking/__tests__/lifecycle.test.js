@@ -1,7 +1,7 @@
 import { buildJob, buildUser } from '../../../test/builders';
 import { serveJobs } from '../../../test/createTestRuntime';
 import { createFakeLocationProvider } from '../../../test/fakeLocationProvider';
-import { enqueueProof } from '../../../test/queueFixtures';
+import { enqueueProof, enqueueStep } from '../../../test/queueFixtures';
 import {
   acceptPositions,
   buildFix,
@@ -17,8 +17,8 @@ function flushPromises() {
   return jest.advanceTimersByTimeAsync(0);
 }
 
-async function queueStep({ offlineQueue }, queuedJob, to) {
-  await offlineQueue.enqueueWrite({ kind: 'status', job: queuedJob, payload: { to } });
+async function queueStep(runtime, queuedJob, to) {
+  await enqueueStep(runtime, queuedJob, to);
   await flushPromises();
 }
 

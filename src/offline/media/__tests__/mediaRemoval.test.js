@@ -4,11 +4,7 @@ import { createTestRuntime, serveJobs } from '../../../../test/createTestRuntime
 import { buildDocument, serveDocuments } from '../../../../test/documentBuilders';
 import { isFileSaved, startSession, waitForDownload, waitForRemoval } from '../../../../test/mediaFixtures';
 import { getDocumentListQuery } from '../../../queries/documents';
-
-/** The query of `useFileUri`. */
-function getFileQuery({ mediaCache }, file) {
-  return { queryKey: ['media', 'file', file.objectKey], queryFn: () => mediaCache.loadFile(file) };
-}
+import { getFileQuery } from '../../../queries/media';
 
 test('removes the file of a deleted document', async () => {
   const document = buildDocument();
@@ -37,7 +33,7 @@ test.each(['documents:updated', 'connect'])('removes a deleted file from staff o
 test('keeps a file that is on screen without a cached record', async () => {
   const runtime = await startSession({ user: buildUser({ role: 'admin' }) });
   const proof = buildProof();
-  const observer = new QueryObserver(runtime.queryClient, getFileQuery(runtime, proof));
+  const observer = new QueryObserver(runtime.queryClient, getFileQuery(runtime.mediaCache, proof));
   const unsubscribe = observer.subscribe(() => {});
 
   await observer.refetch();
@@ -50,9 +46,9 @@ test('keeps a file that is on screen without a cached record', async () => {
 test('clears the cached URI of an evicted file', async () => {
   const runtime = await startSession({ user: buildUser({ role: 'admin' }) });
   const proof = buildProof();
-  const { queryKey } = getFileQuery(runtime, proof);
+  const { queryKey } = getFileQuery(runtime.mediaCache, proof);
   await runtime.fileStore.saveFile(PHOTO_FILE.uri, `media/${proof.objectKey}.jpg`);
-  await runtime.queryClient.prefetchQuery(getFileQuery(runtime, proof));
+  await runtime.queryClient.prefetchQuery(getFileQuery(runtime.mediaCache, proof));
 
   await runtime.mediaSynchronizer.synchronize();
 

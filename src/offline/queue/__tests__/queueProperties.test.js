@@ -22,7 +22,7 @@ const NETWORK_MODES = {
   outage: () => null,
   serverError: () => buildErrorResponse(503, 'database_unavailable'),
   lostResponse: (applyWrite) => applyWrite() && null,
-  weakSignal: (applyWrite, request) => (request.body.file ? null : applyWrite()),
+  uploadFailure: (applyWrite, request) => (request.body.file ? null : applyWrite()),
   captivePortal: () => ({ status: 200, data: '<html></html>' }),
 };
 
