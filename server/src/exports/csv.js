@@ -1,5 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 
+const CHUNK_ROW_COUNT = 500;
 // Where the list separator is ";", Excel starts a cell after each ";" or line break, even inside these quotes.
 const INNER_FORMULA_PATTERN = /[;\r\n](?="*[=+\-@])/g;
 
@@ -20,6 +22,15 @@ const CSV_OPTIONS = {
 export function renderCsv(columns, rows, { hasHeader = true } = {}) {
   // Without a byte order mark, Excel does not read the file as UTF-8.
   return stringify(rows, { ...CSV_OPTIONS, columns, header: hasHeader, bom: hasHeader });
+}
+
+/** `renderCsv` for `toRow(item)` of each item, in chunks between which other requests run. */
+export async function* streamCsv(columns, items, toRow) {
+  yield renderCsv(columns, []);
+  for (let start = 0; start < items.length; start += CHUNK_ROW_COUNT) {
+    await setImmediate();
+    yield renderCsv(columns, items.slice(start, start + CHUNK_ROW_COUNT).map(toRow), { hasHeader: false });
+  }
 }
 
 /** Returns a function that formats an instant in `timeZone` as "2027-01-14 06:12", which spreadsheets read as a time. */

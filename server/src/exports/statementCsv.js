@@ -1,8 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
-import { createCsvTimeFormatter, renderCsv } from './csv.js';
+import { createCsvTimeFormatter, streamCsv } from './csv.js';
 import { formatEnumValue } from './recordText.js';
 
-const CHUNK_ROW_COUNT = 500;
 const COLUMNS = {
   statementRef: 'Statement',
   statementStatus: 'Status',
@@ -31,7 +29,7 @@ const COLUMNS = {
 };
 
 /** One row for each load and no totals row, so that the sum of a column is the statement's figure. */
-export async function* streamStatementCsv({ statement, lines, timeZone }) {
+export function streamStatementCsv({ statement, lines, timeZone }) {
   const formatTime = createCsvTimeFormatter(timeZone);
   const statementFields = {
     statementRef: statement.ref,
@@ -39,12 +37,9 @@ export async function* streamStatementCsv({ statement, lines, timeZone }) {
     transporterName: statement.transporterName,
     currency: statement.currency,
   };
-  for (let start = 0; start < lines.length; start += CHUNK_ROW_COUNT) {
-    const rows = lines
-      .slice(start, start + CHUNK_ROW_COUNT)
-      .map((line) => ({ ...line, ...statementFields, deliveredAt: formatTime(line.deliveredAt) }));
-    yield renderCsv(COLUMNS, rows, { hasHeader: start === 0 });
-    // Other requests run between the chunks.
-    await setImmediate();
-  }
+  return streamCsv(COLUMNS, lines, (line) => ({
+    ...line,
+    ...statementFields,
+    deliveredAt: formatTime(line.deliveredAt),
+  }));
 }

@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import yazl from 'yazl';
-import { createCsvTimeFormatter, renderCsv } from './csv.js';
+import { createCsvTimeFormatter, streamCsv } from './csv.js';
 import { formatEnumValue } from './recordText.js';
 
 const EXTENSIONS = {
@@ -43,14 +44,14 @@ function addFileNames(tickets) {
 
 function renderIndex(tickets, timeZone) {
   const formatTime = createCsvTimeFormatter(timeZone);
-  const rows = tickets.map((ticket) => ({
+  const chunks = streamCsv(INDEX_COLUMNS, tickets, (ticket) => ({
     ...ticket,
     fileName: ticket.filePath ? ticket.fileName : 'File missing on the server',
     type: formatEnumValue(ticket.type),
     review: formatEnumValue(ticket.review),
     createdAt: formatTime(ticket.createdAt),
   }));
-  return Buffer.from(renderCsv(INDEX_COLUMNS, rows));
+  return buffer(chunks);
 }
 
 /**
@@ -64,10 +65,9 @@ export async function createTicketsArchive(tickets, timeZone, signal) {
   const failArchive = (error) => archive.outputStream.destroy(signal.aborted ? undefined : error);
   archive.on('error', failArchive);
 
-  archive.addBuffer(renderIndex(namedTickets, timeZone), 'index.csv', { compress: false });
-  for (const { filePath, fileName, sizeBytes, createdAt } of namedTickets.filter(
-    (ticket) => ticket.filePath,
-  )) {
+  archive.addBuffer(await renderIndex(namedTickets, timeZone), 'index.csv', { compress: false });
+  for (const { filePath, fileName, sizeBytes, createdAt } of namedTickets) {
+    if (!filePath) continue;
     archive.addReadStreamLazy(fileName, { compress: false, size: sizeBytes, mtime: createdAt }, (callback) =>
       callback(
         null,
