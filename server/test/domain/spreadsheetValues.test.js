@@ -63,6 +63,13 @@ describe('a weight column', () => {
     expect(parseColumn('weight', ['180'], 'Value (kg)')).toEqual([0.18]);
   });
 
+  test.each([
+    ['Value (lb)', '75000'],
+    ['Value (Qtl)', '180.5'],
+  ])('does not read the values of "%s" as kilograms or tonnes', (header, cell) => {
+    expect(parseColumn('weight', [cell], header)).toEqual(['invalid_weight']);
+  });
+
   test.each(['about 34', '-34', '0', '341.8', '34.1.8'])('reports "%s"', (cell) => {
     expect(parseColumn('weight', [cell])).toEqual(['invalid_weight']);
   });

@@ -34,12 +34,18 @@ test('renders a statement in the worker thread', async () => {
   expect(body.toString('latin1', 0, 5)).toBe('%PDF-');
 });
 
-test('prints the parties, tickets and total', async () => {
+test("prints the statement's content", async () => {
   const { admin, statement } = await createStatementFixture(server, TICKETS);
 
   expect(await fetchStatementPdfTexts(server, admin, statement)).toEqual(
     expect.arrayContaining(['Highveld Minerals', 'Ridgeway Haulage', 'wb/0048213', '34.000', 'R 13,940.00']),
   );
+});
+
+test.each(['WB/2027/01/000048213-A', 'पर्ची 48213'])('prints the ticket number "%s"', async (ticketNo) => {
+  const { admin, statement } = await createStatementFixture(server, { bill: { ticketNo } });
+
+  expect(await fetchStatementPdfTexts(server, admin, statement)).toContain(ticketNo);
 });
 
 test('prints that a statement is void', async () => {

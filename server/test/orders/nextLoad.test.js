@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createUserFixture } from '../support/accountFixtures.js';
 import { fetchJob } from '../support/jobFixtures.js';
 import { fetchNotificationTitles } from '../support/notificationFixtures.js';
@@ -64,15 +64,22 @@ test('returns the same job for a repeated ID', async () => {
   expect(responses.map(({ body }) => body.ref)).toEqual(['J-000002', 'J-000002']);
 });
 
-test.each([
+describe.each([
   ['self_assignment_disabled', { canSelfAssign: false }, {}],
   ['order_filled', { targetWeightT: 67.999 }, {}],
   ['order_filled', {}, { targetWeightT: 67.999 }],
-])('refuses with %s for allocation %j of order %j', async (code, allocationFields, orderFields) => {
-  const { driver, load } = await createNextLoadFixture(allocationFields, orderFields);
+])('with %s for allocation %j of order %j', (code, allocationFields, orderFields) => {
+  test('refuses the next load', async () => {
+    const { driver, load } = await createNextLoadFixture(allocationFields, orderFields);
 
-  expect((await postNextLoad(driver, load).expect(409)).body.code).toBe(code);
-  expect(await fetchOfferedJobId(driver)).toBeNull();
+    expect((await postNextLoad(driver, load).expect(409)).body.code).toBe(code);
+  });
+
+  test('offers no next load', async () => {
+    const { driver } = await createNextLoadFixture(allocationFields, orderFields);
+
+    expect(await fetchOfferedJobId(driver)).toBeNull();
+  });
 });
 
 test('refuses a driver who has an open job on the order', async () => {

@@ -32,10 +32,13 @@ function putLink({ admin }, job, orderId) {
   return admin.client.put(`/jobs/${job.id}/order`).send({ orderId });
 }
 
-test('accepts a nearby site and the cargo in another letter case', async () => {
+test.each([
+  ['a nearby site', { loading: NEARBY_SITE }],
+  ['the cargo in another letter case', { cargo: 'COAL' }],
+])('accepts a job with %s', async (description, fields) => {
   const fixture = await createOrderFixture(server);
 
-  const { body } = await postOrderJob(fixture, { cargo: 'COAL', loading: NEARBY_SITE }).expect(201);
+  const { body } = await postOrderJob(fixture, fields).expect(201);
 
   expect(body.orderId).toBe(fixture.order.id);
 });

@@ -145,7 +145,7 @@ test('rounds the sum of haulage and standing time once', async () => {
   ]);
 });
 
-test('pays no standing time at offloading for a load that the office closed', async () => {
+test('pays no standing time at offloading for a manual delivery', async () => {
   const fixture = await createStandingFixture({ isManual: true });
 
   expect(await fetchDraftLines(fixture)).toMatchObject([

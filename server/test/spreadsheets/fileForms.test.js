@@ -123,6 +123,12 @@ test.each(['{', '{"age":"Driver"}', '{"name":"Nickname"}'])('returns 400 for col
   expect(response.body.errors).toMatchObject([{ path: 'columns' }]);
 });
 
+test('names the row of an unclosed quote', async () => {
+  const response = await postDriverImport(admin, DRIVER_LIST.replace('Ayanda', '"Ayanda'));
+
+  expect(response).toMatchObject({ status: 422, body: { errors: [{ path: 'rows.3' }] } });
+});
+
 test.each([
   ['Latin-1 text', 'unsupported_file', () => Buffer.from(DRIVER_LIST, 'latin1')],
   ['UTF-16 text', 'unsupported_file', () => Buffer.from(`\ufeff${DRIVER_LIST}`, 'utf16le')],

@@ -78,22 +78,38 @@ function groupByTicket(rows, proofs) {
 }
 
 function describeProof({ id, ticketKey, ...proof }) {
-  return { proofId: id, proof };
+  return proof;
 }
 
-function describeFileRow(row, outcome) {
-  if (!outcome) return { ...row, status: row.error ? 'invalid' : 'only_in_file', proofId: null };
+function describeFileRow({ rowNumber, ticketNo, weightT, vehicleReg, error }, outcome) {
+  if (!outcome) {
+    const status = error ? 'invalid' : 'only_in_file';
+    return { status, rowNumber, ticketNo, weightT, vehicleReg, error, proofId: null };
+  }
   const { proof, difference } = outcome;
   return {
-    ...row,
-    ...describeProof(proof),
-    ...(difference ? { status: 'different', difference } : { status: 'matched' }),
+    status: difference ? 'different' : 'matched',
+    rowNumber,
+    ticketNo,
+    weightT,
+    vehicleReg,
+    difference: difference ?? undefined,
+    proofId: proof.id,
+    proof: describeProof(proof),
   };
 }
 
 function describeUnpairedProof(proof) {
-  const { ticketNo, weightT, vehicleReg } = proof;
-  return { status: 'only_in_app', rowNumber: null, ticketNo, weightT, vehicleReg, ...describeProof(proof) };
+  const { id: proofId, ticketNo, weightT, vehicleReg } = proof;
+  return {
+    status: 'only_in_app',
+    rowNumber: null,
+    ticketNo,
+    weightT,
+    vehicleReg,
+    proofId,
+    proof: describeProof(proof),
+  };
 }
 
 /**

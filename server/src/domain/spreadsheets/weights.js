@@ -3,6 +3,7 @@ import { normalizeDigits, toSearchKey } from '../text.js';
 const KILOGRAMS_PER_TONNE = 1000;
 const MAX_LOAD_WEIGHT_T = 200;
 const UNIT_PATTERN = /(?<![a-z])(?:(?<kilograms>kgs?|kilo(?:gram)?s?)|m?t|tons?|tonnes?)(?![a-z])\.?/i;
+const UNSUPPORTED_UNIT_PATTERN = /(?<![a-z])(lbs?|pounds?|qtls?|quintals?)(?![a-z])/i;
 // "52,640.00" and "1,05,200", or "52.640,00".
 const COMMA_GROUPED_PATTERN = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d+)?$/;
 const POINT_GROUPED_PATTERN = /^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/;
@@ -30,6 +31,7 @@ function parseNumber(text) {
  * "34,180" is therefore 34.18 t, whether its comma marks decimals or thousands.
  */
 export function createWeightParser({ header }) {
+  if (UNSUPPORTED_UNIT_PATTERN.test(header)) return () => ({ errorCode: 'invalid_weight' });
   const headerUnit = findWeightUnit(header);
 
   return function parseWeight(text) {

@@ -10,6 +10,10 @@ import { joinPrices, joinRates, PAID_WEIGHT_SQL, PRICE_SQL_BY_FIELD } from './pr
 
 /** @typedef {{ transporterId: string, endDate: string }} Draft */
 
+// With a plain join, the planner evaluates every load of the draft before it sorts them for one page.
+const ORDER_JOIN_SQL =
+  'cross join lateral (select * from orders where id = jobs.order_id offset 0) as orders';
+
 const LINE_SQL_BY_FIELD = {
   id: 'jobs.id',
   jobRef: 'jobs.ref',
@@ -50,7 +54,7 @@ function filterDraft(query, user, { transporterId, endDate }) {
 function queryDraftLoads(db, user, draft) {
   return queryUnsettledLoads(db, user)
     .modify(filterDraft, user, draft)
-    .join('orders', 'orders.id', 'jobs.orderId')
+    .joinRaw(ORDER_JOIN_SQL)
     .modify(joinRates);
 }
 

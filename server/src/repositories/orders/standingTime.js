@@ -1,17 +1,11 @@
 import { ORDER_SITE_RADIUS_KM } from '../../domain/orders/orderJobs.js';
 import { MAX_ACCURACY_M, MAX_VEHICLE_SPEED_KMH } from '../../domain/tracking/outliers.js';
-
-const KM_PER_DEGREE = 111.195;
+import { getDistanceKmSql } from '../geography/distance.js';
 
 const STEPS_BY_SITE = {
   loading: { arrivalStatus: 'at_loading', departureStatus: 'loaded' },
   offloading: { arrivalStatus: 'at_offloading', departureStatus: 'delivered' },
 };
-
-/** Each location is `{ lat, lng }` in SQL. */
-function getDistanceKmSql(first, second) {
-  return `${KM_PER_DEGREE} * sqrt((${first.lat} - ${second.lat}) ^ 2 + ((${first.lng} - ${second.lng}) * cosd(${second.lat})) ^ 2)`;
-}
 
 /** The positions of the visit that are precise enough to show where the vehicle was. */
 function getVisitPositionsSql(alias) {
@@ -46,7 +40,7 @@ function getExitTimeSql(siteField) {
 
 /**
  * The SQL of the whole minutes that the outer `jobs` row stood at a site beyond the free time of the outer `rates`
- * row. It is 0 without both steps, so a load that was closed by the office has none at offloading.
+ * row. It is 0 without both steps, so a manual delivery has none at offloading.
  * @param {'loading' | 'offloading'} siteField
  */
 export function getStandingMinutesSql(siteField) {

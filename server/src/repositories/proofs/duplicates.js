@@ -1,22 +1,18 @@
 import { DUPLICATE_TICKET_PERIOD_DAYS, DUPLICATE_TICKET_RADIUS_KM } from '../../domain/proofs/tickets.js';
+import { getDistanceKmSql } from '../geography/distance.js';
 
 // The functions of this module are subqueries that refer to an outer `proofs` row and its `jobs` row.
 
-const KM_PER_DEGREE = 111.195;
-
-/** The SQL of one coordinate of the site at which the outer proof's ticket was issued. */
-function getSiteCoordinateSql(jobTable, axis) {
+/** The SQL of the coordinates of the site at which the outer proof's ticket was issued. */
+function getSiteLocationSql(jobTable) {
   const siteSql = `case proofs.type when 'weighbridge_bill' then ${jobTable}.loading else ${jobTable}.offloading end`;
-  return `(${siteSql} ->> '${axis}')::float8`;
+  return { lat: `(${siteSql} ->> 'lat')::float8`, lng: `(${siteSql} ->> 'lng')::float8` };
 }
 
-function getSiteOffsetSql(axis) {
-  return `(${getSiteCoordinateSql('jobs', axis)} - ${getSiteCoordinateSql('duplicate_jobs', axis)})`;
-}
-
-const SITE_DISTANCE_KM_SQL = `${KM_PER_DEGREE} * sqrt(
-  ${getSiteOffsetSql('lat')} ^ 2 + (${getSiteOffsetSql('lng')} * cosd(${getSiteCoordinateSql('jobs', 'lat')})) ^ 2
-)`;
+const SITE_DISTANCE_KM_SQL = getDistanceKmSql(
+  getSiteLocationSql('duplicate_jobs'),
+  getSiteLocationSql('jobs'),
+);
 
 // Clearing either proof clears the pair, unless one of the two numbers was entered afterwards.
 const IS_PAIR_CLEARED_SQL = `greatest(proofs.duplicate_cleared_at, duplicates.duplicate_cleared_at)
