@@ -9,10 +9,10 @@ const VEHICLE_COUNT = 300;
 // Copies a job and its driver. The copies lie in a line, 0.01 degrees apart, and the original has no position.
 const COPY_VEHICLES_SQL = `
   with copies as (
-    select gen_random_uuid() as id, number from generate_series(1, ${VEHICLE_COUNT - 1}) as number
+    select gen_random_uuid() as id, number from generate_series(1, :copyCount) as number
   ), new_users as (
     insert into users (id, org_id, transporter_id, role, name, phone, created_at)
-    select copies.id, org_id, transporter_id, 'driver', 'Driver ' || number, '+2771' || (1000000 + number), now()
+    select copies.id, org_id, transporter_id, 'driver', 'Driver ' || number, '+2771' || (1000000 + :copyCount * 1000 + number), now()
     from copies, jobs where jobs.id = :jobId
   ), new_jobs as (
     insert into jobs (
@@ -28,10 +28,14 @@ const COPY_VEHICLES_SQL = `
 
 let admin;
 
-beforeAll(async () => {
+async function createFleetFixture(vehicleCount) {
   const fixture = await createJobFixture(server, { status: 'accepted' });
-  await server.dependencies.db.raw(COPY_VEHICLES_SQL, { jobId: fixture.job.id });
-  admin = fixture.admin;
+  await server.dependencies.db.raw(COPY_VEHICLES_SQL, { jobId: fixture.job.id, copyCount: vehicleCount - 1 });
+  return fixture;
+}
+
+beforeAll(async () => {
+  ({ admin } = await createFleetFixture(VEHICLE_COUNT));
 });
 
 async function fetchVehicleMap(query) {
@@ -53,6 +57,23 @@ test('a view with few vehicles lists each of them', async () => {
   const { vehicles } = await fetchVehicleMap({ south: -26.025 });
 
   expect(vehicles.map(({ vehicleReg }) => vehicleReg)).toEqual(['AA 101', 'AA 102']);
+});
+
+test.each([
+  [150, false, -27.505],
+  [151, true, -27.515],
+])('for %i vehicles in view, hasClusters is %s', async (vehicleCount, hasClusters, south) => {
+  const { clusters } = await fetchVehicleMap({ south });
+
+  expect(clusters.length > 0).toBe(hasClusters);
+});
+
+test('a fleet of 250 vehicles is sent whole', async () => {
+  const fixture = await createFleetFixture(250);
+
+  const { body } = await fixture.admin.client.get('/vehicle-map').expect(200);
+
+  expect(body).toMatchObject({ isComplete: true, clusters: [], vehicles: { length: 250 } });
 });
 
 test('the totals cover the vehicles that are out of view', async () => {

@@ -41,18 +41,13 @@ export function summarizeVehicleGroups(groups) {
       [west, south],
       [east, north],
     ]);
-  const cells = groups.filter(({ rowIndex }) => rowIndex !== null);
-  const isComplete = counts.all <= MAX_COMPLETE_VEHICLE_COUNT;
-  const isCrowded =
-    !isComplete && sumValues(cells.map(({ locatedCount }) => locatedCount)) > MAX_UNCLUSTERED_VEHICLE_COUNT;
-  const isCluster = ({ locatedCount }) => isCrowded && locatedCount > 1;
 
   return {
-    isComplete,
+    isComplete: counts.all <= MAX_COMPLETE_VEHICLE_COUNT,
     counts,
     unlocatedCount: sumValues(matchingGroups.map((group) => group.counts.all - group.locatedCount)),
     bounds: corners.length > 0 ? getEnclosingBounds(corners) : null,
-    clusters: cells.filter(isCluster).map(toCluster),
-    driverIds: (isComplete ? groups : cells).flatMap((group) => (isCluster(group) ? [] : group.driverIds)),
+    clusters: groups.filter(({ rowIndex, driverIds }) => rowIndex !== null && !driverIds).map(toCluster),
+    driverIds: groups.flatMap(({ driverIds }) => driverIds ?? []),
   };
 }

@@ -20,7 +20,7 @@ export function listExpiredVehicleDocuments(db, user, registrations, currentDate
     .whereNotNull('documents.vehicleKey')
     .where('documents.expiresOn', '<', currentDate)
     .select('documents.id', { documentTitle: 'documents.title' })
-    .orderBy('documents.expirySortKey');
+    .orderBy('documents.sortKey');
 }
 
 export function listUnresolvedBreakdowns(db, user, registrations) {

@@ -1,4 +1,6 @@
+import { listSearchWords } from '../../domain/text.js';
 import { getVisibilityFilter } from '../../domain/visibility.js';
+import { selectWordPattern } from '../search.js';
 import { queryVisibleJobs } from './jobs.js';
 
 const SCANNED_ROW_COUNT = 1000;
@@ -57,8 +59,8 @@ export async function selectUsedSites(db, staffUser, searchText) {
   const matchingSites = db('sites')
     .where(getVisibilityFilter(staffUser, 'sites'))
     .orderBy('lastUsedAt', 'desc');
-  for (const word of searchText.split(/\s+/)) {
-    matchingSites.whereRaw("search_text like '%' || to_search_key(?) || '%'", [word]);
+  for (const word of listSearchWords(searchText)) {
+    matchingSites.where('searchText', 'like', selectWordPattern(db, word));
   }
   const rows = await selectNewestDistinct(db, matchingSites, ['searchText'])
     .select({ site: selectWithCurrentPin(db, staffUser, 'newest.site') })

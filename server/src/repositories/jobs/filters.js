@@ -2,6 +2,8 @@ import { getOpenIssueColumn } from '../../domain/issues.js';
 import { getDayEnd, getDayStart } from '../../domain/reports.js';
 import { ALERT_FILTERS, filterLateJobs, filterNoSignalJobs } from '../tracking/fields.js';
 
+export const HAS_ROUTE_WARNING_SQL = '(jobs.has_distant_step or jobs.has_edit_after_departure)';
+
 /** The contract's `JobFilter`. Each function receives `(query, currentTime, user)` and narrows a query on `jobs`. */
 export const JOB_FILTERS = {
   problems: (query, currentTime, user) =>
@@ -12,7 +14,7 @@ export const JOB_FILTERS = {
   rejected_proof: (query) => query.whereRaw('jobs.has_rejected_proof'),
   weight_warning: (query) =>
     query.whereRaw('(jobs.has_weight_warning or jobs.has_weight_shortfall or jobs.has_weight_surplus)'),
-  route_warning: (query) => query.whereRaw('(jobs.has_distant_step or jobs.has_edit_after_departure)'),
+  route_warning: (query) => query.whereRaw(HAS_ROUTE_WARNING_SQL),
   declined: (query) =>
     query
       .whereRaw("jobs.segment <> 'completed'")

@@ -49,6 +49,7 @@ async function selectSearchPage(db, user, criteria, currentTime) {
     .where(await buildSearchCondition(db, user, criteria.query, { isOpenSegment }))
     .select('jobs.id', `jobs.${sort.field}`);
   const { items, nextCursor } = await selectPage(matches, sort, criteria);
+  if (items.length === 0) return { items, nextCursor };
 
   const jobIds = items.map(({ id }) => id);
   const jobs = await selectJobListItems(db, user, currentTime)

@@ -1,7 +1,7 @@
 import { selectPage } from '../../database/pagination.js';
 import { summarizeTickets } from '../../domain/proofs/tickets.js';
 import { getDayEnd, getDayStart } from '../../domain/reports.js';
-import { filterByIds, filterPeriod } from '../jobs/filters.js';
+import { filterByIds, filterPeriod, HAS_ROUTE_WARNING_SQL } from '../jobs/filters.js';
 import { queryVisibleJobs } from '../jobs/jobs.js';
 import { NEWEST_FIRST_SORT, selectJobListItems } from '../jobs/lists.js';
 import { selectTicketProofs } from '../proofs/proofs.js';
@@ -17,7 +17,7 @@ export const DELIVERY_GROUPS = {
   rejected_proof: 'jobs.has_rejected_proof',
   shortfall: 'jobs.has_weight_shortfall',
   surplus: 'jobs.has_weight_surplus',
-  route_warning: '(jobs.has_distant_step or jobs.has_edit_after_departure)',
+  route_warning: HAS_ROUTE_WARNING_SQL,
 };
 
 /**

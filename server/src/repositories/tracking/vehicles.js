@@ -1,10 +1,6 @@
 import { orderRows, selectPage } from '../../database/pagination.js';
 import { getOpenIssueColumn } from '../../domain/issues.js';
 import { ALERT_KINDS } from '../../domain/tracking/alerts.js';
-import {
-  MAX_COMPLETE_VEHICLE_COUNT,
-  MAX_UNCLUSTERED_VEHICLE_COUNT,
-} from '../../domain/tracking/vehicleMap.js';
 import { selectUserNameById } from '../accounts/userNames.js';
 import { JOB_FILTERS } from '../jobs/filters.js';
 import { queryVisibleJobs } from '../jobs/jobs.js';
@@ -38,13 +34,7 @@ const WARNINGS_SQL = `
   where is_late or has_open_issue or alert_kinds <> '{}'
   group by driver_id`;
 
-const IS_IN_BOUNDS_SQL = 'lat between :south and :north and lng between :west and :east';
-
-// Null for a group whose vehicles are never sent one by one.
-const GROUP_DRIVER_IDS_SQL = `case
-  when count(*) <= ${MAX_UNCLUSTERED_VEHICLE_COUNT} or sum(count(*)) over () <= ${MAX_COMPLETE_VEHICLE_COUNT}
-  then to_json(array_agg(driver_id))
-end`;
+export const IS_IN_BOUNDS_SQL = 'lat between :south and :north and lng between :west and :east';
 
 function queryOpenJobs(db, user) {
   return queryVisibleJobs(db, user).whereRaw("jobs.segment <> 'completed'");
@@ -59,7 +49,7 @@ function queryLeadingJobs(db, openJobs) {
  * Has only the columns that filter, sort and group vehicles, because it can cover a whole fleet.
  * @param {string[]} [driverIds] All visible drivers when undefined.
  */
-function queryVehicles(db, user, currentTime, driverIds) {
+export function queryVehicles(db, user, currentTime, driverIds) {
   const jobsInProgress = queryVisibleJobs(db, user)
     .modify(joinLiveTracking)
     .where('jobs.segment', 'in_progress')
@@ -73,7 +63,7 @@ function queryVehicles(db, user, currentTime, driverIds) {
 }
 
 /** For each `VehicleFilter`, its condition on a row of `queryVehicles`. Any open job of the driver can meet it. */
-function buildFilterConditions(db, user, currentTime) {
+export function buildFilterConditions(db, user, currentTime) {
   const selectDriverIds = (filterJobs) =>
     queryOpenJobs(db, user).modify(filterJobs, currentTime, user).select('jobs.driverId');
   const buildCondition = (filterJobs) => db.raw('driver_id in ?', [selectDriverIds(filterJobs)]);
@@ -147,41 +137,6 @@ export async function listMatchingDriverIds(db, user, searchText) {
     .where(await buildSearchCondition(db, user, searchText, { isOpenSegment: true }))
     .distinct('jobs.driverId');
   return rows.map(({ driverId }) => driverId);
-}
-
-/**
- * Aggregates the whole fleet in one scan. Vehicles that match `filter` within `bounds` are grouped by grid cell.
- * The others, whose `rowIndex` is null, are grouped only by whether they match it.
- */
-export function selectVehicleGroups(db, user, { filter, bounds, cellDegrees }, currentTime) {
-  const conditions = buildFilterConditions(db, user, currentTime);
-  const flaggedVehicles = db('vehicles').select('driverId', 'lat', 'lng', conditions);
-  const isMatch = db.raw('?? is true', [filter ?? db.raw('true')]);
-  const buildCellIndex = (column) =>
-    db.raw(`case when :isMatch and ${IS_IN_BOUNDS_SQL} then floor(${column} / :cellDegrees) end`, {
-      ...bounds,
-      isMatch,
-      cellDegrees,
-    });
-  const countEntries = Object.keys(conditions).map((name) => `'${name}', count(*) filter (where ${name})`);
-
-  return queryVehicles(db, user, currentTime)
-    .withMaterialized('flaggedVehicles', flaggedVehicles)
-    .from('flaggedVehicles')
-    .select({
-      isMatch,
-      rowIndex: buildCellIndex('lat'),
-      columnIndex: buildCellIndex('lng'),
-      counts: db.raw(`json_build_object('all', count(*), ${countEntries.join(', ')})`),
-      locatedCount: db.raw('count(lat)'),
-      meanLat: db.raw('avg(lat)'),
-      meanLng: db.raw('avg(lng)'),
-      bounds: db.raw(
-        "json_build_object('west', min(lng), 'south', min(lat), 'east', max(lng), 'north', max(lat))",
-      ),
-      driverIds: db.raw(GROUP_DRIVER_IDS_SQL),
-    })
-    .groupBy('isMatch', 'rowIndex', 'columnIndex');
 }
 
 /** The contract's `TrackingState`. The caller checks visibility. */

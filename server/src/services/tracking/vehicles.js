@@ -4,11 +4,11 @@ import { getCellDegrees, summarizeVehicleGroups } from '../../domain/tracking/ve
 import { findLane } from '../../repositories/tracking/lanes.js';
 import { selectPositionUpdates } from '../../repositories/tracking/positionUpdates.js';
 import { findRoute } from '../../repositories/tracking/routes.js';
+import { selectVehicleGroups } from '../../repositories/tracking/vehicleGroups.js';
 import {
   findTrackingState,
   listMatchingDriverIds,
   listVehicles,
-  selectVehicleGroups,
   selectVehiclePage,
 } from '../../repositories/tracking/vehicles.js';
 
