@@ -61,18 +61,43 @@ const layouts = fc.constantFrom(
   (lat, lng) => `Lat: ${lat} Long: ${lng}`,
   (lat, lng) => `Longitude = ${lng}, Latitude = ${lat}`,
 );
-const prefixes = fc.constantFrom(
-  '',
-  'GPS: ',
-  'Gate 3, ',
-  'Gate 3 ',
-  'Gate 3 - ',
-  'Location:- ',
-  'Block S ',
-  'Pretoria West ',
-  'N4, ',
+const smallNumbers = fc.integer({ min: 1, max: 59 });
+// Text that users paste together with coordinates.
+const surroundingTexts = fc.oneof(
+  fc.constantFrom(
+    'GPS',
+    'Location:-',
+    'Block S',
+    'Pretoria West',
+    'West Gate',
+    '(north side)',
+    '082 555 0142',
+  ),
+  fc
+    .tuple(smallNumbers, smallNumbers)
+    .chain(([first, second]) =>
+      fc.constantFrom(
+        `${first}`,
+        `${first} Main Road`,
+        `Gate ${first}`,
+        `N${first}`,
+        `${first}${second} m`,
+        `${first}.${second}`,
+        `${first},${second} t`,
+        `${first}:${second}`,
+        `${first}/${second}/2027`,
+      ),
+    ),
 );
-const suffixes = fc.constantFrom('', '.', ', gate 2', ' West Gate', ' 1600 m', ' (north side)');
+const separators = fc.constantFrom(' ', ', ', ',', '\n', ' - ', ': ');
+const prefixes = fc.option(
+  fc.tuple(surroundingTexts, separators).map((parts) => parts.join('')),
+  { nil: '' },
+);
+const suffixes = fc.oneof(
+  fc.constantFrom('', '.'),
+  fc.tuple(separators, surroundingTexts).map((parts) => parts.join('')),
+);
 
 function formatValue(seconds, hemispheres, { formatAngle, formatDirection, decimalMark }) {
   const angle = formatAngle(Math.abs(seconds)).replace('.', decimalMark);

@@ -40,6 +40,7 @@ test.each([
   'Lat/Long: -25.8700, 29.2300',
   '{"lng": 29.23, "lat": -25.87}',
   'E29.23 S25.87',
+  '05:08:06 s25 52 12 e29 13 48',
   '-25 52.2000, 29 13.8000',
   '25:52:12S 29:13:48E',
   `25°52'12''S 29°13'48''E`,
@@ -106,6 +107,18 @@ test.each([
   'XXXX46JJ+22',
 ])('reports the coordinates in %s as unreadable', (query) => {
   expect(parseLocationQuery(query)).toMatchObject({ location: null, errorCode: 'unreadable_coordinates' });
+});
+
+test.each([
+  "25°52', 29°13' 14 Main Road",
+  "S 25° 52.200', E 29° 13.800' 15:30",
+  '-25 52 12,29 13 48 14',
+  '25.87 South 29.23 East 10.45',
+  '25,87° 29,23° 18/1/2027',
+  '54.29 -76.55, 139.9257',
+  '20.2332, 74.8398, S 25.87, E 29.23',
+])('reads no point from %s, where a neighbouring number could be part of it', (query) => {
+  expect(parseLocationQuery(query).location).toBeNull();
 });
 
 test.each([

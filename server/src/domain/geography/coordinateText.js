@@ -45,14 +45,19 @@ const PAIR_PATTERNS = ANGLE_NOTATIONS.flatMap((notation) =>
 );
 
 const COORDINATE_FRAGMENT_PATTERN = /\d\.\d{3}|\d,\d{4}|\d°|(?:LAT|LNG) [NSEW −-]*\d/g;
+// In the text beside a pair, this is a value of another point: a signed one, one with a hemisphere, or six numbers.
+const OTHER_VALUE_PATTERN =
+  /(?:−|\b[NSEW] ?)\d+(?:[.,]\d|(?: \d\d?\b){2})|(?:\d[.,]\d+|\d(?: \d\d?){2}) ?[NSEW]\b|\d(?: \d\d?){2}[, ]+\d+(?: \d\d?\b){2}/;
 const WORD_PATTERN = /(?![NSEW])\p{L}/u;
 // Text beside a pair that belongs to it. "POINT", "[" and "X/Y" precede pairs with the longitude first.
 const PRECEDING_PART_PATTERN =
   /(?:\d\.|[\p{L}+−]|\b(?:[NSEWZ]|POINT) |\[ ?|(?:^[NSEW]|\b(?:LAT|LNG|Y))\W*)$/u;
 // Before an unsigned value, a dash may be its sign, and a number its degrees unless it follows a word: "Gate 3".
 const PRECEDING_VALUE_PART_PATTERN = /(?:- *|(?<!\d|\p{L}{2} )\d+ +)$/u;
+// A decimal number before a pair may be its latitude.
+const PRECEDING_DECIMAL_PATTERN = /\d[.,]\d+,? ?$/;
 const FOLLOWING_PART_PATTERN =
-  /^(?:[. ]\d|,\d+$|[\p{L}°]| (?:[NSEWO]|NORTH|SOUTH|EAST|WEST)\b|\W*(?:[NSEW]$|LNG))/u;
+  /^(?:[. ]?\d|,\d+$|[\p{L}°]| (?:[NSEWO]|NORTH|SOUTH|EAST|WEST)\b|\W*(?:[NSEW]$|LNG))/u;
 const USUAL_HEMISPHERES_PATTERN = /^(?:LAT )?(?:[NS].+[EW].+|.+[NS](?!G).+[EW])$/;
 
 function normalizeCoordinateText(text) {
@@ -108,7 +113,12 @@ function areValuesSeparate(first, second) {
 function isPairDelimited(textBefore, pairText, textAfter) {
   if (PRECEDING_PART_PATTERN.test(textBefore) || FOLLOWING_PART_PATTERN.test(textAfter)) return false;
   if (/^\d/.test(pairText) && PRECEDING_VALUE_PART_PATTERN.test(textBefore)) return false;
-  return ![textBefore, textAfter].some((text) => text.match(COORDINATE_FRAGMENT_PATTERN));
+  if (PRECEDING_DECIMAL_PATTERN.test(textBefore)) return false;
+  // In "25,81° 26,07° 18", the 81 is a fraction and no angle.
+  if (/\d,$/.test(textBefore) && /^\d+[° ]/.test(pairText)) return false;
+  return ![textBefore, textAfter].some(
+    (text) => text.match(COORDINATE_FRAGMENT_PATTERN) || OTHER_VALUE_PATTERN.test(text),
+  );
 }
 
 /** Among other text, a hemisphere can be part of a name, as in "Delhi South", so both values must have theirs alike. */
