@@ -96,9 +96,14 @@ describe('the task', () => {
     expect(socket.connected).toBe(false);
   });
 
-  test.each(['admin', 'transporter'])("publishes documents:updated to the driver's %s", async (role) => {
+  test.each([
+    ['documents:updated', 'admin'],
+    ['documents:updated', 'transporter'],
+    ['user:deleted', 'admin'],
+    ['user:deleted', 'transporter'],
+  ])("publishes %s to the driver's %s", async (eventName, role) => {
     const users = await createOrganisationFixture(server);
-    const eventPromise = waitForEvent(await connectSocket(server, users[role]), 'documents:updated');
+    const eventPromise = waitForEvent(await connectSocket(server, users[role]), eventName);
 
     await deleteAccount(server, users.driver);
 

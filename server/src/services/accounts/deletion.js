@@ -96,8 +96,8 @@ async function requestReassignment(dependencies, transaction, job) {
 function publishDeletion({ eventPublisher }, user) {
   const { id, orgId, transporterId } = user;
   eventPublisher.disconnectUser(id);
-
-  // Staff phones then evict their copies of the driver's documents and details.
+  // Staff phones then evict their copies of the user's details, and of a driver's documents.
+  eventPublisher.publishUserDeleted(user);
   if (!isStaff(user)) eventPublisher.publishDocumentsUpdated({ orgId, transporterId, driverIds: [] });
 }
 
