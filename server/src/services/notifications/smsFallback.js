@@ -14,8 +14,8 @@ import {
 import { describeLocations } from '../geography.js';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 20_000;
-// With graphile-worker's exponential backoff, the last attempt is about 30 minutes after the first.
-const MAX_ATTEMPT_COUNT = 8;
+// With graphile-worker's exponential backoff, the last attempt is about 10 hours after the first.
+const MAX_ATTEMPT_COUNT = 11;
 // No user waits for this request, so a slow gateway gets more time than at sign-in.
 const GATEWAY_TIMEOUT_MS = 20_000;
 // After a timeout the SMS may have been sent, so these retries are few and far apart.
