@@ -1,4 +1,4 @@
-import { distance } from '@turf/distance';
+import { getDistanceKm } from '../geography/geometry.js';
 import { hasWeightShortfall, hasWeightSurplus, hasWeightVariance } from './weights.js';
 
 const MAX_SITE_DISTANCE_M = 1000;
@@ -12,7 +12,7 @@ function measureSiteDistance(proof, sites) {
   const [nearest] = (siteField ? [sites[siteField]] : Object.values(sites))
     .map((site) => ({
       siteName: site.name,
-      siteDistanceM: Math.round(distance([proof.lng, proof.lat], [site.lng, site.lat], { units: 'meters' })),
+      siteDistanceM: Math.round(getDistanceKm(proof, site) * 1000),
     }))
     .sort((first, second) => first.siteDistanceM - second.siteDistanceM);
   return { ...nearest, isFarFromSite: nearest.siteDistanceM > MAX_SITE_DISTANCE_M };
