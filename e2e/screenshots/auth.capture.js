@@ -1,12 +1,14 @@
 import { createAdminFixture } from '../../server/test/support/accountFixtures.js';
-import { fillField, pressButton } from '../support/actions.js';
+import { fillField, getButton, pressButton } from '../support/actions.js';
+import { stallRequests } from './support/apiStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { DARK_PHONE, SMALL_PHONE, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
 
 test('sign-in', async ({ server, openApp }) => {
   const admin = await createAdminFixture(server);
   const page = await openApp();
-  await captureScreen(page, 'auth-sign-in', 'Sign in with your phone');
+  await captureVariants(page, 'auth-sign-in', 'Sign in with your phone');
 
   await fillField(page, 'Phone number', '082');
   await pressButton(page, 'Send code');
@@ -22,13 +24,27 @@ test('sign-in', async ({ server, openApp }) => {
 
   await fillField(page, 'Phone number', admin.phone);
   await pressButton(page, 'Send code');
-  await captureScreen(page, 'auth-code', 'Enter your code');
+  await captureVariants(page, 'auth-code', 'Enter your code');
 
   await fillField(page, '6-digit code', '000 000');
-  await captureScreen(page, 'auth-wrong-code', /That code is wrong/);
+  await captureVariants(page, 'auth-wrong-code', /That code is wrong/);
 });
 
-test('sign-in on a small phone in the dark theme', async ({ openApp }) => {
-  const page = await openApp(null, { ...SMALL_PHONE, ...DARK_PHONE });
-  await captureScreen(page, 'auth-sign-in-small-dark', 'Sign in with your phone');
+test('sign-in when no SMS can be sent', async ({ openApp }) => {
+  const page = await openApp();
+  await page.route(/request-code$/, (route) =>
+    route.fulfill({ status: 503, json: { code: 'sms_unavailable' } }),
+  );
+  await fillField(page, 'Phone number', '082 555 0142');
+  await pressButton(page, 'Send code');
+  await captureVariants(page, 'auth-sms-unavailable', getButton(page, /I have a code/));
+
+  await pressButton(page, /I have a code/);
+  await stallRequests(page, /verify$/);
+  await fillField(page, '6-digit code', '079412');
+  await captureScreen(
+    page,
+    'auth-code-verifying',
+    page.getByRole('button', { name: 'Sign in', disabled: true }),
+  );
 });

@@ -9,12 +9,14 @@ import {
   stallRequests,
 } from './support/apiStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
+import { createTripFixture } from './support/tripFixtures.js';
 
 const MESSAGES_URL = /\/messages/;
 
 async function createThreadFixture(server) {
-  const fixture = await createJobFixture(server, { status: 'at_loading' });
+  const fixture = await createTripFixture(server, 'at_loading');
   const { admin, driver, transporter, job } = fixture;
   await addChatMessage(transporter, job, 'Use Gate 3 today.');
   await addChatMessage(transporter, job, 'Gate 1 is closed for repairs.');
@@ -25,19 +27,17 @@ async function createThreadFixture(server) {
   return fixture;
 }
 
-for (const [suffix, phone] of Object.entries(PHONES)) {
-  test(`chat${suffix}`, async ({ server, openApp }) => {
-    const { driver, job } = await createThreadFixture(server);
-    const page = await openApp(driver, phone);
-    await captureScreen(page, `chat-unread-card${suffix}`, job.ref);
+test('chat', async ({ server, openApp }) => {
+  const { driver, job } = await createThreadFixture(server);
+  const page = await openApp(driver);
+  await captureVariants(page, 'chat-unread-card', job.ref);
 
-    await openJob(page, job);
-    await captureScreen(page, `chat-unread-detail${suffix}`, getButton(page, 'Chat, 3 unread'));
+  await openJob(page, job);
+  await captureVariants(page, 'chat-unread-detail', getButton(page, 'Chat, 3 unread'));
 
-    await pressButton(page, 'Chat, 3 unread');
-    await captureScreen(page, `chat${suffix}`, 'Sent');
-  });
-}
+  await pressButton(page, 'Chat, 3 unread');
+  await captureVariants(page, 'chat', 'Sent');
+});
 
 test('chat for staff', async ({ server, openApp }) => {
   const { driver, transporter, job } = await createThreadFixture(server);
@@ -51,8 +51,8 @@ test('chat for staff', async ({ server, openApp }) => {
   await captureScreen(page, 'chat-photo', page.getByRole('img', { name: 'Photo', exact: true }));
 });
 
-test('chat photo with no signal', async ({ server, openApp }) => {
-  const { driver, job } = await createJobFixture(server, { status: 'at_loading' });
+test('chat photo offline', async ({ server, openApp }) => {
+  const { driver, job } = await createTripFixture(server, 'at_loading');
   const page = await openApp(driver);
   await openChat(page, job);
   await captureScreen(page, 'chat-empty', 'No messages yet');
@@ -71,7 +71,7 @@ test('chat photo with no signal', async ({ server, openApp }) => {
 
   await page.route(/\/media$/, (route) => route.fulfill({ status: 415, json: { code: 'unsupported_file' } }));
   await page.context().setOffline(false);
-  await captureScreen(page, 'chat-failed', 'Not sent');
+  await captureVariants(page, 'chat-failed', 'Not sent');
 });
 
 test('chat with long text', async ({ server, openApp }) => {
@@ -81,7 +81,7 @@ test('chat with long text', async ({ server, openApp }) => {
   const page = await openApp(driver);
   await openChat(page, job);
   await fillField(page, 'Message', directions.repeat(27));
-  await captureScreen(page, 'chat-long', /^Too long/);
+  await captureVariants(page, 'chat-long', /^Too long/);
 
   await fillField(page, 'Message', '');
   await scrollMessageList(page, 400);
@@ -101,5 +101,5 @@ test('chat while loading', async ({ server, openApp }) => {
   await captureScreen(page, 'chat-error', 'Could not load this');
 
   await page.context().setOffline(true);
-  await captureScreen(page, 'chat-not-downloaded', 'Messages are not on this phone yet');
+  await captureVariants(page, 'chat-not-downloaded', 'Messages are not on this phone yet');
 });

@@ -18,50 +18,51 @@ import {
   stallRequests,
 } from './support/apiStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
+import { createTripFixture } from './support/tripFixtures.js';
 
 const ISSUES_URL = /\/issues/;
 const BREAKDOWN_TEXT = 'Air line burst on the trailer. Parked on the shoulder.';
 const BREAKDOWN_JPEG = await renderBreakdownImage();
 
-for (const [suffix, phone] of Object.entries(PHONES)) {
-  test(`reporting an issue${suffix}`, async ({ server, openApp }) => {
-    const { driver, job } = await createJobFixture(server, { status: 'en_route_to_load' });
-    const page = await openApp(driver, { ...phone, geolocation: { latitude: -26.2, longitude: 29.6 } });
-    await openJob(page, job);
-    await pressButton(page, 'Problem');
-    await selectSeverity(page, 'Critical');
-    await fillField(page, 'Details (optional)', BREAKDOWN_TEXT);
-    await pickFile(page, 'Camera', { ...PHOTO_FILE, buffer: BREAKDOWN_JPEG });
-    await captureScreen(page, `issue-form${suffix}`, getButton(page, 'Remove photo 1'));
+test('reporting an issue', async ({ server, openApp }) => {
+  const { driver, job } = await createTripFixture(server, 'en_route_to_load');
+  const page = await openApp(driver, { geolocation: { latitude: -26.2, longitude: 29.6 } });
+  await openJob(page, job);
+  await pressButton(page, 'Problem');
+  await selectSeverity(page, 'Critical');
+  await fillField(page, 'Details (optional)', BREAKDOWN_TEXT);
+  await pickFile(page, 'Camera', { ...PHOTO_FILE, buffer: BREAKDOWN_JPEG });
+  await captureVariants(page, 'issue-form', getButton(page, 'Remove photo 1'));
 
-    await page.context().setOffline(true);
-    await pressButton(page, 'Send report');
-    await captureScreen(page, `issue-unsent${suffix}`, 'Send SMS');
-    await pressButton(page, 'Back');
-    await captureScreen(page, `job-detail-issue${suffix}`, 'Problems');
-  });
+  await page.context().setOffline(true);
+  await pressButton(page, 'Send report');
+  await captureVariants(page, 'issue-unsent', 'Send SMS');
+  await pressButton(page, 'Back');
+  await captureVariants(page, 'job-detail-issue', 'Problems');
+});
 
-  test(`handling an issue${suffix}`, async ({ server, openApp }) => {
-    const { admin, driver, job } = await createJobFixture(server, { status: 'loaded' });
-    await addIssue(driver, job, { category: 'document_problem', severity: 'low' });
-    const issue = await addIssue(driver, job, { text: BREAKDOWN_TEXT, lat: -26.2, lng: 29.6 });
-    await postPhoto(driver, job, { issueId: issue.id, file: BREAKDOWN_JPEG }).expect(201);
-    const page = await openApp(admin, phone);
-    await openTab(page, 'Review');
-    await openTab(page, 'Problems');
-    await captureScreen(page, `issues${suffix}`, BREAKDOWN_TEXT);
-    await pressButton(page, /^Critical: Breakdown/);
-    await captureScreen(page, `issue${suffix}`, 'Reported from');
-    await pressButton(page, 'Acknowledge');
-    await captureScreen(page, `issue-acknowledged${suffix}`, 'Acknowledged');
-    await pressButton(page, 'Resolve');
-    await captureScreen(page, `issue-resolve${suffix}`, 'Mark as resolved');
-    await pressButton(page, 'Mark as resolved');
-    await pressButton(page, 'Photo 1');
-    await captureScreen(page, `issue-photo${suffix}`, page.getByRole('img', { name: 'Photo of a problem' }));
-  });
-}
+test('handling an issue', async ({ server, openApp }) => {
+  const { admin, driver, job } = await createTripFixture(server, 'en_route_to_offload');
+  await addIssue(driver, job, { category: 'document_problem', severity: 'low' });
+  const issue = await addIssue(driver, job, { text: BREAKDOWN_TEXT, lat: -26.2, lng: 29.6 });
+  await postPhoto(driver, job, { issueId: issue.id, file: BREAKDOWN_JPEG }).expect(201);
+  const page = await openApp(admin);
+  await openTab(page, 'Review');
+  await openTab(page, 'Problems');
+  await captureVariants(page, 'issues', BREAKDOWN_TEXT);
+  await pressButton(page, /^Critical: Breakdown/);
+  await captureVariants(page, 'issue', 'Reported from');
+  await pressButton(page, 'Acknowledge');
+  await captureScreen(page, 'issue-acknowledged', 'Acknowledged');
+  await pressButton(page, 'Resolve');
+  await captureVariants(page, 'issue-resolve', 'Mark as resolved');
+  await pressButton(page, 'Mark as resolved');
+  await captureVariants(page, 'issue-resolved', /^Resolved by/);
+  await pressButton(page, 'Photo 1');
+  await captureScreen(page, 'issue-photo', page.getByRole('img', { name: 'Photo of a problem' }));
+});
 
 test('issue form errors', async ({ server, openApp }) => {
   const { driver, job } = await createJobFixture(server);

@@ -1,8 +1,9 @@
-import { advanceJob, buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
-import { getVisibleText, openJob, openTab } from '../support/actions.js';
+import { advanceJob, createJobFixture } from '../../server/test/support/jobFixtures.js';
+import { getButton, getVisibleText, openJob, openTab } from '../support/actions.js';
 import { captureRequestStates } from './support/captureRequestStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { SMALL_PHONE, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
 import { createTripFixture } from './support/tripFixtures.js';
 
 const JOB_DETAIL_URL = /\/jobs\/[0-9a-f-]{36}$/;
@@ -14,30 +15,38 @@ test('job detail states', async ({ server, openApp }) => {
   await captureRequestStates(page, 'job-detail', JOB_DETAIL_URL, () => openJob(page, job));
 });
 
-test('job detail with long text', async ({ server, openApp }) => {
-  const { driver, job } = await createJobFixture(server, {
-    status: 'at_loading',
-    cargo: 'Washed thermal export coal, RB1 grade, 0 to 50 mm, covered with a tarpaulin',
-    loading: buildSite({
-      name: 'Greater Middelburg Integrated Colliery and Beneficiation Plant, North Gate',
-      address: 'Portion 14 of the farm Hartbeesfontein, off the R575 Van Dyksdrift Road',
-      town: 'Tweebuffelsmeteenskootmorsdoodgeskietfontein',
-      contactRole: 'Senior weighbridge and dispatch controller on duty',
-      contactPhone: '+27825550110',
-      instructions: 'Hard hat, boots and vest. Weigh empty first, then join lane 2. '.repeat(4),
-    }),
-  });
-  const page = await openApp(driver, SMALL_PHONE);
-  await captureScreen(page, 'jobs-driver-long-text', job.ref);
+const LONG_JOB_FIELDS = {
+  cargo: 'Washed thermal export coal, RB1 grade, 0 to 50 mm, covered with a tarpaulin',
+  loading: {
+    name: 'Greater Middelburg Integrated Colliery and Beneficiation Plant, North Gate',
+    address: 'Portion 14 of the farm Hartbeesfontein, off the R575 Van Dyksdrift Road',
+    town: 'Tweebuffelsmeteenskootmorsdoodgeskietfontein',
+    contactRole: 'Senior weighbridge and dispatch controller on duty',
+    contactPhone: '+27825550110',
+    instructions: 'Hard hat, boots and vest. Weigh empty first, then join lane 2. '.repeat(4),
+  },
+};
+
+test("a driver's job with long text", async ({ server, openApp }) => {
+  const { driver, job } = await createTripFixture(server, 'at_loading', LONG_JOB_FIELDS);
+  const page = await openApp(driver);
+  await captureVariants(page, 'jobs-driver-long-text', job.ref);
 
   await openJob(page, job);
-  await captureScreen(page, 'job-detail-long-text', 'Accepted');
+  await captureVariants(page, 'job-detail-long-text', 'Accepted');
+  await captureVariants(page, 'job-detail-long-text-site', 'Accepted', getButton(page, 'Call site'));
+  await captureVariants(page, 'job-detail-long-text-load', 'Accepted', getVisibleText(page, job.vehicleReg));
+});
 
-  await getVisibleText(page, 'Open in maps').first().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'job-detail-long-text-site', 'Accepted');
+test('a staff job with long text', async ({ server, openApp }) => {
+  const { admin, driver, job } = await createTripFixture(server, 'at_loading', LONG_JOB_FIELDS);
+  const name = 'Nkosinathi Siyabonga Mthembu-van der Westhuizen';
+  await admin.client.patch(`/users/${driver.id}`).send({ name }).expect(200);
+  const page = await openApp(admin);
+  await captureVariants(page, 'staff-cards-long-text', name);
 
-  await getVisibleText(page, job.vehicleReg).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'job-detail-long-text-load', 'Accepted');
+  await openJob(page, job);
+  await captureVariants(page, 'staff-detail-long-text', 'Timeline', getButton(page, /^Dry Bulk Terminal/));
 });
 
 test('the error boundary', async ({ server, openApp }) => {
@@ -62,5 +71,10 @@ test('a completed job that is not on the phone', async ({ server, openApp }) => 
 
   await openJob(page, job);
 
-  await captureScreen(page, 'job-detail-not-downloaded', 'Not saved on this phone');
+  await captureVariants(
+    page,
+    'job-detail-not-downloaded',
+    'Not saved on this phone',
+    getVisibleText(page, 'Not saved on this phone').first(),
+  );
 });

@@ -1,8 +1,9 @@
 import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
-import { createJobFixture } from '../../server/test/support/jobFixtures.js';
 import { getVisibleText, openJob, openTab, pressButton } from '../support/actions.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
+import { createTripFixture } from './support/tripFixtures.js';
 
 // Playwright can only grant or deny a permission.
 async function restartWithAccess(page, access) {
@@ -10,31 +11,29 @@ async function restartWithAccess(page, access) {
   await page.reload();
 }
 
-for (const [suffix, phone] of Object.entries(PHONES)) {
-  test(`location denied${suffix}`, async ({ server, openApp }) => {
-    const { driver } = await createJobFixture(server, { status: 'en_route_to_offload' });
-    const page = await openApp(driver, { ...phone, permissions: [] });
-    await captureScreen(page, `location-banner${suffix}`, 'Paused');
+test('location denied', async ({ server, openApp }) => {
+  const { driver } = await createTripFixture(server, 'en_route_to_offload');
+  const page = await openApp(driver, { permissions: [] });
+  await captureVariants(page, 'location-banner', 'Paused');
 
-    await getVisibleText(page, 'Turn on').click();
-    await captureScreen(page, `location-settings-steps${suffix}`, 'Open settings');
+  await getVisibleText(page, 'Turn on').click();
+  await captureVariants(page, 'location-settings-steps', 'Open settings');
 
-    await restartWithAccess(page, 'undetermined');
-    await captureScreen(page, `location-explanation${suffix}`, 'Continue');
-  });
+  await restartWithAccess(page, 'undetermined');
+  await captureVariants(page, 'location-explanation', 'Continue');
+});
 
-  test(`location shared${suffix}`, async ({ server, openApp }) => {
-    const { driver } = await createJobFixture(server, { status: 'en_route_to_load' });
-    const page = await openApp(driver, phone);
-    await captureScreen(page, `location-arrival${suffix}`, 'Sharing');
+test('location shared', async ({ server, openApp }) => {
+  const { driver } = await createTripFixture(server, 'en_route_to_load');
+  const page = await openApp(driver);
+  await captureVariants(page, 'location-arrival', 'Sharing');
 
-    await pressButton(page, 'Location: Sharing');
-    await captureScreen(page, `location-sharing${suffix}`, 'Your location is being shared');
-  });
-}
+  await pressButton(page, 'Location: Sharing');
+  await captureVariants(page, 'location-sharing', 'Your location is being shared');
+});
 
-test('location with no signal', async ({ server, openApp }) => {
-  const { driver, job } = await createJobFixture(server, { status: 'en_route_to_load' });
+test('location offline', async ({ server, openApp }) => {
+  const { driver, job } = await createTripFixture(server, 'en_route_to_load');
   const page = await openApp(driver);
   await pressButton(page, 'Location: Sharing');
   await page.context().setOffline(true);
@@ -47,7 +46,7 @@ test('location with no signal', async ({ server, openApp }) => {
 });
 
 test('location with no GPS fix', async ({ server, openApp }) => {
-  const { driver } = await createJobFixture(server, { status: 'accepted' });
+  const { driver } = await createTripFixture(server, 'accepted');
   const page = await openApp(driver);
   await page.addInitScript(() => {
     navigator.geolocation.watchPosition = () => 0;
@@ -59,7 +58,7 @@ test('location with no GPS fix', async ({ server, openApp }) => {
 });
 
 test('location that needs a change in the settings', async ({ server, openApp }) => {
-  const { driver } = await createJobFixture(server, { status: 'en_route_to_offload' });
+  const { driver } = await createTripFixture(server, 'en_route_to_offload');
   const page = await openApp(driver);
   const indicator = page.getByRole('button', { name: /^Location: / });
 

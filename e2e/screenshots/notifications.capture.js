@@ -1,5 +1,6 @@
-import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
-import { addJob } from '../../server/test/support/jobFixtures.js';
+import { createOrganisationFixture, createUserFixture } from '../../server/test/support/accountFixtures.js';
+import { DECLINE, postReassignment, postResponse } from '../../server/test/support/assignmentFixtures.js';
+import { addJob, createJobFixture } from '../../server/test/support/jobFixtures.js';
 import { openTab } from '../support/actions.js';
 import { getNotificationBanner, NOTIFIED_PHONE } from '../support/chatActions.js';
 import {
@@ -9,17 +10,16 @@ import {
   stallRequests,
 } from './support/apiStates.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
 
 const NOTIFICATIONS_URL = /\/notifications/;
 
-for (const [suffix, phone] of Object.entries(PHONES)) {
-  test(`alerts${suffix}`, async ({ seededUsers, openApp }) => {
-    const page = await openApp(seededUsers.driver, { ...NOTIFIED_PHONE, ...phone });
-    await openTab(page, 'Alerts');
-    await captureScreen(page, `alerts${suffix}`, 'Mark all read');
-  });
-}
+test('alerts', async ({ seededUsers, openApp }) => {
+  const page = await openApp(seededUsers.driver, NOTIFIED_PHONE);
+  await openTab(page, 'Alerts');
+  await captureVariants(page, 'alerts', 'Mark all read');
+});
 
 test('alerts for staff with notifications refused', async ({ seededUsers, openApp }) => {
   const page = await openApp(seededUsers.transporter);
@@ -48,4 +48,17 @@ test('alerts with no content', async ({ server, openApp }) => {
   await restartWithoutCache(page);
   await openTab(page, 'Alerts');
   await captureScreen(page, 'alerts-error', 'Could not load this');
+});
+
+test('alerts about a changed job', async ({ server, openApp }) => {
+  const { transporter, driver, job } = await createJobFixture(server);
+  await postResponse(driver, job, DECLINE).expect(200);
+  const reliefDriver = await createUserFixture(server, transporter, { name: 'Thabo Nkosi' });
+  await postReassignment(transporter, job, reliefDriver).expect(200);
+  await postResponse(reliefDriver, job, { ...DECLINE, reason: 'Too far away' }).expect(200);
+  const page = await openApp(transporter);
+  await captureVariants(page, 'staff-cards-declined', 'Declined');
+
+  await openTab(page, 'Alerts');
+  await captureVariants(page, 'alerts-job-changed', /Too far away/);
 });

@@ -2,7 +2,8 @@ import { createJobFixture, postProof } from '../../server/test/support/jobFixtur
 import { openRow } from '../support/accountActions.js';
 import { completeStep, getVisibleText, openTab, pressButton } from '../support/actions.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, SMALL_PHONE, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
 
 /** Approximate location, blocked notifications and 84 MB of free storage. */
 function degradePhone(page) {
@@ -13,35 +14,29 @@ function degradePhone(page) {
   });
 }
 
-for (const [suffix, phone] of Object.entries(PHONES)) {
-  test(`phone check${suffix}`, async ({ server, openApp }) => {
-    const { driver } = await createJobFixture(server, { status: 'accepted' });
-    await driver.client.post('/notifications/read-all').expect(204);
-    const page = await openApp(driver, { ...phone, permissions: ['geolocation', 'notifications'] });
-    await openTab(page, 'Profile');
-    await openRow(page, 'Phone check');
-    await captureScreen(page, `phone-check${suffix}`, 'This phone is ready');
+test('phone check', async ({ server, openApp }) => {
+  const { driver } = await createJobFixture(server, { status: 'accepted' });
+  await driver.client.post('/notifications/read-all').expect(204);
+  const page = await openApp(driver, { permissions: ['geolocation', 'notifications'] });
+  await openTab(page, 'Profile');
+  await openRow(page, 'Phone check');
+  await captureVariants(page, 'phone-check', 'This phone is ready');
 
-    await pressButton(page, 'Back');
-    await openTab(page, 'Jobs');
-    await page.context().setOffline(true);
-    await completeStep(page, 'Drive to loading');
-    await degradePhone(page);
-    await openTab(page, 'Profile');
-    await openRow(page, 'Phone check');
-    await captureScreen(page, `phone-check-failed${suffix}`, '5 things need attention');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Jobs');
+  await page.context().setOffline(true);
+  await completeStep(page, 'Drive to loading');
+  await degradePhone(page);
+  await openTab(page, 'Profile');
+  await openRow(page, 'Phone check');
+  await captureVariants(page, 'phone-check-failed', '5 things need attention');
 
-    await getVisibleText(page, 'See what is waiting').scrollIntoViewIfNeeded();
-    await captureScreen(page, `phone-check-failed-scrolled${suffix}`, 'See what is waiting');
-  });
-}
-
-test('phone check in Hindi', async ({ server, openApp }) => {
-  const { driver } = await createJobFixture(server);
-  const page = await openApp(driver, { ...SMALL_PHONE, locale: 'hi-IN', permissions: [] });
-  await page.getByRole('tab').last().click();
-  await openRow(page, 'फ़ोन की जाँच');
-  await captureScreen(page, 'hindi-phone-check-small', 'लोकेशन चालू करें');
+  await captureVariants(
+    page,
+    'phone-check-failed-scrolled',
+    'See what is waiting',
+    getVisibleText(page, 'See what is waiting'),
+  );
 });
 
 test('location sharing on a phone that gives no fix', async ({ server, openApp }) => {
@@ -55,7 +50,7 @@ test('location sharing on a phone that gives no fix', async ({ server, openApp }
   // A response would reveal that the phone's clock is ahead.
   await page.context().setOffline(true);
   await page.clock.fastForward('06:00');
-  await captureScreen(page, 'location-unavailable', 'This phone gives no position');
+  await captureVariants(page, 'location-unavailable', 'This phone gives no position');
 });
 
 test('location sharing while a delivery waits for a connection', async ({ server, openApp }) => {

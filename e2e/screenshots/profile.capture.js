@@ -3,25 +3,28 @@ import { createJobFixture } from '../../server/test/support/jobFixtures.js';
 import { getRelativeDate, openFromOffice, openRow } from '../support/accountActions.js';
 import { completeStep, getVisibleText, openTab, pressButton, pressSheetButton } from '../support/actions.js';
 import { captureScreen } from './support/captureScreen.js';
-import { PHONES, SMALL_PHONE, test } from './support/test.js';
+import { captureVariants } from './support/captureVariants.js';
+import { test } from './support/test.js';
 
-for (const [suffix, phone] of Object.entries(PHONES)) {
-  test(`driver profile${suffix}`, async ({ seededUsers, openApp }) => {
-    const page = await openApp(seededUsers.driver, phone);
-    await openTab(page, 'Profile');
-    await captureScreen(page, `profile${suffix}`, 'Licence number');
+test('driver profile', async ({ seededUsers, openApp }) => {
+  const page = await openApp(seededUsers.driver);
+  await openTab(page, 'Profile');
+  await captureVariants(page, 'profile', 'Licence number');
 
-    await openRow(page, 'Your data');
-    await captureScreen(page, `profile-privacy${suffix}`, 'Your location');
+  await openRow(page, 'Your data');
+  await captureVariants(page, 'profile-privacy', 'Your location');
 
-    await getVisibleText(page, /route planner/).scrollIntoViewIfNeeded();
-    await captureScreen(page, `profile-privacy-scrolled${suffix}`, 'Other companies');
+  await captureVariants(
+    page,
+    'profile-privacy-scrolled',
+    'Other companies',
+    getVisibleText(page, /route planner/),
+  );
 
-    await pressButton(page, 'Back');
-    await pressButton(page, 'Request data deletion');
-    await captureScreen(page, `profile-deletion${suffix}`, 'What goes');
-  });
-}
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Request data deletion');
+  await captureVariants(page, 'profile-deletion', 'What goes');
+});
 
 test('profile with unsent items', async ({ server, openApp }) => {
   const { driver } = await createJobFixture(server, { status: 'accepted' });
@@ -40,7 +43,7 @@ test('profile with unsent items', async ({ server, openApp }) => {
   await captureScreen(page, 'profile-appearance', 'Light');
 });
 
-test('profile with long text and a deletion request', async ({ server, openApp }) => {
+test('profile with long text', async ({ server, openApp }) => {
   const admin = await createAdminFixture(server);
   const driver = await createUserFixture(server, admin, {
     name: 'Nkosinathi Siyabonga Mthembu-van der Westhuizen',
@@ -48,12 +51,12 @@ test('profile with long text and a deletion request', async ({ server, openApp }
   });
   await admin.client.patch(`/users/${driver.id}`).send({ licenceExpiry: getRelativeDate(driver, 12) });
   await driver.client.post('/me/deletion-request');
-  const page = await openApp(driver, SMALL_PHONE);
+  const page = await openApp(driver);
   await openTab(page, 'Profile');
-  await captureScreen(page, 'profile-long-small', '12 days');
+  await captureVariants(page, 'profile-long-text', '12 days');
 
   await openRow(page, 'View or withdraw');
-  await captureScreen(page, 'profile-deletion-requested-small', 'Withdraw request');
+  await captureScreen(page, 'profile-deletion-requested', 'Withdraw request');
 });
 
 test('staff profile', async ({ seededUsers, openApp }) => {

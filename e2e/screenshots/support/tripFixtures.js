@@ -7,8 +7,10 @@ import {
   postProof,
   postStatus,
 } from '../../../server/test/support/jobFixtures.js';
+import { buildPosition, postPositions } from '../../../server/test/support/trackingFixtures.js';
 
 const MINUTES_IN_CURRENT_STATUS = 42;
+const ON_SITE_STATUSES = ['at_loading', 'loaded', 'at_offloading'];
 
 /** Each step's minutes since the job was created. */
 const STEPS = [
@@ -61,5 +63,9 @@ export async function createTripFixture(server, status, fields = {}) {
   }
   const { lat: latitude, lng: longitude } = job[steps.at(-1).siteField ?? 'loading'];
   users.driver.geolocation = { latitude, longitude };
+  if (ON_SITE_STATUSES.includes(status)) {
+    const position = buildPosition(server, { lat: latitude, lng: longitude, speedKmh: 0 });
+    await postPositions(users.driver, job, [position]).expect(200);
+  }
   return { ...users, job: await fetchJob(users.driver, job) };
 }
