@@ -6,7 +6,7 @@ import { FieldFrame, Icon, Sheet, Text } from '../ui';
 /**
  * A required `{ id, name }` that is chosen in a sheet; null when empty. `Options` receives `onSelect`.
  *
- *   <FormSelectField control={control} name="company" label="Company" sheetTitle="Choose a company" Options={CompanyOptions} />
+ *   <FormSelectField control={control} name="transporter" label="Company" sheetTitle="…" Options={TransporterOptions} />
  */
 export default function FormSelectField({ control, name, label, sheetTitle, requiredText, Options }) {
   const { t } = useTranslation();

@@ -27,7 +27,7 @@ export default function FormTextField({ control, name, requiredText, maxLength, 
       onChangeText={onChange}
       onBlur={onBlur}
       errorText={fieldState.error?.message}
-      counter={props.multiline && value ? `${value.length} / ${maxLength}` : undefined}
+      labelNote={props.multiline && value ? `${value.length} / ${maxLength}` : undefined}
       {...props}
     />
   );

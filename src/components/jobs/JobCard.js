@@ -7,7 +7,7 @@ import { useLiveJob } from '../../hooks/useLiveJob';
 import { useIsDriver } from '../../hooks/useSession';
 import { useLanguage } from '../../hooks/useSettings';
 import { spacing } from '../../theme/tokens';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { Card, Column, Text } from '../ui';
 import ArrivalSummary from './ArrivalSummary';
 import JobCardHeader from './JobCardHeader';
@@ -47,7 +47,7 @@ function JobCard({ job }) {
       <Column gap="xxs">
         <RouteTitle job={job} />
         <Text variant="small" color="textMuted">
-          {joinDetails(formatPickup(job), job.cargo, formatWeight(getLoadWeightT(job)))}
+          {joinDetails(formatPickup(job), job.cargo, preventLineBreaks(formatWeight(getLoadWeightT(job))))}
         </Text>
       </Column>
       {isDriver && !isJobOpen(job) && <ProofStatusLine job={job} />}

@@ -1,9 +1,7 @@
 import { hasInactiveDriver } from '../../domain/jobs';
 import { spacing } from '../../theme/tokens';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { Avatar, Column, Row, Text } from '../ui';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** The driver, transporter and vehicle on a job's card. */
 export default function JobDriverRow({ job, trailing }) {
@@ -13,7 +11,7 @@ export default function JobDriverRow({ job, trailing }) {
       <Column flex={1}>
         <Text variant="control">{job.driverName}</Text>
         <Text variant="small" color="textMuted">
-          {joinDetails(job.transporterName, job.vehicleReg.replaceAll(' ', NO_BREAK_SPACE))}
+          {joinDetails(job.transporterName, preventLineBreaks(job.vehicleReg))}
         </Text>
       </Column>
       {trailing}

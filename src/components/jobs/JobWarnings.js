@@ -5,7 +5,7 @@ import { listAlertBadges } from '../map/alertBadges';
 import { Badge, Row } from '../ui';
 import { getDriverWarning, getIssueWarning, getLateWarning, getNoSignalWarning } from './warningBadges';
 
-/** A badge for each thing about a live job that needs attention. `isLatenessShown` omits "Late". */
+/** A badge for each warning of a live job. `isLatenessShown` omits "Late". */
 export default function JobWarnings({ job, isLatenessShown = false }) {
   const { t } = useTranslation();
   const isDriver = useIsDriver();

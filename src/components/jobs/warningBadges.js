@@ -8,7 +8,7 @@ export function getLateWarning({ isLate }) {
   return isLate ? { tone: 'warning', icon: 'time-outline', label: i18n.t('map.late') } : null;
 }
 
-/** Badge props, or null while the live job has a signal. */
+/** Badge props, or null while the live job's positions are recent. */
 export function getNoSignalWarning({ noSignalSince }) {
   if (!noSignalSince) return null;
   const label = i18n.t('map.noSignalSince', { time: formatTimestamp(noSignalSince) });

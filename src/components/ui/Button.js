@@ -32,7 +32,11 @@ const SIZES = {
     shape: { borderRadius: radii.field, paddingHorizontal: spacing.md },
   },
   pill: { textVariant: 'control', iconSize: 18, shape: { borderRadius: radii.pill } },
-  inline: { textVariant: 'bodyStrong', iconSize: 18, shape: { paddingHorizontal: 0 } },
+  inline: {
+    textVariant: 'bodyStrong',
+    iconSize: 18,
+    shape: { justifyContent: 'flex-end', paddingHorizontal: 0 },
+  },
 };
 
 /**

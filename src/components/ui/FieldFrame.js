@@ -18,7 +18,7 @@ function getBorderColor({ errorText, isFocused }) {
  */
 export default function FieldFrame({
   label,
-  counter,
+  labelNote,
   hint,
   errorText,
   isFocused,
@@ -52,9 +52,9 @@ export default function FieldFrame({
               <Text variant="small" color="textMuted">
                 {label}
               </Text>
-              {counter && (
+              {labelNote && (
                 <Text variant="small" color="textMuted">
-                  {counter}
+                  {labelNote}
                 </Text>
               )}
             </Row>

@@ -2,31 +2,38 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import Column from './Column';
 import Icon from './Icon';
+import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
+// A `trailing` element that would leave the text less width than this moves below it.
+const MIN_TEXT_WIDTH = 128;
+
 /**
- * A row with a title and a subtitle. With `onPress` and no `trailing` it ends in a chevron.
+ * A row with a title and a subtitle. With `onPress` and no `trailing` it ends in a chevron. Each text wraps
+ * in full, unless `maxLineCount` limits it.
  *
  *   <ItemRow leading={<IconTile icon="moon-outline" />} title="Appearance" subtitle="Dark" onPress={open} />
  */
-export default function ItemRow({ leading, title, subtitle, trailing, ...props }) {
+export default function ItemRow({ leading, title, subtitle, trailing, maxLineCount, ...props }) {
   const Container = props.onPress ? Touchable : View;
 
   return (
     <Container style={styles.row} {...props}>
       {leading}
-      <Column flex={1} gap="xxs">
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="small" color="textMuted" numberOfLines={3}>
-            {subtitle}
+      <Row canWrap style={styles.content}>
+        <Column gap="xxs" style={styles.text}>
+          <Text variant="bodyStrong" numberOfLines={maxLineCount}>
+            {title}
           </Text>
-        )}
-      </Column>
-      {trailing ?? (props.onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+          {Boolean(subtitle) && (
+            <Text variant="small" color="textMuted" numberOfLines={maxLineCount}>
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {trailing ?? (props.onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+      </Row>
     </Container>
   );
 }
@@ -39,4 +46,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.md,
   },
+  content: { flex: 1, columnGap: spacing.md, rowGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { TONES } from '../../theme/palettes';
 import { radii, sizes, spacing } from '../../theme/tokens';
+import { preventLineBreaks } from '../../utils/text';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
@@ -31,7 +32,7 @@ export default function Notice({ text, tone = 'plain', icon, action, style }) {
         {action && ' '}
         {action && (
           <Text variant="smallStrong" color={foreground} style={styles.actionLabel}>
-            {action.label}
+            {preventLineBreaks(action.label)}
           </Text>
         )}
       </Text>

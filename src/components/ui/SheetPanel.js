@@ -15,6 +15,7 @@ import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { preventDoubleTap } from './doubleTap';
+import Column from './Column';
 import IconTile from './IconTile';
 import Text from './Text';
 
@@ -65,10 +66,12 @@ export default function SheetPanel({ title, message, icon, tone, onClose, childr
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             {icon && <IconTile icon={icon} tone={tone} size={sizes.mainAction} />}
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {message && <Text color="textMuted">{message}</Text>}
+            <Column gap="xs" style={styles.heading}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {message && <Text color="textMuted">{message}</Text>}
+            </Column>
             {children}
           </ScrollView>
         </Animated.View>
@@ -81,5 +84,6 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   handle: { alignSelf: 'center', width: 40, height: 4, marginVertical: 10, borderRadius: radii.pill },
+  heading: { marginBottom: spacing.xs },
   content: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
 });

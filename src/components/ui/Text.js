@@ -14,7 +14,11 @@ export default function Text({ variant = 'body', color = 'text', align, style, .
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[textStyles[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[
+        textStyles[variant],
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
+        style,
+      ]}
       {...props}
     />
   );

@@ -14,7 +14,7 @@ export default function TextField({
   ref,
   label,
   isLabelHidden = false,
-  counter,
+  labelNote,
   hint,
   errorText,
   leading,
@@ -38,7 +38,7 @@ export default function TextField({
   return (
     <FieldFrame
       label={isLabelHidden ? undefined : label}
-      counter={counter}
+      labelNote={labelNote}
       hint={hint}
       errorText={errorText}
       isFocused={isFocused}

@@ -4,17 +4,16 @@ import Row from './Row';
 import Text from './Text';
 
 /**
- * A label and its value, for a RowGroup. Use `valueVariant="bodyStrong"` for words.
+ * A label and its value, for a RowGroup. Use `valueVariant="bodyStrong"` for words. A value that does not fit
+ * beside its label moves below it.
  *
  *   <ValueRow label="Licence number" value="4029 0001 7KDP" />
  */
 export default function ValueRow({ label, value, valueVariant = 'mono' }) {
   return (
-    <Row accessible gap="lg" justify="space-between" style={styles.row}>
-      <Text color="textMuted" style={styles.label}>
-        {label}
-      </Text>
-      <Text variant={valueVariant} align="right">
+    <Row accessible canWrap style={styles.row}>
+      <Text color="textMuted">{label}</Text>
+      <Text variant={valueVariant} align="right" style={styles.value}>
         {value}
       </Text>
     </Row>
@@ -22,6 +21,6 @@ export default function ValueRow({ label, value, valueVariant = 'mono' }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md },
-  label: { flexShrink: 0, maxWidth: '55%' },
+  row: { columnGap: spacing.lg, rowGap: spacing.xxs, paddingVertical: spacing.md },
+  value: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import logoImage from '../../../assets/logo.png';
 import HeaderSurface from '../../components/HeaderSurface';
 import { Column, GradientPanel, Row, Text } from '../../components/ui';
+import { useIsShortWindow } from '../../components/ui/useIsShortWindow';
 import { useBottomMargin } from '../../hooks/useBottomInset';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useTheme } from '../../hooks/useTheme';
@@ -12,7 +13,7 @@ import { radii, spacing } from '../../theme/tokens';
 function Brand({ isCompact }) {
   const { t } = useTranslation();
   const appName = (
-    <Text role="heading" variant="display" color="onFill">
+    <Text role="heading" variant={isCompact ? 'title' : 'display'} color="onFill" maxFontSizeMultiplier={1.3}>
       {t('auth.appName')}
     </Text>
   );
@@ -36,11 +37,12 @@ function Brand({ isCompact }) {
   );
 }
 
-/** The brand panel above a form. The brand gives way to the keyboard, so that a small phone shows the whole form. */
+/** The brand panel above a form. The brand is hidden while the keyboard is open, so that a small phone shows the whole form. */
 export default function AuthLayout({ isBrandCompact = false, title, message, footer, children }) {
   const { colors } = useTheme();
   const paddingBottom = useBottomMargin();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortWindow = useIsShortWindow();
   const surfaceStyle = { backgroundColor: colors.surface };
 
   return (
@@ -56,7 +58,7 @@ export default function AuthLayout({ isBrandCompact = false, title, message, foo
         contentContainerStyle={styles.scrollContent}
       >
         <GradientPanel style={[styles.brand, isKeyboardVisible && styles.collapsedBrand]}>
-          {!isKeyboardVisible && <Brand isCompact={isBrandCompact} />}
+          {!isKeyboardVisible && <Brand isCompact={isBrandCompact || isShortWindow} />}
         </GradientPanel>
         <Column gap="md" style={[styles.form, surfaceStyle]}>
           <Text role="heading" variant="heading">
@@ -85,7 +87,7 @@ const styles = StyleSheet.create({
   },
   collapsedBrand: { flexGrow: 0, paddingBottom: spacing.lg },
   logo: { width: 72, height: 72, marginBottom: spacing.xs },
-  compactLogo: { width: 56, height: 56 },
+  compactLogo: { width: 48, height: 48 },
   form: {
     flexGrow: 1,
     marginTop: -radii.sheet,

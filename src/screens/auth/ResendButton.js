@@ -4,7 +4,7 @@ import { Button } from '../../components/ui';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRequestCode } from '../../hooks/useSession';
 
-// A new code replaces the old one, which may still be on its way.
+// A new code replaces the old one, whose SMS may still be in transit.
 const RESEND_DELAY_SECONDS = 30;
 
 export default function ResendButton({ phone, onResent }) {

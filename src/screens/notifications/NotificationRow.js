@@ -43,6 +43,7 @@ export default function NotificationRow({ notification }) {
       leading={<IconTile {...getAppearance(notification, user)} />}
       title={notification.title}
       subtitle={notification.body}
+      maxLineCount={5}
       trailing={
         <Column gap="sm" align="flex-end">
           <Text variant="small" color="textMuted">

@@ -15,7 +15,7 @@ const WITHDRAWAL_PERIOD_DAYS = 14;
 function RequestButton() {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirmationVisible, setIsConfirmationVisible] = useState(false);
   const {
     mutate: requestDeletion,
     isPending,
@@ -28,9 +28,9 @@ function RequestButton() {
         variant="danger"
         icon="trash-outline"
         label={t('deletion.action')}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsConfirmationVisible(true)}
       />
-      {isConfirming && (
+      {isConfirmationVisible && (
         <ConfirmSheet
           icon="trash-outline"
           tone="error"
@@ -45,7 +45,7 @@ function RequestButton() {
           }}
           cancelLabel={t('deletion.keep')}
           error={error}
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setIsConfirmationVisible(false)}
         />
       )}
     </>

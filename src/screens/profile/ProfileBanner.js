@@ -24,7 +24,7 @@ export default function ProfileBanner({ user, hasBackButton }) {
         )}
         <Avatar isLarge name={user.name} tone="accent" />
         <Column flex={1}>
-          <Text role="heading" variant="heading" color="onFill" numberOfLines={2}>
+          <Text role="heading" variant="heading" color="onFill" numberOfLines={3}>
             {user.name}
           </Text>
           <Text color="onFillMuted" numberOfLines={2}>

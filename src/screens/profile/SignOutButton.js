@@ -8,19 +8,24 @@ export default function SignOutButton() {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const { itemCount, positionCount } = useUnsentWork();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirmationVisible, setIsConfirmationVisible] = useState(false);
   const buttonProps = { icon: 'log-out-outline', label: t('profile.signOut.action') };
 
   return (
     <>
-      <Button {...buttonProps} variant="outline" size="medium" onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
+      <Button
+        {...buttonProps}
+        variant="outline"
+        size="medium"
+        onPress={() => setIsConfirmationVisible(true)}
+      />
+      {isConfirmationVisible && (
         <ConfirmSheet
           title={t('profile.signOut.title')}
           message={t('profile.signOut.message')}
           confirmButton={{ ...buttonProps, variant: 'danger', onPress: signOut }}
           cancelLabel={t('profile.signOut.stay')}
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setIsConfirmationVisible(false)}
         >
           {itemCount > 0 && (
             <Notice tone="warning" text={t('profile.signOut.unsent', { count: itemCount })} />

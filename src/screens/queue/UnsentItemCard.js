@@ -75,6 +75,7 @@ export default function UnsentItemCard({ item, onDiscard }) {
       <ItemRow
         leading={item.file ? <Thumbnail file={item.file} /> : <IconTile icon={icon} />}
         title={title}
+        maxLineCount={3}
         subtitle={item.at && joinDetails(item.jobRef, formatTimestamp(item.at))}
         trailing={<UploadStateBadge uploadState={item.uploadState} />}
       />

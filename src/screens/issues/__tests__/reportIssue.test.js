@@ -105,7 +105,7 @@ describe('a critical issue that cannot be sent', () => {
   });
 });
 
-describe('on a full phone', () => {
+describe('with full storage', () => {
   test('queues the report when its photo does not fit', async () => {
     const runtime = await renderIssueForm();
     await addPhotos(runtime, 1);

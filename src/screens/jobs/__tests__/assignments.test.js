@@ -63,7 +63,7 @@ test('asks about an arrival that is far from its site', async () => {
   expect(await screen.findByText(/You are 426 km from Dry Bulk Terminal/)).toBeOnTheScreen();
 });
 
-test('the timeline shows a change with its old and new value', () => {
+test('the timeline shows both values of a change', () => {
   const change = {
     id: 'change-1',
     field: 'vehicleReg',

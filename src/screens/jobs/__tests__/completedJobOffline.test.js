@@ -23,7 +23,7 @@ async function openJobOffline(job) {
   await act(async () => navigationRef.navigate('JobDetail', { jobId: job.id }));
 }
 
-test('says that the proof and timeline of a job that was never opened are not on the phone', async () => {
+test('says that the history of a job that was never opened is not on the phone', async () => {
   await openJobOffline(JOB);
 
   await waitFor(() => expect(screen.getAllByText('Not saved on this phone')).toHaveLength(2));

@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildJob, buildProof, buildSite, buildUser } from '../../../../test/builders';
-import { pressButton, renderJobDetail } from '../../../../test/renderApp';
+import { fillField, pressButton, renderJobDetail } from '../../../../test/renderApp';
 
 const RECEIPT = buildProof({ type: 'offloading_receipt' });
 
@@ -65,4 +65,15 @@ test('says as of when the job is after a failed refetch', async () => {
   });
 
   expect(await screen.findByText(/^Could not refresh. This is as of/)).toBeOnTheScreen();
+});
+
+test('keeps the note of a manual delivery when the footer reopens its sheet', async () => {
+  await renderStaffJob({ status: 'cancelled', proofs: [buildProof(), RECEIPT] }, 'admin');
+  await pressButton(/^Count as delivered For a load/);
+  await fillField('What happened', 'His phone died.');
+  await pressButton('Not now');
+
+  fireEvent.press(screen.getByLabelText('Count as delivered'));
+
+  expect(screen.getByDisplayValue('His phone died.')).toBeOnTheScreen();
 });

@@ -12,7 +12,7 @@ function findCancellation(job) {
   return job.events.find((event) => event.to === 'cancelled');
 }
 
-/** It stays mounted while it is closed, so that a stray tap on the scrim keeps the typed reason. */
+/** It stays mounted while it is closed, so that an accidental tap on the scrim keeps the typed reason. */
 export default function CancelJobSheet({ job, isOpen, onClose }) {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();

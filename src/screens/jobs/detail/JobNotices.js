@@ -8,7 +8,7 @@ import { formatDayAndTime } from '../../../utils/dates';
 import { formatDistance } from '../../../utils/geography';
 import { joinDetails } from '../../../utils/text';
 
-function getStateNotice(job, reader) {
+function getStateNotice(job, audience) {
   const { t } = i18n;
   if (job.isManuallyDelivered) {
     const time = formatDayAndTime(job.deliveredAt, { isInline: true });
@@ -40,7 +40,7 @@ function getStateNotice(job, reader) {
     return {
       tone: 'error',
       icon: 'hand-left-outline',
-      text: t(`jobs.notice.declined.${reader}`, {
+      text: t(`jobs.notice.declined.${audience}`, {
         name: job.driverName,
         reason: translateReason(job.declineReason),
       }),
@@ -49,7 +49,7 @@ function getStateNotice(job, reader) {
   return (
     job.isAwaitingTakeover && {
       icon: 'hourglass-outline',
-      text: t(`jobs.notice.takeover.${reader}`, { name: job.driverName }),
+      text: t(`jobs.notice.takeover.${audience}`, { name: job.driverName }),
     }
   );
 }

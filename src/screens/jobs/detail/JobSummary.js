@@ -6,7 +6,7 @@ import { getLoadWeightT, isDelivered } from '../../../domain/jobs';
 import { formatJobStatus } from '../../../domain/jobText';
 import { formatWeight } from '../../../domain/weights';
 import { spacing } from '../../../theme/tokens';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../../utils/text';
 
 export default function JobSummary({ job }) {
   return (
@@ -18,7 +18,10 @@ export default function JobSummary({ job }) {
           {formatJobStatus(job)}
         </Text>
         <Text variant="small" color="onFillMuted">
-          {joinDetails(job.cargo, formatWeight(getLoadWeightT(job)), job.vehicleReg)}
+          {joinDetails(
+            job.cargo,
+            ...[formatWeight(getLoadWeightT(job)), job.vehicleReg].map(preventLineBreaks),
+          )}
         </Text>
       </Row>
     </GradientPanel>

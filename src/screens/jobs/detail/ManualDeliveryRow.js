@@ -4,7 +4,6 @@ import { ConfirmSheet, IconTile, ItemRow, RowGroup } from '../../../components/u
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { useWithdrawManualDelivery } from '../useDispatch';
-import ManualDeliverySheet from './ManualDeliverySheet';
 
 function WithdrawalSheet({ job, onClose }) {
   const { t } = useTranslation();
@@ -34,11 +33,10 @@ function WithdrawalSheet({ job, onClose }) {
 }
 
 /** Lets an admin count a load that its driver has not delivered, or withdraw that. It renders nothing for others. */
-export default function ManualDeliveryRow({ job }) {
+export default function ManualDeliveryRow({ job, onRecord }) {
   const { t } = useTranslation();
   const isAdmin = useCurrentUser().role === 'admin';
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
   if (!isAdmin || job.status === 'delivered') return null;
 
   return (
@@ -49,19 +47,18 @@ export default function ManualDeliveryRow({ job }) {
             leading={<IconTile icon="arrow-undo-outline" tone="neutral" />}
             title={t('jobs.manualDelivery.withdraw.action')}
             subtitle={t('jobs.manualDelivery.withdraw.hint')}
-            onPress={() => setOpenSheet('withdraw')}
+            onPress={() => setIsWithdrawalOpen(true)}
           />
         ) : (
           <ItemRow
             leading={<IconTile icon="checkmark-done-outline" tone="success" />}
             title={t('jobs.manualDelivery.action')}
             subtitle={t('jobs.manualDelivery.hint')}
-            onPress={() => setOpenSheet('record')}
+            onPress={onRecord}
           />
         )}
       </RowGroup>
-      <ManualDeliverySheet job={job} isOpen={openSheet === 'record'} onClose={closeSheet} />
-      {openSheet === 'withdraw' && <WithdrawalSheet job={job} onClose={closeSheet} />}
+      {isWithdrawalOpen && <WithdrawalSheet job={job} onClose={() => setIsWithdrawalOpen(false)} />}
     </>
   );
 }

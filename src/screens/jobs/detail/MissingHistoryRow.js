@@ -4,7 +4,7 @@ import { IconTile, ItemRow, Skeleton } from '../../../components/ui';
 import { useJob } from '../../../hooks/useJob';
 import { sizes, spacing } from '../../../theme/tokens';
 
-/** Stands in for the proofs or the events of a job that has `isHistoryMissing`. */
+/** The placeholder for the proofs or the events of a job that has `isHistoryMissing`. */
 export default function MissingHistoryRow({ jobId }) {
   const { t } = useTranslation();
   const { error } = useJob(jobId);

@@ -17,7 +17,7 @@ function needsMissingProofRow(job, step) {
   return !invalidProofs.some((proof) => proof.isAwaitingReplacement);
 }
 
-/** Those that await a replacement come first. */
+/** Sorts the proofs with `isAwaitingReplacement` first. */
 function orderProofs(proofs) {
   return [
     ...proofs.filter((proof) => proof.isAwaitingReplacement),

@@ -10,7 +10,7 @@ import { formatWeight } from '../../../domain/weights';
 import { useQueueActions } from '../../../hooks/useQueue';
 import { spacing } from '../../../theme/tokens';
 import { formatTimestamp } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../../utils/text';
 import { describeProofOrigin } from '../../proofs/review/reviewText';
 
 /** `hasAlternatives` is true when another proof of the same type has a weight. */
@@ -29,8 +29,8 @@ export default function ProofRow({ proof, hasAlternatives, onRetake }) {
         subtitle={joinDetails(
           proof.weightT && formatWeight(proof.weightT),
           hasAlternatives && proof.isCounted && t('proofs.counted'),
-          proof.ticketNo && t('proofs.ticket', { ticketNo: proof.ticketNo }),
-          formatTimestamp(proof.createdAt),
+          proof.ticketNo && preventLineBreaks(t('proofs.ticket', { ticketNo: proof.ticketNo })),
+          preventLineBreaks(formatTimestamp(proof.createdAt)),
         )}
         trailing={<ProofStateBadge proof={proof} />}
         onPress={() => navigation.navigate('Proof', { jobId: proof.jobId, proofId: proof.id })}

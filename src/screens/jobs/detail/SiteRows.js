@@ -9,7 +9,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import { i18n } from '../../../i18n';
 import { radii, spacing } from '../../../theme/tokens';
 import { formatTimestamp, formatWindow } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../../utils/text';
 import SiteDetails from './SiteDetails';
 
 const SYMBOL_SIZE = 14;
@@ -32,7 +32,7 @@ function describeVisit(job, siteField) {
   return joinDetails(
     `${formatJobStatus({ status })} ${formatTimestamp(completedAt)}`,
     job[weightField] && formatWeight(job[weightField]),
-    ticketNo && i18n.t('proofs.ticket', { ticketNo }),
+    ticketNo && preventLineBreaks(i18n.t('proofs.ticket', { ticketNo })),
   );
 }
 

@@ -38,7 +38,7 @@ test.each([
     ({ locationProvider }) => Object.assign(locationProvider, { access: 'blocked' }),
   ],
   [/only a rough area/, ({ locationProvider }) => Object.assign(locationProvider, { access: 'approximate' })],
-  [/will not hear about new jobs/, ({ pushGateway }) => Object.assign(pushGateway, { isPermitted: false })],
+  [/only when you open Haulnote/, ({ pushGateway }) => Object.assign(pushGateway, { isPermitted: false })],
   [/Only 84 MB is free/, ({ fileStore }) => fileStore.getFreeSpaceBytes.mockResolvedValue(84_000_000)],
 ])('gives the advice %s', async (expectedText, preparePhone) => {
   await renderPhoneCheck(preparePhone);

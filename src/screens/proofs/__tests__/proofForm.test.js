@@ -81,7 +81,7 @@ test('leads to the settings when the camera is denied', async () => {
   expect(linkOpener.openSettings).toHaveBeenCalled();
 });
 
-test('says that nothing was saved on a full phone', async () => {
+test('says that nothing was saved when storage is full', async () => {
   const { fileStore } = await renderForm({ capturedFile: PHOTO_FILE });
   jest.spyOn(fileStore, 'saveFile').mockRejectedValue(new Error('ENOSPC'));
 

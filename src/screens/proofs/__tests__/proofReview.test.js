@@ -39,13 +39,13 @@ async function acceptProof() {
 }
 
 describe('the review queue', () => {
-  test('counts pending proofs and unresolved issues on its tab', async () => {
+  test('shows the total count of both segments on its tab', async () => {
     await renderReview(buildProofs());
 
     expect(await screen.findByLabelText('Review, 3 new')).toBeOnTheScreen();
   });
 
-  test('downloads the next file ahead', async () => {
+  test('prefetches the next file', async () => {
     const proofs = buildProofs();
 
     const { device } = await renderReview(proofs);

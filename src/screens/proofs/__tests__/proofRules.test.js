@@ -31,7 +31,7 @@ test.each([
   expect(applyPendingWrites(job, [item])).toMatchObject({ loadedWeightT });
 });
 
-test('Retake starts from the earlier weight and ticket number', async () => {
+test('Retake starts from the values of the rejected proof', async () => {
   const rejection = {
     review: 'rejected',
     rejectReason: 'Blurred.',
@@ -61,7 +61,7 @@ describe('the proof form', () => {
     return { runtime, job };
   }
 
-  test('saves a weight over 25% from the plan after one question', async () => {
+  test('saves a weight over 25% from the plan after one confirmation', async () => {
     const { runtime } = await renderBillForm('52640');
     await pressButton('Save bill');
     await screen.findByText('Is 52.64 t right?');

@@ -43,7 +43,7 @@ function ProofForm({ job, isJobLost, draft }) {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const { submitWrite, isSaving, error } = useLocatedWrite();
-  const [isWeightQueried, setIsWeightQueried] = useState(false);
+  const [isConfirmationVisible, setIsConfirmationVisible] = useState(false);
   const form = useForm({ defaultValues: getDefaultProofValues(job, draft, useIsDriver()) });
   const { control } = form;
   const values = useWatch({ control });
@@ -64,7 +64,7 @@ function ProofForm({ job, isJobLost, draft }) {
   });
 
   function saveProof(validValues) {
-    setIsWeightQueried(false);
+    setIsConfirmationVisible(false);
     const { file: sourceFile, correctedItemId } = validValues;
     submitWrite(
       { kind: 'proof', job, payload: buildProofPayload(validValues), sourceFile, correctedItemId },
@@ -77,7 +77,7 @@ function ProofForm({ job, isJobLost, draft }) {
   }
 
   const submitForm = form.handleSubmit((validValues) => {
-    if (isWeightUnusual(job, buildProofPayload(validValues))) setIsWeightQueried(true);
+    if (isWeightUnusual(job, buildProofPayload(validValues))) setIsConfirmationVisible(true);
     else saveProof(validValues);
   });
 
@@ -116,12 +116,12 @@ function ProofForm({ job, isJobLost, draft }) {
         <ProofTextFields control={control} type={type} hasNote={Boolean(note)} />
       </ScrollBody>
       <DiscardSheet guard={discardGuard} />
-      {isWeightQueried && (
+      {isConfirmationVisible && (
         <UnusualWeightSheet
           job={job}
           values={values}
           onConfirm={() => saveProof(values)}
-          onClose={() => setIsWeightQueried(false)}
+          onClose={() => setIsConfirmationVisible(false)}
         />
       )}
     </Screen>

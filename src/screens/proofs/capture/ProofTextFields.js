@@ -9,7 +9,7 @@ import { MAX_TICKET_LENGTH, WEIGHED_PROOF_TYPES } from '../../../domain/proofs';
 export default function ProofTextFields({ control, type, hasNote }) {
   const { t } = useTranslation();
   const [isNoteRequested, setIsNoteRequested] = useState(hasNote);
-  const optionalProps = { control, placeholder: t('proofs.form.optional'), autoCorrect: false };
+  const optionalProps = { control, labelNote: t('proofs.form.optional'), autoCorrect: false };
 
   return (
     <>
@@ -20,7 +20,7 @@ export default function ProofTextFields({ control, type, hasNote }) {
           label={t('proofs.form.ticketNo')}
           maxLength={MAX_TICKET_LENGTH}
           autoCapitalize="characters"
-          textVariant="mono"
+          textVariant="monoLarge"
         />
       )}
       {type === 'offloading_receipt' && (

@@ -13,10 +13,10 @@ export default function UnsentProofActions({ proof }) {
   const navigation = useNavigation();
   const { discardItem } = useQueueActions();
   const { canOpenCorrection, openCorrection } = useProofCorrection(proof);
-  const [isRemoving, setIsRemoving] = useState(false);
+  const [isConfirmationVisible, setIsConfirmationVisible] = useState(false);
 
   function removeProof() {
-    setIsRemoving(false);
+    setIsConfirmationVisible(false);
     navigation.goBack();
     discardItem(proof.queueItem);
   }
@@ -28,7 +28,7 @@ export default function UnsentProofActions({ proof }) {
         size="medium"
         icon="trash-outline"
         label={t('proofs.remove')}
-        onPress={() => setIsRemoving(true)}
+        onPress={() => setIsConfirmationVisible(true)}
         style={styles.button}
       />
       <Button
@@ -40,11 +40,11 @@ export default function UnsentProofActions({ proof }) {
         onPress={openCorrection}
         style={styles.button}
       />
-      {isRemoving && (
+      {isConfirmationVisible && (
         <DiscardItemSheet
           item={proof.queueItem}
           onDiscard={removeProof}
-          onClose={() => setIsRemoving(false)}
+          onClose={() => setIsConfirmationVisible(false)}
         />
       )}
     </Row>

@@ -51,7 +51,7 @@ export default function CorrectTicketSheet({ proof, onClose }) {
         maxLength={MAX_TICKET_LENGTH}
         autoCapitalize="characters"
         autoCorrect={false}
-        textVariant="mono"
+        textVariant="monoLarge"
       />
       {proof.hasDuplicateTicket && (
         <>

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Notice, Row, Text, Touchable } from '../../../components/ui';
+import { useIsShortWindow } from '../../../components/ui/useIsShortWindow';
 import { WEIGHED_PROOF_TYPES } from '../../../domain/proofs';
 import { sizes, spacing } from '../../../theme/tokens';
 import { formatTimestamp } from '../../../utils/dates';
 import { formatDistance, SITE_RADIUS_M } from '../../../utils/geography';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../../utils/text';
 import ProofWeights from './ProofWeights';
 
 function SiteDistanceBadge({ proof: { siteDistanceM, isFarFromSite } }) {
@@ -32,7 +33,7 @@ function TicketRow({ proof: { ticketNo, receivedBy }, onCorrect }) {
     receivedBy && t('proofs.receivedBy', { name: receivedBy }),
   );
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" style={onCorrect && styles.editableRow}>
       <Text variant="small" color={ticketNo ? 'text' : 'textMuted'}>
         {text}
       </Text>
@@ -52,9 +53,14 @@ function TicketRow({ proof: { ticketNo, receivedBy }, onCorrect }) {
 export default function ProofFacts({ proof, onCorrectWeight, onCorrectTicket }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isWeighed = WEIGHED_PROOF_TYPES.includes(proof.type);
+  const weights = isWeighed && <ProofWeights proof={proof} onCorrect={onCorrectWeight} />;
+  // A short window shows only the card's first row below the file.
+  const areWeightsFirst = useIsShortWindow();
 
   return (
     <Card style={styles.card}>
+      {areWeightsFirst && weights}
       <Touchable
         onPress={() => navigation.navigate('JobDetail', { jobId: proof.jobId }, { pop: true })}
         style={styles.heading}
@@ -68,11 +74,15 @@ export default function ProofFacts({ proof, onCorrectWeight, onCorrectTicket }) 
             {proof.jobRef}
           </Text>
           {' · '}
-          {joinDetails(proof.vehicleReg, formatTimestamp(proof.createdAt), proof.uploadedByName)}
+          {joinDetails(
+            proof.vehicleReg,
+            preventLineBreaks(formatTimestamp(proof.createdAt)),
+            proof.uploadedByName,
+          )}
         </Text>
       </Touchable>
-      {WEIGHED_PROOF_TYPES.includes(proof.type) && <ProofWeights proof={proof} onCorrect={onCorrectWeight} />}
-      {WEIGHED_PROOF_TYPES.includes(proof.type) && <TicketRow proof={proof} onCorrect={onCorrectTicket} />}
+      {!areWeightsFirst && weights}
+      {isWeighed && <TicketRow proof={proof} onCorrect={onCorrectTicket} />}
       {proof.note && <Notice icon="chatbox-outline" text={proof.note} />}
     </Card>
   );
@@ -80,5 +90,7 @@ export default function ProofFacts({ proof, onCorrectWeight, onCorrectTicket }) 
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
+  // The button's touch target overlaps the card's gap and padding.
+  editableRow: { marginVertical: -spacing.sm },
   heading: { gap: spacing.xxs, minHeight: sizes.touchTarget },
 });

@@ -37,6 +37,7 @@ export default function ProofWeights({ proof, onCorrect }) {
   const { weightT, originalWeightT, weightEditedByName: name } = proof;
   const reference = getReferenceWeight(proof);
 
+  const hasWarning = proof.hasWeightWarning || proof.hasWeightShortfall || proof.hasWeightSurplus;
   const correction = originalWeightT
     ? t('review.weight.correctedBy', { name, weight: formatWeight(originalWeightT) })
     : t('review.weight.addedBy', { name });
@@ -54,7 +55,7 @@ export default function ProofWeights({ proof, onCorrect }) {
         <Figure
           label={t('review.weight.difference')}
           value={weightT ? formatWeightDifference(weightT, reference.weightT) : t('common.noValue')}
-          color={proof.hasWeightWarning || proof.hasWeightShortfall ? 'warning' : 'text'}
+          color={hasWarning ? 'warning' : 'text'}
         />
       </Row>
       {Boolean(footnote) && (
