@@ -58,6 +58,7 @@ test('handling an issue', async ({ server, openApp }) => {
   await captureScreen(page, 'issue-acknowledged', 'Acknowledged');
   await pressButton(page, 'Resolve');
   await captureVariants(page, 'issue-resolve', 'Mark as resolved');
+  await fillField(page, 'What was done (optional)', 'A mechanic from Bethal replaced the line.');
   await pressButton(page, 'Mark as resolved');
   await captureVariants(page, 'issue-resolved', /^Resolved by/);
   await pressButton(page, 'Photo 1');
@@ -83,7 +84,7 @@ test('issue form errors', async ({ server, openApp }) => {
     };
   });
   await pressButton(page, 'Send report');
-  await captureScreen(page, 'issue-form-storage-full', 'Send SMS');
+  await captureVariants(page, 'issue-form-storage-full', 'Send SMS');
 });
 
 test('issue photo with no space on the phone', async ({ server, openApp }) => {

@@ -5,6 +5,8 @@ import { captureVariants } from './support/captureVariants.js';
 import { test } from './support/test.js';
 import { createTripFixture } from './support/tripFixtures.js';
 
+const NEAR_LOADING_SITE = { geolocation: { latitude: -25.873, longitude: 29.23 } };
+
 // Playwright can only grant or deny a permission.
 async function restartWithAccess(page, access) {
   await page.addInitScript((locationAccess) => Object.assign(window, { locationAccess }), access);
@@ -25,7 +27,7 @@ test('location denied', async ({ server, openApp }) => {
 
 test('location shared', async ({ server, openApp }) => {
   const { driver } = await createTripFixture(server, 'en_route_to_load');
-  const page = await openApp(driver);
+  const page = await openApp(driver, NEAR_LOADING_SITE);
   await captureVariants(page, 'location-arrival', 'Sharing');
 
   await pressButton(page, 'Location: Sharing');
@@ -34,7 +36,7 @@ test('location shared', async ({ server, openApp }) => {
 
 test('location offline', async ({ server, openApp }) => {
   const { driver, job } = await createTripFixture(server, 'en_route_to_load');
-  const page = await openApp(driver);
+  const page = await openApp(driver, NEAR_LOADING_SITE);
   await pressButton(page, 'Location: Sharing');
   await page.context().setOffline(true);
   await captureScreen(page, 'location-buffering', 'Your route is saved on this phone');

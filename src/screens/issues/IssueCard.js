@@ -12,7 +12,7 @@ function DetailLine({ icon, text }) {
   return (
     <Row>
       <Icon name={icon} size={16} color="textMuted" />
-      <Text variant="small" color="textMuted" numberOfLines={1}>
+      <Text variant="small" color="textMuted">
         {text}
       </Text>
     </Row>
@@ -20,8 +20,8 @@ function DetailLine({ icon, text }) {
 }
 
 function LocationLine({ location }) {
-  const { text, secondaryText } = useLocationText(location);
-  return <DetailLine icon="location-outline" text={joinDetails(text, secondaryText)} />;
+  const { text } = useLocationText(location);
+  return <DetailLine icon="location-outline" text={text} />;
 }
 
 export default function IssueCard({ issue }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 import DiscardSheet from '../../components/forms/DiscardSheet';
 import FormTextField from '../../components/forms/FormTextField';
 import UnsentIssueAlert from '../../components/issues/UnsentIssueAlert';
@@ -15,11 +15,14 @@ import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useJobFormDraft } from '../../hooks/useJobFormDraft';
+import { spacing } from '../../theme/tokens';
 import IssuePhotosInput from './IssuePhotosInput';
 import IssuePickers from './IssuePickers';
 import UnsavedPhotosSheet from './UnsavedPhotosSheet';
 import { useReportIssue } from './useReportIssue';
 
+// A taller error would move the submit button out of the window.
+const MAX_ERROR_HEIGHT_FRACTION = 0.6;
 const EMPTY_DRAFT = { category: 'breakdown', severity: 'high', text: '', photos: [] };
 
 function PositionNotice({ position }) {
@@ -37,6 +40,7 @@ function IssueForm({ job, isJobLost, defaultValues }) {
   const { showSuccess } = useFeedback();
   const { control, getValues, setValue, handleSubmit } = useForm({ defaultValues });
   const values = useWatch({ control });
+  const maxErrorHeight = useWindowDimensions().height * MAX_ERROR_HEIGHT_FRACTION;
   const isCritical = values.severity === 'critical';
   const hasInput = Boolean(values.text) || values.photos.length > 0;
   const { picker, closeDraft } = useJobFormDraft({
@@ -70,8 +74,12 @@ function IssueForm({ job, isJobLost, defaultValues }) {
 
   const footer = (
     <>
-      {report.error && isCritical && <UnsentIssueAlert job={job} issue={{ ...values, ...report.position }} />}
-      <ErrorNotice error={report.error} />
+      {report.error && (
+        <ScrollView style={{ maxHeight: maxErrorHeight }} contentContainerStyle={{ gap: spacing.sm }}>
+          {isCritical && <UnsentIssueAlert job={job} issue={{ ...values, ...report.position }} />}
+          <ErrorNotice error={report.error} />
+        </ScrollView>
+      )}
       <Button
         variant="danger"
         icon="send"

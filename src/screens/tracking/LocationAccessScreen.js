@@ -4,6 +4,7 @@ import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import { Button, Column, Text } from '../../components/ui';
+import { useIsShortWindow } from '../../components/ui/useIsShortWindow';
 import { canPromptForLocation, SHARING_APPEARANCES } from '../../domain/locationSharing';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useCurrentUser } from '../../hooks/useSession';
@@ -55,6 +56,7 @@ export default function LocationAccessScreen({ navigation }) {
   const access = useLocationAccess();
   const { icon, tone, textKey } = describeState(access, useSharingStatus(), useIsSendingAfterJob());
   const { mutate: requestAccess, isPending } = useRequestLocationAccess();
+  const isShortWindow = useIsShortWindow();
   const needsSettings = isAccessIncomplete(access) && !canPromptForLocation(access);
   useCloseOnceGranted(navigation, access);
 
@@ -73,7 +75,7 @@ export default function LocationAccessScreen({ navigation }) {
   return (
     <Screen header={<NavigationBar title={t('tracking.title')} />} banners={null} footer={footer}>
       <ScrollBody>
-        <RoadIllustration icon={icon} tone={tone} />
+        {!isShortWindow && <RoadIllustration icon={icon} tone={tone} />}
         <Column gap="xs">
           <Text role="heading" variant="heading">
             {t(`${textKey}.title`)}

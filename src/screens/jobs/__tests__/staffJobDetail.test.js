@@ -69,7 +69,7 @@ test('says as of when the job is after a failed refetch', async () => {
 
 test('keeps the note of a manual delivery when the footer reopens its sheet', async () => {
   await renderStaffJob({ status: 'cancelled', proofs: [buildProof(), RECEIPT] }, 'admin');
-  await pressButton(/^Count as delivered For a load/);
+  await pressButton(/^For a load/);
   await fillField('What happened', 'His phone died.');
   await pressButton('Not now');
 

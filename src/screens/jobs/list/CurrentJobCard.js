@@ -7,6 +7,7 @@ import JobWarnings from '../../../components/jobs/JobWarnings';
 import RouteTitle from '../../../components/jobs/RouteTitle';
 import TripFigures from '../../../components/map/TripFigures';
 import { Column, Figure, GradientPanel, Text, Touchable } from '../../../components/ui';
+import { useIsShortWindow } from '../../../components/ui/useIsShortWindow';
 import { getLatenessMs, getLoadWeightT } from '../../../domain/jobs';
 import { formatPickup } from '../../../domain/jobText';
 import { DUE_SITE_BY_STATUS } from '../../../domain/tracking';
@@ -30,14 +31,18 @@ export default function CurrentJobCard({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const liveJob = useLiveJob(job);
+  const isShortWindow = useIsShortWindow();
   const dueSite = job[DUE_SITE_BY_STATUS[job.status]];
 
   return (
-    <GradientPanel style={styles.card}>
-      <Touchable onPress={() => navigation.navigate('JobDetail', { jobId: job.id })} style={styles.summary}>
+    <GradientPanel style={[styles.card, isShortWindow && styles.compactCard]}>
+      <Touchable
+        onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+        style={{ gap: isShortWindow ? spacing.sm : spacing.md }}
+      >
         <JobCardHeader job={job} isOnFill />
         <Column>
-          <RouteTitle job={job} variant="heading" color="onFill" />
+          <RouteTitle job={job} variant={isShortWindow ? 'subheading' : 'heading'} color="onFill" />
           <Text variant="small" color="onFillMuted" numberOfLines={2}>
             {joinDetails(formatPickup(job), job.cargo)}
           </Text>
@@ -65,5 +70,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card + spacing.xs,
     boxShadow: shadows.primary,
   },
-  summary: { gap: spacing.md },
+  compactCard: { padding: spacing.lg },
 });
