@@ -5,14 +5,14 @@ import { listAccessibilityViolations } from './accessibility.js';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../../screenshots');
 
-/** Resolves once every image has loaded and the layout has been the same for 20 frames. */
+/** Resolves once every image has loaded and the layout, spinners aside, has been the same for 20 frames. */
 export function waitForStableLayout(page) {
   return page.evaluate(async () => {
     let previousLayout;
     let stableFrameCount = 0;
     while (stableFrameCount < 20) {
       await new Promise(requestAnimationFrame);
-      const layout = [...document.querySelectorAll('div, img')]
+      const layout = [...document.querySelectorAll('div:not([role=progressbar] *), img')]
         .map((element) => Math.round(element.getBoundingClientRect().top))
         .join();
       const areImagesLoaded = [...document.images].every(

@@ -19,8 +19,9 @@ export default function SegmentTabs({ tabs, value, onChange }) {
   const isCompact = overflow?.label === tabs[0].label && windowWidth < overflow.contentWidth;
 
   function recordOverflow(contentWidth) {
-    if (!isCompact && contentWidth > Math.ceil(windowWidth))
+    if (!isCompact && contentWidth > Math.ceil(windowWidth)) {
       setOverflow({ label: tabs[0].label, contentWidth });
+    }
   }
 
   return (

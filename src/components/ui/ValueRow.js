@@ -11,16 +11,13 @@ import Text from './Text';
  */
 export default function ValueRow({ label, value, valueVariant = 'mono' }) {
   return (
-    <Row accessible canWrap style={styles.row}>
+    <Row accessible canWrap justify="space-between" style={styles.row}>
       <Text color="textMuted">{label}</Text>
-      <Text variant={valueVariant} align="right" style={styles.value}>
-        {value}
-      </Text>
+      <Text variant={valueVariant}>{value}</Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { columnGap: spacing.lg, rowGap: spacing.xxs, paddingVertical: spacing.md },
-  value: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../components/forms/FormTextField';
 import { Button, ErrorNotice, Notice, Row } from '../../components/ui';
+import { useIsShortWindow } from '../../components/ui/useIsShortWindow';
 import { useDeviceInfo } from '../../hooks/useAdapters';
 import { useRequestCode, useSessionState } from '../../hooks/useSession';
 import { isClientError } from '../../utils/errors';
@@ -22,6 +23,7 @@ export default function SignInScreen({ navigation }) {
   const [country, setCountry] = useState(() => getCountry(deviceInfo.getCountry()));
   const { control, handleSubmit } = useForm({ defaultValues: { phone: '' } });
   const { mutate: requestCode, variables: requestedPhone, isPending, error } = useRequestCode();
+  const isShortWindow = useIsShortWindow();
   const canRetry = error && !isClientError(error);
 
   const submitForm = handleSubmit((values) => {
@@ -54,7 +56,7 @@ export default function SignInScreen({ navigation }) {
           placeholder={t('forms.phone.label')}
           requiredText={t('forms.phone.required')}
           validate={(text) => (parsePhone(text, country.code) ? undefined : t('forms.phone.invalid'))}
-          textVariant="monoLarge"
+          textVariant={isShortWindow ? 'mono' : 'monoLarge'}
           inputMode="tel"
           autoComplete="tel"
           onSubmitEditing={submitForm}
