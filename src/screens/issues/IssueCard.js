@@ -20,8 +20,8 @@ function DetailLine({ icon, text }) {
 }
 
 function LocationLine({ location }) {
-  const { text } = useLocationText(location);
-  return <DetailLine icon="location-outline" text={text} />;
+  const { text, secondaryText } = useLocationText(location);
+  return <DetailLine icon="location-outline" text={joinDetails(text, secondaryText)} />;
 }
 
 export default function IssueCard({ issue }) {
