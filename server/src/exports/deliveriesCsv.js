@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { renderCsv } from './csv.js';
 
 const COLUMNS = {
@@ -36,6 +37,8 @@ const COLUMNS = {
 export async function* renderDeliveriesCsv(pages) {
   let isFirstPage = true;
   for await (const rows of pages) {
+    // Lets the source send its query for the next page, which then runs while this one is rendered.
+    await setImmediate();
     yield renderCsv(COLUMNS, rows, { hasHeader: isFirstPage });
     isFirstPage = false;
   }

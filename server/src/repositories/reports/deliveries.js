@@ -8,7 +8,8 @@ import { selectTicketProofs } from '../proofs/proofs.js';
 
 const EXPORT_ORDER = ['jobs.deliveredAt', 'jobs.id'];
 export const DELIVERY_SORT = { table: 'jobs', field: 'deliveredAt', direction: 'desc' };
-const EXPORT_PAGE_SIZE = 1000;
+// The rows of a larger page outlive minor garbage collections, which grows the heap.
+const EXPORT_PAGE_SIZE = 250;
 
 /** The contract's `DeliveryGroup`, as conditions on `jobs`. */
 export const DELIVERY_GROUPS = {

@@ -77,14 +77,15 @@ export function buildFilterConditions(db, user, currentTime) {
   };
 }
 
-function toVehicle({ warnedJobs, ...fields }) {
+function toVehicle({ id, warnedJobs, ...fields }) {
   const jobs = warnedJobs ?? [];
   return {
+    jobId: id,
     ...fields,
     isLate: jobs.some(({ isLate }) => isLate),
     hasOpenIssue: jobs.some(({ hasOpenIssue }) => hasOpenIssue),
     alertKinds: ALERT_KINDS.filter((kind) => jobs.some(({ alertKinds }) => alertKinds.includes(kind))),
-    otherJobs: jobs.filter(({ id }) => id !== fields.jobId),
+    otherJobs: jobs.filter((job) => job.id !== id),
   };
 }
 
@@ -109,7 +110,7 @@ export async function listVehicles(db, user, driverIds, currentTime) {
     .with('warnings', db.raw(WARNINGS_SQL))
     .leftJoin('warnings', 'warnings.driverId', 'vehicles.driverId')
     .modify(orderRows, REGISTRATION_SORT)
-    .select('vehicles.id as jobId', 'ref as jobRef', 'vehicles.driverId', 'vehicleReg', 'status')
+    .select('vehicles.id', 'ref as jobRef', 'vehicles.driverId', 'vehicleReg', 'status')
     .select('lastPosition', 'noSignalSince', 'isPositionApproximate', 'warnedJobs')
     .select({
       driverName: selectUserNameById(db, user, 'vehicles.driverId'),
