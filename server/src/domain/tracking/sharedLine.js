@@ -40,8 +40,12 @@ function removeDetour(line, stop) {
   let shortcut = null;
 
   for (const start of listVerticesFrom(line, stopIndex, -1)) {
+    let minPathKm = 0;
     for (const end of laterVertices) {
+      if (end.pathKm < minPathKm) continue;
       const directKm = getDistanceKm(start, end);
+      // No vertex before `minPathKm` can be within MAX_SHORTCUT_KM of `start`.
+      minPathKm = end.pathKm + directKm - MAX_SHORTCUT_KM;
       const excessKm = start.pathKm + end.pathKm - directKm * MIN_DETOUR_FACTOR;
       if (directKm <= MAX_SHORTCUT_KM && excessKm > (shortcut?.excessKm ?? 0)) {
         shortcut = { startIndex: start.index, endIndex: end.index, excessKm };
