@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import http from 'node:http';
+import net from 'node:net';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { signInUser } from '../support/accountFixtures.js';
 import { lockTable } from '../support/databaseFaults.js';
@@ -6,8 +8,11 @@ import { createJobFixture } from '../support/jobFixtures.js';
 import { fetchMetrics } from '../support/metrics.js';
 import { buildPosition, postPositions } from '../support/trackingFixtures.js';
 import { useDeployment } from '../support/useDeployment.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const BACKLOG_POSITION_COUNT = 50;
+// More than the backlogs that may run at once.
+const PIPELINED_REQUEST_COUNT = 60;
 
 const deployment = useDeployment();
 let server;
@@ -16,8 +21,31 @@ beforeAll(async () => {
   server = await deployment.startProcess({ METRICS_PORT: '0' });
 });
 
+function buildBacklog() {
+  return Array(BACKLOG_POSITION_COUNT).fill(buildPosition(server));
+}
+
 function postBacklog({ driver, job }) {
-  return postPositions(driver, job, Array(BACKLOG_POSITION_COUNT).fill(buildPosition(server)));
+  return postPositions(driver, job, buildBacklog());
+}
+
+/** Writes PIPELINED_REQUEST_COUNT backlogs to one connection, without waiting for a response. Returns its socket. */
+function pipelineBacklogs({ driver, job }) {
+  const { hostname, port } = new URL(server.url);
+  const body = JSON.stringify({ positions: buildBacklog() });
+  const requestLines = [
+    `POST /jobs/${job.id}/positions HTTP/1.1`,
+    `Host: ${hostname}`,
+    `Authorization: Bearer ${driver.token}`,
+    'Content-Type: application/json',
+    `Content-Length: ${body.length}`,
+    '',
+    body,
+  ];
+  const socket = net.connect(port, hostname);
+  socket.write(requestLines.join('\r\n').repeat(PIPELINED_REQUEST_COUNT));
+  onTestFinished(() => socket.destroy());
+  return socket;
 }
 
 /**
@@ -83,4 +111,24 @@ test('accepts a backlog while other phones have stalled in the middle of theirs'
   }
 
   expect((await postBacklog({ driver, job })).status).toBe(200);
+});
+
+test('responds to each pipelined request', async () => {
+  const socket = pipelineBacklogs(await createJobFixture(server));
+  let responseText = '';
+  socket.on('data', (chunk) => (responseText += chunk));
+  const listStatuses = () => responseText.match(/HTTP\/1\.1 \d+/g) ?? [];
+
+  await waitUntil(() => listStatuses().length === PIPELINED_REQUEST_COUNT);
+
+  expect(new Set(listStatuses())).toEqual(new Set(['HTTP/1.1 200']));
+});
+
+test('accepts a backlog after a client has disconnected from its pipelined requests', async () => {
+  const fixture = await createJobFixture(server);
+  const releaseLock = await lockTable(server, 'jobTracking', 'access exclusive');
+  await once(pipelineBacklogs(fixture).end().resume(), 'close');
+  await releaseLock();
+
+  expect((await postBacklog(fixture)).status).toBe(200);
 });
