@@ -15,7 +15,6 @@ function getClockOriginMs() {
 
 /** Correcting a slow clock leaves a gap as long as its offset, but so does sleep. Correcting a fast one sets it back. */
 function canClockHaveChanged({ clockOffsetMs, clockVerifiedAtMs }, deviceTimeMs) {
-  if (clockVerifiedAtMs === null) return true;
   if (clockOffsetMs > 0) return deviceTimeMs - clockVerifiedAtMs > clockOffsetMs - CORRECTION_TOLERANCE_MS;
   return Date.now() < clockVerifiedAtMs - MEASUREMENT_NOISE_MS;
 }
@@ -74,6 +73,18 @@ export function createServerClock(settingsStore, requestServerDate) {
     return new Date(deviceTimeMs + settingsStore.getState().clockOffsetMs).toISOString();
   }
 
+  /** Notes that the app was running at `deviceTimeMs`. Returns whether the offset is known to apply at that time. */
+  function verifyOffset(deviceTimeMs = Date.now()) {
+    const settings = settingsStore.getState();
+    if (settings.clockOffsetMs === 0) return true;
+    if (settings.clockVerifiedAtMs === null) return false;
+
+    const isVerified = !canClockHaveChanged(settings, deviceTimeMs);
+    const clockVerifiedAtMs = isVerified ? Math.max(settings.clockVerifiedAtMs, deviceTimeMs) : null;
+    settingsStore.setState({ clockVerifiedAtMs });
+    return isVerified;
+  }
+
   /**
    * The time fields of a record that is sent later, through `resolveCaptureTimes`. They include `unverifiedOffsetMs`
    * when the phone's clock may have been corrected since the offset was measured.
@@ -81,15 +92,8 @@ export function createServerClock(settingsStore, requestServerDate) {
    */
   function recordCaptureTime(deviceTimeMs) {
     const at = getTimestamp(deviceTimeMs);
-    const settings = settingsStore.getState();
-    if (settings.clockOffsetMs === 0) return { at };
-
-    if (canClockHaveChanged(settings, deviceTimeMs)) {
-      if (settings.clockVerifiedAtMs !== null) settingsStore.setState({ clockVerifiedAtMs: null });
-      return { at, unverifiedOffsetMs: settings.clockOffsetMs };
-    }
-    settingsStore.setState({ clockVerifiedAtMs: Math.max(settings.clockVerifiedAtMs, deviceTimeMs) });
-    return { at };
+    if (verifyOffset(deviceTimeMs)) return { at };
+    return { at, unverifiedOffsetMs: settingsStore.getState().clockOffsetMs };
   }
 
   /** Resolves with `records` as they are sent. For an `unverifiedOffsetMs`, it first measures the offset again. */
@@ -100,5 +104,12 @@ export function createServerClock(settingsStore, requestServerDate) {
     return records.map((record) => applyMeasuredOffset(record, settingsStore.getState().clockOffsetMs));
   }
 
-  return { recordServerDate, applyClockCorrection, getTimestamp, recordCaptureTime, resolveCaptureTimes };
+  return {
+    recordServerDate,
+    applyClockCorrection,
+    getTimestamp,
+    verifyOffset,
+    recordCaptureTime,
+    resolveCaptureTimes,
+  };
 }

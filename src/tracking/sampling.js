@@ -14,14 +14,20 @@ export function hasCoordinates({ lat, lng }) {
   return lat !== 0 || lng !== 0;
 }
 
-/** Converts a fix of the location provider to the API's position. */
-export function createPosition({ lat, lng, timestampMs, ...measurements }, serverClock) {
-  // A fix is timed by the phone's clock or by the satellites. Only the phone's clock needs the server's offset.
+/** A fix is timed by the phone's clock or by the satellites. Only the phone's clock needs the server's offset. */
+function recordFixTime(timestampMs, serverClock) {
   const serverTimeMs = Date.parse(serverClock.getTimestamp());
   const isSatelliteTime = Math.abs(timestampMs - serverTimeMs) < Math.abs(timestampMs - Date.now());
-  const timeFields = isSatelliteTime
-    ? { at: new Date(timestampMs).toISOString() }
-    : serverClock.recordCaptureTime(timestampMs);
+  if (!isSatelliteTime) return serverClock.recordCaptureTime(timestampMs);
+
+  // Otherwise the time until the next step or proof would count as a gap, in which the clock may have changed.
+  serverClock.verifyOffset();
+  return { at: new Date(timestampMs).toISOString() };
+}
+
+/** Converts a fix of the location provider to the API's position. */
+export function createPosition({ lat, lng, timestampMs, ...measurements }, serverClock) {
+  const timeFields = recordFixTime(timestampMs, serverClock);
   return { lat: roundCoordinate(lat), lng: roundCoordinate(lng), ...measurements, ...timeFields };
 }
 

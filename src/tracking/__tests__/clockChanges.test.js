@@ -117,6 +117,22 @@ test('dates a position after a slow clock was corrected during sleep', async () 
   expect(listTimes(await sendPositions(trip))).toEqual(['13:01']);
 });
 
+test('dates a step during satellite-timed fixes when a slow clock is corrected afterwards', async () => {
+  const { job, runtime, user } = await startOfflineTrip(-HOUR_MS);
+  for (let fixCount = 0; fixCount < 4; fixCount += 1) {
+    sleepPhone(30 * MINUTE_MS);
+    await runtime.tracker.handleFixes([buildFix({ timestampMs: Date.now() - clockErrorMs })]);
+  }
+  await enqueueStep(runtime, job, 'en_route_to_load');
+
+  correctClock();
+  serveJobWrites(runtime.server, [job]);
+  serveDate(runtime, user);
+  await runtime.offlineQueue.flushQueue();
+
+  expect(job.events[1].at).toBe('2027-01-08T12:00:00.000Z');
+});
+
 test("sends only the API's fields of a position with a corrected time", async () => {
   const trip = await startOfflineTrip(-HOUR_MS);
   correctClock();
