@@ -22,22 +22,28 @@ const STANDARD_FONT_BASELINE = -8.2;
  * @typedef {{ height: number, draw: (x: number, y: number) => void }} Cell
  */
 
-/** @returns {Cell} */
+/**
+ * A right-aligned cell holds a figure, which shrinks to fit because a line break would split its digits.
+ * @returns {Cell}
+ */
 function layOutStandardCell(document, text, { width, align }) {
-  const selectFont = () => document.font(STANDARD_FONT.name, STANDARD_FONT.size);
-  const drawText = (x, y, options) =>
-    selectFont().text(text, x, y, { baseline: STANDARD_FONT_BASELINE, ...options });
+  const textWidth = document.font(STANDARD_FONT.name, STANDARD_FONT.size).widthOfString(text);
 
-  const spareWidth = width - selectFont().widthOfString(text);
-  if (spareWidth < 0) {
+  function drawText(x, y, fontSize, options) {
+    document.font(STANDARD_FONT.name, fontSize);
+    document.text(text, x, y, { baseline: STANDARD_FONT_BASELINE, ...options });
+  }
+
+  if (textWidth > width && align !== 'right') {
     return {
       height: document.heightOfString(text, { width }),
-      draw: (x, y) => drawText(x, y, { width, align }),
+      draw: (x, y) => drawText(x, y, STANDARD_FONT.size, { width }),
     };
   }
+  const fontSize = STANDARD_FONT.size * Math.min(1, width / textWidth);
+  const offset = align === 'right' ? Math.max(0, width - textWidth) : 0;
   // pdfkit's line wrapper costs more than drawing the text.
-  const offset = align === 'right' ? spareWidth : 0;
-  return { height: LINE_HEIGHT, draw: (x, y) => drawText(x + offset, y, { lineBreak: false }) };
+  return { height: LINE_HEIGHT, draw: (x, y) => drawText(x + offset, y, fontSize, { lineBreak: false }) };
 }
 
 /** @returns {Cell} */

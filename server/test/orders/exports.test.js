@@ -1,7 +1,9 @@
 import { statSync } from 'node:fs';
 import { buffer, text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
+import { createPdfDocument } from '../../src/exports/pdfLayout.js';
 import { streamStatementCsv } from '../../src/exports/statementCsv.js';
+import { drawTableRow } from '../../src/exports/statementTable.js';
 import { createTicketsArchive } from '../../src/exports/ticketsArchive.js';
 import {
   fetchArchiveFiles,
@@ -26,6 +28,13 @@ const server = useTestServer();
 
 const TICKETS = { bill: { ticketNo: 'wb/0048213' }, receipt: { ticketNo: '../77120' } };
 
+function measureRateRow(rateText) {
+  const document = createPdfDocument('Statement');
+  const top = document.y;
+  drawTableRow(document, [{ width: 46, align: 'right' }], [rateText]);
+  return document.y - top;
+}
+
 test('renders a statement in the worker thread', async () => {
   const { transporter, statement } = await createStatementFixture(server);
 
@@ -46,6 +55,10 @@ test.each(['WB/2027/01/000048213-A', 'पर्ची 48213'])('prints the ticke
   const { admin, statement } = await createStatementFixture(server, { bill: { ticketNo } });
 
   expect(await fetchStatementPdfTexts(server, admin, statement)).toContain(ticketNo);
+});
+
+test.each(['450,000.00', '999,999,999.9999'])('prints the figure %s on one line', (rateText) => {
+  expect(measureRateRow(rateText)).toBe(measureRateRow('410.00'));
 });
 
 test('prints that a statement is void', async () => {
