@@ -5,13 +5,15 @@ import { buildPosition, postPositions } from '../support/trackingFixtures.js';
 import { useDeployment } from '../support/useDeployment.js';
 import { waitUntil } from '../support/waitUntil.js';
 
+const ALLOWED_ORIGIN = 'https://app.example.com';
+
 // Only a production process skips the general validator for a valid position request.
 const deployment = useDeployment();
 let server;
 let fixture;
 
 beforeAll(async () => {
-  server = await deployment.startProcess();
+  server = await deployment.startProcess({ CORS_ORIGINS: ALLOWED_ORIGIN });
   fixture = await createJobFixture(server, { status: 'accepted' });
 });
 
@@ -20,6 +22,20 @@ test('stores a valid position', async () => {
 
   expect(body.acceptedCount).toBe(1);
 });
+
+test.each([
+  ['valid', {}],
+  ['invalid', { lat: 'south' }],
+])(
+  'allows a configured origin to read the response to a position that is %s',
+  async (description, fields) => {
+    const request = postPositions(fixture.driver, fixture.job, [buildPosition(server, fields)]);
+
+    const { headers } = await request.set('Origin', ALLOWED_ORIGIN);
+
+    expect(headers['access-control-allow-origin']).toBe(ALLOWED_ORIGIN);
+  },
+);
 
 test('names the invalid field of a position', async () => {
   const response = await postPositions(fixture.driver, fixture.job, [
