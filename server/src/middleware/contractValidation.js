@@ -37,7 +37,7 @@ function isValidPositionRequest({ url, params, body }) {
   return !url.includes('?') && validateId(params.id) && validatePositionBatch(body);
 }
 
-/** Applies the same schemas as `validateRequest`, at a fraction of its cost. That one words the errors. */
+/** Applies the same schemas as `validateRequest`, at a fraction of its cost. An invalid request goes to that one. */
 export function validatePositionRequests(config, validateRequest) {
   if (config.shouldValidateResponses) return validateRequest;
   return (request, response, next) =>
