@@ -1,7 +1,8 @@
 import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
-import { addJob } from '../../server/test/support/jobFixtures.js';
+import { addJob, buildJobInput, createJobFixture } from '../../server/test/support/jobFixtures.js';
 import { getButton, openTab, pressButton } from '../support/actions.js';
 import { expect } from '../support/test.js';
+import { buildWindow } from './support/buildWindow.js';
 import { captureScreen } from './support/captureScreen.js';
 import { captureVariants } from './support/captureVariants.js';
 import { test } from './support/test.js';
@@ -15,7 +16,7 @@ const DETOUR_COORDINATES = [
 
 test('driver map', async ({ seededUsers, openApp }) => {
   const page = await openApp(seededUsers.driver);
-  await captureVariants(page, 'map-current-job', 'To go');
+  await captureScreen(page, 'map-current-job', 'To go');
 
   await openTab(page, 'Map');
   await captureVariants(page, 'map-driver', page.getByTestId('dot-marker'));
@@ -40,7 +41,12 @@ test('driver map states', async ({ server, openApp }) => {
 });
 
 test('offline breadcrumb', async ({ server, openApp }) => {
-  const { driver } = await createTripFixture(server, 'en_route_to_offload');
+  const { loading, offloading } = buildJobInput({});
+  const { driver } = await createJobFixture(server, {
+    status: 'en_route_to_offload',
+    loading: { ...loading, ...buildWindow(-2) },
+    offloading: { ...offloading, ...buildWindow(7) },
+  });
   const page = await openApp(driver);
   const dots = page.getByTestId('dot-marker');
   await openTab(page, 'Map');

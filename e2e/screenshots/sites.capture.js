@@ -51,7 +51,7 @@ test('pin adjuster', async ({ server, openApp }) => {
   await openJob(page, job);
   await chooseJobAction(page, 'Edit job');
   await page.getByRole('button', { name: job.offloading.name }).click();
-  await captureScreen(page, 'site-pin-preview', page.getByTestId('basemap-tile'));
+  await captureScreen(page, 'site-pin-preview', page.getByTestId('basemap-tile').filter({ visible: true }));
 
   await pressButton(page, 'Adjust pin');
   const pinEditor = page.getByRole('dialog');

@@ -105,5 +105,9 @@ test('route of a delivered job without positions', async ({ server, openApp }) =
   await openTab(page, 'Completed');
   await openJob(page, job);
   await pressButton(page, /View route/);
-  await captureScreen(page, 'map-job-route-delivered', page.getByTestId('basemap-tile'));
+  await captureScreen(
+    page,
+    'map-job-route-delivered',
+    page.getByTestId('basemap-tile').filter({ visible: true }),
+  );
 });

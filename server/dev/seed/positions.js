@@ -15,6 +15,9 @@ const NO_SIGNAL_DRIVER = 'Anele';
 const NO_SIGNAL_DURATION_MS = 30 * MINUTE_MS;
 const STOPPED_DRIVER = 'Yusuf';
 const ONGOING_STOP = { town: 'Van Reenen', offsetKm: 12, minutes: 24 * 60 };
+const BREAKDOWN_DRIVER = 'Thabo';
+// It began just before the report in issues.js.
+const BREAKDOWN_DURATION_MS = 16 * MINUTE_MS;
 const USUAL_STOPS_BY_ROUTE = {
   coal: { name: 'Ermelo truck stop', town: 'Ermelo', minutes: 25 },
   manganese: { name: 'Kimberley diesel depot', town: 'Kimberley', minutes: 35 },
@@ -29,7 +32,7 @@ export function hasSignal(driverName) {
 }
 
 export function isStopped(driverName) {
-  return getFirstName(driverName) === STOPPED_DRIVER;
+  return [STOPPED_DRIVER, BREAKDOWN_DRIVER].includes(getFirstName(driverName));
 }
 
 export function getCruisingSpeedKmh(driverName) {
@@ -38,7 +41,8 @@ export function getCruisingSpeedKmh(driverName) {
 
 /** The stops of a job's loaded leg, as `{ distanceKm, minutes }`. */
 function listPlannedStops(job, leg) {
-  return [USUAL_STOPS_BY_ROUTE[job.routeName], job.extraStop, isStopped(job.driverName) && ONGOING_STOP]
+  const hasOngoingStop = getFirstName(job.driverName) === STOPPED_DRIVER;
+  return [USUAL_STOPS_BY_ROUTE[job.routeName], job.extraStop, hasOngoingStop && ONGOING_STOP]
     .filter(Boolean)
     .map(({ town, offsetKm = 0, minutes }) => ({
       distanceKm: leg.getOffsetKm(getTownLocation(town)) + offsetKm,
@@ -61,9 +65,12 @@ function listStatusPositions(job, event, nextEvent, endTime) {
   const stops = event.to === 'en_route_to_offload' ? listPlannedStops(job, leg) : [];
   const drivingMinutes = minuteCount - ARRIVAL_LEAD_MINUTES - sumValues(stops.map(({ minutes }) => minutes));
   const speedKmh = nextEvent ? (leg.lengthKm / drivingMinutes) * 60 : getCruisingSpeedKmh(job.driverName);
+  const hasBreakdown = !nextEvent && getFirstName(job.driverName) === BREAKDOWN_DRIVER;
   let distanceKm = 0;
 
   return times.map((at) => {
+    if (hasBreakdown && endTime - at <= BREAKDOWN_DURATION_MS) return leg.buildPosition(distanceKm, 0, at);
+
     const stop = stops.find((candidate) => candidate.minutes > 0 && candidate.distanceKm <= distanceKm);
     if (stop) {
       stop.minutes -= 1;

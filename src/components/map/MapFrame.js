@@ -5,6 +5,7 @@ import { useTheme } from '../../hooks/useTheme';
 import MapControls from './MapControls';
 
 const NO_ITEMS = [];
+const MIN_UNCOVERED_HEIGHT_PX = 120;
 
 /** A function that keeps its identity and calls the latest `callback`, for the handlers of memoised components. */
 function useStableCallback(callback) {
@@ -78,5 +79,5 @@ export default function MapFrame({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  uncoveredArea: { flex: 1, pointerEvents: 'box-none' },
+  uncoveredArea: { flex: 1, minHeight: MIN_UNCOVERED_HEIGHT_PX, pointerEvents: 'box-none' },
 });

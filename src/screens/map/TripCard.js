@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import PunctualityBadge from '../../components/map/PunctualityBadge';
 import RouteNotes from '../../components/map/RouteNotes';
 import TripFigures from '../../components/map/TripFigures';
@@ -23,13 +24,15 @@ export default function TripCard({ job, layers, isCompact }) {
   return (
     <MapCard>
       <Row>
-        <Text role="heading" variant="subheading" numberOfLines={1} style={{ flex: 1 }}>
-          {isAtSite(job)
-            ? t('map.route.atSite', { siteName: site.name })
-            : t('map.route.toTown', { town: site.town })}
-        </Text>
-        <PunctualityBadge job={job} />
-        {isCompact && <IconButton tone="info" style={{ marginVertical: -spacing.sm }} {...mapsAction} />}
+        <Row justify="space-between" gap="xs" canWrap style={styles.heading}>
+          <Text role="heading" variant="subheading" numberOfLines={2}>
+            {isAtSite(job)
+              ? t('map.route.atSite', { siteName: site.name })
+              : t('map.route.toTown', { town: site.town })}
+          </Text>
+          <PunctualityBadge job={job} />
+        </Row>
+        {isCompact && <IconButton tone="info" style={styles.mapsButton} {...mapsAction} />}
       </Row>
       <TripFigures job={job}>
         <WindowEndFigure job={job} />
@@ -39,3 +42,8 @@ export default function TripCard({ job, layers, isCompact }) {
     </MapCard>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flex: 1 },
+  mapsButton: { marginVertical: -spacing.sm },
+});

@@ -45,80 +45,80 @@ function CloseButton({ onPress }) {
   );
 }
 
-function RegularCard({ job, otherJobs, layers, onClose, onOpenJob }) {
+function RegularHeader({ job, onClose }) {
+  return (
+    <Row gap="md">
+      <Avatar name={job.driverName} />
+      <DriverSummary job={job}>
+        <PunctualityBadge job={job} />
+      </DriverSummary>
+      {onClose && <CloseButton onPress={onClose} />}
+    </Row>
+  );
+}
+
+/** Replaces the row of actions: the summary opens the job, which has the chat. */
+function CompactHeader({ job, onClose, onOpenJob }) {
+  const { t } = useTranslation();
+  const callAction = useCallAction(job);
+
+  return (
+    <Row gap="md">
+      {onOpenJob ? (
+        <Touchable
+          aria-label={joinDetails(t('map.vehicles.openJob'), job.driverName)}
+          onPress={onOpenJob}
+          style={styles.summaryButton}
+        >
+          <DriverSummary job={job}>
+            <Icon name="chevron-forward" size={18} color="textMuted" />
+          </DriverSummary>
+        </Touchable>
+      ) : (
+        <DriverSummary job={job} />
+      )}
+      {job.driverPhone && <IconButton tone="info" {...callAction} />}
+      {onClose && <CloseButton onPress={onClose} />}
+    </Row>
+  );
+}
+
+function VehicleActions({ job, onOpenJob }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const callAction = useCallAction(job);
 
   return (
-    <MapCard>
-      <Row gap="md">
-        <Avatar name={job.driverName} />
-        <DriverSummary job={job}>
-          <PunctualityBadge job={job} />
-        </DriverSummary>
-        {onClose && <CloseButton onPress={onClose} />}
-      </Row>
-      <VehicleLocationRow key={job.id} job={job} stops={layers.stops} />
-      <VehicleStatus
-        job={job}
-        layers={layers}
-        warnings={[getIssueWarning(job), getNoSignalWarning(job), ...listOtherJobBadges(otherJobs)]}
+    <Row canWrap>
+      {job.driverPhone && <ActionButton {...callAction} />}
+      <ActionButton
+        icon="chatbubble-outline"
+        label={t('map.vehicles.chat')}
+        onPress={() => navigation.navigate('Chat', { jobId: job.id })}
       />
-      <Row canWrap>
-        {job.driverPhone && <ActionButton {...callAction} />}
-        <ActionButton
-          icon="chatbubble-outline"
-          label={t('map.vehicles.chat')}
-          onPress={() => navigation.navigate('Chat', { jobId: job.id })}
-        />
-        {onOpenJob && (
-          <ActionButton variant="primary" label={t('map.vehicles.openJob')} onPress={onOpenJob} />
-        )}
-      </Row>
-    </MapCard>
-  );
-}
-
-/** Has no row of buttons: the summary opens the job, which has the chat. */
-function CompactCard({ job, otherJobs, layers, onClose, onOpenJob }) {
-  const { t } = useTranslation();
-  const callAction = useCallAction(job);
-  const warnings = [
-    getIssueWarning(job),
-    getNoSignalWarning(job),
-    getLateWarning(job),
-    ...listOtherJobBadges(otherJobs),
-  ];
-
-  return (
-    <MapCard style={styles.compactCard}>
-      <Row gap="md">
-        {onOpenJob ? (
-          <Touchable
-            aria-label={joinDetails(t('map.vehicles.openJob'), job.driverName)}
-            onPress={onOpenJob}
-            style={styles.summaryButton}
-          >
-            <DriverSummary job={job}>
-              <Icon name="chevron-forward" size={18} color="textMuted" />
-            </DriverSummary>
-          </Touchable>
-        ) : (
-          <DriverSummary job={job} />
-        )}
-        {job.driverPhone && <IconButton tone="info" {...callAction} />}
-        {onClose && <CloseButton onPress={onClose} />}
-      </Row>
-      <VehicleLocationRow key={job.id} job={job} stops={layers.stops} />
-      <VehicleStatus job={job} layers={layers} warnings={warnings} />
-    </MapCard>
+      {onOpenJob && <ActionButton variant="primary" label={t('map.vehicles.openJob')} onPress={onOpenJob} />}
+    </Row>
   );
 }
 
 /** The staff's card for a live job in progress. The Map tab passes `otherJobs`, `onClose` and `onOpenJob`. */
-export default function VehicleCard({ isCompact, ...props }) {
-  return isCompact ? <CompactCard {...props} /> : <RegularCard {...props} />;
+export default function VehicleCard({ job, otherJobs, layers, isCompact, onClose, onOpenJob }) {
+  const Header = isCompact ? CompactHeader : RegularHeader;
+  const warnings = [
+    getIssueWarning(job),
+    getNoSignalWarning(job),
+    isCompact ? getLateWarning(job) : null,
+    ...listOtherJobBadges(otherJobs),
+  ];
+
+  return (
+    <MapCard style={isCompact && styles.compactCard}>
+      <Header job={job} onClose={onClose} onOpenJob={onOpenJob} />
+      <VehicleLocationRow key={job.id} job={job} stops={layers.stops} />
+      <VehicleStatus job={job} layers={layers} warnings={warnings} />
+      {!isCompact && <VehicleActions job={job} onOpenJob={onOpenJob} />}
+    </MapCard>
+  );
 }
 
 const styles = StyleSheet.create({

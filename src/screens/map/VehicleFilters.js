@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow, CountBadge, IconButton } from '../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Chip, ChipRow, CountBadge, IconButton, Row } from '../../components/ui';
 import { CONDITION_APPEARANCES } from '../../domain/map/vehicles';
 import { useTheme } from '../../hooks/useTheme';
-import { shadows, sizes, spacing } from '../../theme/tokens';
+import { radii, shadows, spacing } from '../../theme/tokens';
 
 const FILTERS = ['all', ...Object.keys(CONDITION_APPEARANCES)];
 
@@ -15,8 +15,18 @@ function VehicleFilters({ filter, onChange, onSearch, ...counts }) {
   const shownFilters = FILTERS.filter((name) => counts[name] > 0 || name === filter);
 
   return (
-    <View>
-      <ChipRow label={t('map.vehicles.filterLabel')} style={styles.chipRow}>
+    <Row>
+      <IconButton
+        icon="search"
+        label={t('map.vehicles.search')}
+        onPress={onSearch}
+        style={[styles.search, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      />
+      <ChipRow
+        label={t('map.vehicles.filterLabel')}
+        style={styles.chipRow}
+        contentContainerStyle={styles.chips}
+      >
         {shownFilters.map((name) => (
           <Chip
             key={name}
@@ -29,19 +39,19 @@ function VehicleFilters({ filter, onChange, onSearch, ...counts }) {
           </Chip>
         ))}
       </ChipRow>
-      <IconButton
-        icon="search"
-        label={t('map.vehicles.search')}
-        onPress={onSearch}
-        style={[styles.search, { backgroundColor: colors.surface, borderColor: colors.border }]}
-      />
-    </View>
+    </Row>
   );
 }
 
 export default memo(VehicleFilters);
 
 const styles = StyleSheet.create({
-  chipRow: { marginLeft: sizes.touchTarget - spacing.sm, marginRight: -spacing.lg },
-  search: { position: 'absolute', borderWidth: 1, boxShadow: shadows.floating },
+  chipRow: {
+    flex: 1,
+    marginRight: -spacing.lg,
+    borderTopLeftRadius: radii.pill,
+    borderBottomLeftRadius: radii.pill,
+  },
+  chips: { gap: spacing.sm, paddingRight: spacing.lg },
+  search: { borderWidth: 1, boxShadow: shadows.floating },
 });

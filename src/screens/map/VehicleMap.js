@@ -65,10 +65,7 @@ export default function VehicleMap({ fleet, filter, onFilterChange, onBoundsChan
     },
     [onFilterChange],
   );
-  const openSearch = useCallback(
-    () => setVehicleList({ title: t('map.vehicles.search'), criteria: {} }),
-    [t],
-  );
+  const openSearch = useCallback(() => setVehicleList({ criteria: {} }), []);
 
   function selectVehicle(vehicle) {
     setVehicleList(null);

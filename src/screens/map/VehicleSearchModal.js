@@ -11,8 +11,9 @@ import { useVehicleList } from './useVehicles';
 import VehicleListRow from './VehicleListRow';
 
 /** A searchable list of the vehicles that match `criteria`, which are parameters of `GET /vehicles`. */
-export default function VehicleSearchModal({ title, criteria, onSelect, onClose }) {
+export default function VehicleSearchModal({ title: listTitle, criteria, onSelect, onClose }) {
   const { t } = useTranslation();
+  const title = listTitle ?? t('map.vehicles.search');
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
   const list = useVehicleList({ ...criteria, query: query || undefined });

@@ -19,7 +19,7 @@ import { formatRoleAndTransporter } from '../../domain/users';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useCurrentUser } from '../../hooks/useSession';
 import { formatPhone } from '../../utils/phoneNumbers';
-import { joinDetails, normalizeDigits, preventLineBreaks } from '../../utils/text';
+import { normalizeDigits, preventLineBreaks } from '../../utils/text';
 import FleetActions from './FleetActions';
 import InvitationSheet from './InvitationSheet';
 import UserRow from './UserRow';
@@ -28,14 +28,12 @@ import { useUserRows } from './useUserRows';
 function InvitationRow({ invitation, onPress }) {
   const { t } = useTranslation();
   const isAdmin = useCurrentUser().role === 'admin';
+  const roleText = isAdmin ? formatRoleAndTransporter(invitation) : t(`roles.${invitation.role}`);
   return (
     <ItemRow
       leading={<Avatar name={invitation.name} tone="neutral" />}
       title={invitation.name}
-      subtitle={joinDetails(
-        isAdmin ? formatRoleAndTransporter(invitation) : t(`roles.${invitation.role}`),
-        preventLineBreaks(formatPhone(invitation.phone)),
-      )}
+      subtitle={`${roleText}\n${preventLineBreaks(formatPhone(invitation.phone))}`}
       trailing={<UserStatusBadge status={invitation.isExpired ? 'expired' : 'pending'} />}
       onPress={onPress}
     />

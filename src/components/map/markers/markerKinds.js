@@ -13,7 +13,7 @@ export const MARKER_KINDS = {
   dot: { SymbolComponent: DotSymbol, width: 10, height: 10, zIndex: 1 },
   site: { SymbolComponent: SiteSymbol, width: 124, height: 84, zIndex: 2 },
   stop: { SymbolComponent: StopSymbol, width: 168, height: 48, zIndex: 3 },
-  cluster: { SymbolComponent: ClusterSymbol, width: 56, height: 56, zIndex: 3 },
+  cluster: { SymbolComponent: ClusterSymbol, width: 56, height: 56, zIndex: 5 },
   vehicle: { SymbolComponent: VehicleSymbol, width: 104, height: 84, zIndex: 4 },
 };
 
@@ -21,5 +21,5 @@ export const MARKER_KINDS = {
 export const MARKER_ANIMATION_MS = 1000;
 
 export function getMarkerZIndex({ kind, isSelected }) {
-  return MARKER_KINDS[kind].zIndex + (isSelected ? 1 : 0);
+  return MARKER_KINDS[kind].zIndex + (isSelected ? 2 : 0);
 }

@@ -1,23 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import FormTextField from '../../../components/forms/FormTextField';
 import { Row } from '../../../components/ui';
 import { MAX_REGISTRATION_LENGTH } from '../../../domain/limits';
 
+const MIN_FIELD_WIDTH = 140;
+
 /** Edits `vehicleReg` and `trailerReg` of the form value at `name`. */
 export default function VehicleFields({ control, name }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const sharedProps = {
     control,
     maxLength: MAX_REGISTRATION_LENGTH,
     autoCapitalize: 'characters',
     autoCorrect: false,
     textVariant: 'bodyStrong',
-    style: styles.field,
+    style: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale },
   };
 
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" canWrap>
       <FormTextField
         name={`${name}.vehicleReg`}
         label={t('jobs.details.vehicle')}
@@ -28,7 +31,3 @@ export default function VehicleFields({ control, name }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flex: 1 },
-});
