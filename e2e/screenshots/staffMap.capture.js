@@ -1,5 +1,5 @@
 import { createOrganisationFixture, createUserFixture } from '../../server/test/support/accountFixtures.js';
-import { addJob } from '../../server/test/support/jobFixtures.js';
+import { addJob, buildSite } from '../../server/test/support/jobFixtures.js';
 import {
   buildPosition,
   createTrackedJobFixture,
@@ -9,13 +9,19 @@ import {
 import { getButton, openTab, pressButton } from '../support/actions.js';
 import { expect } from '../support/test.js';
 import { failRequests, getLoadingIndicator, stallRequests } from './support/apiStates.js';
+import { buildWindow } from './support/buildWindow.js';
 import { captureScreen } from './support/captureScreen.js';
 import { captureVariants } from './support/captureVariants.js';
 import { test } from './support/test.js';
 
+const MINUTES_ON_SITE = 42;
+
 async function addVehicle(server, { transporter }, name, jobFields) {
   const driver = await createUserFixture(server, transporter, { name });
-  return { driver, job: await addJob({ transporter, driver }, jobFields) };
+  return {
+    driver,
+    job: await addJob({ transporter, driver }, { loading: buildSite(buildWindow(-1)), ...jobFields }),
+  };
 }
 
 test('staff map', async ({ seededUsers, openApp }) => {
@@ -87,10 +93,12 @@ test('staff map states', async ({ server, openApp }) => {
 
 test('vehicles at one site', async ({ server, openApp }) => {
   const users = await createOrganisationFixture(server);
+  server.dependencies.clock.advanceTime(-MINUTES_ON_SITE * MINUTE_MS);
   const vehicles = [
     await addVehicle(server, users, 'Nomvula Precious Mahlangu-van der Westhuizen', { status: 'at_loading' }),
     await addVehicle(server, users, 'Johan Botha', { status: 'loaded', vehicleReg: 'FZ63HN GP' }),
   ];
+  server.dependencies.clock.setCurrentTime(new Date());
   const page = await openApp(users.transporter);
   await openTab(page, 'Map');
   await captureScreen(page, 'map-staff-no-positions', 'Waiting for positions');

@@ -2,31 +2,36 @@ import { recordLaneTrip } from '../../server/src/services/tracking/lanes.js';
 import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
 import { addJob, advanceJob, buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
 import {
-  createLaneFixture,
+  completeRoadTrip,
   getRoadLocation,
   ROAD_MINUTES,
   startRoadTrip,
 } from '../../server/test/support/laneFixtures.js';
-import { getServerTime, MINUTE_MS, postUsualStop } from '../../server/test/support/trackingFixtures.js';
-import { getVisibleText, openJob, openTab, pressButton } from '../support/actions.js';
+import { MINUTE_MS, postUsualStop } from '../../server/test/support/trackingFixtures.js';
+import { getButton, getVisibleText, openJob, openTab, pressButton } from '../support/actions.js';
 import { chooseJobAction } from '../support/dispatchActions.js';
+import { buildWindow } from './support/buildWindow.js';
 import { captureScreen } from './support/captureScreen.js';
 import { captureVariants } from './support/captureVariants.js';
 import { test } from './support/test.js';
 
 const DRIVEN_MINUTES = 40;
 
+function buildPowerStation(fields) {
+  return buildSite({
+    name: 'Tutuka Power Station',
+    address: 'R38, Standerton',
+    town: 'Standerton',
+    ...getRoadLocation(ROAD_MINUTES),
+    ...fields,
+  });
+}
+
 async function createEndedTripFixture(server) {
   const users = await createOrganisationFixture(server);
   await postUsualStop(users.admin, { name: 'Kriel truck stop', ...getRoadLocation(35) });
   server.dependencies.clock.advanceTime(-8 * 60 * MINUTE_MS);
-  const trip = await startRoadTrip(server, users, {
-    offloading: buildSite({
-      name: 'Tutuka Power Station',
-      town: 'Standerton',
-      ...getRoadLocation(ROAD_MINUTES),
-    }),
-  });
+  const trip = await startRoadTrip(server, users, { offloading: buildPowerStation() });
   for (const [standingMinutes, drivingMinutes] of [
     [78, 35],
     [25, 35],
@@ -52,11 +57,14 @@ test('ended trip', async ({ server, openApp }) => {
 
 test('ETA from a lane of one trip', async ({ server, openApp }) => {
   server.dependencies.clock.advanceTime(-(ROAD_MINUTES + DRIVEN_MINUTES) * MINUTE_MS);
-  const { admin, trip } = await createLaneFixture(server, [0]);
+  const users = await createOrganisationFixture(server);
+  await completeRoadTrip(server, users);
+  const trip = await startRoadTrip(server, users, { offloading: buildPowerStation(buildWindow(0)) });
   await trip.simulateDriving(DRIVEN_MINUTES);
-  const page = await openApp(admin);
+  const page = await openApp(users.admin);
   await openTab(page, 'In progress');
   await openJob(page, trip.job);
+  await pressButton(page, /View route/);
   await captureScreen(page, 'map-eta-without-range', 'From 1 earlier trip, stops included');
 });
 
@@ -79,19 +87,19 @@ test('usual stops', async ({ server, openApp }) => {
 test('lane in the job form', async ({ server, openApp }) => {
   const { admin, job } = await createEndedTripFixture(server);
   await recordLaneTrip(server.dependencies, { jobId: job.id });
-  const offloading = buildSite({
-    ...getRoadLocation(ROAD_MINUTES),
-    name: job.offloading.name,
-    town: job.offloading.town,
-    windowEnd: getServerTime(server, 120),
-  });
-  const loading = buildSite({ windowEnd: getServerTime(server, 180) });
+  const loading = buildSite(buildWindow(1));
+  const offloading = buildPowerStation(buildWindow(2));
   const nextJob = await addJob({ transporter: admin, driver: { id: job.driverId } }, { loading, offloading });
   const page = await openApp(admin);
   await openTab(page, 'Assigned');
   await openJob(page, nextJob);
   await chooseJobAction(page, 'Edit job');
-  await captureVariants(page, 'map-lane-warning', /will miss the offloading window/);
+  await captureVariants(
+    page,
+    'map-lane-warning',
+    /will miss the offloading window/,
+    getButton(page, /will miss the offloading window/),
+  );
 
   await pressButton(page, /will miss the offloading window/);
   await page.getByRole('button', { name: offloading.name }).click();
