@@ -1,6 +1,6 @@
 import { recordLaneTrip } from '../../server/src/services/tracking/lanes.js';
 import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
-import { addJob, advanceJob, buildSite, createJobFixture } from '../../server/test/support/jobFixtures.js';
+import { addJob, advanceJob, buildSite } from '../../server/test/support/jobFixtures.js';
 import {
   completeRoadTrip,
   getRoadLocation,
@@ -14,6 +14,7 @@ import { buildWindow } from './support/buildWindow.js';
 import { captureScreen } from './support/captureScreen.js';
 import { captureVariants } from './support/captureVariants.js';
 import { test } from './support/test.js';
+import { createTripFixture } from './support/tripFixtures.js';
 
 const DRIVEN_MINUTES = 40;
 
@@ -108,7 +109,8 @@ test('lane in the job form', async ({ server, openApp }) => {
 });
 
 test('route of a delivered job without positions', async ({ server, openApp }) => {
-  const { transporter, job } = await createJobFixture(server, { status: 'delivered' });
+  const { transporter, driver, job } = await createTripFixture(server, 'at_offloading');
+  await advanceJob(driver, job, 'delivered');
   const page = await openApp(transporter);
   await openTab(page, 'Completed');
   await openJob(page, job);

@@ -25,5 +25,3 @@ export const test = flowTest.extend({
 
 export const DARK_PHONE = { colorScheme: 'dark' };
 export const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
-/** Context options by screenshot name suffix. */
-export const PHONES = { '': {}, '-dark': DARK_PHONE, '-small': SMALL_PHONE };

@@ -8,7 +8,7 @@ import { formatDeliveredShare } from './orderText';
 export default function ProgressRow({ title, totals, onPress, children }) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Row justify="space-between" canWrap style={styles.heading}>
+      <Row justify="space-between" canWrap>
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
@@ -24,5 +24,4 @@ export default function ProgressRow({ title, totals, onPress, children }) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.md },
-  heading: { columnGap: spacing.md, rowGap: 0 },
 });

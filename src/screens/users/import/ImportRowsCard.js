@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import ListCard from '../../../components/ListCard';
 import { Avatar, IconTile, ItemRow, Text } from '../../../components/ui';
 import UserStatusBadge from '../../../components/users/UserStatusBadge';
@@ -7,7 +6,6 @@ import { formatPhone } from '../../../utils/phoneNumbers';
 import { joinDetails, preventLineBreaks } from '../../../utils/text';
 import { useGrowingList } from './useGrowingList';
 
-const MIN_WIDTH_FOR_TRAILING_REGISTRATION = 360;
 const ICONS_BY_FIELD = {
   name: 'person-outline',
   phone: 'call-outline',
@@ -32,15 +30,12 @@ function InvalidRow({ row: { rowNumber, name, errorCode, errorField, errorText }
 }
 
 function ValidRow({ row: { name, phone, transporterName, vehicleReg, status, errorCode } }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_REGISTRATION;
-  const registration = vehicleReg && !isNarrow && <Text variant="monoSmall">{vehicleReg}</Text>;
-  const details = [preventLineBreaks(formatPhone(phone)), transporterName, isNarrow && vehicleReg];
+  const registration = vehicleReg && <Text variant="monoSmall">{vehicleReg}</Text>;
   return (
     <ItemRow
       leading={<Avatar name={name} tone={status === 'new' ? 'info' : 'neutral'} />}
       title={name}
-      subtitle={details.filter(Boolean).join('\n')}
+      subtitle={[preventLineBreaks(formatPhone(phone)), transporterName].filter(Boolean).join('\n')}
       trailing={errorCode === 'user_deactivated' ? <UserStatusBadge status="deactivated" /> : registration}
     />
   );
