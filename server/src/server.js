@@ -15,6 +15,7 @@ import { startReauthorisation } from './realtime/reauthorisation.js';
 import { registerSocketHandlers } from './realtime/socketHandlers.js';
 import { createSocketServer } from './realtime/socketServer.js';
 import { createExportLimit } from './services/exportLimit.js';
+import { createTrackingCache } from './services/tracking/cache.js';
 
 /**
  * Composition root, shared by production, development and tests. `adapters` holds `config`, `logger`,
@@ -31,6 +32,7 @@ export async function startServer(adapters) {
     db,
     longRunningDb,
     batchedQueries: createBatchedQueries(db),
+    trackingCache: createTrackingCache(),
     eventPublisher: createEventPublisher(socketServer.io, positionBroadcaster),
     mediaStorage: await createMediaStorage(config.mediaDirectory),
     imageProcessor: createImageProcessor(),

@@ -1,10 +1,10 @@
 import { beforeAll, expect, test } from 'vitest';
-import { createUserFixture } from '../support/accountFixtures.js';
+import { createClient, createUserFixture } from '../support/accountFixtures.js';
 import { terminateListeningConnections } from '../support/databaseFaults.js';
 import { createJobFixture } from '../support/jobFixtures.js';
 import { addMessage, connectToThread, isReceivingMessages } from '../support/messageFixtures.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
-import { buildPosition, postPositions } from '../support/trackingFixtures.js';
+import { buildPosition, fetchRoute, postPositions } from '../support/trackingFixtures.js';
 import { useDeployment } from '../support/useDeployment.js';
 
 const deployment = useDeployment();
@@ -32,6 +32,17 @@ test('delivers a position to a socket of the other process', async () => {
   await postPositions(driver, job, [position]).expect(200);
 
   expect(await delivery).toMatchObject({ items: [{ jobId: job.id, lastPosition: { at: position.at } }] });
+});
+
+test('stores the positions of a job that alternate between the processes', async () => {
+  const { driver, job } = await createJobFixture(httpProcess, { status: 'accepted' });
+  const clients = [httpProcess, socketProcess].map((server) => createClient(server, driver.token));
+
+  for (const client of [...clients, ...clients]) {
+    await postPositions({ client }, job, [buildPosition(httpProcess)]).expect(200);
+  }
+
+  expect((await fetchRoute(driver, job)).positionCount).toBe(4);
 });
 
 test("removes a reassigned driver's socket from the thread in the other process", async () => {

@@ -77,8 +77,9 @@ const SAVE_TRACKING_SQL = `
       "jobId" uuid, "driverId" uuid, version integer, "startedAt" float8, track json, "laneId" uuid, at float8,
       lat float8, lng float8, "speedKmh" float8, heading float8, "isApproximate" boolean, "remainingKm" float8,
       "etaSource" text, "etaAt" float8, "etaEarliestAt" float8, "etaLatestAt" float8, "etaBeforeStopAt" float8,
-      "isMoving" boolean, positions json, "isIgnored" boolean
+      "isMoving" boolean, positions json, "isIgnored" boolean, "isCached" boolean, "laneModelId" uuid
     )
+    where "isCached" is not true or "laneModelId" is not distinct from (select model_id from lanes where id = "laneId")
   ), saved as (
     insert into job_tracking (job_id, ${SAVED_COLUMNS.map(([column]) => column).join(', ')})
     select "jobId", ${SAVED_COLUMNS.map(([, value]) => value).join(', ')}
@@ -120,7 +121,7 @@ export async function endTracking(transaction, jobId) {
 }
 
 function toWriteRecord({
-  tracking: { job, version, startedAt, track, laneId, estimate },
+  tracking: { job, version, startedAt, track, laneId, laneModelId, isCached, estimate },
   positions,
   isIgnored,
 }) {
@@ -131,6 +132,8 @@ function toWriteRecord({
     startedAt: Number(startedAt),
     track,
     laneId,
+    laneModelId,
+    isCached,
     positions,
     isIgnored,
     ...getMarkerPosition(track),
@@ -141,6 +144,7 @@ function toWriteRecord({
 /**
  * Each write stores a job's live state and inserts its `positions`, atomically. It has no effect when another
  * writer, also one earlier in `writes`, has locked the row or changed it since `tracking.version` was read.
+ * A rebuilt lane changes no version, so a write with `tracking.isCached` also requires the lane's current model.
  * @param {{ tracking: object, positions: object[], isIgnored?: boolean }[]} writes
  * @returns {Promise<{ isSaved: boolean, insertedCount: number }[]>} One result for each write.
  */

@@ -73,12 +73,13 @@ async function applyPositions({ db, batchedQueries }, user, storedTracking, posi
   return { tracking, positions, isIgnored };
 }
 
-/** Resolves with null when a concurrent batch, step or reassignment has changed the state that it read. */
+/** Resolves with null when another batch, a step or a reassignment has changed the state since it was read. */
 async function attemptToRecordPositions(dependencies, user, jobId, inputs) {
-  const { db, batchedQueries, clock, eventPublisher } = dependencies;
+  const { db, batchedQueries, trackingCache, clock, eventPublisher } = dependencies;
   const receivedAt = clock.getCurrentTime();
 
-  const storedTracking = await batchedQueries.findTracking(jobId);
+  const storedTracking =
+    trackingCache.takeTracking(jobId, user.id) ?? (await batchedQueries.findTracking(jobId));
   if (!storedTracking) throw new NotFoundError('Job', jobId);
   const { job, assignments } = storedTracking;
   if (isJobVisible(job, user)) assertRole(user, ['driver']);
@@ -92,13 +93,16 @@ async function attemptToRecordPositions(dependencies, user, jobId, inputs) {
     return recordHandedInPositions(dependencies, user, job, assignment, ownInputs, receivedAt);
   }
   const positions = filterPositions(ownInputs, receivedAt).filter((position) => isDuringTrip(position, job));
-  if (positions.length === 0) return { acceptedCount: 0, jobStatus: job.status };
+  // Without a write, nothing confirms that a cached status is current.
+  if (positions.length === 0)
+    return storedTracking.isCached ? null : { acceptedCount: 0, jobStatus: job.status };
 
   const write = await applyPositions(dependencies, user, storedTracking, positions, receivedAt);
   const { isSaved, insertedCount } = await batchedQueries.saveTracking(write);
   if (!isSaved) return null;
 
-  if (!assignment.isConfirmed) await confirmByPosition(dependencies, user, storedTracking, positions.at(-1));
+  if (assignment.isConfirmed) trackingCache.storeTracking(storedTracking, write.tracking.track);
+  else await confirmByPosition(dependencies, user, storedTracking, positions.at(-1));
   if (isLateForLaneTrip(job, positions[0])) await scheduleLaneTrip(db, job.id);
   if (insertedCount > 0) eventPublisher.publishPositionUpdated(job.id);
   return { acceptedCount: insertedCount, jobStatus: job.status };

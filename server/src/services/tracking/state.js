@@ -46,6 +46,7 @@ async function loadTracking(transaction, jobId) {
 
 /**
  * Recomputes the lane and the ETA after a change to the status, sites or route of a job that the caller has locked.
+ * Every such change must call it, because the new version is what invalidates each process's cached state.
  * The first call after acceptance starts the no-signal timeout.
  */
 export async function refreshTracking(transaction, jobId, currentTime, changes) {
