@@ -22,11 +22,11 @@ describe('a position request for a job whose state is cached', () => {
     ['is dropped', { lat: 0, lng: 0 }],
   ])('returns the current status when its position %s', async (description, fields) => {
     const { driver, job } = await createCachedJobFixture();
-    await postStatus(driver, job, 'at_loading').expect(200);
+    await postStatus(driver, job, 'en_route_to_load').expect(200);
 
     const { body } = await postPositions(driver, job, [buildPosition(server, fields)]);
 
-    expect(body.jobStatus).toBe('at_loading');
+    expect(body.jobStatus).toBe('en_route_to_load');
   });
 
   test('returns 404 after a reassignment', async () => {
