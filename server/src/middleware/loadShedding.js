@@ -4,12 +4,11 @@ import { OverloadError } from '../domain/errors.js';
 const MAX_LIVE_BODY_BYTES = 2048;
 // Larger batches are cheaper, but lengthen each turn of the event loop. So the lower `yieldingCount` applies for
 // YIELD_DURATION_MS after each request or socket event that a user may be waiting for.
-const LIVE_LIMITS = { maxRunningCount: 256, yieldingCount: 64, maxWaitMs: 1000 };
-const BACKLOG_LIMITS = { maxRunningCount: 48, yieldingCount: 6, maxWaitMs: 250 };
+// A waiting request keeps its connection from sending another. Beyond `maxWaitingCount`, a request is refused at once.
+const LIVE_LIMITS = { maxRunningCount: 256, yieldingCount: 64, maxWaitingCount: 5000, maxWaitMs: 1000 };
+const BACKLOG_LIMITS = { maxRunningCount: 48, yieldingCount: 6, maxWaitingCount: 1000, maxWaitMs: 250 };
 const YIELD_DURATION_MS = 250;
 const MAX_UNSHED_COUNT = 64;
-// Each waiting request holds a connection. Beyond this number, a request is refused at once.
-const MAX_QUEUE_LENGTH = 1000;
 // A request whose body is still arriving after this time costs no CPU, so it gives up its slot.
 const BODY_ARRIVAL_TIMEOUT_MS = 100;
 const MAX_PAUSE_MS = 20;
@@ -21,7 +20,7 @@ const OVERLOAD_BODY = JSON.stringify(
 
 /** Starts requests in order of arrival. `shedRequest(response)` returns whether it has refused a surplus one. */
 function createAdmissionQueue(
-  { maxRunningCount, yieldingCount, maxWaitMs },
+  { maxRunningCount, yieldingCount, maxWaitingCount, maxWaitMs },
   { isPaused, isYielding, shedRequest },
 ) {
   const waitingEntries = new Set();
@@ -74,7 +73,7 @@ function createAdmissionQueue(
   function addRequest(request, response, next) {
     startWaitingRequests();
     if (hasFreeSlot()) return startRequest(request, response, next);
-    if (waitingEntries.size >= MAX_QUEUE_LENGTH && shedRequest(response)) return;
+    if (waitingEntries.size >= maxWaitingCount && shedRequest(response)) return;
 
     const entry = { request, response, next, timer: null };
     entry.timer = setTimeout(expireEntry, maxWaitMs, entry);
