@@ -7,6 +7,7 @@ export function buildIssue(job, fields) {
     id: randomUUID(),
     jobId: job.id,
     jobRef: job.ref,
+    transporterId: job.transporterId,
     loadingTown: job.loading.town,
     offloadingTown: job.offloading.town,
     driverName: job.driverName,

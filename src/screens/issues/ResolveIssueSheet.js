@@ -12,7 +12,13 @@ export default function ResolveIssueSheet({ issue, job, onClose }) {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   const { control, handleSubmit } = useForm({ defaultValues: { note: '' } });
-  const getSupersededProps = useSupersededNote({ job, note: useWatch({ control, name: 'note' }), onClose });
+  // The chat of a transferred job belongs to the next transporter.
+  const chatJob = job?.transporterId === issue.transporterId ? job : undefined;
+  const getSupersededProps = useSupersededNote({
+    job: chatJob,
+    note: useWatch({ control, name: 'note' }),
+    onClose,
+  });
   const userId = useCurrentUser().id;
   const { mutate, isPending, error } = useResolveIssue(issue.id, ({ resolvedBy, resolutionNote }, note) => {
     if (resolvedBy !== userId || (resolutionNote ?? '') !== note) return;

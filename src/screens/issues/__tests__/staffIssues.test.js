@@ -62,6 +62,31 @@ test('keeps the resolution note when the request fails', async () => {
   expect(screen.getByDisplayValue('Towed to Ermelo')).toBeOnTheScreen();
 });
 
+test.each([
+  ["the job's transporter", JOB.transporterId, 1],
+  ['a former transporter', 'transporter-2', 0],
+])(
+  'offers the chat for a superseded note only to its own transporter: %s',
+  async (title, transporterId, expectedCount) => {
+    const issue = buildIssue(JOB, { transporterId });
+    const { server, socket } = await renderIssue(issue);
+    await pressButton('Resolve');
+    await fillField('What was done (optional)', 'Towed to Ermelo');
+
+    const resolvedIssue = {
+      ...issue,
+      status: 'resolved',
+      resolvedByName: 'Priya Naidoo',
+      resolvedAt: JOB.createdAt,
+    };
+    server.setData(`GET /jobs/${JOB.id}`, { ...JOB, issues: [resolvedIssue] });
+    await act(async () => socket.receiveEvent('job:updated', { jobId: JOB.id }));
+
+    await screen.findByText('Already resolved by Priya Naidoo');
+    expect(screen.queryAllByText('Send it in chat')).toHaveLength(expectedCount);
+  },
+);
+
 test('loads an issue that is newer than the cached job', async () => {
   const { server } = await renderForTransporter([], { name: 'JobDetail', params: { jobId: JOB.id } });
   await screen.findByText('Delivery record');
