@@ -1,6 +1,6 @@
 import QuickLRU from 'quick-lru';
 
-// About 3 KB each.
+// About 3 KB each, plus the line of a route provider. QuickLRU holds up to twice this number.
 const MAX_JOB_COUNT = 25_000;
 
 /**

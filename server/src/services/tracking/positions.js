@@ -94,8 +94,9 @@ async function attemptToRecordPositions(dependencies, user, jobId, inputs) {
   }
   const positions = filterPositions(ownInputs, receivedAt).filter((position) => isDuringTrip(position, job));
   // Without a write, nothing confirms that a cached status is current.
-  if (positions.length === 0)
+  if (positions.length === 0) {
     return storedTracking.isCached ? null : { acceptedCount: 0, jobStatus: job.status };
+  }
 
   const write = await applyPositions(dependencies, user, storedTracking, positions, receivedAt);
   const { isSaved, insertedCount } = await batchedQueries.saveTracking(write);
