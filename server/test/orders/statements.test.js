@@ -22,6 +22,15 @@ import { useTestServer } from '../support/useTestServer.js';
 
 const server = useTestServer();
 
+test("takes a load's ticket number from another page when the counted one has none", async () => {
+  const fixture = await createOrderFixture(server);
+  const load = await addLoad(fixture);
+
+  await addTicket(fixture, load, { type: 'offloading_receipt', weightT: undefined, ticketNo: 'R-7741' });
+
+  expect(await fetchDraftLines(fixture)).toMatchObject([{ offloadingTicketNo: 'R-7741' }]);
+});
+
 test('closes a draft with its figures', async () => {
   const { statement } = await createStatementFixture(server);
 

@@ -14,6 +14,16 @@ import { joinPrices, joinRates, PAID_WEIGHT_SQL, PRICE_SQL_BY_FIELD } from './pr
 const ORDER_JOIN_SQL =
   'cross join lateral (select * from orders where id = jobs.order_id offset 0) as orders';
 
+/** The counted proof's ticket number or, without one, that of the newest accepted page of its type. */
+function getTicketNoSql(countedProofColumn, type) {
+  return `coalesce((select ticket_no from proofs where id = jobs.${countedProofColumn}), (
+    select ticket_no from proofs
+    where job_id = jobs.id and transporter_id = jobs.transporter_id and type = '${type}'
+      and review = 'accepted' and ticket_no is not null
+    order by sequence_number desc limit 1
+  ))`;
+}
+
 const LINE_SQL_BY_FIELD = {
   id: 'jobs.id',
   jobRef: 'jobs.ref',
@@ -25,8 +35,8 @@ const LINE_SQL_BY_FIELD = {
   offloadingName: "orders.offloading ->> 'name'",
   vehicleReg: 'jobs.vehicle_reg',
   deliveredAt: 'jobs.delivered_at',
-  loadingTicketNo: '(select ticket_no from proofs where proofs.id = jobs.loading_proof_id)',
-  offloadingTicketNo: '(select ticket_no from proofs where proofs.id = jobs.offloading_proof_id)',
+  loadingTicketNo: getTicketNoSql('loading_proof_id', 'weighbridge_bill'),
+  offloadingTicketNo: getTicketNoSql('offloading_proof_id', 'offloading_receipt'),
   loadedWeightT: 'jobs.loaded_weight_t',
   deliveredWeightT: 'jobs.delivered_weight_t',
   paidWeightBasis: 'orders.paid_weight_basis',
