@@ -1,15 +1,17 @@
 import { NotFoundError } from '../domain/errors.js';
-import { markThreadRead, sendMessage, subscribeToThread } from '../services/messages.js';
+import { getVisibilityScope } from '../domain/visibility.js';
+import { assertThreadVisible, markThreadRead, sendMessage } from '../services/messages.js';
 import { assertPayloadValid } from './payloadValidation.js';
 import { getJobRoom, getPositionRoom, listJoinedPositionRooms, POSITION_FILTER_ROOM } from './rooms.js';
 
 async function joinJobRoom(dependencies, user, { jobId }, socket) {
-  await subscribeToThread(dependencies, user, jobId, (job) => socket.join(getJobRoom(job.id)));
+  await assertThreadVisible(dependencies, user, jobId);
+  await socket.join(getJobRoom(jobId.toLowerCase(), getVisibilityScope(user)));
   return { jobId };
 }
 
 async function leaveJobRoom(dependencies, user, { jobId }, socket) {
-  await socket.leave(getJobRoom(jobId.toLowerCase()));
+  await socket.leave(getJobRoom(jobId.toLowerCase(), getVisibilityScope(user)));
   return { jobId };
 }
 

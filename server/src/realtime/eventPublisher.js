@@ -1,4 +1,4 @@
-import { belongsToJobTransporter } from '../domain/visibility.js';
+import { belongsToJobTransporter, listJobScopes } from '../domain/visibility.js';
 import { getJobRoom, getScopeRoom, getSessionRoom, getUserRoom, listViewerRooms } from './rooms.js';
 
 function listStaffRooms({ orgId, transporterId }) {
@@ -8,17 +8,17 @@ function listStaffRooms({ orgId, transporterId }) {
   ];
 }
 
+/** The job's transporter and driver do not read a message that belongs to another transporter. */
+function listReaderScopes(job, message) {
+  return belongsToJobTransporter(message, job) ? listJobScopes(job) : [{ field: 'orgId', id: job.orgId }];
+}
+
+function listThreadRooms(job, message) {
+  return listReaderScopes(job, message).map((scope) => getJobRoom(job.id, scope));
+}
+
 /** Services call these after their transaction has committed. Events reach the sockets of every process. */
 export function createEventPublisher(io, positionBroadcaster) {
-  /** Excludes the job's transporter and driver from the events of a message that belongs to another transporter. */
-  function selectReaders(job, message) {
-    if (belongsToJobTransporter(message, job)) return io;
-    return io.except([
-      getScopeRoom({ field: 'transporterId', id: job.transporterId }),
-      getUserRoom(job.driverId),
-    ]);
-  }
-
   return {
     publishJobUpdated(job) {
       io.to(listViewerRooms(job)).emit('job:updated', { jobId: job.id });
@@ -31,15 +31,13 @@ export function createEventPublisher(io, positionBroadcaster) {
     /** `thread:updated` keeps the unread counts current on devices that have not joined the job's room. */
     publishMessage(job, message) {
       const update = { jobId: job.id, messageId: message.id, senderId: message.senderId };
-      selectReaders(job, message).to(getJobRoom(job.id)).emit('message:new', message);
-      selectReaders(job, message).to(listViewerRooms(job)).emit('thread:updated', update);
+      io.to(listThreadRooms(job, message)).emit('message:new', message);
+      io.to(listReaderScopes(job, message).map(getScopeRoom)).emit('thread:updated', update);
     },
 
     /** Also reaches the reader's other devices, whose unread counts have changed. */
     publishReadReceipt(job, message, receipt) {
-      selectReaders(job, message)
-        .to([getJobRoom(receipt.jobId), getUserRoom(receipt.userId)])
-        .emit('message:read', receipt);
+      io.to([...listThreadRooms(job, message), getUserRoom(receipt.userId)]).emit('message:read', receipt);
     },
 
     publishNotification(notification) {
@@ -51,11 +49,9 @@ export function createEventPublisher(io, positionBroadcaster) {
       io.to(getUserRoom(userId)).emit('notifications:cleared', { items });
     },
 
-    /** Removes from the job's room, and notifies, those who saw `previousJob` but may not see `job`. */
-    revokeJobAccess(previousJob, job) {
-      const formerViewers = io.to(listViewerRooms(previousJob)).except(listViewerRooms(job));
-      formerViewers.socketsLeave(getJobRoom(job.id));
-      formerViewers.emit('job:updated', { jobId: job.id });
+    /** Notifies those who saw `previousJob` but may not see `job`. */
+    publishAccessLost(previousJob, job) {
+      io.to(listViewerRooms(previousJob)).except(listViewerRooms(job)).emit('job:updated', { jobId: job.id });
     },
 
     publishDocumentsUpdated({ orgId, transporterId, driverIds }) {

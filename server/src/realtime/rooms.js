@@ -1,6 +1,5 @@
 import { getVisibilityScope, listJobScopes } from '../domain/visibility.js';
 
-const JOB_ROOM_PREFIX = 'job:';
 const POSITION_ROOM_PREFIX = 'positions:';
 
 /** The sockets that receive `positions:updated` only for the jobs whose position rooms they have joined. */
@@ -18,15 +17,12 @@ export function getSessionRoom(sessionId) {
   return `session:${sessionId}`;
 }
 
-/** The room that a client joins explicitly to follow a job's chat. */
-export function getJobRoom(jobId) {
-  return JOB_ROOM_PREFIX + jobId;
-}
-
-export function listJoinedJobIds(socket) {
-  return [...socket.rooms]
-    .filter((room) => room.startsWith(JOB_ROOM_PREFIX))
-    .map((room) => room.slice(JOB_ROOM_PREFIX.length));
+/**
+ * The room that a client joins explicitly to follow a job's chat. Each scope has its own, and an event goes only to
+ * those of the job's current scopes, so a former driver or transporter receives none.
+ */
+export function getJobRoom(jobId, scope) {
+  return `job:${jobId}:${getScopeRoom(scope)}`;
 }
 
 /** Membership grants no access: the broadcaster also requires one of the job's viewer rooms. */

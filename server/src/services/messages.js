@@ -21,14 +21,8 @@ import { listMessageRecipientIds } from '../repositories/notifications/recipient
 import { lockRecordOwner } from './jobs/records.js';
 import { notifyAboutJob } from './notifications/notifications.js';
 
-/**
- * Calls `joinRoom(job)` while the job is locked. A concurrent reassignment then either commits first, and the
- * job is not found, or commits afterwards, and finds the socket in the room that it empties.
- */
-export function subscribeToThread({ db }, user, jobId, joinRoom) {
-  return db.transaction(async (transaction) => {
-    await joinRoom(await lockVisibleJob(transaction, user, jobId));
-  });
+export async function assertThreadVisible({ db }, user, jobId) {
+  if (!(await findVisibleJobRow(db, user, jobId))) throw new NotFoundError('Job', jobId);
 }
 
 function addDeletedSenderName(message, language) {
@@ -38,7 +32,7 @@ function addDeletedSenderName(message, language) {
 }
 
 export async function listMessages({ db }, user, jobId, page) {
-  if (!(await findVisibleJobRow(db, user, jobId))) throw new NotFoundError('Job', jobId);
+  await assertThreadVisible({ db }, user, jobId);
   const { items, nextCursor } = await selectMessagePage(db, user, jobId, page);
   return { items: items.map((message) => addDeletedSenderName(message, user.language)), nextCursor };
 }

@@ -102,11 +102,6 @@ export function listVisibleJobRows(db, user, jobIds) {
   return queryVisibleJobs(db, user).whereIn('id', jobIds);
 }
 
-/** The fields that decide who may see each job. */
-export function selectJobScopes(db, jobIds) {
-  return db('jobs').whereRaw('id = any(?)', [jobIds]).select('id', 'orgId', 'transporterId', 'driverId');
-}
-
 /** The next `count` references. Locks the organisation's row until the transaction ends, so that they are unique. */
 export async function allocateJobRefs(transaction, orgId, count) {
   const [{ lastJobNumber }] = await transaction('organisations')

@@ -44,7 +44,7 @@ async function handOverToDriver(dependencies, transaction, previousJob, job) {
     kind: 'assigned',
     template: job.status === 'assigned' ? 'assigned' : 'takeoverRequested',
   });
-  runAfterCommit(transaction, () => dependencies.eventPublisher.revokeJobAccess(previousJob, job));
+  runAfterCommit(transaction, () => dependencies.eventPublisher.publishAccessLost(previousJob, job));
 }
 
 /** Ends the assignment of `previousJob` and starts that of `job`, which the caller has locked and updated. */

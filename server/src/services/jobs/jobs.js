@@ -3,7 +3,7 @@ import { isRecordVisible } from '../../domain/visibility.js';
 import { listJobIssues } from '../../repositories/issues.js';
 import { listAssignments } from '../../repositories/jobs/assignments.js';
 import { listJobChanges } from '../../repositories/jobs/changes.js';
-import { getVisibleJob, selectJobScopes } from '../../repositories/jobs/jobs.js';
+import { getVisibleJob } from '../../repositories/jobs/jobs.js';
 import { countJobsByFilter, countOpenJobs, selectJobPage } from '../../repositories/jobs/lists.js';
 import { listStatusEvents } from '../../repositories/jobs/statusEvents.js';
 import { listProofs } from '../../repositories/proofs/proofs.js';
@@ -52,9 +52,4 @@ export async function getJobDetail(dependencies, user, jobId) {
     listAssignments(db, user, jobId),
   ]);
   return { ...job, ...tracking, events: redactEvents(events, user), proofs, issues, changes, assignments };
-}
-
-export async function getJobScopesById({ db }, jobIds) {
-  const rows = await selectJobScopes(db, jobIds);
-  return new Map(rows.map((row) => [row.id, row]));
 }
