@@ -27,7 +27,7 @@ function setResponseHeaders({ corsOrigins }) {
 }
 
 export function createApp(dependencies) {
-  const { config, logger, loadShedder } = dependencies;
+  const { config, logger } = dependencies;
   const app = express();
   const logRequest = logRequests(logger);
   const setHeaders = setResponseHeaders(config);
@@ -49,7 +49,6 @@ export function createApp(dependencies) {
   app.post(
     '/jobs/:id/positions',
     setHeaders,
-    loadShedder.admitPositionRequest,
     groupRequests(),
     readRequest,
     reauthenticateRequest,
@@ -59,7 +58,6 @@ export function createApp(dependencies) {
 
   app.use(logRequest);
   app.use(setHeaders);
-  app.use(loadShedder.prioritizeRequest);
   app.use(compression({ level: GZIP_LEVEL }));
   app.use(TRACKING_PAGE_PATH, createTrackingPageRouter(dependencies));
   app.use(readRequest);

@@ -46,7 +46,7 @@ export async function startServer(adapters) {
     smsGateway: countSmsFailures(adapters.smsGateway, metrics),
   };
 
-  const httpServer = createHttpServer(createApp(dependencies));
+  const httpServer = createHttpServer(createApp(dependencies), dependencies.loadShedder.admitRequest);
   httpServer.on('connection', dependencies.loadShedder.pauseAdmission);
   socketServer.io.on('connection', (socket) => socket.onAny(dependencies.loadShedder.startYielding));
   socketServer.io.attach(httpServer);

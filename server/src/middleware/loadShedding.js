@@ -1,11 +1,13 @@
 import { OverloadError } from '../domain/errors.js';
 
+const POSITIONS_URL_PATTERN = /\/jobs\/[^/?]+\/positions\/?(\?|$)/i;
 // About 12 positions. A larger body is the backlog of a phone that was offline.
 const MAX_LIVE_BODY_BYTES = 2048;
 // Larger batches are cheaper, but lengthen each turn of the event loop. So the lower `yieldingCount` applies for
 // YIELD_DURATION_MS after each request or socket event that a user may be waiting for.
-// A waiting request keeps its connection from sending another. Beyond `maxWaitingCount`, a request is refused at once.
-const LIVE_LIMITS = { maxRunningCount: 256, yieldingCount: 64, maxWaitingCount: 5000, maxWaitMs: 1000 };
+// A refusal costs almost half as much as a live request, so those wait long: that keeps each connection from sending
+// another. Beyond `maxWaitingCount`, a request is refused at once.
+const LIVE_LIMITS = { maxRunningCount: 256, yieldingCount: 64, maxWaitingCount: 25_000, maxWaitMs: 5000 };
 const BACKLOG_LIMITS = { maxRunningCount: 48, yieldingCount: 6, maxWaitingCount: 1000, maxWaitMs: 250 };
 const YIELD_DURATION_MS = 250;
 const MAX_UNSHED_COUNT = 64;
@@ -123,12 +125,12 @@ export function createLoadShedder({ logger, metrics }) {
     return true;
   }
 
-  function prioritizeRequest(request, response, next) {
-    startYielding();
-    next();
-  }
-
-  function admitPositionRequest(request, response, next) {
+  /** Precedes Express, so that a refused request costs no routing. */
+  function admitRequest(request, response, next) {
+    if (request.method !== 'POST' || !POSITIONS_URL_PATTERN.test(request.url)) {
+      startYielding();
+      return next();
+    }
     const isLive = Number(request.headers['content-length']) <= MAX_LIVE_BODY_BYTES;
     (isLive ? liveQueue : backlogQueue).addRequest(request, response, next);
   }
@@ -153,5 +155,5 @@ export function createLoadShedder({ logger, metrics }) {
     });
   }
 
-  return { admitPositionRequest, prioritizeRequest, pauseAdmission, startYielding };
+  return { admitRequest, pauseAdmission, startYielding };
 }
