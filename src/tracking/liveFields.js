@@ -71,8 +71,20 @@ export function discardOutdatedEstimate(job) {
     : job;
 }
 
+/** Continues from the API's `remainingKm`, which is from `job.lastPosition`, and reaches zero at the site. */
+function estimateRemainingKm(job, position) {
+  const site = job[getCurrentSiteField(job)];
+  const directKm = getDistanceM(position, site) / 1000;
+  if (!job.lastPosition || !Number.isFinite(job.remainingKm)) return directKm * ROAD_DISTANCE_FACTOR;
+
+  const lastDirectKm = getDistanceM(job.lastPosition, site) / 1000;
+  if (directKm < lastDirectKm) return job.remainingKm * (directKm / lastDirectKm);
+  // The ratio has no upper bound when `job.lastPosition` is near the site.
+  return job.remainingKm + (directKm - lastDirectKm) * ROAD_DISTANCE_FACTOR;
+}
+
 /**
- * Applies the driver's own GPS position. While the API is not receiving it, the distance is measured on the phone,
+ * Applies the driver's own GPS position. While the API is not receiving it, the distance is estimated on the phone,
  * and `etaOutdatedSince` is the time of the position that the ETA came from.
  */
 export function applyOwnPosition(job, position) {
@@ -86,7 +98,7 @@ export function applyOwnPosition(job, position) {
   return {
     ...job,
     lastPosition: position,
-    remainingKm: (getDistanceM(position, job[getCurrentSiteField(job)]) * ROAD_DISTANCE_FACTOR) / 1000,
+    remainingKm: estimateRemainingKm(job, position),
     etaOutdatedSince: job.etaAt ? job.lastPosition.at : null,
   };
 }

@@ -73,9 +73,27 @@ describe('applyOwnPosition', () => {
     });
   });
 
-  test('measures the distance on the phone once the vehicle has left the last sent position', () => {
-    const oneDegreeFromOffloading = buildPosition({ lat: -27.78, lng: 32.04, at: getTimestamp(0) });
+  // One degree of latitude is 111.2 km.
+  function buildPositionNorthOfSite(degrees, minuteOffset) {
+    return buildPosition({ lat: -28.78 + degrees, lng: 32.04, at: getTimestamp(minuteOffset) });
+  }
 
-    expect(applyOwnPosition(buildTrackedJob(), oneDegreeFromOffloading).remainingKm).toBeCloseTo(133.4, 1);
+  test.each([
+    ['at the same location', 2, 312],
+    ['halfway to the site', 1, 156],
+    ['at the site', 0, 0],
+    ['further from the site', 3, 445.4],
+  ])("continues from the API's outdated distance %s", (description, degrees, expectedKm) => {
+    const job = buildTrackedJob({ lastPosition: buildPositionNorthOfSite(2, -30) });
+
+    const { remainingKm } = applyOwnPosition(job, buildPositionNorthOfSite(degrees, 0));
+
+    expect(remainingKm).toBeCloseTo(expectedKm, 1);
+  });
+
+  test('uses the direct distance times the road factor when the API has no distance', () => {
+    const job = buildTrackedJob({ etaAt: null, remainingKm: null });
+
+    expect(applyOwnPosition(job, buildPositionNorthOfSite(1, 0)).remainingKm).toBeCloseTo(133.4, 1);
   });
 });
