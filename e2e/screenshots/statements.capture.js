@@ -6,7 +6,7 @@ import {
   postVoiding,
 } from '../../server/test/support/orderFixtures.js';
 import { openFromOffice, openRow } from '../support/accountActions.js';
-import { pressButton, pressSheetButton } from '../support/actions.js';
+import { openTab, pressButton, pressSheetButton } from '../support/actions.js';
 import { pressRow } from '../support/dispatchActions.js';
 import { stallRequests } from './support/apiStates.js';
 import { captureRequestStates } from './support/captureRequestStates.js';
@@ -86,7 +86,37 @@ test('draft states', async ({ server, openApp }) => {
 
   await openDraft();
   await captureScreen(page, 'statement-draft-empty', 'Proof not reviewed');
+  await captureRequestStates(page, 'statement-excluded', /\/excluded-jobs/, async () => {
+    await openDraft();
+    await pressRow(page, 'Proof not reviewed');
+  });
   await captureRequestStates(page, 'statement-draft', /\/statement-drafts\//, openDraft);
+});
+
+test('closed statement states', async ({ server, openApp }) => {
+  const fixture = await createOrderFixture(server);
+  await addLoad(fixture);
+  const statement = await closeDraft(fixture);
+  const page = await openApp(fixture.admin);
+  async function openStatement() {
+    await openFromOffice(page, 'Statements');
+    await openRow(page, statement.ref);
+  }
+  async function openLines() {
+    await openStatement();
+    await openRow(page, 'Tickets, weights and amounts');
+  }
+
+  await openLines();
+  await openTab(page, 'Standing time');
+  await captureScreen(page, 'statement-lines-empty', 'No standing time');
+  await captureRequestStates(page, 'statement-lines', /\/lines/, openLines);
+  await captureRequestStates(
+    page,
+    'statement-closed',
+    new RegExp(`/statements/${statement.id}`),
+    openStatement,
+  );
 });
 
 test('long void statement', async ({ server, openApp }) => {
