@@ -19,7 +19,7 @@ export async function addOrderAllocation(page, { name, tonnesText, rateText }) {
 
 /** From the first step of Match tickets to its result. */
 export async function matchWeighbridgeFile(page, siteName, text) {
-  await page.getByRole('button', { name: /(Loading|Offloading)( · .* to review)?$/ }).click();
+  await page.getByRole('button', { name: /(Loading|Offloading) site( · .* to review)?$/ }).click();
   await page.getByRole('radio', { name: siteName }).first().click();
   await pickFile(page, 'Choose the file', {
     name: 'weighbridge.csv',

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTextStyles } from '../hooks/useSettings';
 import { MAX_FONT_SCALE } from '../theme/typography';
 import { FigureText } from './ui';
@@ -10,17 +10,19 @@ import { FigureText } from './ui';
  *   <TotalText value="R 994,482.00" />
  */
 export default function TotalText({ value }) {
-  const [wrappedValue, setWrappedValue] = useState(null);
+  const { width, fontScale } = useWindowDimensions();
+  const layoutKey = [value, width, fontScale].join();
+  const [wrappedLayoutKey, setWrappedLayoutKey] = useState(null);
   const maxLineHeight = Math.ceil(useTextStyles().monoDisplay.lineHeight * MAX_FONT_SCALE) + 1;
 
   function detectWrapping({ nativeEvent }) {
-    if (nativeEvent.layout.height > maxLineHeight) setWrappedValue(value);
+    if (nativeEvent.layout.height > maxLineHeight) setWrappedLayoutKey(layoutKey);
   }
 
   return (
-    <View onLayout={detectWrapping}>
+    <View key={layoutKey} onLayout={detectWrapping}>
       <FigureText
-        variant={value === wrappedValue ? 'monoLarge' : 'monoDisplay'}
+        variant={layoutKey === wrappedLayoutKey ? 'monoLarge' : 'monoDisplay'}
         color="onFill"
         value={value}
       />

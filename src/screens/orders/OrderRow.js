@@ -20,9 +20,8 @@ export default function OrderRow({ order, hasReference = false }) {
       totals={order}
       onPress={() => navigation.navigate('Order', { orderId: order.id })}
     >
-      {hasReference
-        ? `${joinDetails(order.ref, order.customerName, order.customerRef)}\n${dateText}`
-        : joinDetails(order.customerName, preventLineBreaks(dateText))}
+      {hasReference && `${joinDetails(order.ref, order.customerRef)}\n`}
+      {joinDetails(order.customerName, preventLineBreaks(dateText))}
       {isOpen && order.pace === 'behind' && (
         <>
           {' · '}
