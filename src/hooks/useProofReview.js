@@ -2,10 +2,10 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { getPendingProofsQuery } from '../queries/proofs';
 import { useIssueSummary } from './useIssues';
 import { useRuntime } from './useRuntime';
-import { useCurrentUser } from './useSession';
+import { useIsAdmin } from './useSession';
 
 export function useCanReviewProofs() {
-  return useCurrentUser().role === 'admin';
+  return useIsAdmin();
 }
 
 /** Zero until loaded, and for a user who does not review proof. */

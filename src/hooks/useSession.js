@@ -13,6 +13,10 @@ export function useIsDriver() {
   return useCurrentUser().role === 'driver';
 }
 
+export function useIsAdmin() {
+  return useCurrentUser().role === 'admin';
+}
+
 export function useRequestCode() {
   const { api } = useRuntime();
   const language = useLanguage();

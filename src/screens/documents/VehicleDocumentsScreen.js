@@ -3,13 +3,13 @@ import NavigationBar from '../../components/NavigationBar';
 import Screen from '../../components/Screen';
 import { Button } from '../../components/ui';
 import { useDocumentList } from '../../hooks/useDocuments';
-import { useCurrentUser } from '../../hooks/useSession';
+import { useIsAdmin } from '../../hooks/useSession';
 import DocumentList from './DocumentList';
 
 /** Params: `vehicleReg`, and optionally `owner`, the `{ id, name }` of the transporter that a new document is for. */
 export default function VehicleDocumentsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const { vehicleReg, owner = null } = route.params;
   const list = useDocumentList({ scope: 'company', vehicleReg });
   const addDocument = () =>

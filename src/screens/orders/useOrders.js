@@ -4,7 +4,6 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useScreenQuery } from '../../hooks/useScreenQuery';
-import { useCurrentUser } from '../../hooks/useSession';
 import {
   getOfficeSummaryQuery,
   getOrderPresenceQuery,
@@ -13,10 +12,6 @@ import {
   invalidateOrders,
   storeOrder,
 } from '../../queries/orders';
-
-export function useIsAdmin() {
-  return useCurrentUser().role === 'admin';
-}
 
 export function useOfficeSummary() {
   const { api } = useRuntime();

@@ -17,7 +17,7 @@ import {
 import UserStatusBadge from '../../components/users/UserStatusBadge';
 import { formatRoleAndTransporter } from '../../domain/users';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useCurrentUser } from '../../hooks/useSession';
+import { useCurrentUser, useIsAdmin } from '../../hooks/useSession';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { normalizeDigits, preventLineBreaks } from '../../utils/text';
 import FleetActions from './FleetActions';
@@ -27,7 +27,7 @@ import { useUserRows } from './useUserRows';
 
 function InvitationRow({ invitation, onPress }) {
   const { t } = useTranslation();
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const roleText = isAdmin ? formatRoleAndTransporter(invitation) : t(`roles.${invitation.role}`);
   return (
     <ItemRow

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useSession';
+import { useIsAdmin } from '../../hooks/useSession';
 import { useInvitations, useUsers } from '../../hooks/useUsers';
 import { flattenGroups } from '../../utils/rowGroups';
 
@@ -9,7 +9,7 @@ import { flattenGroups } from '../../utils/rowGroups';
  */
 export function useUserRows(query) {
   const { t } = useTranslation();
-  const staffGroupName = useCurrentUser().role === 'admin' ? 'transporters' : 'staff';
+  const staffGroupName = useIsAdmin() ? 'transporters' : 'staff';
   const listsByGroup = {
     invited: useInvitations({ query }),
     drivers: useUsers({ role: 'driver', query }),

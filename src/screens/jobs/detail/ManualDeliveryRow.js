@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, IconTile, ItemRow, RowGroup } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useCurrentUser } from '../../../hooks/useSession';
+import { useIsAdmin } from '../../../hooks/useSession';
 import { useWithdrawManualDelivery } from '../useDispatch';
 
 function WithdrawalSheet({ job, onClose }) {
@@ -35,7 +35,7 @@ function WithdrawalSheet({ job, onClose }) {
 /** Lets an admin count a load that its driver has not delivered, or withdraw that. It renders nothing for others. */
 export default function ManualDeliveryRow({ job, onRecord }) {
   const { t } = useTranslation();
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
   if (!isAdmin || job.status === 'delivered') return null;
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Icon, Touchable } from '../../../components/ui';
-import { useCurrentUser } from '../../../hooks/useSession';
+import { useIsAdmin } from '../../../hooks/useSession';
 import { spacing } from '../../../theme/tokens';
 import { formatPhone } from '../../../utils/phoneNumbers';
 import { joinDetails, preventLineBreaks } from '../../../utils/text';
@@ -12,7 +12,7 @@ const ICONS_BY_ROLE = {
 };
 
 export default function DriverOption({ driver, role, isSelected, onPress }) {
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const phoneText = preventLineBreaks(formatPhone(driver.phone));
   const icons = ICONS_BY_ROLE[role];
 

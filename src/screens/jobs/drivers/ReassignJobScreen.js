@@ -6,13 +6,13 @@ import Screen from '../../../components/Screen';
 import { Notice } from '../../../components/ui';
 import { isBeforeDeparture } from '../../../domain/jobs';
 import { formatJobSubtitle } from '../../../domain/jobText';
-import { useCurrentUser } from '../../../hooks/useSession';
+import { useIsAdmin } from '../../../hooks/useSession';
 import DriverPicker from './DriverPicker';
 import ReassignSheet from './ReassignSheet';
 
 function JobReassignment({ job }) {
   const { t } = useTranslation();
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const [newDriver, setNewDriver] = useState(null);
   const hasDeparted = !isBeforeDeparture(job);
   const transporterNotice = (

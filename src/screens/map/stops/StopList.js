@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Column, Text, Touchable } from '../../../components/ui';
 import { formatStopDuration, formatStopName, formatStopPeriod } from '../../../domain/map/stops';
 import { CONDITION_APPEARANCES } from '../../../domain/map/vehicles';
-import { useCurrentUser } from '../../../hooks/useSession';
+import { useIsAdmin } from '../../../hooks/useSession';
 import { useTheme } from '../../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../../theme/tokens';
 import { joinDetails } from '../../../utils/text';
@@ -59,7 +59,7 @@ function StopRow({ job, stop, previousStop, isLast, onPress }) {
 
 /** A job's stops in order. An admin can select one that is not at a site, to mark or unmark it as usual. */
 export default function StopList({ job, stops, onSelect }) {
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
 
   return (
     <Column>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import HeaderSurface from '../../../components/HeaderSurface';
 import { IconButton, Row, Text } from '../../../components/ui';
+import { useIsAdmin } from '../../../hooks/useSession';
 import { spacing } from '../../../theme/tokens';
-import { useIsAdmin } from '../useOrders';
 import OrderMenuSheet from './OrderMenuSheet';
 
 export default function OrderTopBar({ order }) {

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, ChipRow, Icon, Sheet } from '../../../components/ui';
 import TransporterOptions from '../../../components/users/TransporterOptions';
+import { useIsAdmin } from '../../../hooks/useSession';
 import { formatPeriod } from '../../reports/reportPeriods';
-import { useHasOrders, useIsAdmin } from '../useOrders';
+import { useHasOrders } from '../useOrders';
 import OrderFilterOptions from './OrderFilterOptions';
 import PeriodFilterOptions from './PeriodFilterOptions';
 

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconTile, ItemRow, RowGroup } from '../../../components/ui';
+import { useIsAdmin } from '../../../hooks/useSession';
 import { formatOrderIdentity, formatOrderTitle } from '../orderText';
-import { useIsAdmin, useOrder } from '../useOrders';
+import { useOrder } from '../useOrders';
 import LinkOrderSheet from './LinkOrderSheet';
 import { useLinkableOrders } from './useOrderJobs';
 

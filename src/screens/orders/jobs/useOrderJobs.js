@@ -3,9 +3,9 @@ import { useJobMutation } from '../../../hooks/useJob';
 import { useLiveTotals } from '../../../hooks/useLiveTotals';
 import { useRequestId } from '../../../hooks/useRequestId';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useIsAdmin } from '../../../hooks/useSession';
 import { storeJob } from '../../../queries/jobs';
 import { getLinkableOrdersQuery, getNextLoadOfferQuery } from '../../../queries/orders';
-import { useIsAdmin } from '../useOrders';
 
 /** Empty until loaded, and for anyone but an admin. */
 export function useLinkableOrders(jobId) {

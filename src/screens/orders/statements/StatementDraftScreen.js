@@ -18,8 +18,8 @@ import {
   RowGroupSkeleton,
 } from '../../../components/ui';
 import { useOrganisationDate } from '../../../hooks/useOrganisationDate';
+import { useIsAdmin } from '../../../hooks/useSession';
 import MatchTicketsRow from '../tickets/MatchTicketsRow';
-import { useIsAdmin } from '../useOrders';
 import CloseStatementSheet from './CloseStatementSheet';
 import StatementFigures from './StatementFigures';
 import StatementLinesRow from './StatementLinesRow';
