@@ -86,3 +86,7 @@
     font-size: 13px;
   }
 }
+
+.panel a {
+  color: inherit;
+}
