@@ -58,6 +58,7 @@ function buildValidArbitrary(schemaOrReference, knownValues) {
   const schema = resolveReference(schemaOrReference);
   const range = { min: schema.minimum, max: schema.maximum };
   if (schema.enum) return fc.constantFrom(...schema.enum);
+  if (schema.allOf?.length === 1) return buildValidArbitrary(schema.allOf[0], knownValues);
   if (schema.anyOf) {
     return fc.oneof(...schema.anyOf.map((option) => buildValidArbitrary(option, knownValues)));
   }
