@@ -90,7 +90,7 @@ function toVehicle({ id, warnedJobs, ...fields }) {
 }
 
 /** The contract's `Vehicle` for each of `driverIds` that has a job in progress, ordered by registration. */
-export async function listVehicles(db, user, driverIds, currentTime) {
+export async function listVehiclesOfDrivers(db, user, driverIds, currentTime) {
   if (driverIds.length === 0) return [];
   const openJobs = queryOpenJobs(db, user)
     .modify(joinLiveTracking)
@@ -129,7 +129,7 @@ export async function selectVehiclePage(db, user, criteria, currentTime) {
 
   const { items, nextCursor } = await selectPage(query, REGISTRATION_SORT, { cursor, limit });
   const pageDriverIds = items.map(({ driverId }) => driverId);
-  return { items: await listVehicles(db, user, pageDriverIds, currentTime), nextCursor };
+  return { items: await listVehiclesOfDrivers(db, user, pageDriverIds, currentTime), nextCursor };
 }
 
 export async function listMatchingDriverIds(db, user, searchText) {

@@ -8,7 +8,7 @@ import { selectVehicleGroups } from '../../repositories/tracking/vehicleGroups.j
 import {
   findTrackingState,
   listMatchingDriverIds,
-  listVehicles,
+  listVehiclesOfDrivers,
   selectVehiclePage,
 } from '../../repositories/tracking/vehicles.js';
 
@@ -52,7 +52,7 @@ export async function getVehicleMap({ db, clock }, user, { filter, ...sides }) {
     currentTime,
   );
   const { driverIds, ...summary } = summarizeVehicleGroups(groups);
-  return { ...summary, vehicles: await listVehicles(db, user, driverIds, currentTime) };
+  return { ...summary, vehicles: await listVehiclesOfDrivers(db, user, driverIds, currentTime) };
 }
 
 export function listPositionUpdates({ db, clock }, jobIds) {
