@@ -55,7 +55,7 @@ test('chat photo offline', async ({ server, openApp }) => {
   const { driver, job } = await createTripFixture(server, 'at_loading');
   const page = await openApp(driver);
   await openChat(page, job);
-  await captureScreen(page, 'chat-empty', 'No messages yet');
+  await captureVariants(page, 'chat-empty', 'No messages yet');
 
   await page.context().setOffline(true);
   await pressButton(page, 'In the queue');
@@ -67,7 +67,7 @@ test('chat photo offline', async ({ server, openApp }) => {
 
   await fillField(page, 'Message', 'The clerk says the tare is from last week.');
   await pressButton(page, 'Send message');
-  await captureScreen(page, 'chat-offline', getButton(page, 'Photo'));
+  await captureVariants(page, 'chat-offline', getButton(page, 'Photo'));
 
   await page.route(/\/media$/, (route) => route.fulfill({ status: 415, json: { code: 'unsupported_file' } }));
   await page.context().setOffline(false);
@@ -93,12 +93,12 @@ test('chat while loading', async ({ server, openApp }) => {
   const page = await openApp(driver);
   await stallRequests(page, MESSAGES_URL);
   await openChat(page, job);
-  await captureScreen(page, 'chat-loading', getLoadingIndicator(page));
+  await captureVariants(page, 'chat-loading', getLoadingIndicator(page));
 
   await failRequests(page, MESSAGES_URL);
   await restartWithoutCache(page);
   await openChat(page, job);
-  await captureScreen(page, 'chat-error', 'Could not load this');
+  await captureVariants(page, 'chat-error', 'Could not load this');
 
   await page.context().setOffline(true);
   await captureVariants(page, 'chat-not-downloaded', 'Messages are not on this phone yet');

@@ -80,7 +80,7 @@ test('delivery report states', async ({ server, openApp }) => {
   await captureVariants(page, 'deliveries-group', job.ref);
   await pressButton(page, 'Back');
   await page.getByRole('radio', { name: 'Last month' }).click();
-  await captureScreen(page, 'deliveries-empty', 'No deliveries in this period');
+  await captureVariants(page, 'deliveries-empty', 'No deliveries in this period');
 
   await page.route(REPORT_URL_PATTERN, fillReportDays);
   await selectPeriod(page, '2024-01-01', '2024-12-31');
@@ -94,8 +94,8 @@ test('delivery report states', async ({ server, openApp }) => {
 
   await failRequests(page, REPORT_URL_PATTERN);
   await page.getByLabel('Last day').fill('2024-01-02');
-  await captureScreen(page, 'deliveries-error', 'Could not load this');
+  await captureVariants(page, 'deliveries-error', 'Could not load this');
   await stallRequests(page, REPORT_URL_PATTERN);
   await page.getByRole('radio', { name: 'This week' }).click();
-  await captureScreen(page, 'deliveries-loading', getLoadingIndicator(page));
+  await captureVariants(page, 'deliveries-loading', getLoadingIndicator(page));
 });

@@ -43,7 +43,7 @@ test('import states', async ({ server, openApp }) => {
   await captureScreen(page, 'import-unreadable', /Save it as CSV UTF-8/);
 
   await pickFile(page, 'Choose a file', buildCsvFile(`Name,Nommer\nAbel Khoza,${generatePhone()}`));
-  await captureScreen(page, 'import-missing-column', /No column was found/);
+  await captureVariants(page, 'import-missing-column', /No column was found/);
 
   await pressButton(page, 'Change columns');
   await captureVariants(page, 'import-columns', 'Done');
@@ -54,7 +54,7 @@ test('import states', async ({ server, openApp }) => {
   await getButton(page, 'Invite 1 driver').waitFor();
   await page.context().setOffline(true);
   await pressButton(page, 'Invite 1 driver');
-  await captureScreen(page, 'import-offline', /Cannot reach Haulnote/);
+  await captureVariants(page, 'import-offline', /Cannot reach Haulnote/);
 
   await page.context().setOffline(false);
   await pauseAnimations(page);

@@ -18,7 +18,6 @@ import {
   restartWithoutCache,
   stallRequests,
 } from './support/apiStates.js';
-import { captureScreen } from './support/captureScreen.js';
 import { captureVariants } from './support/captureVariants.js';
 import { test } from './support/test.js';
 import { createTripFixture } from './support/tripFixtures.js';
@@ -67,7 +66,7 @@ test('jobs list states', async ({ server, openApp }) => {
   const page = await openApp(driver);
   await captureVariants(page, 'jobs-driver-empty', 'No jobs yet');
   await openTab(page, 'Completed');
-  await captureScreen(page, 'jobs-driver-completed-empty', /^Jobs that you have delivered/);
+  await captureVariants(page, 'jobs-driver-completed-empty', /^Jobs that you have delivered/);
 
   await stallRequests(page, /\/jobs\?/);
   await restartWithoutCache(page);

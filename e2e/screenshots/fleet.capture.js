@@ -83,6 +83,6 @@ test('transporter list states', async ({ server, openApp }) => {
   }
 
   await openTransporters();
-  await captureScreen(page, 'companies-empty', 'Invite transporter');
+  await captureVariants(page, 'companies-empty', 'Invite transporter');
   await captureRequestStates(page, 'companies', /\/transporters/, openTransporters);
 });

@@ -64,7 +64,7 @@ test('a completed job that is not on the phone', async ({ server, openApp }) => 
   const { driver, job } = await createTripFixture(server, 'at_offloading');
   await advanceJob(driver, job, 'delivered');
   const page = await openApp(driver);
-  await captureScreen(page, 'jobs-driver-empty-segment', 'No new jobs');
+  await captureVariants(page, 'jobs-driver-empty-segment', 'No new jobs');
   await openTab(page, 'Completed');
   await getVisibleText(page, job.ref).waitFor();
   await page.context().setOffline(true);

@@ -39,11 +39,11 @@ test('match states', async ({ seededUsers, openApp }) => {
   await openFromOffice(page, 'Match tickets');
   await page.context().setOffline(true);
   await matchWeighbridgeFile(page, SITE_NAME, 'Slip No,Remarks\n48213,Wet');
-  await captureScreen(page, 'match-offline', /^Cannot reach Haulnote/);
+  await captureVariants(page, 'match-offline', /^Cannot reach Haulnote/);
 
   await page.context().setOffline(false);
   await pressButton(page, /^Cannot reach Haulnote/);
-  await captureScreen(page, 'match-missing-column', /^No column was found/);
+  await captureVariants(page, 'match-missing-column', /^No column was found/);
 
   await pressButton(page, 'Match another file');
   await stallRequests(page, /\/ticket-reconciliations/);
@@ -56,6 +56,6 @@ test('match without tickets', async ({ server, openApp }) => {
   const { admin } = await createOrganisationFixture(server);
   const page = await openApp(admin);
   await openFromOffice(page, 'Match tickets');
-  await captureScreen(page, 'match-empty', 'No tickets yet');
+  await captureVariants(page, 'match-empty', 'No tickets yet');
   await captureRequestStates(page, 'match', /\/ticket-sites/, () => openFromOffice(page, 'Match tickets'));
 });

@@ -34,7 +34,7 @@ test('Office and orders of an admin', async ({ seededUsers, openApp }) => {
   await pressButton(page, 'See all');
   await captureVariants(page, 'order-list', /^O-000001/);
   await openTab(page, 'Closed');
-  await captureScreen(page, 'order-list-empty', 'No closed orders');
+  await captureVariants(page, 'order-list-empty', 'No closed orders');
   await openTab(page, 'Open');
 
   await pressRow(page, ORDER_TITLE);
@@ -88,20 +88,20 @@ test('Office states', async ({ server, openApp }) => {
   const { admin } = await createOrganisationFixture(server);
   const page = await openApp(admin);
   await openTab(page, 'Office');
-  await captureScreen(page, 'office-empty', 'New order');
+  await captureVariants(page, 'office-empty', 'New order');
   await pressButton(page, 'New order');
   await pressButton(page, 'Create order');
-  await captureScreen(page, 'order-form-errors', 'Enter the tonnes.');
+  await captureVariants(page, 'order-form-errors', 'Enter the tonnes.');
 
   await stallRequests(page, /\/office-summary/);
   await restartWithoutCache(page);
   await openTab(page, 'Office');
-  await captureScreen(page, 'office-loading', getLoadingIndicator(page));
+  await captureVariants(page, 'office-loading', getLoadingIndicator(page));
 
   await failRequests(page, /\/office-summary/);
   await restartWithoutCache(page);
   await openTab(page, 'Office');
-  await captureScreen(page, 'office-error', getButton(page, /^Cannot reach Haulnote/));
+  await captureVariants(page, 'office-error', getButton(page, /^Cannot reach Haulnote/));
 });
 
 test('orders without a response', async ({ server, openApp }) => {
@@ -117,20 +117,20 @@ test('long order', async ({ server, openApp }) => {
   const { admin } = await createLongOrderFixture(server);
   const page = await openApp(admin, SMALL_PHONE);
   await openTab(page, 'Office');
-  await captureScreen(page, 'office-long-small', /^Washed/);
+  await captureVariants(page, 'office-long-small', /^Washed/);
   await pressRow(page, 'Washed');
-  await captureScreen(page, 'order-long-small', 'O-000001');
+  await captureVariants(page, 'order-long-small', 'O-000001');
 
   await page.context().setOffline(true);
   await pressButton(page, 'More actions');
   await pressSheetButton(page, 'Edit order');
-  await captureScreen(page, 'order-form-offline-small', /You need a connection/);
+  await captureVariants(page, 'order-form-offline-small', /You need a connection/);
 
   await page.reload();
   await openTab(page, 'Office');
-  await captureScreen(page, 'office-offline-small', /as of/i);
+  await captureVariants(page, 'office-offline-small', /as of/i);
   await pressRow(page, 'Washed');
-  await captureScreen(page, 'order-offline-small', 'O-000001');
+  await captureVariants(page, 'order-offline-small', 'O-000001');
 });
 
 test('linking a job', async ({ server, openApp }) => {

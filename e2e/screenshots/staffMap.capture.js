@@ -78,17 +78,17 @@ test('staff map states', async ({ server, openApp }) => {
   const { transporter } = await createOrganisationFixture(server);
   const page = await openApp(transporter);
   await openTab(page, 'Map');
-  await captureScreen(page, 'map-staff-empty', 'No trucks on the road');
+  await captureVariants(page, 'map-staff-empty', 'No trucks on the road');
 
   await stallRequests(page, /\/vehicle-map/);
   await page.reload();
   await openTab(page, 'Map');
-  await captureScreen(page, 'map-staff-loading', getLoadingIndicator(page));
+  await captureVariants(page, 'map-staff-loading', getLoadingIndicator(page));
 
   await failRequests(page, /\/vehicle-map/);
   await page.reload();
   await openTab(page, 'Map');
-  await captureScreen(page, 'map-staff-error', 'Retry');
+  await captureVariants(page, 'map-staff-error', 'Retry');
 });
 
 test('vehicles at one site', async ({ server, openApp }) => {
@@ -111,7 +111,7 @@ test('vehicles at one site', async ({ server, openApp }) => {
 
   await failRequests(page, /\/route$/);
   await pressButton(page.getByRole('dialog'), /KX42RT MP/);
-  await captureScreen(page, 'map-staff-track-error', getButton(page, /could not be loaded/));
+  await captureVariants(page, 'map-staff-track-error', getButton(page, /could not be loaded/));
 });
 
 test('staff map with outdated data', async ({ server, openApp }) => {
@@ -121,7 +121,7 @@ test('staff map with outdated data', async ({ server, openApp }) => {
   await openTab(page, 'Map');
   await pressButton(page, 'Find a truck');
   await page.getByRole('textbox').fill('ZZ99');
-  await captureScreen(page, 'map-search-empty', 'No truck found');
+  await captureVariants(page, 'map-search-empty', 'No truck found');
 
   await pressButton(page, 'Back');
   await pressButton(page, /^KX42RT MP/);

@@ -1,3 +1,4 @@
+import { getLocalDate } from '../../server/src/domain/expiry.js';
 import { createOrganisationFixture } from '../../server/test/support/accountFixtures.js';
 import {
   addLoad,
@@ -15,6 +16,10 @@ import { captureVariants } from './support/captureVariants.js';
 import { createLongOrderFixture } from './support/orderFixtures.js';
 import { pauseAnimations } from './support/pauseAnimations.js';
 import { SMALL_PHONE, test } from './support/test.js';
+
+function closeToday(fixture) {
+  return closeDraft(fixture, getLocalDate(new Date(), 'Africa/Johannesburg'));
+}
 
 test('draft statement of an admin', async ({ seededUsers, openApp }) => {
   const page = await openApp(seededUsers.admin);
@@ -69,7 +74,7 @@ test('statement list states', async ({ server, openApp }) => {
   const { admin } = await createOrganisationFixture(server);
   const page = await openApp(admin);
   await openFromOffice(page, 'Statements');
-  await captureScreen(page, 'statements-empty', 'No statement closed yet');
+  await captureVariants(page, 'statements-empty', 'No statement closed yet');
   await captureRequestStates(page, 'statements', /\/statements(\?|$)/, () =>
     openFromOffice(page, 'Statements'),
   );
@@ -85,7 +90,7 @@ test('draft states', async ({ server, openApp }) => {
   }
 
   await openDraft();
-  await captureScreen(page, 'statement-draft-empty', 'Proof not reviewed');
+  await captureVariants(page, 'statement-draft-empty', 'Proof not reviewed');
   await captureRequestStates(page, 'statement-excluded', /\/excluded-jobs/, async () => {
     await openDraft();
     await pressRow(page, 'Proof not reviewed');
@@ -96,7 +101,7 @@ test('draft states', async ({ server, openApp }) => {
 test('closed statement states', async ({ server, openApp }) => {
   const fixture = await createOrderFixture(server);
   await addLoad(fixture);
-  const statement = await closeDraft(fixture);
+  const statement = await closeToday(fixture);
   const page = await openApp(fixture.admin);
   async function openStatement() {
     await openFromOffice(page, 'Statements');
@@ -109,7 +114,7 @@ test('closed statement states', async ({ server, openApp }) => {
 
   await openLines();
   await openTab(page, 'Standing time');
-  await captureScreen(page, 'statement-lines-empty', 'No standing time');
+  await captureVariants(page, 'statement-lines-empty', 'No standing time');
   await captureRequestStates(page, 'statement-lines', /\/lines/, openLines);
   await captureRequestStates(
     page,
@@ -122,18 +127,18 @@ test('closed statement states', async ({ server, openApp }) => {
 test('long void statement', async ({ server, openApp }) => {
   const fixture = await createLongOrderFixture(server);
   await addLoad(fixture, { cargo: fixture.order.cargo });
-  await postVoiding(fixture.admin, await closeDraft(fixture));
+  await postVoiding(fixture.admin, await closeToday(fixture));
   const page = await openApp(fixture.admin, SMALL_PHONE);
   await openFromOffice(page, 'Statements');
-  await captureScreen(page, 'statements-long-small', 'Void');
+  await captureVariants(page, 'statements-long-small', 'Void');
   await openRow(page, 'S-000001');
   await captureScreen(page, 'statement-void-small', 'Void, not to be paid');
 
   await pressButton(page, 'Back');
   await pressRow(page, 'Greater Mpumalanga');
-  await captureScreen(page, 'statement-draft-long-small', 'To pay, before tax');
+  await captureVariants(page, 'statement-draft-long-small', 'To pay, before tax');
   await page.context().setOffline(true);
   await pressButton(page, 'Close statement');
   await pressSheetButton(page, 'Close and send');
-  await captureScreen(page, 'statement-close-offline-small', /^Cannot reach Haulnote/);
+  await captureVariants(page, 'statement-close-offline-small', /^Cannot reach Haulnote/);
 });

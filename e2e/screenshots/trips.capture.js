@@ -82,7 +82,7 @@ test('usual stops', async ({ server, openApp }) => {
 
   await pressButton(page, 'Remove usual stop');
   await pressButton(page, /^Usual stops/);
-  await captureScreen(page, 'map-usual-stops-empty', /^None yet/);
+  await captureVariants(page, 'map-usual-stops-empty', /^None yet/);
 });
 
 test('lane in the job form', async ({ server, openApp }) => {

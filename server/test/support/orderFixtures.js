@@ -133,9 +133,9 @@ export function postStatement({ admin, transporter }, expectedTotalAmount, field
     .send({ id: randomUUID(), transporterId, endDate: END_DATE, expectedTotalAmount, ...fields });
 }
 
-export async function closeDraft(fixture) {
-  const { totalAmount } = await fetchDraft(fixture);
-  return (await postStatement(fixture, totalAmount).expect(201)).body;
+export async function closeDraft(fixture, endDate = END_DATE) {
+  const { totalAmount } = await fetchDraft(fixture, { endDate });
+  return (await postStatement(fixture, totalAmount, { endDate }).expect(201)).body;
 }
 
 export async function fetchStatement(user, statement) {
