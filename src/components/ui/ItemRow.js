@@ -6,23 +6,31 @@ import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
-// A `trailing` element that would leave the text less width than this moves below it.
-const MIN_TEXT_WIDTH = 128;
+const DEFAULT_MIN_TEXT_WIDTH = 128;
 
 /**
  * A row with a title and a subtitle. With `onPress` and no `trailing` it ends in a chevron. Each text wraps
- * in full, unless `maxLineCount` limits it.
+ * in full, unless `maxLineCount` limits it. A `trailing` element that would leave the text less than
+ * `minTextWidth` moves below it.
  *
  *   <ItemRow leading={<IconTile icon="moon-outline" />} title="Appearance" subtitle="Dark" onPress={open} />
  */
-export default function ItemRow({ leading, title, subtitle, trailing, maxLineCount, ...props }) {
+export default function ItemRow({
+  leading,
+  title,
+  subtitle,
+  trailing,
+  maxLineCount,
+  minTextWidth = DEFAULT_MIN_TEXT_WIDTH,
+  ...props
+}) {
   const Container = props.onPress ? Touchable : View;
 
   return (
     <Container style={styles.row} {...props}>
       {leading}
       <Row canWrap style={styles.content}>
-        <Column gap="xxs" style={styles.text}>
+        <Column gap="xxs" style={[styles.text, { flexBasis: minTextWidth }]}>
           <Text variant="bodyStrong" numberOfLines={maxLineCount}>
             {title}
           </Text>
@@ -47,5 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   content: { flex: 1, columnGap: spacing.md, rowGap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -23,6 +23,9 @@ import { joinDetails } from '../../../utils/text';
 import { formatEndDate, formatLoadTotals } from './statementText';
 import { useDrafts, useStatements } from './useStatements';
 
+// Fits an amount in the millions on one line at 130% text size.
+const MIN_AMOUNT_WIDTH = 144;
+
 function DraftsCard({ list }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -64,6 +67,7 @@ function StatementRow({ statement }) {
       }
       title={formatMoney(statement.totalAmount, statement)}
       subtitle={`${joinDetails(statement.ref, statement.transporterName)}\n${formatEndDate(statement)}`}
+      minTextWidth={MIN_AMOUNT_WIDTH}
       trailing={isVoid ? <Badge tone="error" label={t('statements.status.void')} /> : undefined}
       onPress={() => navigation.navigate('Statement', { statementId: statement.id })}
     />
